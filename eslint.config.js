@@ -1,0 +1,70 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+// A layer may import only the layers listed after it.
+const LAYERS = ['screens', 'components', 'hooks', 'contexts', 'services', 'music'];
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((upperLayer) => `./src/${upperLayer}`),
+}));
+
+const PLATFORM_MODULES = { regex: '^(react|react-native.*|expo(-.*|/.*)?|@expo.*|@react-.*)$' };
+
+module.exports = defineConfig([
+  globalIgnores(['dist', '**/.expo', 'test-results']),
+  expoConfig,
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+    },
+  },
+  {
+    files: ['src/**', 'server/**', 'dev/**'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }], 'no-nested-ternary': 'error' },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': ['error', '__DEV__'],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            { target: './src', from: ['./dev', './test', './server', './bench'] },
+            {
+              target: [
+                './src/*',
+                './src/!(services)/**',
+                './src/services/!(device)/**',
+                './src/services/*',
+              ],
+              from: './src/services/device',
+              message: 'Only the entry points import device adapters.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/music/**', 'src/services/**'],
+    ignores: ['src/services/device/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [PLATFORM_MODULES] }] },
+  },
+  {
+    files: ['src/music/**'],
+    rules: {
+      'no-restricted-globals': ['error', 'Date', 'performance', 'setTimeout', 'crypto'],
+      'no-restricted-properties': ['error', { object: 'Math', property: 'random' }],
+    },
+  },
+  {
+    files: ['*.js', 'test/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+]);
