@@ -1,0 +1,31 @@
+import bolRecords from './data/bols.json';
+import { MAX_BOL_LENGTH } from './limits';
+import { createBol, type BolUnit, type Unit } from './unit';
+
+export const PRIMARY_BOLS = ['dha', 'dhin', 'ta', 'tin', 'na', 'ge', 'ka', 'tirakita'];
+
+export const SECONDARY_BOLS =
+  'ti ra ki te re kat tet dhi dhe ga di ne tu tun dhet kre thei tat aa'.split(' ');
+
+interface BolInfo {
+  /** The first spelling is displayed; all of them are read. */
+  readonly devanagari: readonly string[];
+  /** Names of the drum sounds that are struck together. */
+  readonly sounds: readonly string[];
+  readonly variants?: readonly string[];
+}
+
+export const BUNDLED_BOLS: ReadonlyMap<string, BolInfo> = new Map(Object.entries(bolRecords));
+
+const COMPOUND_STROKES = new Map([['tirakita', ['ti', 'ra', 'ki', 'ta'].map(createBol)]]);
+
+const BOL_PATTERN = new RegExp(`^[a-z]{2,${MAX_BOL_LENGTH}}$`);
+
+export function isValidBol(value: string): boolean {
+  return BOL_PATTERN.test(value);
+}
+
+/** The evenly spaced strokes of a compound bol, or undefined for any other unit. */
+export function findCompoundStrokes(unit: Unit): readonly BolUnit[] | undefined {
+  return COMPOUND_STROKES.get(unit.value);
+}

@@ -1,0 +1,71 @@
+import { BUNDLED_BOLS } from './bol';
+
+// Bols use informal romanisation (a final "a" is long), which scholarly schemes would misread.
+const CONSONANTS: Readonly<Record<string, string>> = {
+  kh: 'ख',
+  gh: 'घ',
+  ch: 'च',
+  jh: 'झ',
+  th: 'थ',
+  dh: 'ध',
+  ph: 'फ',
+  bh: 'भ',
+  sh: 'श',
+  k: 'क',
+  c: 'क',
+  q: 'क',
+  g: 'ग',
+  j: 'ज',
+  z: 'ज',
+  t: 'त',
+  d: 'द',
+  n: 'न',
+  p: 'प',
+  f: 'फ',
+  b: 'ब',
+  m: 'म',
+  y: 'य',
+  r: 'र',
+  l: 'ल',
+  v: 'व',
+  w: 'व',
+  s: 'स',
+  x: 'क्स',
+  h: 'ह',
+};
+
+/** The independent letter, then the sign that follows a consonant. */
+const VOWELS: Readonly<Record<string, readonly [string, string]>> = {
+  aa: ['आ', 'ा'],
+  ee: ['ई', 'ी'],
+  oo: ['ऊ', 'ू'],
+  ai: ['ऐ', 'ै'],
+  au: ['औ', 'ौ'],
+  a: ['अ', ''],
+  i: ['इ', 'ि'],
+  u: ['उ', 'ु'],
+  e: ['ए', 'े'],
+  o: ['ओ', 'ो'],
+};
+
+const VIRAMA = '्';
+const VOWEL_PATTERN = Object.keys(VOWELS).join('|');
+const SYLLABLE_PATTERN = new RegExp(
+  `(${Object.keys(CONSONANTS).join('|')})(${VOWEL_PATTERN})?|${VOWEL_PATTERN}`,
+  'g',
+);
+
+function transliterateBol(bol: string): string {
+  return bol
+    .replace(/a+$/, 'aa')
+    .replace(SYLLABLE_PATTERN, (syllable, consonant?: string, vowel = '') =>
+      consonant
+        ? `${CONSONANTS[consonant]}${VOWELS[vowel]?.[1] ?? VIRAMA}`
+        : `${VOWELS[syllable]?.[0]}`,
+    );
+}
+
+/** formatBolInDevanagari('dha') is "धा". A custom bol is transliterated. */
+export function formatBolInDevanagari(bol: string): string {
+  return BUNDLED_BOLS.get(bol)?.devanagari[0] ?? transliterateBol(bol);
+}
