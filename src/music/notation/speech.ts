@@ -1,0 +1,26 @@
+// Spoken descriptions for screen readers and messages.
+import type { Cell } from '../composition';
+import { describeSwara } from '../swara';
+import { getAccent, type Taal } from '../taal';
+import type { Unit } from '../unit';
+
+export function describeUnit(unit: Unit): string {
+  switch (unit.kind) {
+    case 'swara':
+      return describeSwara(unit);
+    case 'bol':
+      return unit.value;
+    case 'sustain':
+      return 'hold';
+    case 'rest':
+      return 'rest';
+  }
+}
+
+/** "Matra 9, khali, Pa, komal Ni". */
+export function describeCell(taal: Taal, matraNumber: number, cell: Cell): string {
+  const contents = cell ? cell.map(describeUnit) : ['blank'];
+  return [`Matra ${matraNumber}`, getAccent(taal, matraNumber), ...contents]
+    .filter(Boolean)
+    .join(', ');
+}
