@@ -1,0 +1,73 @@
+import { getItemAt } from '../arrays';
+import type { Composition } from '../composition';
+import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../limits';
+import { findKhaliMatra, getTaal } from '../taal';
+
+export const MAX_STEP_BPM = 20;
+export const MAX_LOOP_COUNT = 16;
+
+export interface PracticePlan {
+  readonly startBpm: number;
+  readonly stepBpm: number;
+  readonly targetBpm: number;
+  /** How many times the palta is played before each confirmation. */
+  readonly loopCount: number;
+  readonly hasMetronome: boolean;
+}
+
+const DEFAULT_STEP_BPM = 10;
+const DEFAULT_STEP_COUNT = 3;
+
+function planTempos(startBpm: number, stepBpm: number) {
+  return {
+    startBpm,
+    stepBpm,
+    targetBpm: Math.min(MAX_TEMPO_BPM, startBpm + DEFAULT_STEP_COUNT * stepBpm),
+  };
+}
+
+export function createDefaultPlan(tempoBpm: number): PracticePlan {
+  return { ...planTempos(tempoBpm, DEFAULT_STEP_BPM), loopCount: 1, hasMetronome: true };
+}
+
+/** Starts one step below the last tempo reached, to warm up. */
+export function createResumePlan(lastBpm: number, stepBpm: number) {
+  return planTempos(Math.max(MIN_TEMPO_BPM, lastBpm - stepBpm), stepBpm);
+}
+
+/** Every tempo of a session. The last step is clamped to the target: 60, 70, 80, 85. */
+export function listTempoSteps({ startBpm, stepBpm, targetBpm }: PracticePlan): number[] {
+  const stepCount = Math.ceil((targetBpm - startBpm) / stepBpm);
+  return Array.from({ length: stepCount + 1 }, (_, index) =>
+    Math.min(targetBpm, startBpm + index * stepBpm),
+  );
+}
+
+/** User-facing text if the plan cannot run. */
+export function findPlanProblem({ startBpm, targetBpm }: PracticePlan): string | null {
+  return targetBpm > startBpm
+    ? null
+    : `A session climbs to its target. Set the target above ${startBpm} BPM, or start slower.`;
+}
+
+const GROUPING_WORDS = ['', '', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight'];
+
+/** One line of guidance for the current step of a session. */
+export function getPracticeGuidance(
+  { taalId, paltaSpec }: Composition,
+  stepIndex: number,
+  isLastStep: boolean,
+): string {
+  if (isLastStep && stepIndex > 0) return 'One more clean loop reaches your target. Stay relaxed.';
+  const taal = getTaal(taalId);
+  const notes = paltaSpec ? `${GROUPING_WORDS[paltaSpec.grouping]} notes` : 'notes';
+  const khaliMatra = findKhaliMatra(taal);
+  const anchor = khaliMatra === null ? 'arrive on sam' : `feel khali on ${khaliMatra}`;
+  const lines = [
+    `Keep the ${notes} even, and ${anchor}.`,
+    'Lean on the first note of each group.',
+    'Listen to the pitch of every note, not only the speed.',
+    'If a note blurs, choose Again before going faster.',
+  ];
+  return getItemAt(lines, stepIndex % lines.length);
+}

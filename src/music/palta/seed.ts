@@ -1,0 +1,56 @@
+import { MAX_SEED_LENGTH } from '../limits';
+import type { Raag } from '../raag';
+import { createFailure, createSuccess, type Result } from '../result';
+import { normalizeText } from '../text/lines';
+import { readSwaraWord } from '../text/swaraWord';
+import { formatToken } from '../tokens';
+import type { SwaraUnit, Unit } from '../unit';
+import { MAX_GROUPING, MIN_GROUPING } from './generate';
+
+export const CLASSIC_SEEDS = [
+  'SS',
+  'SR',
+  'SG',
+  'SRG',
+  'SRS',
+  'GRS',
+  'SRGm',
+  'SGRS',
+  'SRGR',
+  'SRSRG',
+  'SRGRS',
+  'SSRRGG',
+  'SRGSRGm',
+  'SRGmmGRS',
+];
+
+const FALLBACK_GROUPING = 4;
+
+/** Spaces and commas between swaras are ignored, since a seed has no rhythm. */
+export function readSeed(text: string, raag: Raag): Result<SwaraUnit[]> {
+  const seed: SwaraUnit[] = [];
+  for (const word of normalizeText(text).split(/[\s,]+/)) {
+    const units = readSwaraWord(word, raag);
+    if (!units.ok) return units;
+    if (units.value.some((unit) => unit.kind !== 'swara'))
+      return createFailure('A seed has swaras only, with no holds.');
+    seed.push(...units.value.filter((unit) => unit.kind === 'swara'));
+  }
+  if (seed.length === 0) return createFailure('Type a seed such as SRG, or choose a pattern.');
+  return seed.length > MAX_SEED_LENGTH
+    ? createFailure(`A seed holds up to ${MAX_SEED_LENGTH} swaras.`)
+    : createSuccess(seed);
+}
+
+/** The seed's length, or for a longer seed the largest grouping that divides it. */
+export function getDefaultGrouping(seedLength: number): number {
+  if (seedLength < MIN_GROUPING) return MIN_GROUPING;
+  for (let grouping = MAX_GROUPING; grouping >= MIN_GROUPING; grouping--) {
+    if (seedLength % grouping === 0) return grouping;
+  }
+  return FALLBACK_GROUPING;
+}
+
+export function formatSeed(seed: readonly Unit[]): string {
+  return seed.map(formatToken).join('');
+}

@@ -1,0 +1,131 @@
+// Lists what sounds within a range of stream ticks.
+import { getCell } from '../grid';
+import { wrapIndex } from '../numbers';
+import { listStrokes, type Stroke } from '../strokes';
+import { getAccent, type Accent } from '../taal';
+import { TICKS_PER_MATRA, type TickRange, type Ticks } from '../time';
+import { locateTick, type Timeline } from '../timeline';
+import {
+  convertTickToSample,
+  getPass,
+  getPassIndex,
+  type Pass,
+  type Performance,
+} from './performance';
+
+/** A stroke in stream samples. */
+export interface SoundEvent {
+  readonly unit: Stroke['unit'];
+  readonly startSample: number;
+  readonly endSample: number;
+  /** The sound decays freely after `endSample` instead of being stopped. */
+  readonly ringsOut: boolean;
+}
+
+interface Click {
+  readonly accent: Accent | null;
+  readonly sample: number;
+}
+
+function listPasses(performance: Performance, streamRange: TickRange): Pass[] {
+  const firstIndex = getPassIndex(performance, streamRange.startTick);
+  const passCount = getPassIndex(performance, streamRange.endTick) - firstIndex + 1;
+  return Array.from({ length: passCount }, (_, index) => getPass(performance, firstIndex + index));
+}
+
+/** The start of the nearest matra at or before `tick` that does not begin with a sustain. */
+function findSustainOrigin(timeline: Timeline, layerIndex: number, tick: Ticks): Ticks {
+  let originTick = tick - wrapIndex(tick, TICKS_PER_MATRA);
+  while (originTick > 0 && getUnitKindAt(timeline, layerIndex, originTick) === 'sustain')
+    originTick -= TICKS_PER_MATRA;
+  return originTick;
+}
+
+function getUnitKindAt(timeline: Timeline, layerIndex: number, tick: Ticks) {
+  const { matraIndex, offsetTicks } = locateTick(timeline, tick);
+  const cell = getCell(timeline.sections, { layerIndex, matraIndex });
+  return cell?.[Math.floor((offsetTicks * cell.length) / TICKS_PER_MATRA)]?.kind;
+}
+
+export function listLayerEvents(
+  performance: Performance,
+  layerIndex: number,
+  streamRange: TickRange,
+): SoundEvent[] {
+  const { timeline, noteRange } = performance;
+  return listPasses(performance, streamRange).flatMap((pass) => {
+    const firstTick = Math.min(streamRange.startTick - pass.streamOffset, noteRange.endTick - 1);
+    const strokes = listStrokes(timeline, layerIndex, {
+      startTick: Math.max(
+        pass.startTick,
+        noteRange.startTick,
+        findSustainOrigin(timeline, layerIndex, firstTick),
+      ),
+      endTick: Math.min(noteRange.endTick, streamRange.endTick - pass.streamOffset),
+    });
+    return strokes.map(({ unit, tick, endTick }) => ({
+      unit,
+      startSample: convertTickToSample(performance, tick + pass.streamOffset),
+      endSample: convertTickToSample(
+        performance,
+        Math.min(endTick, noteRange.endTick) + pass.streamOffset,
+      ),
+      ringsOut: pass.isLast && endTick >= noteRange.endTick,
+    }));
+  });
+}
+
+/** The matras that start in `streamRange`. Music that ends just before sam is given that sam too. */
+function listBeats(performance: Performance, streamRange: TickRange) {
+  const { timeline } = performance;
+  return listPasses(performance, streamRange).flatMap((pass) => {
+    const hasClosingSam = pass.isLast && locateTick(timeline, pass.endTick).matraNumber === 1;
+    const startTick = Math.max(pass.startTick, streamRange.startTick - pass.streamOffset);
+    const endTick = Math.min(
+      pass.endTick + Number(hasClosingSam),
+      streamRange.endTick - pass.streamOffset,
+    );
+    const beats = [];
+    for (
+      let tick = startTick - wrapIndex(startTick, TICKS_PER_MATRA);
+      tick < endTick;
+      tick += TICKS_PER_MATRA
+    ) {
+      const { taal, matraNumber } = locateTick(timeline, tick);
+      beats.push({ taal, matraNumber, streamTick: tick + pass.streamOffset });
+    }
+    return beats;
+  });
+}
+
+export function listThekaEvents(performance: Performance, streamRange: TickRange): SoundEvent[] {
+  return listBeats(performance, streamRange).flatMap(({ taal, matraNumber, streamTick }) =>
+    (taal.theka[matraNumber - 1] ?? []).flatMap((unit, unitIndex, units) => {
+      const sample = convertTickToSample(
+        performance,
+        streamTick + (unitIndex * TICKS_PER_MATRA) / units.length,
+      );
+      return unit.kind === 'bol'
+        ? { unit, startSample: sample, endSample: sample, ringsOut: true }
+        : [];
+    }),
+  );
+}
+
+/** The count-in is the matras before the entry, with their own accents. */
+export function listClicks(performance: Performance, streamRange: TickRange): Click[] {
+  const { taal, matraNumber } = locateTick(performance.timeline, performance.entryTick);
+  const countInMatras = performance.countInTicks / TICKS_PER_MATRA;
+  const countInBeats = Array.from({ length: countInMatras }, (_, index) => ({
+    taal,
+    matraNumber: wrapIndex(matraNumber - 1 - countInMatras + index, taal.matras) + 1,
+    streamTick: index * TICKS_PER_MATRA,
+  }));
+  const metronomeBeats = performance.accompaniment.metronome
+    ? listBeats(performance, streamRange)
+    : [];
+  return [...countInBeats, ...metronomeBeats].map((beat) => ({
+    accent: getAccent(beat.taal, beat.matraNumber),
+    sample: convertTickToSample(performance, beat.streamTick),
+  }));
+}

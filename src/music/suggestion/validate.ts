@@ -1,0 +1,70 @@
+import { repeatItem } from '../arrays';
+import {
+  createComposition,
+  type Composition,
+  type CompositionSetup,
+  type Section,
+} from '../composition';
+import { layOutSection, spliceSections } from '../edits/sections';
+import { sumNumbers } from '../numbers';
+import { listOutsideRaag } from '../raagCheck';
+import { packSpans } from '../spans';
+import { getTaal } from '../taal';
+import { checkTihai, type TihaiCheck } from '../tihai/check';
+import { TICKS_PER_MATRA } from '../time';
+import { isSoundUnit } from '../unit';
+import { candidateSchema, type Candidate } from './protocol';
+
+export interface Suggestion {
+  readonly composition: Composition;
+  readonly explanation: string;
+  /** Null for a surmalika. */
+  readonly check: TihaiCheck | null;
+}
+
+/** Each part becomes a section that starts on the matra where the previous part ended. */
+function convertToComposition(candidate: Candidate, setup: CompositionSetup): Composition | null {
+  const { matras } = getTaal(setup.taalId);
+  const packed = packSpans(
+    candidate.notation.map((unit) => ({ unit, ticks: TICKS_PER_MATRA / candidate.division })),
+  );
+  if (!packed.ok || candidate.startMatra > matras) return null;
+  const parts = candidate.parts ?? [{ name: '', matras: packed.value.length }];
+  if (sumNumbers(parts.map((part) => part.matras)) !== packed.value.length) return null;
+
+  const sections: Section[] = [];
+  let offset = 0;
+  for (const part of parts) {
+    const blanks = repeatItem(null, (candidate.startMatra - 1 + offset) % matras);
+    const cells = [...blanks, ...packed.value.slice(offset, offset + part.matras)];
+    sections.push(...layOutSection({ name: part.name, taalId: setup.taalId, layers: [cells] }));
+    offset += part.matras;
+  }
+  const result = spliceSections(
+    { ...createComposition(setup), startMatra: candidate.startMatra },
+    0,
+    1,
+    sections,
+  );
+  return result.ok ? result.value : null;
+}
+
+/** Runs the raag check and, for a tihai, the tihai checker. Returns null if either fails. */
+export function checkCandidate(candidate: Candidate, setup: CompositionSetup): Suggestion | null {
+  const composition = candidate.notation.some(isSoundUnit)
+    ? convertToComposition(candidate, setup)
+    : null;
+  if (!composition || listOutsideRaag(composition).length > 0) return null;
+  const { explanation } = candidate;
+  if (setup.type !== 'tihai') return { composition, explanation, check: null };
+
+  const check = checkTihai(composition);
+  if (check?.status !== 'pass' || check.reading?.differences.length !== 0) return null;
+  return { composition: { ...composition, landingRule: check.landing.rule }, explanation, check };
+}
+
+/** Validates an untrusted candidate from the network. */
+export function validateCandidate(input: unknown, setup: CompositionSetup): Suggestion | null {
+  const candidate = candidateSchema.safeParse(input);
+  return candidate.success ? checkCandidate(candidate.data, setup) : null;
+}
