@@ -1,0 +1,47 @@
+// Adapters over the Expo modules that work on every platform.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { z } from 'zod';
+import type { AppServices, BooleanObserver, HapticEffect, Unsubscribe } from '../appServices';
+
+const appConfig = z
+  .object({ version: z.string(), extra: z.object({ fileFormatVersion: z.int() }) })
+  .parse(Constants.expoConfig);
+
+const HAPTIC_CALLS: Readonly<Record<HapticEffect, () => Promise<void>>> = {
+  light: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  medium: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+};
+
+/** For calls whose failure leaves the app fully usable. */
+function ignoreRejection(): void {}
+
+function acquireWakeLock(): Unsubscribe {
+  const tag = randomUUID();
+  const activation = activateKeepAwakeAsync(tag);
+  activation.catch(ignoreRejection);
+  return () => void activation.then(() => deactivateKeepAwake(tag)).catch(ignoreRejection);
+}
+
+/** Uses `isConnected`, not `isInternetReachable`, because the server may be on the local network. */
+const observeOnline: BooleanObserver = (listener) => {
+  const reportState = ({ isConnected }: NetworkState) => listener(isConnected !== false);
+  getNetworkStateAsync().then(reportState, ignoreRejection);
+  const subscription = addNetworkStateListener(reportState);
+  return () => subscription.remove();
+};
+
+export const commonServices = {
+  appVersion: appConfig.version,
+  fileFormatVersion: appConfig.extra.fileFormatVersion,
+  storage: AsyncStorage,
+  createId: randomUUID,
+  playHaptic: (effect) => void HAPTIC_CALLS[effect]().catch(ignoreRejection),
+  acquireWakeLock,
+  observeOnline,
+} satisfies Partial<AppServices>;

@@ -1,0 +1,57 @@
+// A scratch editor, so the builder takes a phrase with the grid's own keypad and text entry.
+import {
+  createComposition,
+  replaceSections,
+  type Cell,
+  type Composition,
+} from '../../music/composition';
+import { layOutSection } from '../../music/edits/sections';
+import { getLayerCells } from '../../music/grid';
+import { wrapIndex } from '../../music/numbers';
+import {
+  convertCellsToSpans,
+  isSoundSpan,
+  measureSpans,
+  packSpans,
+  sliceSpans,
+  type Span,
+} from '../../music/spans';
+import type { NotationKind } from '../../music/text/write';
+import { trimPhrase } from '../../music/tihai/phrase';
+import { TICKS_PER_MATRA } from '../../music/time';
+import { REST } from '../../music/unit';
+import { createEditor, getCursorDivision, type Editor, type EditorState } from './editorStore';
+
+/** A phrase that ends mid-matra is closed with a rest, which keeps its exact length. */
+export function convertPhraseToCells(phrase: readonly Span[]): Cell[] {
+  const packed = packSpans([
+    ...phrase,
+    { unit: REST, ticks: wrapIndex(-measureSpans(phrase), TICKS_PER_MATRA) },
+  ]);
+  return packed.ok ? packed.value : [];
+}
+
+export function createPhraseEditor(
+  composition: Composition,
+  phrase: readonly Span[],
+  keypadKind: NotationKind,
+): Editor {
+  const cells = convertPhraseToCells(phrase);
+  const sections = layOutSection({ name: '', taalId: composition.taalId, layers: [cells] });
+  const editor = createEditor(replaceSections(createComposition(composition), sections));
+  editor.moveCursor({ layerIndex: 0, matraIndex: cells.length });
+  editor.setKeypadKind(keypadKind);
+  return editor;
+}
+
+/** The units after the cursor in a partly typed last matra are placeholders, and are left out. */
+export function readPhrase(state: EditorState): Span[] {
+  const { composition, cursor } = state;
+  const spans = convertCellsToSpans(getLayerCells(composition.sections, 0));
+  const cursorTick =
+    cursor.matraIndex * TICKS_PER_MATRA +
+    (cursor.unitIndex * TICKS_PER_MATRA) / getCursorDivision(state);
+  const endsAtCursor =
+    !state.isCursorPlaced && !sliceSpans(spans, cursorTick, Infinity).some(isSoundSpan);
+  return trimPhrase(endsAtCursor ? sliceSpans(spans, 0, cursorTick) : spans);
+}

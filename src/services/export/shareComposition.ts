@@ -1,0 +1,44 @@
+import type { Composition } from '../../music/composition';
+import type { Script } from '../../music/notation/glyphs';
+import { writeNotation } from '../../music/text/write';
+import type { AppServices } from '../appServices';
+import { writeCompositionFile } from '../compositionFile';
+import { buildFileName } from './fileName';
+import { buildPdfHtml } from './pdfDocument';
+import type { PdfFonts } from './pdfStyles';
+
+export function shareAsText({ files }: AppServices, composition: Composition): Promise<void> {
+  return files.shareText(
+    buildFileName(composition.title, 'txt'),
+    'text/plain',
+    writeNotation(composition),
+  );
+}
+
+export function shareAsFile(
+  { files, fileFormatVersion }: AppServices,
+  composition: Composition,
+): Promise<void> {
+  return files.shareText(
+    buildFileName(composition.title, 'json'),
+    'application/json',
+    writeCompositionFile(composition, fileFormatVersion),
+  );
+}
+
+export async function shareAsPdf(
+  { files }: AppServices,
+  composition: Composition,
+  script: Script,
+  fontAssets: Readonly<Record<keyof PdfFonts, number>>,
+): Promise<void> {
+  const [regular, semiBold, devanagari] = await Promise.all([
+    files.readAssetAsBase64(fontAssets.regular),
+    files.readAssetAsBase64(fontAssets.semiBold),
+    files.readAssetAsBase64(fontAssets.devanagari),
+  ]);
+  await files.sharePdf(
+    buildFileName(composition.title, 'pdf'),
+    buildPdfHtml(composition, script, { regular, semiBold, devanagari }),
+  );
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import type { Composition } from '../../music/composition';
+import type { KeyValueStore } from '../appServices';
+import { decodeComposition, encodeComposition } from '../compositionFormat';
+import { readRow, STORE_VERSION, writeRow } from '../storageRows';
+
+const RECORD_KEY_PREFIX = 'comp:';
+
+export interface LibraryRecord {
+  readonly id: string;
+  readonly createdAt: string;
+  readonly updatedAt: string;
+  readonly composition: Composition;
+}
+
+const envelopeSchema = z.object({
+  version: z.literal(STORE_VERSION),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+});
+
+export function getRecordKey(id: string): string {
+  return RECORD_KEY_PREFIX + id;
+}
+
+export function listRecordIds(keys: readonly string[]): string[] {
+  return keys
+    .filter((key) => key.startsWith(RECORD_KEY_PREFIX))
+    .map((key) => key.slice(RECORD_KEY_PREFIX.length));
+}
+
+/** Returns null when the record is missing, unreadable or invalid. */
+export async function readRecord(
+  storage: KeyValueStore,
+  id: string,
+): Promise<LibraryRecord | null> {
+  const json = await readRow(storage, getRecordKey(id));
+  const envelope = envelopeSchema.safeParse(json);
+  const composition = decodeComposition(json);
+  if (!envelope.success || !composition.ok) return null;
+  const { createdAt, updatedAt } = envelope.data;
+  return { id, createdAt, updatedAt, composition: composition.value };
+}
+
+export function writeRecord(
+  storage: KeyValueStore,
+  { composition, ...metadata }: LibraryRecord,
+): Promise<void> {
+  return writeRow(storage, getRecordKey(metadata.id), {
+    ...metadata,
+    ...encodeComposition(composition),
+  });
+}

@@ -1,0 +1,24 @@
+import { createStore } from 'zustand/vanilla';
+import type { Cell } from '../music/composition';
+import type { AppServices } from './appServices';
+import { createLibrary } from './library/library';
+import { createPlayer } from './player';
+import { createSettings } from './settings';
+import { createSuggestionQuota } from './suggestionQuota';
+import { createWriteQueue } from './writeQueue';
+
+/** The app's long-lived state, which outlives any screen. */
+export function createRuntime(services: AppServices) {
+  const writeQueue = createWriteQueue();
+  return {
+    services,
+    writeQueue,
+    library: createLibrary(services.storage, writeQueue, services.createId),
+    settings: createSettings(services.storage, writeQueue),
+    suggestionQuota: createSuggestionQuota(services.storage, writeQueue),
+    player: createPlayer(services),
+    clipboard: createStore<{ readonly cells: readonly Cell[] }>(() => ({ cells: [] })),
+  };
+}
+
+export type Runtime = ReturnType<typeof createRuntime>;

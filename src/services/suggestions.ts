@@ -1,0 +1,30 @@
+import type { CompositionSetup } from '../music/composition';
+import { MAX_CANDIDATE_COUNT, type SuggestionRequest } from '../music/suggestion/protocol';
+import { validateCandidate, type Suggestion } from '../music/suggestion/validate';
+import type { SuggestionService } from './appServices';
+
+export const SUGGESTION_TIMEOUT_MS = 20_000;
+
+export type SuggestionSetup = CompositionSetup & Pick<SuggestionRequest, 'type'>;
+
+/** Sends only the five request fields and drops invalid candidates. Rejects on error or timeout. */
+export async function fetchSuggestions(
+  service: SuggestionService,
+  setup: SuggestionSetup,
+  hint: string,
+): Promise<Suggestion[]> {
+  const { raagId, taalId, type, laya } = setup;
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), SUGGESTION_TIMEOUT_MS);
+  try {
+    const candidates = await service.fetchCandidates(
+      { raagId, taalId, type, laya, hint: hint.trim() },
+      controller.signal,
+    );
+    return candidates
+      .flatMap((candidate) => validateCandidate(candidate, setup) ?? [])
+      .slice(0, MAX_CANDIDATE_COUNT);
+  } finally {
+    clearTimeout(timer);
+  }
+}
