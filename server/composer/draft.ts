@@ -1,0 +1,33 @@
+import type { Laya } from '../../src/music/laya';
+import type { Candidate } from '../../src/music/suggestion/protocol';
+import type { TihaiCheck } from '../../src/music/tihai/check';
+import type { Unit } from '../../src/music/unit';
+import type { HintContext } from './hintRules';
+import type { Preferences, Traits } from './preferences';
+import type { Random } from './random';
+
+export interface ComposerContext extends HintContext {
+  readonly laya: Laya;
+  readonly preferences: Preferences;
+  readonly random: Random;
+}
+
+export interface TihaiNotes {
+  readonly leadIn: readonly Unit[];
+  readonly phrase: readonly Unit[];
+  readonly traits: Traits;
+  readonly cost: number;
+  readonly description: string;
+}
+
+/** A generated piece, before it is checked and explained. */
+export interface Draft {
+  readonly music: Omit<Candidate, 'explanation'>;
+  readonly traits: Traits;
+  /** Lower is more musical. Does not include missed preferences. */
+  readonly cost: number;
+  /** Drafts that share any of these are too alike to be offered together. */
+  readonly similarityKeys: readonly string[];
+  /** Returns null if the checker read something other than what was intended. */
+  readonly explain: (check: TihaiCheck | null) => string[] | null;
+}

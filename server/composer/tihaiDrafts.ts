@@ -1,0 +1,91 @@
+import { repeatItem } from '../../src/music/arrays';
+import { wrapIndex } from '../../src/music/numbers';
+import type { TihaiCheck } from '../../src/music/tihai/check';
+import { composeTihaiSpans } from '../../src/music/tihai/design';
+import type { TihaiReading } from '../../src/music/tihai/reading';
+import { describePosition, formatTihaiSum } from '../../src/music/tihai/verdict';
+import { TICKS_PER_MATRA } from '../../src/music/time';
+import { locateTick } from '../../src/music/timeline';
+import { formatToken } from '../../src/music/tokens';
+import { REST, SUSTAIN, type Unit } from '../../src/music/unit';
+import { composeBolNotes } from './bolPhrases';
+import type { ComposerContext, Draft, TihaiNotes } from './draft';
+import { DIVISION_NAMES } from './hintReport';
+import { buildRaagModel } from './raagModel';
+import { composeSwaraNotes } from './swaraPhrases';
+import { selectTihaiPlans, type TihaiPlan } from './tihaiPlans';
+
+const PLAN_COUNT = 16;
+const ATTEMPTS_PER_PLAN = 8;
+
+function explainRhythm(plan: TihaiPlan, check: TihaiCheck, reading: TihaiReading): string[] {
+  const start = describePosition(locateTick(check.timeline, reading.startTick));
+  const secondStart = locateTick(
+    check.timeline,
+    reading.startTick + reading.phraseTicks + reading.gapTicks,
+  );
+  const entry =
+    plan.leadInUnitCount > 0 ? `After a lead-in, it starts on ${start}` : `It starts on ${start}`;
+  const speed = plan.division > 1 ? ` in ${DIVISION_NAMES[plan.division]}` : '';
+  return [
+    plan.traits.isChakradar
+      ? 'A whole tihai is played three times, and only its ninth landing counts.'
+      : '',
+    `${entry}${speed}: counting each last stroke with its gap, ${formatTihaiSum(check, reading)} matras to sam.`,
+    secondStart.offsetTicks > 0
+      ? `The second phrase enters off the beat, at ${describePosition(secondStart)}.`
+      : '',
+  ].filter(Boolean);
+}
+
+function createDraft(plan: TihaiPlan, notes: TihaiNotes, { preferences }: ComposerContext): Draft {
+  const { division, placement } = plan;
+  const unitTicks = TICKS_PER_MATRA / division;
+  const spans = composeTihaiSpans(
+    {
+      phrase: notes.phrase.map((unit) => ({ unit, ticks: unitTicks })),
+      gapStyle: 'held',
+      chakradar: plan.traits.isChakradar ? { opening: [] } : null,
+    },
+    placement,
+  );
+  const firstUnitIndex = placement.startTick / unitTicks - notes.leadIn.length;
+  const units: Unit[] = [
+    ...repeatItem(REST, firstUnitIndex % division),
+    ...notes.leadIn,
+    ...spans.flatMap(({ unit, ticks }) => repeatItem(unit ?? REST, ticks / unitTicks)),
+  ];
+  return {
+    music: {
+      notation: units.concat(repeatItem(SUSTAIN, wrapIndex(-units.length, division))),
+      division,
+      startMatra: Math.floor(firstUnitIndex / division) + 1,
+      phraseLength: plan.unitCount / division,
+      gap: placement.gapTicks / TICKS_PER_MATRA,
+    },
+    traits: { ...plan.traits, ...notes.traits, phrase: preferences.phrase },
+    cost: plan.cost + notes.cost,
+    similarityKeys: [
+      `rhythm:${division}:${plan.unitCount}:${placement.gapTicks}:${placement.outerGapTicks}`,
+      ...(preferences.phrase ? [] : [`ending:${notes.phrase.slice(-3).map(formatToken).join()}`]),
+    ],
+    explain: (check) =>
+      check?.reading?.startTick === placement.startTick
+        ? [notes.description, ...explainRhythm(plan, check, check.reading)]
+        : null,
+  };
+}
+
+export function draftTihais(context: ComposerContext): Draft[] {
+  const { phrase, kind } = context.preferences;
+  const usesBols = (phrase?.[0]?.kind ?? kind) === 'bol';
+  const model = buildRaagModel(context.raag);
+  return selectTihaiPlans(context, PLAN_COUNT)
+    .flatMap((plan) => repeatItem(plan, ATTEMPTS_PER_PLAN))
+    .flatMap((plan) => {
+      const notes = usesBols
+        ? composeBolNotes(context, plan)
+        : composeSwaraNotes(context, model, plan);
+      return notes ? createDraft(plan, notes, context) : [];
+    });
+}
