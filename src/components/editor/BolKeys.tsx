@@ -1,0 +1,40 @@
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSetting } from '../../hooks/useSetting';
+import { chunkItems } from '../../music/arrays';
+import { PRIMARY_BOLS, SECONDARY_BOLS } from '../../music/bol';
+import { createBol, type Unit } from '../../music/unit';
+import { KEY_GAP, KEY_HEIGHT, KeyRow, KeyRows, UnitKey } from './Key';
+
+// Dha ends most phrases, so it is on both pages.
+const SECOND_PAGE_BOLS = ['dha', ...SECONDARY_BOLS];
+const SEVEN_KEY_WINDOW_WIDTH = 370;
+
+export function BolKeys({
+  isSecondPage,
+  onPress,
+}: {
+  readonly isSecondPage: boolean;
+  readonly onPress: (unit: Unit) => void;
+}) {
+  const [customBols] = useSetting('customBols');
+  const columnCount = useWindowDimensions().width < SEVEN_KEY_WINDOW_WIDTH ? 5 : 7;
+  const rows = isSecondPage
+    ? [...chunkItems(SECOND_PAGE_BOLS, columnCount), ...chunkItems(customBols, 3)]
+    : chunkItems(PRIMARY_BOLS, 4);
+  return (
+    <ScrollView nestedScrollEnabled alwaysBounceVertical={false} style={styles.page}>
+      <KeyRows>
+        {rows.map((row) => (
+          <KeyRow key={row.join()}>
+            {row.map((bol) => (
+              <UnitKey key={bol} unit={createBol(bol)} onPress={onPress} />
+            ))}
+          </KeyRow>
+        ))}
+      </KeyRows>
+    </ScrollView>
+  );
+}
+
+// Half a row shows that the page scrolls.
+const styles = StyleSheet.create({ page: { maxHeight: 3.5 * (KEY_HEIGHT + KEY_GAP) } });

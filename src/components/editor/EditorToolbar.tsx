@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { spacing } from '../../constants/theme';
+import type { EditorPlayback } from '../../hooks/useEditorPlayback';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import type { Editor } from '../../services/editor/editorStore';
+import { IconButton } from '../IconButton';
+
+interface EditorToolbarProps {
+  readonly editor: Editor;
+  readonly playback: EditorPlayback;
+  /** The screen's own tools, between redo and play. */
+  readonly children: ReactNode;
+}
+
+export function EditorToolbar({ editor, playback, children }: EditorToolbarProps) {
+  const canUndo = useStore(editor.store, (state) => state.undoStack.length > 0);
+  const canRedo = useStore(editor.store, (state) => state.redoStack.length > 0);
+  const isNarrow = useIsNarrow();
+  return (
+    <View style={[styles.toolbar, isNarrow && styles.narrow]}>
+      <IconButton
+        variant="bare"
+        icon="arrow-undo-outline"
+        label="Undo"
+        disabled={!canUndo}
+        onPress={editor.undo}
+      />
+      <IconButton
+        variant="bare"
+        icon="arrow-redo-outline"
+        label="Redo"
+        disabled={!canRedo}
+        onPress={editor.redo}
+      />
+      {children}
+      <IconButton
+        variant="accent"
+        icon={playback.isPlaying ? 'stop' : 'play'}
+        label={playback.isPlaying ? 'Stop' : 'Play'}
+        testID="play"
+        onPress={playback.togglePlayback}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.medium,
+    paddingRight: spacing.notation,
+    paddingTop: spacing.small,
+    paddingBottom: spacing.hair,
+  },
+  narrow: { paddingLeft: 0, paddingRight: spacing.medium },
+});

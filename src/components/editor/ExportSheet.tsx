@@ -1,0 +1,103 @@
+import { useMemo, useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { PDF_FONT_ASSETS } from '../../constants/fonts';
+import { layout } from '../../constants/layout';
+import { colors } from '../../constants/theme';
+import { useOverlays } from '../../contexts/OverlayContext';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useSetting } from '../../hooks/useSetting';
+import { describeSetup, type Composition } from '../../music/composition';
+import { countLayers } from '../../music/grid';
+import { checkMainTihai } from '../../music/tihai/check';
+import { shareAsFile, shareAsPdf, shareAsText } from '../../services/export/shareComposition';
+import { AppText } from '../AppText';
+import { Field } from '../Field';
+import { ListRow } from '../ListRow';
+import { NotationPreview } from '../notation/NotationPreview';
+import { ScriptControl } from '../SettingControls';
+import { Sheet, type SheetProps } from '../Sheet';
+
+const MAX_PREVIEW_CELL_COUNT = 24;
+
+const FORMATS = [
+  {
+    id: 'pdf',
+    icon: 'document-text-outline',
+    title: 'Notation PDF',
+    detail: 'A4 pages to print for a class',
+  },
+  {
+    id: 'text',
+    icon: 'chatbubble-outline',
+    title: 'Plain text',
+    detail: 'For a chat. It pastes back in.',
+  },
+  {
+    id: 'json',
+    icon: 'archive-outline',
+    title: 'Composition file',
+    detail: 'The whole piece, as .json',
+  },
+] as const;
+
+type FormatId = (typeof FORMATS)[number]['id'];
+
+export function ExportSheet({
+  composition,
+  onClose,
+}: SheetProps & { readonly composition: Composition }) {
+  const { services } = useRuntime();
+  const { showDialog } = useOverlays();
+  const [script] = useSetting('script');
+  const [busyFormatId, setBusyFormatId] = useState<FormatId | null>(null);
+  const check = useMemo(() => checkMainTihai(composition), [composition]);
+
+  async function shareFormat(formatId: FormatId): Promise<void> {
+    // Android rejects a second share request while the first is open.
+    if (busyFormatId) return;
+    setBusyFormatId(formatId);
+    try {
+      if (formatId === 'pdf') await shareAsPdf(services, composition, script, PDF_FONT_ASSETS);
+      else if (formatId === 'text') await shareAsText(services, composition);
+      else await shareAsFile(services, composition);
+    } catch {
+      showDialog({
+        title: 'Couldn’t export',
+        message: 'Check that this device has free space, then try again.',
+      });
+    }
+    setBusyFormatId(null);
+  }
+
+  return (
+    <Sheet title="Export and share" onClose={onClose}>
+      {FORMATS.map(({ id, ...row }) => (
+        <ListRow
+          key={id}
+          {...row}
+          testID={`export-${id}`}
+          trailing={
+            busyFormatId === id ? (
+              <ActivityIndicator aria-label="Exporting" color={colors.accent} />
+            ) : undefined
+          }
+          onPress={() => shareFormat(id)}
+        />
+      ))}
+      <Field label="Preview">
+        <ScriptControl />
+        <View style={layout.center}>
+          <AppText variant="strong" isCentered>
+            {composition.title}
+          </AppText>
+          <AppText variant="caption">{describeSetup(composition)}</AppText>
+        </View>
+        <NotationPreview
+          composition={composition}
+          check={check}
+          maxMatraCount={MAX_PREVIEW_CELL_COUNT / countLayers(composition.sections)}
+        />
+      </Field>
+    </Sheet>
+  );
+}

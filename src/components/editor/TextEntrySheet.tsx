@@ -1,0 +1,137 @@
+import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { useOverlays } from '../../contexts/OverlayContext';
+import { useEditCommit } from '../../hooks/useEditCommit';
+import { useSetting } from '../../hooks/useSetting';
+import { countOverwrittenCells } from '../../music/edits/overwrites';
+import { countLayers } from '../../music/grid';
+import { formatCount } from '../../music/numbers';
+import { getRaag } from '../../music/raag';
+import { createSuccess } from '../../music/result';
+import { capitalizeWord } from '../../music/strings';
+import { detectNotationKind } from '../../music/text/detect';
+import { insertNotation, type Insertion } from '../../music/text/insert';
+import { readNotation } from '../../music/text/read';
+import { NOTATION_KINDS, type NotationKind } from '../../music/text/write';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Field } from '../Field';
+import { NotationPreview } from '../notation/NotationPreview';
+import { Notice } from '../Notice';
+import { SegmentedControl } from '../SegmentedControl';
+import { Sheet } from '../Sheet';
+import { TextField, VERBATIM_INPUT_PROPS } from '../TextField';
+import type { EditorSheetProps } from './types';
+
+const EXAMPLES = { swara: '(.nS gm P -)x3', bol: 'DhaGe TiRaKiTa Dha -' };
+const MAX_PREVIEW_CELL_COUNT = 96;
+const MAX_LISTED_BOL_COUNT = 12;
+
+export function TextEntrySheet({ editor, onClose }: EditorSheetProps) {
+  const { composition, cursor, keypadKind } = useStore(editor.store);
+  const { showDialog } = useOverlays();
+  const commitEdit = useEditCommit(editor);
+  const [customBols] = useSetting('customBols');
+  const [text, setText] = useState('');
+  const [chosenKind, setChosenKind] = useState<NotationKind | null>(
+    composition.type === 'tihai' ? null : 'swara',
+  );
+  const hasText = text.trim() !== '';
+
+  const { kind, insertion, newBols } = useMemo(() => {
+    const context = { raag: getRaag(composition.raagId), customBols };
+    const readAs = chosenKind ?? (hasText ? detectNotationKind(text, context) : keypadKind);
+    const notation = readNotation(text, readAs, context);
+    if (!notation.ok) return { kind: readAs, insertion: notation, newBols: [] };
+    return {
+      kind: readAs,
+      insertion: insertNotation(composition, cursor, notation.value),
+      newBols: notation.value.newBols,
+    };
+  }, [chosenKind, composition, cursor, customBols, hasText, keypadKind, text]);
+
+  function applyInsertion({ composition: inserted, range }: Insertion): void {
+    const overwrittenCount = countOverwrittenCells(composition, inserted);
+    commitEdit(createSuccess(inserted), {
+      confirmation: overwrittenCount > 0 && {
+        title: 'Replace notes?',
+        message: `The text covers ${formatCount(overwrittenCount, 'written matra')}.`,
+        label: 'Replace',
+      },
+      onApplied: () => {
+        editor.moveCursor({ layerIndex: range.layerIndex, matraIndex: range.endIndex });
+        editor.setKeypadKind(composition.type === 'tihai' ? kind : 'swara');
+        onClose();
+      },
+    });
+  }
+
+  function requestClose(): void {
+    if (!hasText) return onClose();
+    showDialog({
+      title: 'Discard this text?',
+      message: 'It has not been written to the grid.',
+      actions: [{ label: 'Discard', isDestructive: true, onPress: onClose }],
+    });
+  }
+
+  return (
+    <Sheet
+      title="Type or paste notation"
+      onClose={requestClose}
+      canSwipeClosed={!hasText}
+      isFullHeight
+      footer={
+        <Button
+          label="Insert"
+          testID="text-insert"
+          isProminent
+          disabled={!insertion.ok}
+          onPress={() => insertion.ok && applyInsertion(insertion.value)}
+        />
+      }
+    >
+      <SegmentedControl
+        label="Read as"
+        options={NOTATION_KINDS}
+        value={kind}
+        onChange={setChosenKind}
+        testIDPrefix="text"
+      />
+      <TextField
+        {...VERBATIM_INPUT_PROPS}
+        label="Notation"
+        testID="text-input"
+        multiline
+        placeholder={EXAMPLES[kind]}
+        value={text}
+        onChangeText={setText}
+        error={hasText && !insertion.ok ? insertion.reason : null}
+      />
+      {newBols.length > 0 && (
+        <Notice
+          tone="warning"
+          message={`${formatCount(newBols.length, 'new bol')}: ${newBols.slice(0, MAX_LISTED_BOL_COUNT).map(capitalizeWord).join(', ')}`}
+        />
+      )}
+      {insertion.ok ? (
+        <Field
+          label={`Preview · ${formatCount(insertion.value.range.endIndex - insertion.value.range.startIndex, 'matra')}`}
+        >
+          <NotationPreview
+            {...insertion.value}
+            maxMatraCount={
+              MAX_PREVIEW_CELL_COUNT / countLayers(insertion.value.composition.sections)
+            }
+          />
+        </Field>
+      ) : (
+        <AppText variant="detail">
+          A space ends a matra, and notes run together share one. Write .N for mandra, S’ for taar,
+          a dash to hold, a comma to rest, ~ for a blank matra and ( … )x3 to repeat. Sa Re Ga and
+          Devanagari work too.
+        </AppText>
+      )}
+    </Sheet>
+  );
+}

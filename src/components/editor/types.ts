@@ -1,0 +1,6 @@
+import type { Editor } from '../../services/editor/editorStore';
+import type { SheetProps } from '../Sheet';
+
+export interface EditorSheetProps extends SheetProps {
+  readonly editor: Editor;
+}

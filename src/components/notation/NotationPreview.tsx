@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../constants/theme';
+import { useNotationLayout } from '../../hooks/useNotationLayout';
+import type { Playhead } from '../../hooks/usePlayback';
+import type { Composition } from '../../music/composition';
+import { findWrittenRange, type MatraInterval } from '../../music/grid';
+import { formatCount } from '../../music/numbers';
+import { getRaag } from '../../music/raag';
+import { getTaal } from '../../music/taal';
+import type { TihaiCheck } from '../../music/tihai/check';
+import { getTihaiMarks } from '../../music/tihai/marks';
+import { AppText } from '../AppText';
+import { NotationRows } from './NotationRows';
+import { PlayheadBox } from './PlayheadBox';
+
+const HEADING_HEIGHT = 20;
+
+interface NotationPreviewProps {
+  readonly composition: Composition;
+  /** Defaults to the written matras. */
+  readonly range?: MatraInterval;
+  readonly maxMatraCount?: number;
+  readonly check?: TihaiCheck | null;
+  readonly playhead?: Playhead;
+}
+
+function PreviewRows({
+  composition,
+  range,
+  check = null,
+  playhead,
+  width,
+}: NotationPreviewProps & { readonly width: number }) {
+  const { sections, raagId } = composition;
+  const headingHeight = sections.length > 1 ? HEADING_HEIGHT : 0;
+  const layout = useNotationLayout(sections, { ...range, width, headingHeight });
+  const headedRows = layout.rows.filter(
+    ({ isSectionStart }) => isSectionStart && headingHeight > 0,
+  );
+  return (
+    <View style={{ height: layout.height }}>
+      {headedRows.map(({ row, sectionIndex, top }) => (
+        <AppText
+          key={sectionIndex}
+          variant="label"
+          color={colors.secondaryText}
+          maxFontSizeMultiplier={1.2}
+          style={[styles.heading, { top: top - headingHeight }]}
+        >
+          {sections[sectionIndex]?.name || row.taal.name}
+        </AppText>
+      ))}
+      <NotationRows
+        rows={layout.rows}
+        options={layout.options}
+        raag={getRaag(raagId)}
+        marks={getTihaiMarks(check)}
+      >
+        {playhead && <PlayheadBox layout={layout} playhead={playhead} />}
+      </NotationRows>
+    </View>
+  );
+}
+
+/** Read-only notation that fills its container's width. */
+export function NotationPreview({ maxMatraCount = 96, ...props }: NotationPreviewProps) {
+  const [width, setWidth] = useState(0);
+  const { sections, taalId } = props.composition;
+  const { startIndex, endIndex } = props.range ??
+    findWrittenRange(sections) ?? { startIndex: 0, endIndex: getTaal(taalId).matras };
+  const hiddenCount = Math.max(0, endIndex - startIndex - maxMatraCount);
+  return (
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {width > 0 && (
+        <PreviewRows
+          {...props}
+          range={{ startIndex, endIndex: endIndex - hiddenCount }}
+          width={width}
+        />
+      )}
+      {hiddenCount > 0 && (
+        <AppText variant="caption">and {formatCount(hiddenCount, 'more matra')}</AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { position: 'absolute' } });
