@@ -1,0 +1,3 @@
+import type { CrashSink } from '../src/services/appServices';
+
+export const noOpCrashSink: CrashSink = { sendReport() {} };

@@ -1,0 +1,51 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { LoadingState } from './components/EmptyState';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { ICON_FONT_ASSETS } from './components/Icon';
+import { OverlayProvider } from './components/OverlayProvider';
+import { FONT_ASSETS } from './constants/fonts';
+import { colors } from './constants/theme';
+import { RuntimeContext } from './contexts/RuntimeContext';
+import { useAppInactive } from './hooks/useAppInactive';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { AppServices } from './services/appServices';
+import { createRuntime } from './services/runtime';
+
+export function App({ services }: { readonly services: AppServices }) {
+  const [runtime] = useState(() => createRuntime(services));
+  const [areSettingsLoaded, setAreSettingsLoaded] = useState(false);
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
+  const isReady = areSettingsLoaded && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    void runtime.library.load();
+    void Promise.all([runtime.settings.load(), runtime.suggestionQuota.load()]).then(() =>
+      setAreSettingsLoaded(true),
+    );
+  }, [runtime]);
+
+  useAppInactive(() => {
+    void runtime.writeQueue.flush();
+    runtime.player.stop();
+  });
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <StatusBar style="light" />
+        <RuntimeContext value={runtime}>
+          <ErrorBoundary runtime={runtime}>
+            <OverlayProvider>{isReady ? <RootNavigator /> : <LoadingState />}</OverlayProvider>
+          </ErrorBoundary>
+        </RuntimeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.background } });

@@ -1,0 +1,52 @@
+import { memo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../../components/AppText';
+import { UnitLine } from '../../../components/notation/UnitLine';
+import { spacing } from '../../../constants/theme';
+import { getRaag } from '../../../music/raag';
+import { createSwara, REST, type Unit } from '../../../music/unit';
+import type { Editor } from '../../../services/editor/editorStore';
+
+/** The raag's aroha, avaroha, pakad, vadi and samvadi, each under its label. */
+export function RaagFacts({ raagId }: { readonly raagId: string }) {
+  const { aroha, avaroha, pakad, vadi, samvadi } = getRaag(raagId);
+  const facts = {
+    Aroha: aroha,
+    Avaroha: avaroha,
+    Pakad: pakad.flatMap<Unit>((phrase) => [...phrase, REST]).slice(0, -1),
+    Vadi: [createSwara(vadi)],
+    Samvadi: [createSwara(samvadi)],
+  };
+  return Object.entries(facts).map(([label, units]) => (
+    <View key={label} style={styles.fact}>
+      <AppText variant="label">{label}</AppText>
+      <UnitLine groups={units} />
+    </View>
+  ));
+}
+
+export const RaagStrip = memo(function RaagStrip({ editor }: { readonly editor: Editor }) {
+  const raagId = useStore(editor.store, (state) => state.composition.raagId);
+  return (
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.facts}
+    >
+      <RaagFacts raagId={raagId} />
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  facts: {
+    gap: spacing.gutter,
+    paddingHorizontal: spacing.notation,
+    paddingVertical: spacing.hair,
+  },
+  fact: { maxWidth: '100%' },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { TONES } from '../../../components/Badge';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { layout } from '../../../constants/layout';
+import { radii, spacing, TOUCH_TARGET } from '../../../constants/theme';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import type { Verdict } from '../../../services/library/summary';
+
+export function VerdictPill({
+  verdict,
+  onPress,
+}: {
+  readonly verdict: Verdict;
+  readonly onPress: () => void;
+}) {
+  const { color, fill, icon } = TONES[verdict.tone];
+  const isNarrow = useIsNarrow();
+  return (
+    <View style={styles.slot}>
+      <Touchable
+        aria-label={`Check: ${verdict.label}`}
+        testID="checker-open"
+        onPress={onPress}
+        style={[styles.pill, { backgroundColor: fill }]}
+      >
+        {!isNarrow && <Icon name={icon} size={16} color={color} />}
+        <AppText
+          variant="badge"
+          color={color}
+          isCentered
+          maxFontSizeMultiplier={1.3}
+          style={layout.shrink}
+        >
+          {verdict.label}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { flex: 1, alignItems: 'flex-end', paddingRight: spacing.small },
+  pill: {
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: 10,
+    borderRadius: radii.sheet,
+  },
+});

@@ -1,0 +1,80 @@
+import { Stepper } from '../../../../components/Stepper';
+import type { Section } from '../../../../music/composition';
+import { capitalizeWord } from '../../../../music/strings';
+import type { Placement } from '../../../../music/tihai/design';
+import { describePosition } from '../../../../music/tihai/verdict';
+import { formatDuration, formatMatras, TICKS_PER_MATRA, type Ticks } from '../../../../music/time';
+import { locateGridTick } from '../../../../music/timeline';
+
+export interface PlacementProps {
+  readonly sections: readonly Section[];
+  readonly placement: Placement;
+  readonly stepTicks: Ticks;
+  readonly onChange: (changes: Partial<Placement>) => void;
+}
+
+export function PlacementControls({
+  sections,
+  placement,
+  stepTicks,
+  onChange,
+  hasOuterGap,
+}: PlacementProps & { readonly hasOuterGap: boolean }) {
+  const renderGap = (label: string, field: 'gapTicks' | 'outerGapTicks') => (
+    <Stepper
+      label={label}
+      value={placement[field]}
+      valueText={formatDuration(placement[field])}
+      step={stepTicks}
+      onChange={(ticks) => onChange({ [field]: ticks })}
+    />
+  );
+  return (
+    <>
+      <Stepper
+        label="Start"
+        value={placement.startTick}
+        valueText={capitalizeWord(describePosition(locateGridTick(sections, placement.startTick)))}
+        step={TICKS_PER_MATRA}
+        onChange={(startTick) => onChange({ startTick })}
+      />
+      {renderGap('Gap', 'gapTicks')}
+      {hasOuterGap && renderGap('Outer gap', 'outerGapTicks')}
+    </>
+  );
+}
+
+/** Moves the start by whole avartans and by fractions of a matra. */
+export function FineStartControls({
+  sections,
+  placement: { startTick },
+  stepTicks,
+  onChange,
+}: PlacementProps) {
+  const { avartanNumber, sectionIndex, offsetTicks, taal } = locateGridTick(sections, startTick);
+  const cycleTicks = taal.matras * TICKS_PER_MATRA;
+  return (
+    <>
+      <Stepper
+        label="Avartan"
+        value={startTick}
+        valueText={
+          sections.length > 1
+            ? `${avartanNumber}, section ${sectionIndex + 1}`
+            : String(avartanNumber)
+        }
+        step={cycleTicks}
+        minimum={startTick % cycleTicks}
+        onChange={(tick) => onChange({ startTick: tick })}
+      />
+      <Stepper
+        label="Fraction"
+        value={offsetTicks}
+        valueText={offsetTicks > 0 ? `+ ${formatMatras(offsetTicks)}` : 'None'}
+        step={stepTicks}
+        maximum={TICKS_PER_MATRA - stepTicks}
+        onChange={(ticks) => onChange({ startTick: startTick - offsetTicks + ticks })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { AppText } from '../../../../components/AppText';
+import { Button } from '../../../../components/Button';
+import type { EditorSheetProps } from '../../../../components/editor/types';
+import { EmptyState } from '../../../../components/EmptyState';
+import { Sheet } from '../../../../components/Sheet';
+import { useRuntime } from '../../../../contexts/RuntimeContext';
+import type { UnitAddress } from '../../../../music/grid';
+import { checkEditorTihai } from '../../../../services/editor/editorStore';
+import { Glossary } from './Glossary';
+import { RaagReport } from './RaagReport';
+import { ReadingControls } from './ReadingControls';
+import { TihaiControls } from './TihaiControls';
+import { TihaiVerdict } from './TihaiVerdict';
+import { TihaiWarnings } from './TihaiWarnings';
+
+export function CheckerSheet({
+  editor,
+  onClose,
+  onOpenBuilder,
+}: EditorSheetProps & { readonly onOpenBuilder: () => void }) {
+  const { playHaptic } = useRuntime().services;
+  const state = useStore(editor.store);
+  const { composition } = state;
+  const isTihai = composition.type === 'tihai';
+  const check = checkEditorTihai(state);
+  const passingRule = check?.status === 'pass' ? check.landing.rule : null;
+
+  // The first pass that this sheet shows fixes the composition's landing rule.
+  useEffect(() => {
+    if (!passingRule) return;
+    playHaptic('success');
+    const current = editor.getComposition();
+    if (!current.landingRule) editor.amendComposition({ ...current, landingRule: passingRule });
+  }, [editor, passingRule, playHaptic]);
+
+  function jumpTo(address: UnitAddress): void {
+    editor.moveCursor(address);
+    onClose();
+  }
+
+  const builderButton = (
+    <Button
+      variant="secondary"
+      icon="color-wand-outline"
+      label="Open the builder"
+      onPress={onOpenBuilder}
+    />
+  );
+  return (
+    <Sheet
+      title={isTihai ? 'Tihai checker' : 'Raag check'}
+      testID="checker-sheet"
+      isFullHeight={check !== null}
+      onClose={onClose}
+    >
+      {!isTihai && <RaagReport editor={editor} composition={composition} onJump={jumpTo} />}
+      {isTihai && !check && (
+        <EmptyState
+          icon="musical-notes-outline"
+          title="Nothing to check yet"
+          message="Write a phrase three times on the grid, or enter it once in the builder."
+        >
+          {builderButton}
+        </EmptyState>
+      )}
+      {check && (
+        <>
+          {!isTihai && <AppText variant="label">Closing tihai</AppText>}
+          <TihaiVerdict check={check} />
+          <TihaiWarnings check={check} onJump={jumpTo} />
+          {check.reading ? (
+            <TihaiControls editor={editor} tihai={{ composition, check, reading: check.reading }} />
+          ) : (
+            builderButton
+          )}
+          <ReadingControls editor={editor} composition={composition} check={check} />
+          <Glossary />
+        </>
+      )}
+    </Sheet>
+  );
+}

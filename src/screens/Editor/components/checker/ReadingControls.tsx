@@ -1,0 +1,78 @@
+import { AppText } from '../../../../components/AppText';
+import { Button } from '../../../../components/Button';
+import { Disclosure } from '../../../../components/Disclosure';
+import { Notice } from '../../../../components/Notice';
+import { Stepper } from '../../../../components/Stepper';
+import type { Composition } from '../../../../music/composition';
+import { countMatras } from '../../../../music/grid';
+import type { TihaiCheck } from '../../../../music/tihai/check';
+import { getOverrideDraft } from '../../../../music/tihai/override';
+import type { TihaiShape } from '../../../../music/tihai/reading';
+import { formatPosition } from '../../../../music/tihai/verdict';
+import { formatDuration, TICKS_PER_MATRA } from '../../../../music/time';
+import { locateGridTick } from '../../../../music/timeline';
+import type { Editor } from '../../../../services/editor/editorStore';
+
+interface ReadingControlsProps {
+  readonly editor: Editor;
+  readonly composition: Composition;
+  readonly check: TihaiCheck;
+}
+
+/** Overrides the start, P and G that the checker reads, without changing a note. */
+export function ReadingControls({ editor, composition, check }: ReadingControlsProps) {
+  const { reading, stepTicks } = getOverrideDraft(composition, check);
+  const isOverridden = reading === composition.savedReading;
+  const startText = `Matra ${formatPosition(locateGridTick(composition.sections, reading.startTick))}`;
+
+  function saveReading(changes: Partial<TihaiShape>): void {
+    editor.applyEdit(
+      { ...composition, savedReading: { ...reading, ...changes } },
+      { mergeKey: 'savedReading' },
+    );
+  }
+
+  return (
+    <Disclosure title={`Read as: ${isOverridden ? 'set by you' : 'automatic'}`}>
+      <AppText variant="detail">
+        Tell the checker where you hear the phrases. No note changes.
+      </AppText>
+      <Stepper
+        label="From"
+        value={reading.startTick}
+        valueText={startText}
+        step={stepTicks}
+        maximum={countMatras(composition.sections) * TICKS_PER_MATRA}
+        onChange={(startTick) => saveReading({ startTick })}
+      />
+      <Stepper
+        label="P"
+        value={reading.phraseTicks}
+        valueText={formatDuration(reading.phraseTicks)}
+        step={stepTicks}
+        minimum={stepTicks}
+        onChange={(phraseTicks) => saveReading({ phraseTicks })}
+      />
+      <Stepper
+        label="G"
+        value={reading.gapTicks}
+        valueText={formatDuration(reading.gapTicks)}
+        step={stepTicks}
+        onChange={(gapTicks) => saveReading({ gapTicks })}
+      />
+      {isOverridden && check.reading?.source !== 'user' && (
+        <Notice
+          tone="warning"
+          message="Read this way, one of the phrases has no notes, so the automatic reading is shown."
+        />
+      )}
+      {isOverridden && (
+        <Button
+          variant="outline"
+          label="Read automatically"
+          onPress={() => editor.applyEdit({ ...composition, savedReading: null })}
+        />
+      )}
+    </Disclosure>
+  );
+}

@@ -1,0 +1,127 @@
+import { Button } from '../../../../components/Button';
+import { Field, InlineField } from '../../../../components/Field';
+import { ListRow } from '../../../../components/ListRow';
+import { MatraStepper } from '../../../../components/MatraStepper';
+import { Notice } from '../../../../components/Notice';
+import { SegmentedControl } from '../../../../components/SegmentedControl';
+import { Stepper } from '../../../../components/Stepper';
+import { useOverlays } from '../../../../contexts/OverlayContext';
+import { useEditCommit } from '../../../../hooks/useEditCommit';
+import { LANDING_RULES, type LandingRule } from '../../../../music/composition';
+import { findLongestTaalLength } from '../../../../music/grid';
+import { formatCount } from '../../../../music/numbers';
+import { createSuccess } from '../../../../music/result';
+import { capitalizeWord } from '../../../../music/strings';
+import { findLastStrokeMove, listRepairs } from '../../../../music/tihai/repairs';
+import { stepTihai, type CheckedTihai, type Rewrite } from '../../../../music/tihai/rewrite';
+import { describeMatra, describePosition } from '../../../../music/tihai/verdict';
+import { formatDuration, type Ticks } from '../../../../music/time';
+import { locateTick } from '../../../../music/timeline';
+import type { Editor } from '../../../../services/editor/editorStore';
+
+const RULE_LABELS = { lastStroke: 'Last stroke', phraseEnd: 'Phrase end' };
+
+/** The repairs and the controls that rewrite the tihai or change how it is judged. */
+export function TihaiControls({
+  editor,
+  tihai,
+}: {
+  readonly editor: Editor;
+  readonly tihai: CheckedTihai;
+}) {
+  const { showDialog } = useOverlays();
+  const commitEdit = useEditCommit(editor);
+  const { composition, check, reading } = tihai;
+  const { passingAlternative } = check;
+  const lastStrokeMove = findLastStrokeMove(tihai);
+  const repairs = lastStrokeMove ? [lastStrokeMove] : listRepairs(tihai);
+
+  const formatters = {
+    gapTicks: formatDuration,
+    startTick: (tick: Ticks) => capitalizeWord(describePosition(locateTick(check.timeline, tick))),
+  };
+  const changeRule = (landingRule: LandingRule) =>
+    editor.applyEdit({ ...composition, landingRule });
+
+  function applyRewrite(rewrite: Rewrite): void {
+    commitEdit(createSuccess(rewrite.composition), {
+      confirmation: rewrite.droppedStrokeCount > 0 && {
+        title: `Remove ${formatCount(rewrite.droppedStrokeCount, 'stroke')}?`,
+        message: 'The rewritten tihai has no room for everything that is written here.',
+        label: 'Rewrite',
+      },
+      onApplied: () => editor.selectRange('startIndex' in check.scope ? rewrite.range : null),
+    });
+  }
+
+  function stepField(field: keyof typeof formatters, value: Ticks): void {
+    const { requested, nearest } = stepTihai(tihai, field, value > reading[field] ? 1 : -1);
+    if (requested.ok) return applyRewrite(requested.value);
+    const actions = nearest
+      ? [
+          {
+            label: `Nearest that fits: ${formatters[field](nearest.shape[field])}`,
+            onPress: () => applyRewrite(nearest),
+          },
+        ]
+      : [];
+    showDialog({ title: 'Nothing was changed', message: requested.reason, actions });
+  }
+
+  const renderStepper = (label: string, field: keyof typeof formatters) => (
+    <Stepper
+      label={label}
+      value={reading[field]}
+      valueText={formatters[field](reading[field])}
+      onChange={(value) => stepField(field, value)}
+    />
+  );
+
+  return (
+    <>
+      {/* The steppers come first, so they stay under the finger as the advice below changes. */}
+      {renderStepper('Gap', 'gapTicks')}
+      {renderStepper('Start', 'startTick')}
+      {passingAlternative && (
+        <Notice
+          message={`Counted by its ${RULE_LABELS[passingAlternative].toLowerCase()}, this tihai reaches ${describeMatra(check.landingMatra)}.`}
+          action={{ label: 'Switch', onPress: () => changeRule(passingAlternative) }}
+        />
+      )}
+      {repairs.length > 0 && (
+        <Field label={lastStrokeMove ? 'Land with a stroke' : 'Make it land'}>
+          {repairs.map(({ title, detail, rewrite }) => (
+            <ListRow
+              key={title}
+              title={title}
+              detail={detail}
+              trailing={
+                <Button
+                  variant="secondary"
+                  label="Apply"
+                  aria-label={`Apply: ${title}`}
+                  onPress={() => applyRewrite(rewrite)}
+                />
+              }
+            />
+          ))}
+        </Field>
+      )}
+      <InlineField label="Lands with">
+        <SegmentedControl
+          label="Lands with"
+          options={LANDING_RULES}
+          optionLabels={RULE_LABELS}
+          value={check.landing.rule}
+          onChange={changeRule}
+        />
+      </InlineField>
+      <MatraStepper
+        label="Lands on"
+        value={composition.landingMatra}
+        maximum={findLongestTaalLength(composition.sections)}
+        onChange={(landingMatra) => editor.applyEdit({ ...composition, landingMatra })}
+      />
+    </>
+  );
+}

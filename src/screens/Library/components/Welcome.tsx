@@ -1,0 +1,39 @@
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { createMarkArcs, TaalRing } from '../../../components/TaalRing';
+import { layout } from '../../../constants/layout';
+import { colors } from '../../../constants/theme';
+import { useAvailableModes } from '../../../hooks/useAvailableModes';
+import type { Mode } from '../../../music/composition';
+import { clampNumber } from '../../../music/numbers';
+import { getTaal } from '../../../music/taal';
+import { styles } from '../styles/LibraryScreen.styles';
+import { ModeCard } from './ModeCard';
+
+export function Welcome({ onSelectMode }: { readonly onSelectMode: (mode: Mode) => void }) {
+  const modes = useAvailableModes();
+  const ringSize = clampNumber(useWindowDimensions().height / 4, 156, 204);
+  return (
+    <ScrollView contentContainerStyle={styles.welcome}>
+      <View style={[layout.center, styles.welcomeMessage]}>
+        <TaalRing
+          size={ringSize}
+          taal={getTaal('teentaal')}
+          arcs={createMarkArcs(0)}
+          landing={{ turn: 0, color: colors.sam }}
+        >
+          <AppText variant="display" color={colors.sam} allowFontScaling={false}>
+            आमद
+          </AppText>
+        </TaalRing>
+        <AppText role="heading" variant="title" isCentered>
+          No compositions yet
+        </AppText>
+        <AppText isCentered>Choose how you would like to begin.</AppText>
+      </View>
+      {modes.map((mode) => (
+        <ModeCard key={mode} mode={mode} onPress={() => onSelectMode(mode)} />
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { CommonSheet, type CommonSheetName } from '../../components/editor/CommonSheet';
+import { EditorDock } from '../../components/editor/EditorDock';
+import { EditorToolbar } from '../../components/editor/EditorToolbar';
+import { NotationGrid } from '../../components/editor/NotationGrid';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { RecordLoader } from '../../components/RecordLoader';
+import { Screen } from '../../components/Screen';
+import { layout } from '../../constants/layout';
+import { useEditorPlayback } from '../../hooks/useEditorPlayback';
+import { usePracticeHistory } from '../../hooks/usePracticeHistory';
+import { useStoredEditor } from '../../hooks/useStoredEditor';
+import { createDefaultPlan, type PracticePlan } from '../../music/palta/practice';
+import type { ScreenProps } from '../../navigation/routes';
+import type { LibraryRecord } from '../../services/library/records';
+import { HistorySheet } from './components/HistorySheet';
+import { PatternSheet } from './components/PatternSheet';
+import { PracticePanel } from './components/PracticePanel';
+import { describePalta } from './describePalta';
+
+type SheetName = CommonSheetName | 'pattern' | 'history';
+
+interface PaltaEditorProps {
+  readonly record: LibraryRecord;
+  readonly onStartPractice: (plan: PracticePlan) => void;
+}
+
+function PaltaEditor({ record, onStartPractice }: PaltaEditorProps) {
+  const editor = useStoredEditor(record);
+  const playback = useEditorPlayback(editor);
+  const sessions = usePracticeHistory(record.id);
+  const title = useStore(editor.store, (state) => state.composition.title);
+  const subtitle = useStore(editor.store, (state) => describePalta(state.composition));
+  const isKeypadOpen = useStore(editor.store, (state) => state.isKeypadOpen);
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const [plan, setPlan] = useState(() => createDefaultPlan(record.composition.tempoBpm));
+
+  function renderSheet(name: SheetName) {
+    const onClose = () => setSheetName(null);
+    if (name === 'pattern') return <PatternSheet editor={editor} onClose={onClose} />;
+    if (name === 'history') return <HistorySheet sessions={sessions} onClose={onClose} />;
+    return <CommonSheet name={name} editor={editor} onClose={onClose} />;
+  }
+
+  return (
+    <Screen hasDock overlay={sheetName && renderSheet(sheetName)}>
+      <Header title={title} subtitle={subtitle} onPressTitle={() => setSheetName('details')}>
+        <IconButton
+          icon="share-outline"
+          label="Export"
+          testID="export-open"
+          onPress={() => setSheetName('export')}
+        />
+        <IconButton
+          icon="options-outline"
+          label="Change pattern"
+          onPress={() => setSheetName('pattern')}
+        />
+      </Header>
+      <EditorToolbar editor={editor} playback={playback}>
+        <View style={layout.fill} />
+        {isKeypadOpen ? (
+          <Button
+            variant="plain"
+            icon="checkmark"
+            label="Done editing"
+            onPress={() => editor.setKeypadOpen(false)}
+          />
+        ) : (
+          <Button
+            variant="plain"
+            icon="trending-up"
+            label="History"
+            onPress={() => setSheetName('history')}
+          />
+        )}
+      </EditorToolbar>
+      <NotationGrid editor={editor} playhead={playback.playhead} />
+      <EditorDock editor={editor} playback={playback} onOpenSheet={setSheetName}>
+        <PracticePanel
+          plan={plan}
+          lastSession={sessions.at(-1)}
+          onChange={(changes) => setPlan({ ...plan, ...changes })}
+          onStart={() => onStartPractice(plan)}
+        />
+      </EditorDock>
+    </Screen>
+  );
+}
+
+export function PaltaScreen({ navigation, route }: ScreenProps<'Palta'>) {
+  const { id } = route.params;
+  return (
+    <RecordLoader id={id}>
+      {(record) => (
+        <PaltaEditor
+          record={record}
+          onStartPractice={(plan) => navigation.navigate('Practice', { id, plan })}
+        />
+      )}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,46 @@
+import { ScrollView, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Header } from '../../components/Header';
+import { usePicker } from '../../components/pickers/usePicker';
+import { Screen } from '../../components/Screen';
+import { layout } from '../../constants/layout';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { usePaltaDraft } from '../../hooks/usePaltaDraft';
+import { createComposition, getDefaultTitle } from '../../music/composition';
+import type { ScreenProps } from '../../navigation/routes';
+import { PaltaFields } from './components/PaltaFields';
+
+/** Nothing is saved until the palta is generated. */
+export function PaltaSetupScreen({ navigation, route }: ScreenProps<'PaltaSetup'>) {
+  const { library } = useRuntime();
+  const draft = usePaltaDraft(createComposition(route.params.setup));
+  const picker = usePicker(draft, draft.update);
+
+  function savePalta(): void {
+    if (!draft.palta.ok) return;
+    const { composition } = draft.palta.value;
+    navigation.replace('Palta', {
+      id: library.addComposition({ ...composition, title: getDefaultTitle(composition) }),
+    });
+  }
+
+  return (
+    <Screen overlay={picker.sheet}>
+      <Header title="Palta Mode" subtitle="Choose a pattern to practise" />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.form}>
+        {picker.raagField}
+        {picker.taalField}
+        <PaltaFields draft={draft} />
+      </ScrollView>
+      <View style={layout.footer}>
+        <Button
+          label="Generate"
+          testID="palta-generate"
+          isProminent
+          disabled={!draft.palta.ok}
+          onPress={savePalta}
+        />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { Header } from '../../components/Header';
+import { RecordLoader } from '../../components/RecordLoader';
+import { Screen } from '../../components/Screen';
+import { useGuidedPractice } from '../../hooks/useGuidedPractice';
+import type { PracticePlan } from '../../music/palta/practice';
+import type { ScreenProps } from '../../navigation/routes';
+import type { LibraryRecord } from '../../services/library/records';
+import { SessionSummary } from './components/SessionSummary';
+import { SessionView } from './components/SessionView';
+import { describePalta } from './describePalta';
+
+interface GuidedSessionProps {
+  readonly record: LibraryRecord;
+  readonly plan: PracticePlan;
+  readonly onDone: () => void;
+}
+
+function GuidedSession({ record, plan, onDone }: GuidedSessionProps) {
+  const practice = useGuidedPractice(record, plan);
+  const { composition } = record;
+  return (
+    <Screen>
+      <Header title={composition.title} subtitle={describePalta(composition)} />
+      {practice.isFinished ? (
+        <SessionSummary compositionId={record.id} plan={plan} practice={practice} onDone={onDone} />
+      ) : (
+        <SessionView composition={composition} plan={plan} practice={practice} />
+      )}
+    </Screen>
+  );
+}
+
+export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
+  const { id, plan } = route.params;
+  return (
+    <RecordLoader id={id}>
+      {(record) => <GuidedSession record={record} plan={plan} onDone={() => navigation.goBack()} />}
+    </RecordLoader>
+  );
+}

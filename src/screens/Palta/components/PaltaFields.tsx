@@ -1,0 +1,78 @@
+import { Field } from '../../../components/Field';
+import { NotationPreview } from '../../../components/notation/NotationPreview';
+import { Notice } from '../../../components/Notice';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Stepper } from '../../../components/Stepper';
+import type { PaltaDraft } from '../../../hooks/usePaltaDraft';
+import { PALTA_DIRECTIONS } from '../../../music/composition';
+import { formatCount } from '../../../music/numbers';
+import {
+  findExactTaal,
+  MAX_GROUPING,
+  MIN_GROUPING,
+  type Palta,
+} from '../../../music/palta/generate';
+import { getTaal } from '../../../music/taal';
+import { SeedField } from './SeedField';
+
+const DIRECTION_LABELS = { asc: 'Ascending', desc: 'Descending', both: 'Both' };
+
+function PaltaPreview({
+  palta,
+  onSelectTaal,
+}: {
+  readonly palta: Palta;
+  readonly onSelectTaal: (taalId: string) => void;
+}) {
+  const { composition, matraCount, remarks } = palta;
+  const needsPadding = matraCount % getTaal(composition.taalId).matras !== 0;
+  const exactTaal = needsPadding ? findExactTaal(matraCount) : undefined;
+  return (
+    <Field label={`Preview · ${formatCount(matraCount, 'matra')}`}>
+      {remarks.map((remark) => (
+        <Notice key={remark} message={remark} />
+      ))}
+      {exactTaal && (
+        <Notice
+          message={`It fills ${exactTaal.name} exactly, with no rests.`}
+          action={{ label: 'Use it', onPress: () => onSelectTaal(exactTaal.id) }}
+        />
+      )}
+      <NotationPreview composition={composition} maxMatraCount={32} />
+    </Field>
+  );
+}
+
+export function PaltaFields({ draft }: { readonly draft: PaltaDraft }) {
+  const { palta, update } = draft;
+  return (
+    <>
+      <SeedField
+        raagId={draft.raagId}
+        text={draft.seedText}
+        seed={draft.seed}
+        error={palta.ok ? null : palta.reason}
+        onChangeText={(seedText) => update({ seedText })}
+      />
+      <SegmentedControl
+        label="Direction"
+        options={PALTA_DIRECTIONS}
+        optionLabels={DIRECTION_LABELS}
+        value={draft.direction}
+        onChange={(direction) => update({ direction })}
+        testIDPrefix="palta"
+      />
+      <Stepper
+        label="Grouping"
+        value={draft.grouping}
+        valueText={`${draft.grouping} a matra`}
+        minimum={MIN_GROUPING}
+        maximum={MAX_GROUPING}
+        onChange={(chosenGrouping) => update({ chosenGrouping })}
+      />
+      {palta.ok && (
+        <PaltaPreview palta={palta.value} onSelectTaal={(taalId) => update({ taalId })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { Button } from '../../../components/Button';
+import { Dock } from '../../../components/Dock';
+import { InlineField } from '../../../components/Field';
+import { Notice } from '../../../components/Notice';
+import { Stepper } from '../../../components/Stepper';
+import { TempoField } from '../../../components/TempoField';
+import { Toggle } from '../../../components/Toggle';
+import {
+  createResumePlan,
+  findPlanProblem,
+  MAX_LOOP_COUNT,
+  MAX_STEP_BPM,
+  type PracticePlan,
+} from '../../../music/palta/practice';
+import type { PracticeSession } from '../../../services/library/sessions';
+
+interface PracticePanelProps {
+  readonly plan: PracticePlan;
+  readonly lastSession: PracticeSession | undefined;
+  readonly onChange: (changes: Partial<PracticePlan>) => void;
+  readonly onStart: () => void;
+}
+
+export function PracticePanel({ plan, lastSession, onChange, onStart }: PracticePanelProps) {
+  const problem = findPlanProblem(plan);
+  const resumePlan = lastSession && createResumePlan(lastSession.endBpm, lastSession.stepBpm);
+  const footer = (
+    <>
+      {problem !== null && <Notice tone="warning" message={problem} />}
+      <Button
+        label="Start practice"
+        icon="play"
+        isProminent
+        disabled={problem !== null}
+        onPress={onStart}
+      />
+    </>
+  );
+  return (
+    <Dock footer={footer}>
+      {resumePlan && resumePlan.startBpm !== plan.startBpm && (
+        <Notice
+          message={`Last time you reached ${lastSession.endBpm} BPM.`}
+          action={{
+            label: `Resume at ${resumePlan.startBpm}`,
+            onPress: () => onChange(resumePlan),
+          }}
+        />
+      )}
+      <TempoField
+        label="Start tempo"
+        tempoBpm={plan.startBpm}
+        onChange={(startBpm) => onChange({ startBpm })}
+      />
+      <TempoField
+        label="Target tempo"
+        tempoBpm={plan.targetBpm}
+        onChange={(targetBpm) => onChange({ targetBpm })}
+      />
+      <Stepper
+        label="Step"
+        value={plan.stepBpm}
+        valueText={`+${plan.stepBpm} BPM`}
+        minimum={1}
+        maximum={MAX_STEP_BPM}
+        onChange={(stepBpm) => onChange({ stepBpm })}
+      />
+      <Stepper
+        label="Loops"
+        value={plan.loopCount}
+        minimum={1}
+        maximum={MAX_LOOP_COUNT}
+        onChange={(loopCount) => onChange({ loopCount })}
+      />
+      <InlineField label="Metronome">
+        <Toggle
+          label="Metronome"
+          value={plan.hasMetronome}
+          onChange={(hasMetronome) => onChange({ hasMetronome })}
+        />
+      </InlineField>
+    </Dock>
+  );
+}

@@ -1,0 +1,89 @@
+import { memo, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { NotationGrid } from '../../../components/editor/NotationGrid';
+import { StatTile } from '../../../components/StatTile';
+import { layout } from '../../../constants/layout';
+import type { GuidedPractice } from '../../../hooks/useGuidedPractice';
+import type { Playhead } from '../../../hooks/usePlayback';
+import type { Composition } from '../../../music/composition';
+import { clampNumber } from '../../../music/numbers';
+import { getPracticeGuidance, type PracticePlan } from '../../../music/palta/practice';
+import { getTaal } from '../../../music/taal';
+import { formatElapsed } from '../../../services/dates';
+import { createEditor } from '../../../services/editor/editorStore';
+import { styles } from '../styles/PracticeScreen.styles';
+import { TempoRing } from './TempoRing';
+import { TempoSteps } from './TempoSteps';
+
+interface SessionViewProps {
+  readonly composition: Composition;
+  readonly plan: PracticePlan;
+  readonly practice: GuidedPractice;
+}
+
+const ReadOnlyGrid = memo(function ReadOnlyGrid({
+  composition,
+  playhead,
+}: {
+  readonly composition: Composition;
+  readonly playhead: Playhead;
+}) {
+  const [editor] = useState(() => createEditor(composition));
+  return <NotationGrid editor={editor} playhead={playhead} isReadOnly />;
+});
+
+export function SessionView({ composition, plan, practice }: SessionViewProps) {
+  const { tempos, stepIndex, playhead } = practice;
+  const ringSize = clampNumber(useWindowDimensions().height - 500, 168, 256);
+  const guidance = getPracticeGuidance(composition, stepIndex, stepIndex === tempos.length - 2);
+  return (
+    <>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.session}>
+        <View style={styles.notation}>
+          <ReadOnlyGrid composition={composition} playhead={playhead} />
+        </View>
+        <View style={[layout.footer, styles.progress]}>
+          <View style={layout.center}>
+            <TempoRing
+              size={ringSize}
+              taal={getTaal(composition.taalId)}
+              playhead={playhead}
+              tempoBpm={practice.tempoBpm}
+              caption={`BPM · Loop ${practice.attemptNumber}`}
+            />
+          </View>
+          <TempoSteps tempos={tempos} currentIndex={stepIndex} />
+          <View style={layout.stretchRow}>
+            <StatTile label="Step" value={`+${plan.stepBpm}`} />
+            <StatTile label="Target" value={plan.targetBpm} />
+            <StatTile label="Time" value={formatElapsed(practice.durationSec)} />
+          </View>
+        </View>
+      </ScrollView>
+      <View style={layout.footer}>
+        <AppText isCentered aria-live="polite" variant={practice.isPlaying ? 'body' : 'strong'}>
+          {practice.isPlaying ? guidance : 'Was that clean?'}
+        </AppText>
+        <View style={layout.stretchRow}>
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label="Again"
+            onPress={practice.repeatLoop}
+            style={styles.againButton}
+          />
+          <Button
+            icon="checkmark"
+            label="Clean loop"
+            isProminent
+            onPress={practice.confirmCleanLoop}
+            style={styles.cleanButton}
+          />
+        </View>
+        <Button variant="plain" label="End session" onPress={practice.finish} />
+      </View>
+    </>
+  );
+}

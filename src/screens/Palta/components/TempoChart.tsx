@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
+import { fonts } from '../../../constants/fonts';
+import { colors } from '../../../constants/theme';
+import { getItemAt } from '../../../music/arrays';
+import { formatDay } from '../../../services/dates';
+import type { PracticeSession } from '../../../services/library/sessions';
+
+const HEIGHT = 132;
+const PLOT = { left: 36, right: 8, top: 10, bottom: 104 };
+const MAX_POINT_COUNT = 30;
+const LABEL_PROPS = { fontFamily: fonts.regular, fontSize: 11, fill: colors.quietText };
+
+/** The tempo reached in each recent session. `sessions` is oldest first and not empty. */
+export function TempoChart({ sessions }: { readonly sessions: readonly PracticeSession[] }) {
+  const [width, setWidth] = useState(0);
+  const recent = sessions.slice(-MAX_POINT_COUNT);
+  const minBpm = Math.min(...recent.map((session) => session.startBpm));
+  const maxBpm = Math.max(minBpm + 10, ...recent.map((session) => session.endBpm));
+  const right = width - PLOT.right;
+  const getY = (tempoBpm: number) =>
+    PLOT.bottom - ((tempoBpm - minBpm) / (maxBpm - minBpm)) * (PLOT.bottom - PLOT.top);
+  // The line begins at the first session's start tempo, so one session already shows a climb.
+  const tempos = [getItemAt(recent, 0).startBpm, ...recent.map((session) => session.endBpm)];
+  const points = tempos.map((tempoBpm, index) => ({
+    cx: PLOT.left + ((right - PLOT.left) * index) / recent.length,
+    cy: getY(tempoBpm),
+  }));
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Tempo over time: ${tempos.join(', ')} BPM`}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <Svg width={width} height={HEIGHT}>
+        {[minBpm, maxBpm].map((tempoBpm) => (
+          <G key={tempoBpm}>
+            <Line
+              x1={PLOT.left}
+              x2={right}
+              y1={getY(tempoBpm)}
+              y2={getY(tempoBpm)}
+              stroke={colors.controlBorder}
+            />
+            <SvgText {...LABEL_PROPS} x={PLOT.left - 10} y={getY(tempoBpm) + 4} textAnchor="end">
+              {tempoBpm}
+            </SvgText>
+          </G>
+        ))}
+        <Polyline
+          points={points.map(({ cx, cy }) => `${cx},${cy}`).join(' ')}
+          stroke={colors.palta}
+          strokeWidth={2.5}
+          strokeLinejoin="round"
+          fill="none"
+        />
+        {points.slice(1).map((point, index) => (
+          <Circle key={index} {...point} r={4} fill={colors.sam} />
+        ))}
+        <SvgText {...LABEL_PROPS} x={PLOT.left} y={HEIGHT - 6}>
+          {formatDay(getItemAt(recent, 0).startedAt)}
+        </SvgText>
+        <SvgText {...LABEL_PROPS} x={right} y={HEIGHT - 6} textAnchor="end">
+          {formatDay(getItemAt(recent, -1).startedAt)}
+        </SvgText>
+      </Svg>
+    </View>
+  );
+}

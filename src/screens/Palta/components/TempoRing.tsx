@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedProps,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
+import Svg, { Circle } from 'react-native-svg';
+import { AppText } from '../../../components/AppText';
+import { measureRing, TaalRing } from '../../../components/TaalRing';
+import { colors, radii } from '../../../constants/theme';
+import type { Playhead } from '../../../hooks/usePlayback';
+import type { Taal } from '../../../music/taal';
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+const DOT_SIZE = 18;
+
+interface TempoRingProps {
+  readonly size: number;
+  readonly taal: Taal;
+  readonly playhead: Playhead;
+  readonly tempoBpm: number;
+  readonly caption: string;
+}
+
+/** The tempo, inside a ring that fills through each avartan without rendering React. */
+export function TempoRing({ size, taal, playhead, tempoBpm, caption }: TempoRingProps) {
+  const { radius, strokeWidth } = measureRing(size, true);
+  const { matras } = taal;
+  const circumference = 2 * Math.PI * radius;
+  const turn = useDerivedValue(() => ((playhead.get() ?? 0) % matras) / matras);
+  const arcProps = useAnimatedProps(() => ({ strokeDashoffset: circumference * (1 - turn.get()) }));
+  const handStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${360 * turn.get()}deg` }] }));
+
+  return (
+    <TaalRing size={size} taal={taal}>
+      <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
+        <AnimatedCircle
+          animatedProps={arcProps}
+          cx={size / 2}
+          cy={size / 2}
+          r={radius}
+          transform={`rotate(-90 ${size / 2} ${size / 2})`}
+          stroke={colors.accentText}
+          strokeWidth={strokeWidth}
+          strokeDasharray={circumference}
+          strokeLinecap="round"
+          fill="none"
+        />
+      </Svg>
+      <Animated.View style={[styles.hand, { height: 2 * radius + DOT_SIZE }, handStyle]}>
+        <View style={styles.dot} />
+      </Animated.View>
+      <AppText variant="hero" allowFontScaling={false} aria-live="polite" testID="practice-tempo">
+        {tempoBpm}
+      </AppText>
+      <AppText variant="label" allowFontScaling={false}>
+        {caption}
+      </AppText>
+    </TaalRing>
+  );
+}
+
+const styles = StyleSheet.create({
+  hand: { position: 'absolute' },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radii.round,
+    backgroundColor: colors.text,
+  },
+});

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../components/AppText';
+import { CustomBolsField } from '../../components/CustomBolsField';
+import { Header } from '../../components/Header';
+import { LayaTempoFields } from '../../components/LayaTempoFields';
+import { ListRow } from '../../components/ListRow';
+import { TaalField } from '../../components/pickers/PickerFields';
+import { PickerSheet } from '../../components/pickers/PickerSheet';
+import { Screen } from '../../components/Screen';
+import { AccompanimentChips, ScriptControl, TonicStepper } from '../../components/SettingControls';
+import { Toggle } from '../../components/Toggle';
+import { layout } from '../../constants/layout';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { ScriptSample } from './components/ScriptSample';
+import { SettingsGroup } from './components/SettingsGroup';
+
+export function SettingsScreen() {
+  const { settings, services } = useRuntime();
+  const values = useStore(settings.store);
+  const [isPickingTaal, setIsPickingTaal] = useState(false);
+
+  const renderSwitchRow = (
+    key: 'aiEnabled' | 'crashReportsEnabled',
+    title: string,
+    detail: string,
+  ) => (
+    <ListRow
+      title={title}
+      detail={detail}
+      trailing={
+        <Toggle
+          label={title}
+          value={values[key]}
+          onChange={(value) => settings.update({ [key]: value })}
+        />
+      }
+    />
+  );
+
+  const taalPicker = isPickingTaal && (
+    <PickerSheet
+      field="taalId"
+      selectedId={values.defaultTaalId}
+      onSelect={(defaultTaalId) => settings.update({ defaultTaalId })}
+      onClose={() => setIsPickingTaal(false)}
+    />
+  );
+
+  return (
+    <Screen overlay={taalPicker}>
+      <Header title="Settings" />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.form}>
+        <SettingsGroup icon="language-outline" title="Notation script">
+          <ScriptControl />
+          <ScriptSample />
+        </SettingsGroup>
+        <SettingsGroup icon="add-circle-outline" title="New compositions">
+          <TaalField taalId={values.defaultTaalId} onPress={() => setIsPickingTaal(true)} />
+          <LayaTempoFields
+            laya={values.defaultLaya}
+            tempoBpm={values.defaultTempoBpm}
+            onChange={({ laya, tempoBpm }) =>
+              settings.update({ defaultLaya: laya, defaultTempoBpm: tempoBpm })
+            }
+          />
+        </SettingsGroup>
+        <SettingsGroup icon="volume-medium-outline" title="Sound">
+          <TonicStepper />
+          <AccompanimentChips />
+        </SettingsGroup>
+        <SettingsGroup icon="keypad-outline" title="Custom bols">
+          <CustomBolsField />
+        </SettingsGroup>
+        <SettingsGroup icon="lock-closed-outline" title="Privacy">
+          <AppText>
+            Your library stays on this device. There are no accounts and no analytics, so export
+            what you want to keep elsewhere.
+          </AppText>
+          {renderSwitchRow(
+            'aiEnabled',
+            'AI Mode',
+            'Sends only the raag, taal, type, laya and your hint, when you tap Suggest.',
+          )}
+          {services.crashSink &&
+            renderSwitchRow(
+              'crashReportsEnabled',
+              'Crash reports',
+              'Sends where the app failed, never your music.',
+            )}
+        </SettingsGroup>
+        <AppText variant="caption" isCentered>
+          Aamad {services.appVersion}
+        </AppText>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import { format } from 'date-fns/format';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { useState } from 'react';
+import { Keyboard, ScrollView } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { layout } from '../../constants/layout';
+import { colors, spacing } from '../../constants/theme';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useSuggestions } from '../../hooks/useSuggestions';
+import { describeSetup, type Composition } from '../../music/composition';
+import type { ScreenProps } from '../../navigation/routes';
+import { MAX_REQUESTS_PER_HOUR } from '../../services/suggestionQuota';
+import { HintField } from './components/HintField';
+import { SetupSheet } from './components/SetupSheet';
+import { SuggestionCard } from './components/SuggestionCard';
+
+function describeQuota(blockedUntil: number): string {
+  const time = format(roundToNearestMinutes(blockedUntil, { roundingMethod: 'ceil' }), 'p');
+  return `You have used this hour’s ${MAX_REQUESTS_PER_HOUR} requests. The next is free at ${time}.`;
+}
+
+export function SuggestScreen({ navigation, route }: ScreenProps<'Suggest'>) {
+  const { library } = useRuntime();
+  const [setup, setSetup] = useState(route.params.setup);
+  const [hint, setHint] = useState('');
+  const [isSetupOpen, setIsSetupOpen] = useState(false);
+  const { isOnline, status, suggestions, blockedUntil, requestSuggestions, discardSuggestion } =
+    useSuggestions();
+
+  function submitRequest(): void {
+    Keyboard.dismiss();
+    void requestSuggestions(setup, hint);
+  }
+
+  function openInEditor(composition: Composition): void {
+    navigation.navigate('Editor', {
+      id: library.addComposition({ ...composition, mode: 'expert' }),
+    });
+  }
+
+  return (
+    <Screen
+      overlay={
+        isSetupOpen && (
+          <SetupSheet
+            setup={setup}
+            onChange={(changes) => setSetup({ ...setup, ...changes })}
+            onClose={() => setIsSetupOpen(false)}
+          />
+        )
+      }
+    >
+      <Header title="AI Mode" subtitle={describeSetup(setup)}>
+        <IconButton
+          icon="options-outline"
+          label="Change raag, taal or type"
+          onPress={() => setIsSetupOpen(true)}
+        />
+      </Header>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[layout.form, { paddingHorizontal: spacing.notation }]}
+      >
+        <HintField type={setup.type} hint={hint} onChange={setHint} />
+        <Button
+          variant="ai"
+          icon={isOnline ? 'sparkles' : 'cloud-offline-outline'}
+          label={isOnline ? 'Suggest' : 'Suggestions need a connection'}
+          isProminent
+          isBusy={status === 'loading'}
+          disabled={!isOnline || blockedUntil !== null}
+          onPress={submitRequest}
+        />
+        {blockedUntil !== null && <Notice tone="warning" message={describeQuota(blockedUntil)} />}
+        {status === 'error' && <Notice tone="fail" message="Couldn't get suggestions, try again" />}
+        {status === 'noneValid' && (
+          <Notice tone="warning" message="No valid suggestions; try another hint" />
+        )}
+        {suggestions.map((suggestion) => (
+          <SuggestionCard
+            key={suggestion.key}
+            suggestion={suggestion}
+            onUse={() => openInEditor(suggestion.composition)}
+            onDiscard={() => discardSuggestion(suggestion.key)}
+          />
+        ))}
+        {suggestions.length === 0 && (
+          <EmptyState
+            icon="sparkles"
+            color={colors.aiText}
+            title={status === 'loading' ? 'Composing…' : 'Three ideas at a time'}
+            message="Each is checked before you see it. Only the raag, taal, type, laya and your hint are sent."
+          />
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}
