@@ -11,9 +11,11 @@ import { commonServices } from '../src/services/device/commonServices';
 import { deviceFiles } from '../src/services/device/files';
 import { browserAudio } from './browser/audio';
 import { browserFiles } from './browser/files';
+import { enforceScrollLock } from './browser/scrollLock';
 import { noOpCrashSink } from './noOpCrashSink';
 
 const isBrowser = Platform.OS === 'web';
+if (isBrowser) enforceScrollLock();
 
 // The suggestion server runs on the computer that serves the bundle.
 const serverHostname = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];

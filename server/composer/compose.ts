@@ -20,7 +20,7 @@ import { draftSurmalikas } from './surmalikaDrafts';
 import { draftTihais } from './tihaiDrafts';
 
 // Less than any missed preference, so variety never overrides the hint.
-const SIMILARITY_COST = 3;
+const SIMILARITY_COST = 1.5;
 
 /** Runs the app's own checks. P and G are reported as its checker reads them. */
 function finishDraft(draft: Draft, setup: CompositionSetup, hint: ParsedHint): Candidate | null {
@@ -63,7 +63,7 @@ function selectCandidates(
       ).length;
       return {
         ...draft,
-        cost: draft.cost + (SIMILARITY_COST * sharedKeyCount) / candidates.length,
+        cost: draft.cost + SIMILARITY_COST * sharedKeyCount,
       };
     });
     remaining = sortByCost(penalised, hint.preferences);

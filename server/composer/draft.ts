@@ -26,7 +26,7 @@ export interface Draft {
   readonly traits: Traits;
   /** Lower is more musical. Does not include missed preferences. */
   readonly cost: number;
-  /** Drafts that share any of these are too alike to be offered together. */
+  /** Each key shared with an already chosen draft counts against this one. */
   readonly similarityKeys: readonly string[];
   /** Returns null if the checker read something other than what was intended. */
   readonly explain: (check: TihaiCheck | null) => string[] | null;

@@ -105,6 +105,8 @@ export function composeSwaraNotes(
     ? 'Your phrase'
     : `A ${direction ?? 'circling'} phrase that ${source}, and`;
   const monotonyCost = 2 * (1 - new Set(melody.map(getPitch)).size / Math.min(melody.length, 6));
+  // Without a gap, a wide leap back to the first note is hard to sing.
+  const leapCost = plan.placement.gapTicks === 0 ? 0.2 * Math.max(0, Math.abs(travel) - 7) : 0;
   return {
     leadIn,
     phrase,
@@ -116,7 +118,8 @@ export function composeSwaraNotes(
     },
     cost:
       2 * rateMelody(model, [...leadIn, ...melody]) +
-      Math.max(0, monotonyCost) -
+      Math.max(0, monotonyCost) +
+      leapCost -
       (quote.length > 0 ? 0.4 : 0),
     description: `${subject} brings ${describeRole(raag, landing)} to sam.`,
   };

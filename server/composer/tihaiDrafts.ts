@@ -66,6 +66,7 @@ function createDraft(plan: TihaiPlan, notes: TihaiNotes, { preferences }: Compos
     traits: { ...plan.traits, ...notes.traits, phrase: preferences.phrase },
     cost: plan.cost + notes.cost,
     similarityKeys: [
+      `form:${placement.gapTicks === 0}`,
       `rhythm:${division}:${plan.unitCount}:${placement.gapTicks}:${placement.outerGapTicks}`,
       ...(preferences.phrase ? [] : [`ending:${notes.phrase.slice(-3).map(formatToken).join()}`]),
     ],

@@ -44,7 +44,7 @@ export function Dock({ children, footer, collapse }: DockProps) {
 }
 
 const styles = StyleSheet.create({
-  dock: { maxHeight: '60%' },
+  dock: { maxHeight: '64%' },
   withoutGrabber: { paddingTop: spacing.medium },
   content: { paddingHorizontal: spacing.notation, gap: spacing.small },
   footer: { paddingTop: spacing.small },

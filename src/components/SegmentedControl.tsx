@@ -14,13 +14,15 @@ interface SegmentedControlProps<Value extends string | number> {
   readonly optionLabels?: Readonly<Record<Value, string>>;
   /** Each segment's testID is `${testIDPrefix}-${option}`. */
   readonly testIDPrefix?: string;
+  /** Sizes the segments to their labels instead of sharing the width equally. */
+  readonly isCompact?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 export function SegmentedControl<Value extends string | number>(
   props: SegmentedControlProps<Value>,
 ) {
-  const { label, options, value, onChange, optionLabels, testIDPrefix, style } = props;
+  const { label, options, value, onChange, optionLabels, testIDPrefix, isCompact, style } = props;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => (
@@ -30,11 +32,20 @@ export function SegmentedControl<Value extends string | number>(
           aria-checked={option === value}
           testID={testIDPrefix && `${testIDPrefix}-${option}`}
           onPress={() => onChange(option)}
-          style={styles.target}
+          style={[styles.target, !isCompact && layout.fill]}
         >
-          <View style={[layout.center, styles.segment, option === value && styles.selected]}>
+          <View
+            style={[
+              layout.center,
+              styles.segment,
+              isCompact && styles.compact,
+              option === value && styles.selected,
+            ]}
+          >
             <AppText
               variant="control"
+              numberOfLines={1}
+              adjustsFontSizeToFit
               isCentered
               color={option === value ? colors.onAccent : colors.secondaryText}
             >
@@ -50,11 +61,12 @@ export function SegmentedControl<Value extends string | number>(
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     borderRadius: radii.key,
     backgroundColor: colors.control,
   },
-  target: { flexGrow: 1, minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, padding: 3 },
-  segment: { flexGrow: 1, paddingHorizontal: spacing.small, borderRadius: radii.key - 2 },
+  target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, padding: 3 },
+  segment: { flexGrow: 1, borderRadius: radii.key - 2 },
+  compact: { paddingHorizontal: spacing.small },
   selected: { backgroundColor: colors.accent },
 });

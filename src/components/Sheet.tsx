@@ -70,6 +70,7 @@ export function Sheet({
         accessibilityLabel={null}
         enablePanDownToClose={canSwipeClosed}
         enableOverDrag={false}
+        overDragResistanceFactor={0}
         enableContentPanningGesture={false}
         animationConfigs={ANIMATION}
         backgroundComponent={null}

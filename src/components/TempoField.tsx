@@ -6,6 +6,9 @@ import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../music/limits';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+// The slider stops on round tempos; the buttons reach those in between.
+const SLIDER_STEP_BPM = 5;
+
 interface TempoFieldProps {
   readonly label?: string;
   readonly tempoBpm: number;
@@ -32,7 +35,7 @@ export function TempoField({ label = 'Tempo', tempoBpm, onChange }: TempoFieldPr
           aria-label={label}
           aria-valuenow={tempoBpm}
           value={tempoBpm}
-          step={1}
+          step={SLIDER_STEP_BPM}
           minimumValue={MIN_TEMPO_BPM}
           maximumValue={MAX_TEMPO_BPM}
           onValueChange={(value) => onChange(Math.round(value))}

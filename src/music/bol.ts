@@ -29,3 +29,8 @@ export function isValidBol(value: string): boolean {
 export function findCompoundStrokes(unit: Unit): readonly BolUnit[] | undefined {
   return COMPOUND_STROKES.get(unit.value);
 }
+
+/** The ta of kita and tita is a different, closed stroke (ट) from the ringing ta (ता). */
+export function isClosedTa(bol: string, previousBol: string | null | undefined): boolean {
+  return bol === 'ta' && (previousBol === 'ki' || previousBol === 'ti');
+}

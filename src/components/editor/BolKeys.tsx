@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSetting } from '../../hooks/useSetting';
 import { chunkItems } from '../../music/arrays';
 import { PRIMARY_BOLS, SECONDARY_BOLS } from '../../music/bol';
@@ -8,6 +8,7 @@ import { KEY_GAP, KEY_HEIGHT, KeyRow, KeyRows, UnitKey } from './Key';
 // Dha ends most phrases, so it is on both pages.
 const SECOND_PAGE_BOLS = ['dha', ...SECONDARY_BOLS];
 const SEVEN_KEY_WINDOW_WIDTH = 370;
+const SHORT_WINDOW_HEIGHT = 700;
 
 export function BolKeys({
   isSecondPage,
@@ -17,12 +18,15 @@ export function BolKeys({
   readonly onPress: (unit: Unit) => void;
 }) {
   const [customBols] = useSetting('customBols');
-  const columnCount = useWindowDimensions().width < SEVEN_KEY_WINDOW_WIDTH ? 5 : 7;
+  const { width, height } = useWindowDimensions();
+  // A partly visible row shows that the page scrolls.
+  const maxHeight = (height < SHORT_WINDOW_HEIGHT ? 2.3 : 3.4) * (KEY_HEIGHT + KEY_GAP);
+  const columnCount = width < SEVEN_KEY_WINDOW_WIDTH ? 5 : 7;
   const rows = isSecondPage
     ? [...chunkItems(SECOND_PAGE_BOLS, columnCount), ...chunkItems(customBols, 3)]
     : chunkItems(PRIMARY_BOLS, 4);
   return (
-    <ScrollView nestedScrollEnabled alwaysBounceVertical={false} style={styles.page}>
+    <ScrollView nestedScrollEnabled alwaysBounceVertical={false} style={{ maxHeight }}>
       <KeyRows>
         {rows.map((row) => (
           <KeyRow key={row.join()}>
@@ -35,6 +39,3 @@ export function BolKeys({
     </ScrollView>
   );
 }
-
-// Half a row shows that the page scrolls.
-const styles = StyleSheet.create({ page: { maxHeight: 3.5 * (KEY_HEIGHT + KEY_GAP) } });

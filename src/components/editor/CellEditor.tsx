@@ -89,6 +89,7 @@ export const CellEditor = memo(function CellEditor({
         {allowsBols && (
           <SegmentedControl
             label="Keypad"
+            isCompact
             options={NOTATION_KINDS}
             value={kind}
             onChange={editor.setKeypadKind}

@@ -73,7 +73,7 @@ export const NotationRow = memo(function NotationRow({
 }: NotationRowProps) {
   return (
     <View style={[styles.row, { top, height: row.height }]}>
-      {row.columns.map(({ x, width, matraIndex, matraNumber, marker, cells, followsBol }) => (
+      {row.columns.map(({ x, width, matraIndex, matraNumber, marker, cells, previousBols }) => (
         <Fragment key={matraIndex}>
           <ColumnFrame
             x={x}
@@ -95,7 +95,7 @@ export const NotationRow = memo(function NotationRow({
                 y={row.cellsTop + layerIndex * row.layerHeight}
                 width={width}
                 height={row.layerHeight}
-                followsBol={followsBol[layerIndex] ?? false}
+                previousBol={previousBols[layerIndex] ?? null}
                 isProportional={cells.length > 1}
                 taal={row.taal}
                 raag={raag}

@@ -1,4 +1,5 @@
 import { chunkItems, getItemAt } from '../arrays';
+import type { BolContext } from '../bolScript';
 import { containsBol, type Cell } from '../composition';
 import { clampNumber, sumNumbers } from '../numbers';
 import { isSoundUnit, type Unit } from '../unit';
@@ -30,7 +31,7 @@ export interface CellLayout {
 export interface CellSlot {
   readonly units: readonly Unit[];
   readonly width: number;
-  readonly followsBol: boolean;
+  readonly previousBol: string | null;
   /** Spaces the units by time, so that layers with different divisions line up. */
   readonly isProportional: boolean;
 }
@@ -57,7 +58,10 @@ function getPreferredFontSize(units: readonly Unit[], style: CellStyle): number 
 /** The width of each unit with its spacing, in em. */
 function measureUnits(units: readonly Unit[], script: Script): number[] {
   const spacing = containsBol(units) || script === 'devanagari' ? 0.12 : 0.03;
-  return units.map((unit) => measureText(formatGlyph(unit, script)) + spacing);
+  return units.map((unit, index) => {
+ const context = { previousBol: units[index - 1]?.value, nextValue: units[index + 1]?.value };
+ return measureText(formatGlyph(unit, script, context)) + spacing;
+});
 }
 
 export function measureCell(cell: Cell, style: CellStyle): WidthRange {
@@ -95,10 +99,10 @@ function measureEqualSlot(unitWidths: readonly number[]): number {
 
 function placeGlyph(
   unit: Unit,
-  { script, fontSize, followsBol }: { script: Script; fontSize: number; followsBol: boolean },
+  { script, fontSize, context }: { script: Script; fontSize: number; context?: BolContext },
   { centerX, baselineY }: Pick<PlacedGlyph, 'centerX' | 'baselineY'>,
 ): PlacedGlyph {
-  const text = formatGlyph(unit, script, followsBol);
+  const text = formatGlyph(unit, script, context);
   const marks = listGlyphMarks(unit, script, fontSize).map((mark) => ({
     ...mark,
     x: mark.x + centerX,
@@ -114,7 +118,7 @@ export function layOutGlyph(unit: Unit, script: Script, fontSize: number) {
     baselineY: 1.24 * fontSize,
   };
   return {
-    glyph: placeGlyph(unit, { script, fontSize, followsBol: false }, origin),
+    glyph: placeGlyph(unit, { script, fontSize }, origin),
     height: 1.76 * fontSize,
   };
 }
@@ -135,7 +139,7 @@ export function layOutCell(slot: CellSlot, style: CellStyle): CellLayout {
   );
 
   const glyphs: PlacedGlyph[] = [];
-  let { followsBol } = slot;
+  let { previousBol } = slot;
   lines.forEach((line, lineIndex) => {
     const slotWidths = line.map((unitWidth) =>
       isProportional ? innerWidth / line.length : unitWidth * fontSize,
@@ -144,9 +148,10 @@ export function layOutCell(slot: CellSlot, style: CellStyle): CellLayout {
     let x = (width - sumNumbers(slotWidths)) / 2;
     for (const slotWidth of slotWidths) {
       const unit = getItemAt(units, glyphs.length);
-      if (isSoundUnit(unit)) followsBol = unit.kind === 'bol';
+      const context = { previousBol, nextValue: units[glyphs.length + 1]?.value };
       const origin = { centerX: x + slotWidth / 2, baselineY };
-      glyphs.push(placeGlyph(unit, { script, fontSize, followsBol }, origin));
+      glyphs.push(placeGlyph(unit, { script, fontSize, context }, origin));
+      if (isSoundUnit(unit)) previousBol = unit.kind === 'bol' ? unit.value : null;
       x += slotWidth;
     }
   });

@@ -1,4 +1,4 @@
-import { formatBolInDevanagari } from '../bolScript';
+import { formatBolInDevanagari, type BolContext } from '../bolScript';
 import advanceWidths from '../data/advanceWidths.json';
 import { capitalizeWord, containsDevanagari } from '../strings';
 import { SWARA_INFO } from '../swara';
@@ -31,15 +31,15 @@ export function getBaselineOffset(text: string): number {
 }
 
 /** In Devanagari a sustain is an avagraha after a bol and a dash otherwise. */
-export function formatGlyph(unit: Unit, script: Script, followsBol = false): string {
+export function formatGlyph(unit: Unit, script: Script, context: BolContext = {}): string {
   const isDevanagari = script === 'devanagari';
   switch (unit.kind) {
     case 'swara':
       return isDevanagari ? SWARA_INFO[unit.value].devanagari : unit.value;
     case 'bol':
-      return isDevanagari ? formatBolInDevanagari(unit.value) : capitalizeWord(unit.value);
+      return isDevanagari ? formatBolInDevanagari(unit.value, context) : capitalizeWord(unit.value);
     case 'sustain':
-      return isDevanagari && followsBol ? 'ऽ' : '–';
+      return isDevanagari && context.previousBol ? 'ऽ' : '–';
     case 'rest':
       return ',';
   }

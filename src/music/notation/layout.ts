@@ -11,6 +11,8 @@ import { breakRows, distributeWidths } from './rowBreaks';
 export interface LayoutOptions extends CellStyle {
   readonly width: number;
   readonly minColumnWidth: number;
+  /** Shrinks the notes, down to `minFontSize`, if that fits an avartan in one row. */
+  readonly prefersSingleRow?: boolean;
   /** The space reserved above each section. */
   readonly headingHeight: number;
   /** Lays out only from the vibhag of `startIndex` to `endIndex`. */
@@ -25,8 +27,8 @@ export interface Column {
   readonly width: number;
   /** One per layer. */
   readonly cells: readonly Cell[];
-  /** Per layer, whether the last stroke before this matra is a bol. */
-  readonly followsBol: readonly boolean[];
+  /** Per layer, the last stroke before this matra if it is a bol. */
+  readonly previousBols: readonly (string | null)[];
 }
 
 export interface Row {
@@ -59,13 +61,13 @@ interface Avartan {
   readonly taal: Taal;
   readonly startIndex: number;
   readonly layers: readonly (readonly Cell[])[];
-  readonly followsBol: readonly boolean[];
+  readonly previousBols: readonly (string | null)[];
 }
 
 interface AvartanLayout {
   readonly avartan: Avartan;
   readonly rows: readonly Row[];
-  readonly endsWithBol: readonly boolean[];
+  readonly lastBols: readonly (string | null)[];
 }
 
 export const MIN_NOTATION_FONT_SIZE = 12;
@@ -73,10 +75,14 @@ const NUMBER_STRIP_HEIGHT = 15;
 const MARKER_STRIP_HEIGHT = 18;
 const ROW_GAP = 7;
 
-function advanceBolContext(followsBol: readonly boolean[], cells: readonly Cell[]): boolean[] {
+function advanceBolContext(
+  previousBols: readonly (string | null)[],
+  cells: readonly Cell[],
+): (string | null)[] {
   return cells.map((cell, layerIndex) => {
     const lastStroke = cell?.findLast(isSoundUnit);
-    return lastStroke ? lastStroke.kind === 'bol' : (followsBol[layerIndex] ?? false);
+    if (!lastStroke) return previousBols[layerIndex] ?? null;
+    return lastStroke.kind === 'bol' ? lastStroke.value : null;
   });
 }
 
@@ -101,10 +107,10 @@ function placeRow(taal: Taal, measured: readonly MeasuredColumn[], options: Layo
   const widths = distributeWidths(measured, options.width);
   const columns: Column[] = [];
   let x = 0;
-  for (const { matraIndex, matraNumber, marker, cells, followsBol } of measured) {
+  for (const { matraIndex, matraNumber, marker, cells, previousBols } of measured) {
     if (options.window && matraIndex >= options.window.endIndex) break;
     const width = getItemAt(widths, columns.length);
-    columns.push({ matraIndex, matraNumber, marker, cells, followsBol, x, width });
+    columns.push({ matraIndex, matraNumber, marker, cells, previousBols, x, width });
     x += width;
   }
   const firstColumn = columns[0];
@@ -132,7 +138,7 @@ function placeRow(taal: Taal, measured: readonly MeasuredColumn[], options: Layo
 function layOutAvartan(avartan: Avartan, options: LayoutOptions): AvartanLayout {
   const { taal, startIndex, layers } = avartan;
   const vibhags: MeasuredColumn[][] = [];
-  let { followsBol } = avartan;
+  let { previousBols } = avartan;
   taal.matraMarkers.forEach((marker, offset) => {
     if (marker) vibhags.push([]);
     const cells = layers.map((layer) => layer[offset] ?? null);
@@ -141,18 +147,18 @@ function layOutAvartan(avartan: Avartan, options: LayoutOptions): AvartanLayout 
       matraNumber: offset + 1,
       marker,
       cells,
-      followsBol,
+      previousBols,
     };
     getItemAt(vibhags, -1).push({ ...column, ...measureColumn(cells, options) });
-    followsBol = advanceBolContext(followsBol, cells);
+    previousBols = advanceBolContext(previousBols, cells);
   });
   const visibleVibhags = vibhags.filter(
     (vibhag) => getItemAt(vibhag, -1).matraIndex >= (options.window?.startIndex ?? 0),
   );
-  const rows = breakRows(visibleVibhags, options.width).flatMap((columns) =>
+  const rows = breakRows(visibleVibhags, options.width, options.prefersSingleRow).flatMap((columns) =>
     placeRow(taal, columns, options),
   );
-  return { avartan, rows, endsWithBol: followsBol };
+  return { avartan, rows, lastBols: previousBols };
 }
 
 function areAvartansEqual(left: Avartan, right: Avartan): boolean {
@@ -162,7 +168,7 @@ function areAvartansEqual(left: Avartan, right: Avartan): boolean {
     left.layers.every((layer, layerIndex) => {
       const otherLayer = getItemAt(right.layers, layerIndex);
       return (
-        left.followsBol[layerIndex] === right.followsBol[layerIndex] &&
+        left.previousBols[layerIndex] === right.previousBols[layerIndex] &&
         layer.every((cell, offset) => cell === otherLayer[offset])
       );
     })
@@ -189,7 +195,7 @@ export function layOutNotation(
   const rows: PlacedRow[] = [];
   let top = 0;
   let startIndex = 0;
-  let followsBol: readonly boolean[] = [];
+  let previousBols: readonly (string | null)[] = [];
   sections.forEach((section, sectionIndex) => {
     const taal = getTaal(section.taalId);
     for (
@@ -200,14 +206,14 @@ export function layOutNotation(
       if (startIndex + taal.matras <= window.startIndex || startIndex >= window.endIndex) continue;
       const offset = avartanIndex * taal.matras;
       const layers = section.layers.map((layer) => layer.slice(offset, offset + taal.matras));
-      const layout = getAvartanLayout({ taal, startIndex, layers, followsBol }, options);
+      const layout = getAvartanLayout({ taal, startIndex, layers, previousBols }, options);
       for (const row of layout.rows) {
         const isSectionStart = rows.at(-1)?.sectionIndex !== sectionIndex;
         if (isSectionStart) top += options.headingHeight;
         rows.push({ row, top, sectionIndex, isSectionStart });
         top += row.height + ROW_GAP * options.scale;
       }
-      followsBol = layout.endsWithBol;
+      previousBols = layout.lastBols;
     }
   });
   return { options, rows, height: top };

@@ -22,7 +22,7 @@ function packGreedily<Item>(
 }
 
 /** Packs into the fewest groups, as evenly as possible: jhaptaal breaks 5 + 5, not 7 + 3. */
-function packEvenly<Item>(
+export function packEvenly<Item>(
   items: readonly Item[],
   measure: (item: Item) => number,
   maxWidth: number,
@@ -46,7 +46,9 @@ function sumWidths(columns: readonly WidthRange[], field: keyof WidthRange): num
 export function breakRows<Column extends WidthRange>(
   vibhags: readonly Column[][],
   rowWidth: number,
+  prefersSingleRow = false,
 ): Column[][] {
+  if (prefersSingleRow && sumWidths(vibhags.flat(), 'minWidth') <= rowWidth) return [vibhags.flat()];
   const blocks = vibhags
     .flatMap((vibhag) => packEvenly(vibhag, (column) => column.minWidth, rowWidth))
     .map((columns) => ({ columns, width: sumWidths(columns, 'preferredWidth') }));

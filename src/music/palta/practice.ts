@@ -58,7 +58,7 @@ export function getPracticeGuidance(
   stepIndex: number,
   isLastStep: boolean,
 ): string {
-  if (isLastStep && stepIndex > 0) return 'One more clean loop reaches your target. Stay relaxed.';
+  if (isLastStep && stepIndex > 0) return 'One more clean loop reaches your target.';
   const taal = getTaal(taalId);
   const notes = paltaSpec ? `${GROUPING_WORDS[paltaSpec.grouping]} notes` : 'notes';
   const khaliMatra = findKhaliMatra(taal);
@@ -66,8 +66,8 @@ export function getPracticeGuidance(
   const lines = [
     `Keep the ${notes} even, and ${anchor}.`,
     'Lean on the first note of each group.',
-    'Listen to the pitch of every note, not only the speed.',
-    'If a note blurs, choose Again before going faster.',
+    'Listen to the pitch of every note.',
+    'If a note blurs, choose Again.',
   ];
   return getItemAt(lines, stepIndex % lines.length);
 }

@@ -101,13 +101,9 @@ function listBeats(performance: Performance, streamRange: TickRange) {
 export function listThekaEvents(performance: Performance, streamRange: TickRange): SoundEvent[] {
   return listBeats(performance, streamRange).flatMap(({ taal, matraNumber, streamTick }) =>
     (taal.theka[matraNumber - 1] ?? []).flatMap((unit, unitIndex, units) => {
-      const sample = convertTickToSample(
-        performance,
-        streamTick + (unitIndex * TICKS_PER_MATRA) / units.length,
-      );
-      return unit.kind === 'bol'
-        ? { unit, startSample: sample, endSample: sample, ringsOut: true }
-        : [];
+      const getUnitSample = (index: number) => convertTickToSample(performance, streamTick + (index * TICKS_PER_MATRA) / units.length);
+      if (unit.kind !== 'bol') return [];
+      return { unit, startSample: getUnitSample(unitIndex), endSample: getUnitSample(unitIndex + 1), ringsOut: true };
     }),
   );
 }

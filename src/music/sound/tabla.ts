@@ -1,4 +1,4 @@
-import { BUNDLED_BOLS } from '../bol';
+import { BUNDLED_BOLS, isClosedTa } from '../bol';
 import { synthesizeStrike, type StrikeModel } from './percussion';
 
 export type Drum = 'dayan' | 'bayan';
@@ -114,7 +114,8 @@ function isTablaSound(name: string): name is TablaSound {
 }
 
 /** The sounds struck together for `bol`: dha is na with ge. */
-export function listBolSounds(bol: string): TablaSound[] {
+export function listBolSounds(bol: string, previousBol?: string): TablaSound[] {
+  if (isClosedTa(bol, previousBol)) return ['ti'];
   const nearestBol = BUNDLED_BOLS.has(bol)
     ? bol
     : NEAREST_BOL_PATTERNS.find(([pattern]) => pattern.test(bol))?.[1];

@@ -19,7 +19,7 @@ export interface Voice {
   readonly gain: number;
 }
 
-const GAINS = { tabla: 1, melody: 0.62, theka: 0.6, click: 0.3, drone: 0.14 };
+const GAINS = { tabla: 1, melody: 0.5, theka: 0.75, click: 0.3, drone: 0.11 };
 const TONE_ATTACK_SAMPLES = convertSecondsToSamples(0.012);
 const TONE_RELEASE_SAMPLES = convertSecondsToSamples(0.03);
 const DRUM_RELEASE_SAMPLES = convertSecondsToSamples(0.012);
@@ -55,7 +55,9 @@ function listDrumVoices(events: readonly SoundEvent[], bank: SampleBank, gain: n
     if (voice) voice.endSample = Math.min(voice.endSample, sample);
   };
   events.forEach(({ unit, startSample, endSample, ringsOut }, index) => {
-    for (const sound of unit.kind === 'bol' ? listBolSounds(unit.value) : []) {
+    const previous = events[index - 1];
+    const previousBol = previous?.endSample === startSample ? previous.unit.value : undefined;
+    for (const sound of unit.kind === 'bol' ? listBolSounds(unit.value, previousBol) : []) {
       const voice = createStruckVoice(bank.getTabla(sound), startSample, gain);
       dampVoice(ringing.get(getDrum(sound)), startSample);
       ringing.set(getDrum(sound), voice);

@@ -1,5 +1,7 @@
 import { getItemAt } from '../arrays';
 import { containsBol, type Cell, type Composition, type Section } from '../composition';
+import { packEvenly } from '../notation/rowBreaks';
+import { sumNumbers } from '../numbers';
 import { getRaag } from '../raag';
 import { capitalizeWord, collapseWhitespace } from '../strings';
 import { getTaal, type Taal } from '../taal';
@@ -31,32 +33,16 @@ export function formatCellText(cell: Cell, kind: NotationKind): string {
     : '~';
 }
 
-interface LinePair {
-  notation: string;
-  markers: string;
-}
-
-function formatAvartan(
-  words: readonly string[],
-  columnWidths: readonly number[],
-  taal: Taal,
-): string[] {
-  const pairs: LinePair[] = [];
-  let offset = 0;
-  taal.vibhags.forEach((matraCount, vibhagIndex) => {
-    const columns = words
-      .slice(offset, offset + matraCount)
-      .map((word, index) => word.padEnd(getItemAt(columnWidths, offset + index)));
-    const notation = `${columns.join(' ')} | `;
-    const lastPair = pairs.at(-1);
-    if (!lastPair || lastPair.notation.length + notation.length > MAX_LINE_LENGTH)
-      pairs.push({ notation: '', markers: '' });
-    const pair = getItemAt(pairs, -1);
-    pair.notation += notation;
-    pair.markers += getItemAt(taal.markers, vibhagIndex).padEnd(notation.length);
-    offset += matraCount;
+function formatAvartan(words: readonly string[], columnWidths: readonly number[], taal: Taal): string[] {
+  const columns = words.map((word, index) => word.padEnd(getItemAt(columnWidths, index)));
+  const vibhags = taal.vibhags.map((matraCount, vibhagIndex) => {
+    const offset = sumNumbers(taal.vibhags.slice(0, vibhagIndex));
+    const notation = `${columns.slice(offset, offset + matraCount).join(' ')} | `;
+    return { notation, marker: getItemAt(taal.markers, vibhagIndex).padEnd(notation.length) };
   });
-  return pairs.flatMap(({ notation, markers }) => [notation.trimEnd(), markers.trimEnd()]);
+  return packEvenly(vibhags, ({ notation }) => notation.length, MAX_LINE_LENGTH)
+    .flatMap((row) => [row.map(({ notation }) => notation), row.map(({ marker }) => marker)])
+    .map((parts) => parts.join('').trimEnd());
 }
 
 function formatSection(section: Section, kind: NotationKind): string[] {

@@ -1,8 +1,9 @@
 import type { UnitAddress } from '../grid';
-import type { TickRange } from '../time';
+import { clampNumber } from '../numbers';
+import { TICKS_PER_MATRA, type TickRange } from '../time';
 import { convertToGridRange, locateTick } from '../timeline';
 import type { TihaiCheck } from './check';
-import { listPhraseRanges } from './reading';
+import { getTihaiEndTick, listPhraseRanges } from './reading';
 
 /** What the grid and the PDF highlight for a tihai. Ticks are grid ticks. */
 export interface TihaiMarks {
@@ -19,9 +20,15 @@ export function getTihaiMarks(check: TihaiCheck | null): TihaiMarks | null {
   const { layerIndex } = check.scope;
   const { matraIndex, unitIndex } = reading.lastStroke;
   const hasLandingStroke = check.status === 'pass' && check.landing.rule === 'lastStroke';
+  // A last stroke that is held to the end of its matra is drawn there, so its band covers it.
+  const phraseEndTick = getTihaiEndTick(reading);
+  const matraEndTick = Math.ceil(phraseEndTick / TICKS_PER_MATRA) * TICKS_PER_MATRA;
+  const finalEndTick = clampNumber(reading.lastStroke.endTick, phraseEndTick, matraEndTick);
   return {
     layerIndex,
-    phraseRanges: listPhraseRanges(reading).map((range) => convertToGridRange(timeline, range)),
+    phraseRanges: listPhraseRanges(reading).map((range, index) =>
+      convertToGridRange(timeline, index === 2 ? { ...range, endTick: finalEndTick } : range),
+    ),
     landingUnit: hasLandingStroke ? { layerIndex, matraIndex, unitIndex } : null,
     differingMatraIndices: [
       ...new Set(reading.differences.map(({ tick }) => locateTick(timeline, tick).matraIndex)),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CommonSheet, type CommonSheetName } from '../../components/editor/CommonSheet';
 import { EditorDock } from '../../components/editor/EditorDock';
@@ -62,7 +62,9 @@ function PaltaEditor({ record, onStartPractice }: PaltaEditorProps) {
         />
       </Header>
       <EditorToolbar editor={editor} playback={playback}>
-        <View style={layout.fill} />
+        <AppText variant="caption" isCentered style={layout.fill}>
+          {!isKeypadOpen && 'Tap a step to edit'}
+        </AppText>
         {isKeypadOpen ? (
           <Button
             variant="plain"

@@ -68,6 +68,7 @@ function createNotationBlocks(
     minFontSize: MIN_NOTATION_FONT_SIZE,
     minColumnWidth: 24,
     headingHeight: 0,
+ prefersSingleRow: true,
   };
   const marks = getTihaiMarks(check);
   return layOutNotation(sections, options).rows.map(({ row, sectionIndex, isSectionStart }) => {
@@ -108,7 +109,7 @@ export function buildPdfHtml(composition: Composition, script: Script, fonts: Pd
   ]);
   const body = pages.map((shapes, pageIndex) => {
     const footer = drawGroup(0, CONTENT_HEIGHT + 24, [
-      drawText(NOTATION_KEYS[script], 0, 0, 8, 'quiet'),
+      drawText(NOTATION_KEYS[script], 0, 0, 7.5, 'quiet'),
       drawText(`${pageIndex + 1} / ${pages.length}`, CONTENT_WIDTH, 0, 8, 'quiet right'),
     ]);
     return `<svg viewBox="${PAGE_VIEW_BOX}">${shapes.join('')}${footer}</svg>`;

@@ -1,3 +1,4 @@
+import { getItemAt } from '../../music/arrays';
 import { layOutCell, type CellSlot } from '../../music/notation/cellLayout';
 import { findRangeBox } from '../../music/notation/geometry';
 import { formatMarker } from '../../music/notation/glyphs';
@@ -20,11 +21,11 @@ function drawCell(slot: CellSlot, options: LayoutOptions): string[] {
 }
 
 function drawColumn(row: Row, column: Column, options: LayoutOptions): string {
-  const { width, followsBol } = column;
+  const { width, previousBols } = column;
   const isProportional = column.cells.length > 1;
   const cells = column.cells.map((units, layerIndex) => {
     if (!units) return '';
-    const slot = { units, width, isProportional, followsBol: followsBol[layerIndex] ?? false };
+    const slot = { units, width, isProportional, previousBol: previousBols[layerIndex] ?? null };
     return drawGroup(0, row.cellsTop + layerIndex * row.layerHeight, drawCell(slot, options));
   });
   const boundary = column.marker
@@ -64,9 +65,10 @@ function drawPhraseBands(row: Row, marks: TihaiMarks): string[] {
 }
 
 export function drawRow(row: Row, marks: TihaiMarks | null, options: LayoutOptions): string[] {
+  const endsVibhag = row.taal.matraMarkers[getItemAt(row.columns, -1).matraNumber] !== null;
   return [
     ...(marks ? drawPhraseBands(row, marks) : []),
     ...row.columns.map((column) => drawColumn(row, column, options)),
-    drawBox({ x: options.width, y: 0, width: 0.8, height: row.height }),
+    endsVibhag ? drawBox({ x: options.width, y: 0, width: 0.8, height: row.height }) : '',
   ];
 }

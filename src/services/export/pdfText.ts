@@ -22,9 +22,9 @@ const DEVANAGARI_TERMS = new Map([
 
 export const NOTATION_KEYS: Readonly<Record<Script, string>> = {
   latin:
-    'r g d n: komal · M: tivra · Dot below: mandra · Dot above: taar · – hold · , rest · X sam · 0 khali',
+    'r g d n: komal · M: tivra · Dot below: mandra · Dot above: taar · Dash: hold · Comma: rest · X sam · 0 khali',
   devanagari:
-    'Line below: komal · Stroke above: tivra · Dot below: mandra · Dot above: taar · – or ऽ hold · , rest · × sam · ० khali',
+    'Line below: komal · Stroke above: tivra · Dot below: mandra · Dot above: taar · Dash, ऽ: hold · Comma: rest · × sam · ० khali',
 };
 
 function formatTaalName(taalId: string, script: Script): string {

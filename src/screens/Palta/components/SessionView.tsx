@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { NotationGrid } from '../../../components/editor/NotationGrid';
@@ -42,7 +42,9 @@ export function SessionView({ composition, plan, practice }: SessionViewProps) {
     <>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.session}>
         <View style={styles.notation}>
-          <ReadOnlyGrid composition={composition} playhead={playhead} />
+          <View style={StyleSheet.absoluteFill}>
+            <ReadOnlyGrid composition={composition} playhead={playhead} />
+          </View>
         </View>
         <View style={[layout.footer, styles.progress]}>
           <View style={layout.center}>

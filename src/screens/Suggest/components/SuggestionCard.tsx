@@ -42,7 +42,7 @@ export function SuggestionCard({ suggestion, onUse, onDiscard }: SuggestionCardP
       </View>
       <NotationPreview composition={composition} check={check} playhead={playhead} />
       <AppText variant="detail">
-        <AppText variant="control">Why</AppText> {explanation}
+        <AppText variant="control">Why</AppText>&ensp;{explanation}
       </AppText>
       <View style={layout.stretchRow}>
         <Button

@@ -160,6 +160,7 @@ export function BuilderSheet({ editor, onClose }: EditorSheetProps) {
         <InlineField label="Gaps are">
           <SegmentedControl
             label="Gaps are"
+            isCompact
             options={['held', 'silent']}
             value={gapStyle}
             onChange={(style) => updateDraft({ material: { ...draft.material, gapStyle: style } })}

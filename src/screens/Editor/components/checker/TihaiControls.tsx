@@ -110,6 +110,7 @@ export function TihaiControls({
       <InlineField label="Lands with">
         <SegmentedControl
           label="Lands with"
+          isCompact
           options={LANDING_RULES}
           optionLabels={RULE_LABELS}
           value={check.landing.rule}

@@ -1,0 +1,15 @@
+/**
+ * On a phone, scrollEnabled={false} takes effect during a touch. A browser reads touch-action only
+ * when the touch begins, so it would start scrolling and cancel a long-press drag.
+ */
+export function enforceScrollLock(): void {
+  function preventLockedScroll(event: TouchEvent): void {
+    const isLocked = event.composedPath().some((target) => {
+      if (!(target instanceof Element)) return false;
+      const { touchAction, overflowY, transform } = getComputedStyle(target);
+      return touchAction === 'none' && overflowY === 'hidden' && transform !== 'none';
+    });
+    if (isLocked && event.cancelable) event.preventDefault();
+  }
+  document.addEventListener('touchmove', preventLockedScroll, { passive: false });
+}
