@@ -22,6 +22,8 @@ module.exports = {
     {
       displayName: 'core',
       testEnvironment: 'node',
+      // Global lookups are slow inside Jest's sandbox, and synthesis and composing call Math heavily.
+      sandboxInjectedGlobals: ['Math'],
       roots: ['<rootDir>/test'],
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/phone'],

@@ -40,7 +40,7 @@ const NUMBER = `(\\d+|${NUMBER_WORDS.join('|')})`;
 const SWARA = '(vadi|samvadi|sa|re|ga|ma|pa|dha|ni|[srgmpdn])';
 const START = '(?:(?:start|begin|enter)\\w*(?: (?:on|at|from))?|from)(?: the)?';
 const ENDING = '(?:end|land|finish|rest|resolv|clos)\\w*(?: (?:on|at|with|in|to))?(?: the)?';
-const NEGATION = "(?:no|not|without|avoid|don't(?: use| want)?)(?: too| very| any)?";
+const NEGATION = "(?:no|not|nothing|without|avoid|don't(?: use| want)?)(?: too| very| any)?";
 
 function parseNumber(word = ''): number {
   return (

@@ -7,6 +7,7 @@ import { createSwara, type Swara, type SwaraUnit } from '../../src/music/unit';
 
 const LOWEST_PITCH = -8;
 const HIGHEST_PITCH = 17;
+const VADI_EMPHASIS = 1.7;
 const MOVE_WEIGHTS = { scale: 1, ladder: 0.5, pakad: 1.2, repeat: 0.04 };
 
 export interface RaagModel {
@@ -62,7 +63,7 @@ export function buildRaagModel(raag: Raag): RaagModel {
         toPitch === fromPitch
           ? MOVE_WEIGHTS.repeat
           : (weights.get(getMoveKey(fromPitch, toPitch)) ?? 0);
-      return swara.value === raag.vadi ? 1.4 * weight : weight;
+      return swara.value === raag.vadi ? VADI_EMPHASIS * weight : weight;
     }),
   );
   const figureKeys = [raag.aroha, raag.avaroha, ...raag.pakad]

@@ -78,9 +78,17 @@ export function planSlots(
 
     if (lineIndex < partLineCount) {
       const motifStart = getItemAt(motifPitches, 0);
-      const peak = Math.min(11, 7 + 4 * lineIndex) + shift;
+      // The sthayi centres on the vadi, which separates raags that share their swaras.
+      const center = getPitch(createSwara(raag.vadi)) + shift;
+      const peak = Math.max(center, 4 + shift) + Math.min(5, 2 + 3 * lineIndex);
       const slots = pinPitches(
-        traceLine([motifStart, getItemAt(motifPitches, -1), peak, isPartEnd ? 0 : motifStart]),
+        traceLine([
+          motifStart,
+          getItemAt(motifPitches, -1),
+          peak,
+          center,
+          isPartEnd ? 0 : motifStart,
+        ]),
         motifOffset,
         motifPitches,
       );

@@ -134,12 +134,12 @@ export function isSoundSpan(span: Span): boolean {
   return span.unit !== null && isSoundUnit(span.unit);
 }
 
-/** The onset of every stroke, relative to the start of `spans`. */
-export function listOnsets(spans: readonly Span[]): Ticks[] {
+/** Onsets relative to the start of `spans`; by default, those of strokes. */
+export function listOnsets(spans: readonly Span[], isIncluded = isSoundSpan): Ticks[] {
   const onsets: Ticks[] = [];
   let tick = 0;
   for (const span of spans.flatMap(expandCompound)) {
-    if (isSoundSpan(span)) onsets.push(tick);
+    if (isIncluded(span)) onsets.push(tick);
     tick += span.ticks;
   }
   return onsets;

@@ -81,6 +81,13 @@ export class AppDriver {
     );
   }
 
+  /** Waits until the grid's written cells show `expected`, one word per cell. */
+  async expectCells(expected: string): Promise<void> {
+    await expect(
+      this.page.getByTestId(/^cell-/).filter({ hasText: /\S/, hasNotText: /^sam$/ }),
+    ).toHaveText(expected.split(' '));
+  }
+
   async launch(rows: Record<string, string> = {}): Promise<void> {
     await this.page.goto('/metadata.json');
     await this.page.evaluate((entries) => void Object.assign(localStorage, entries), rows);

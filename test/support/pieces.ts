@@ -4,6 +4,12 @@ import { generatePalta } from '../../src/music/palta/generate';
 import { parseSwaras } from '../../src/music/tokens';
 import { buildComposition, buildSections, repeatPhrase, unwrapResult } from './compositions';
 
+/** P 5, G 1 from sam in teentaal: the last stroke is on sam. */
+export const TEXTBOOK_TEXT = repeatPhrase('S R G m P', ',');
+
+/** P 5, G 0.5 from sam in teentaal: the third phrase ends at sam. */
+export const PHRASE_END_TEXT = 'S R G m P ,S -R -G -m -P -, S R G m P';
+
 export const GAT_ENDING = buildComposition(repeatPhrase(".nS gm Pn DP S'", '-'), {
   title: 'Gat ending',
   raagId: 'bhimpalasi',

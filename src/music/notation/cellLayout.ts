@@ -59,9 +59,9 @@ function getPreferredFontSize(units: readonly Unit[], style: CellStyle): number 
 function measureUnits(units: readonly Unit[], script: Script): number[] {
   const spacing = containsBol(units) || script === 'devanagari' ? 0.12 : 0.03;
   return units.map((unit, index) => {
- const context = { previousBol: units[index - 1]?.value, nextValue: units[index + 1]?.value };
- return measureText(formatGlyph(unit, script, context)) + spacing;
-});
+    const context = { previousBol: units[index - 1]?.value, nextValue: units[index + 1]?.value };
+    return measureText(formatGlyph(unit, script, context)) + spacing;
+  });
 }
 
 export function measureCell(cell: Cell, style: CellStyle): WidthRange {

@@ -155,8 +155,8 @@ function layOutAvartan(avartan: Avartan, options: LayoutOptions): AvartanLayout 
   const visibleVibhags = vibhags.filter(
     (vibhag) => getItemAt(vibhag, -1).matraIndex >= (options.window?.startIndex ?? 0),
   );
-  const rows = breakRows(visibleVibhags, options.width, options.prefersSingleRow).flatMap((columns) =>
-    placeRow(taal, columns, options),
+  const rows = breakRows(visibleVibhags, options.width, options.prefersSingleRow).flatMap(
+    (columns) => placeRow(taal, columns, options),
   );
   return { avartan, rows, lastBols: previousBols };
 }

@@ -48,7 +48,8 @@ export function breakRows<Column extends WidthRange>(
   rowWidth: number,
   prefersSingleRow = false,
 ): Column[][] {
-  if (prefersSingleRow && sumWidths(vibhags.flat(), 'minWidth') <= rowWidth) return [vibhags.flat()];
+  if (prefersSingleRow && sumWidths(vibhags.flat(), 'minWidth') <= rowWidth)
+    return [vibhags.flat()];
   const blocks = vibhags
     .flatMap((vibhag) => packEvenly(vibhag, (column) => column.minWidth, rowWidth))
     .map((columns) => ({ columns, width: sumWidths(columns, 'preferredWidth') }));

@@ -101,9 +101,15 @@ function listBeats(performance: Performance, streamRange: TickRange) {
 export function listThekaEvents(performance: Performance, streamRange: TickRange): SoundEvent[] {
   return listBeats(performance, streamRange).flatMap(({ taal, matraNumber, streamTick }) =>
     (taal.theka[matraNumber - 1] ?? []).flatMap((unit, unitIndex, units) => {
-      const getUnitSample = (index: number) => convertTickToSample(performance, streamTick + (index * TICKS_PER_MATRA) / units.length);
+      const getUnitSample = (index: number) =>
+        convertTickToSample(performance, streamTick + (index * TICKS_PER_MATRA) / units.length);
       if (unit.kind !== 'bol') return [];
-      return { unit, startSample: getUnitSample(unitIndex), endSample: getUnitSample(unitIndex + 1), ringsOut: true };
+      return {
+        unit,
+        startSample: getUnitSample(unitIndex),
+        endSample: getUnitSample(unitIndex + 1),
+        ringsOut: true,
+      };
     }),
   );
 }

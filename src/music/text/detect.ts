@@ -33,5 +33,8 @@ export function detectNotationKind(text: string, context: ReaderContext): Notati
     const bols = units.ok ? units.value.filter((unit) => unit.kind === 'bol') : [];
     return bols.length > 0 && bols.every((bol) => dictionary.has(bol.value));
   }).length;
-  return bolCount > 0 && bolCount >= swaraCount ? 'bol' : 'swara';
+  // Dha, Ga and Re read either way. Alone, dha is usually a bol and the others are swaras.
+  const isBolText =
+    bolCount === swaraCount ? /dha|धा/i.test(distinctWords.join()) : bolCount > swaraCount;
+  return isBolText ? 'bol' : 'swara';
 }

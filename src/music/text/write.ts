@@ -33,7 +33,11 @@ export function formatCellText(cell: Cell, kind: NotationKind): string {
     : '~';
 }
 
-function formatAvartan(words: readonly string[], columnWidths: readonly number[], taal: Taal): string[] {
+function formatAvartan(
+  words: readonly string[],
+  columnWidths: readonly number[],
+  taal: Taal,
+): string[] {
   const columns = words.map((word, index) => word.padEnd(getItemAt(columnWidths, index)));
   const vibhags = taal.vibhags.map((matraCount, vibhagIndex) => {
     const offset = sumNumbers(taal.vibhags.slice(0, vibhagIndex));

@@ -12,12 +12,10 @@ export function trimPhrase(spans: readonly Span[]): Span[] {
   return spans.slice(startIndex, endIndex);
 }
 
-/** The largest subdivision of a matra that all of the phrase's onsets are on. */
+/** The largest subdivision of a matra on which all of the phrase's strokes and rests begin. */
 export function measurePulse(phrase: readonly Span[]): Ticks {
-  return [...listOnsets(phrase), measureSpans(phrase)].reduce(
-    findGreatestCommonDivisor,
-    TICKS_PER_MATRA,
-  );
+  const changes = listOnsets(phrase, ({ unit }) => unit?.kind !== 'sustain');
+  return [...changes, measureSpans(phrase)].reduce(findGreatestCommonDivisor, TICKS_PER_MATRA);
 }
 
 /** The increment for a phrase's gap and start: its pulse if that subdivides a matra, else a half. */

@@ -68,7 +68,7 @@ function createNotationBlocks(
     minFontSize: MIN_NOTATION_FONT_SIZE,
     minColumnWidth: 24,
     headingHeight: 0,
- prefersSingleRow: true,
+    prefersSingleRow: true,
   };
   const marks = getTihaiMarks(check);
   return layOutNotation(sections, options).rows.map(({ row, sectionIndex, isSectionStart }) => {

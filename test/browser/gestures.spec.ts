@@ -1,0 +1,69 @@
+import type { AppDriver } from '../support/appDriver';
+import { expect, test } from '../support/browserTest';
+import { buildComposition } from '../support/compositions';
+
+const SCALE = buildComposition('S R G m P D N');
+
+async function dragFromFirstCell(app: AppDriver, endPoint, beforeRelease?) {
+  const beforeMove = () => expect(app.getText('1 matra selected')).toBeVisible();
+  await app.dragFingers([[await app.findCenter(app.getCell(1)), endPoint]], {
+    beforeMove,
+    beforeRelease,
+  });
+}
+
+test('a long-press drag selects across rows', async ({ app }) => {
+  await app.openComposition(SCALE);
+  await dragFromFirstCell(app, await app.findCenter(app.getCell(10)));
+  await expect(app.getText('10 matras selected')).toBeVisible();
+});
+
+test('a drag held at the bottom edge scrolls and keeps selecting', async ({ app }) => {
+  await app.openComposition(buildComposition('S '.repeat(96)));
+  await dragFromFirstCell(app, { x: 370, y: 700 }, () =>
+    expect(app.getText('96 matras selected')).toBeVisible(),
+  );
+  await expect(app.getCell(96)).toBeInViewport();
+});
+
+test('a quick drag scrolls without selecting', async ({ app }) => {
+  await app.openComposition(buildComposition('S '.repeat(96)));
+  const start = await app.findCenter(app.getCell(28));
+  await app.dragFingers([[start, { ...start, y: 20 }]]);
+  await expect(app.getCell(1)).not.toBeInViewport();
+  await expect(app.getText('selected')).toBeHidden();
+});
+
+test('a pinch zooms the grid', async ({ app }) => {
+  await app.openComposition(SCALE);
+  const { y } = await app.findCenter(app.getCell(12));
+  await app.dragFingers([
+    [
+      { x: 170, y },
+      { x: 40, y },
+    ],
+    [
+      { x: 220, y },
+      { x: 350, y },
+    ],
+  ]);
+  await expect(app.getCell(1).getByText('S')).toHaveCSS('font-size', '34px');
+});
+
+test('a selection made with buttons is copied and pasted', async ({ app }) => {
+  await app.openComposition(SCALE);
+  await app.tapButton(/Select from/);
+  await app.tapButton('Increase Up to');
+  await app.tapButton('Copy');
+  await app.getCell(6).click();
+  await app.tapButton(/Select from/);
+  await app.tapButton('Paste');
+  await app.expectCells('S R G m P S R');
+});
+
+test('a selection is set in dugun', async ({ app }) => {
+  await app.openComposition(SCALE);
+  await dragFromFirstCell(app, await app.findCenter(app.getCell(4)));
+  await app.tapButton('Dugun');
+  await app.expectCells('SR Gm P D N');
+});

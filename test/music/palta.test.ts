@@ -1,0 +1,102 @@
+import * as fc from 'fast-check';
+import { writeCells } from '../../src/music/edits/write';
+import { getLayerCells } from '../../src/music/grid';
+import { findExactTaal, generatePalta, hasPaltaEdits } from '../../src/music/palta/generate';
+import { findPlanProblem, listTempoSteps } from '../../src/music/palta/practice';
+import { CLASSIC_SEEDS, getDefaultGrouping, readSeed } from '../../src/music/palta/seed';
+import { getRaag, RAAGS } from '../../src/music/raag';
+import { listOutsideRaag } from '../../src/music/raagCheck';
+import { parseSwaras } from '../../src/music/tokens';
+import { anySwara, anyTaal } from '../support/arbitraries';
+import { buildComposition, formatLayer, parseCells, unwrapResult } from '../support/compositions';
+import { PALTA } from '../support/pieces';
+
+function generateFrom(raagId, seedText, direction, grouping) {
+  const seed = parseSwaras(seedText);
+  return generatePalta(buildComposition('', { type: 'palta', raagId }), {
+    seed,
+    direction,
+    grouping: grouping ?? getDefaultGrouping(seed.length),
+  });
+}
+
+const formatPalta = (result) => formatLayer(unwrapResult(result).composition).replace(/( ,)+$/, '');
+
+test.each([
+  ['kafi', 'SRgm', 'both', "SRgm RgmP gmPD mPDn PDnS' S'nDP nDPm DPmg PmgR mgRS"],
+  ['hamsadhwani', 'SRSG', 'both', "SRSG RGRP GPGN PNPS' S'NS'P NPNG PGPR GRGS"],
+  ['desh', 'SR', 'both', "SR Rm mP PN NS' S'n nD DP Pm mG GR RS"],
+  ['yaman', 'SRGm', 'asc', ".NRGM RGMD GMDN MDNS'"],
+  ['bhupali', 'GRS', 'both', "GRS PGR DPG S'DP PDS' GPD RGP SRG"],
+  ['durga', 'S.DS', 'asc', "S.DS RSR mRm PmP DPD S'DS'"],
+  ['durga', 'SRmRS', 'asc', "SRmRS- RmPmR- mPDPm- PDS'DP-"],
+])('%s with seed %s, %s', (raagId, seed, direction, expected) => {
+  expect(formatPalta(generateFrom(raagId, seed, direction))).toBe(expected);
+});
+
+test('a grouping other than the seed length regroups the notes', () => {
+  expect(formatPalta(generateFrom('durga', 'SR', 'asc', 4))).toBe("SRRm mPPD DS',,");
+});
+
+test.each([
+  ['yaman', 'starts as .NRG'],
+  ['kedar', 'exercise on its notes'],
+])('SRG in %s is explained', (raagId, expected) => {
+  expect(unwrapResult(generateFrom(raagId, 'SRG', 'asc')).remarks).toEqual([
+    expect.stringContaining(expected),
+  ]);
+});
+
+test('a seed that leaves three octaves is refused', () => {
+  expect(generateFrom('bilawal', 'S.S', 'desc').reason).toContain('beyond the three octaves');
+});
+
+test('a seed can be typed as syllables', () => {
+  expect(unwrapResult(readSeed('Sa, Re, Ga', getRaag('bhairavi')))).toEqual(parseSwaras('Srg'));
+});
+
+test('twelve matras fill ektaal exactly', () => {
+  expect(findExactTaal(12).id).toBe('ektaal');
+});
+
+test('only a changed step counts as an edit', () => {
+  const edited = unwrapResult(writeCells(PALTA, { layerIndex: 0, matraIndex: 0 }, parseCells('P')));
+  expect([PALTA, edited].map(hasPaltaEdits)).toEqual([false, true]);
+});
+
+test.each(RAAGS)('a palta in $id stays in the raag and fills whole avartans', (raag) => {
+  const anySeed = fc.oneof(
+    fc
+      .constantFrom(...CLASSIC_SEEDS)
+      .map((text) => ({ seed: parseSwaras(text), mayBeRefused: false })),
+    fc
+      .array(anySwara, { minLength: 1, maxLength: 16 })
+      .map((seed) => ({ seed, mayBeRefused: true })),
+  );
+  const property = fc.property(
+    anyTaal,
+    anySeed,
+    fc.constantFrom('asc', 'desc', 'both'),
+    fc.integer({ min: 2, max: 8 }),
+    (taal, { seed, mayBeRefused }, direction, grouping) => {
+      const result = generatePalta(buildComposition('', { raagId: raag.id, taalId: taal.id }), {
+        seed,
+        direction,
+        grouping,
+      });
+      fc.pre(result.ok || !mayBeRefused);
+      const { composition } = unwrapResult(result);
+      expect(listOutsideRaag(composition)).toEqual([]);
+      expect(getLayerCells(composition.sections, 0)).not.toContain(null);
+    },
+  );
+  fc.assert(property, { numRuns: 60 });
+});
+
+test('the last tempo step is clamped to the target', () => {
+  expect(listTempoSteps({ startBpm: 60, stepBpm: 10, targetBpm: 85 })).toEqual([60, 70, 80, 85]);
+});
+
+test('a target at the start tempo is explained', () => {
+  expect(findPlanProblem({ startBpm: 90, targetBpm: 90 })).toContain('above 90 BPM');
+});

@@ -1,0 +1,121 @@
+import * as fc from 'fast-check';
+import { packSpans } from '../../src/music/spans';
+import { checkTihai } from '../../src/music/tihai/check';
+import { findLastStrokeMove, listRepairs } from '../../src/music/tihai/repairs';
+import { rewriteTihai, stepTihai } from '../../src/music/tihai/rewrite';
+import { TICKS_PER_MATRA } from '../../src/music/time';
+import { SUSTAIN } from '../../src/music/unit';
+import { anyDistinctPhrase, anyDivision, anyTaal } from '../support/arbitraries';
+import {
+  buildComposition,
+  formatCells,
+  formatLayer,
+  repeatPhrase,
+  unwrapResult,
+} from '../support/compositions';
+import { LATE_TIHAI, PHRASE_END_TEXT, TEXTBOOK_TEXT } from '../support/pieces';
+
+function readTihai(composition) {
+  const check = checkTihai(composition);
+  return { composition, check, reading: check.reading };
+}
+
+const rewriteText = (text, changes) =>
+  unwrapResult(rewriteTihai(readTihai(buildComposition(text)), changes));
+const listRepairTitles = (composition) =>
+  listRepairs(readTihai(composition)).map((repair) => repair.title);
+
+test('a new gap moves the second and third phrases', () => {
+  expect(formatLayer(rewriteText(PHRASE_END_TEXT, { gapTicks: 96 }).composition)).toBe(
+    TEXTBOOK_TEXT,
+  );
+});
+
+test('a rewrite keeps a varied repeat', () => {
+  expect(formatLayer(rewriteText('S R G m S R G m S R D m', { gapTicks: 96 }).composition)).toBe(
+    'S R G m - S R G m - S R D m',
+  );
+});
+
+test('a rewrite keeps an added landing stroke', () => {
+  expect(
+    formatLayer(rewriteText('KaTa Ge KaTa Ge KaTa Ge Dha', { startTick: 96 }).composition),
+  ).toBe('~ KaTa Ge KaTa Ge KaTa Ge Dha');
+});
+
+test('shortening a played gap counts the strokes it drops', () => {
+  expect(
+    rewriteText(repeatPhrase('TiRaKiTa Tun Dha', 'GeNa'), { gapTicks: 48 }).droppedStrokeCount,
+  ).toBe(2);
+});
+
+test('moving onto the lead-in counts the strokes it overwrites', () => {
+  expect(rewriteText(`N DP ${repeatPhrase('G R S')}`, { startTick: 96 }).droppedStrokeCount).toBe(
+    2,
+  );
+});
+
+test('a gap that no division holds is refused, with the nearest that fits', () => {
+  const { requested, nearest } = stepTihai(
+    readTihai(buildComposition(repeatPhrase('SRG mPDN S'))),
+    'gapTicks',
+    1,
+  );
+  expect(requested.reason).toMatch(/^No division holds/);
+  expect(nearest.shape.gapTicks).toBe(TICKS_PER_MATRA);
+});
+
+test('a late tihai is offered an earlier start and a shorter gap', () => {
+  expect(listRepairTitles(LATE_TIHAI)).toEqual(['Start on sam', 'Shorten the gap to 0.5']);
+});
+
+test.each([
+  [4, 'Trim each phrase by 1 matra'],
+  [14, 'Hold each phrase 1 matra longer'],
+])('a miss of three matras from matra %i is offered "%s"', (firstMatra, expected) => {
+  expect(listRepairTitles(buildComposition(TEXTBOOK_TEXT, { firstMatra }))).toContain(expected);
+});
+
+test('the move that puts a stroke on sam stores the last-stroke rule', () => {
+  const { composition } = findLastStrokeMove(
+    readTihai(buildComposition(PHRASE_END_TEXT, { landingRule: 'phraseEnd' })),
+  ).rewrite;
+  expect([composition.landingRule, checkTihai(composition).status]).toEqual(['lastStroke', 'pass']);
+});
+
+test('every miss has a repair, and every repair passes the checker', () => {
+  const anyRule = fc.constantFrom(null, 'lastStroke', 'phraseEnd');
+  fc.assert(
+    fc.property(
+      anyTaal,
+      anyDivision,
+      anyDistinctPhrase,
+      fc.nat(6),
+      fc.nat(40),
+      anyRule,
+      (taal, division, notes, gapCount, startCount, landingRule) => {
+        const ticks = TICKS_PER_MATRA / division;
+        const phrase = notes.map((unit) => ({ unit, ticks }));
+        const gap = { unit: SUSTAIN, ticks: gapCount * ticks };
+        const cells = unwrapResult(
+          packSpans([
+            { unit: null, ticks: startCount * ticks },
+            ...phrase,
+            gap,
+            ...phrase,
+            gap,
+            ...phrase,
+          ]),
+        );
+        const tihai = readTihai(
+          buildComposition(formatCells(cells), { taalId: taal.id, landingRule }),
+        );
+        fc.pre(tihai.check.status === 'miss');
+        const statuses = listRepairs(tihai).map(
+          ({ rewrite }) => checkTihai(rewrite.composition).status,
+        );
+        expect(new Set(statuses)).toEqual(new Set(['pass']));
+      },
+    ),
+  );
+});

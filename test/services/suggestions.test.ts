@@ -1,0 +1,85 @@
+import { createSuggestionClient } from '../../server/client';
+import { parseSwaras } from '../../src/music/tokens';
+import { createRuntime } from '../../src/services/runtime';
+import { fetchSuggestions } from '../../src/services/suggestions';
+import { DEFAULT_SETUP } from '../support/compositions';
+import { createFakeServices, createMemoryStorage, FIXED_CANDIDATE } from '../support/fakeServices';
+
+const requestSuggestions = () =>
+  fetchSuggestions(createSuggestionClient('http://127.0.0.1/'), DEFAULT_SETUP, ' short ');
+const mockResponse = (body, status = 200) =>
+  jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response(body, { status }));
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] }));
+afterEach(() => jest.restoreAllMocks());
+
+test('the request has exactly the five fields', async () => {
+  const fetchMock = mockResponse('{"candidates":[]}');
+  await requestSuggestions();
+  const [url, { body }] = fetchMock.mock.calls[0];
+  expect([url, JSON.parse(body)]).toEqual([
+    'http://127.0.0.1/suggest',
+    { raagId: 'bilawal', taalId: 'teentaal', type: 'tihai', laya: 'madhya', hint: 'short' },
+  ]);
+});
+
+test('a request is aborted after 20 seconds', async () => {
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(
+      (_, { signal }) =>
+        new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    );
+  const onRejected = jest.fn();
+  requestSuggestions().catch(onRejected);
+  await jest.advanceTimersByTimeAsync(19_999);
+  expect(onRejected).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(onRejected).toHaveBeenCalled();
+});
+
+test.each([
+  ['a refusal', '{"error":"Rate limit"}', 429],
+  ['a web page', '<html>', 200],
+  ['the wrong JSON', '{"candidates":3}', 200],
+])('%s is an error', async (_, body, status) => {
+  mockResponse(body, status);
+  await expect(requestSuggestions()).rejects.toBeDefined();
+});
+
+test.each([
+  ['misses sam', { startMatra: 3 }],
+  ['leaves the raag', { notation: parseSwaras('g R S g R S g R S') }],
+  ['has no repeats', { notation: parseSwaras('S R G m P D N D P') }],
+  ['has no such division', { division: 5 }],
+  ['has a malformed unit', { notation: [{ kind: 'swara', value: 'Q' }] }],
+  ['has parts that do not add up', { parts: [{ name: 'Sthayi', matras: 1e9 }] }],
+])('a candidate that %s is dropped', async (_, changes) => {
+  mockResponse(
+    JSON.stringify({
+      candidates: [{ ...FIXED_CANDIDATE, ...changes, explanation: 'Invalid.' }, FIXED_CANDIDATE],
+    }),
+  );
+  expect(await requestSuggestions()).toMatchObject([{ explanation: FIXED_CANDIDATE.explanation }]);
+});
+
+describe('after ten requests and a restart', () => {
+  let quota;
+  beforeEach(async () => {
+    const services = createFakeServices({ storage: createMemoryStorage() });
+    const firstRun = createRuntime(services);
+    expect(Array.from({ length: 10 }, firstRun.suggestionQuota.tryConsume)).not.toContain(false);
+    await firstRun.writeQueue.flush();
+    quota = createRuntime(services).suggestionQuota;
+    await quota.load();
+  });
+
+  test('the eleventh is refused until an hour after the first', () => {
+    expect([quota.tryConsume(), quota.getBlockedUntil()]).toEqual([false, Date.now() + 3_600_000]);
+  });
+
+  test('a request is allowed an hour later', () => {
+    jest.advanceTimersByTime(3_600_000);
+    expect(quota.tryConsume()).toBe(true);
+  });
+});

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { parseSwaraCells } from '../../src/music/tokens';
+import type { AppServices } from '../../src/services/appServices';
+
+/** In-memory storage. Once `remainingWriteCount` reaches 0, every write fails. */
+export function createMemoryStorage(initialRows: Record<string, string> = {}) {
+  const rows = new Map(Object.entries(initialRows));
+  const storage = {
+    rows,
+    remainingWriteCount: Infinity,
+    getAllKeys: async () => [...rows.keys()],
+    getItem: async (key: string) => rows.get(key) ?? null,
+    async setItem(key: string, value: string) {
+      consumeWrite();
+      rows.set(key, value);
+    },
+    async multiRemove(keys: readonly string[]) {
+      for (const key of keys) {
+        consumeWrite();
+        rows.delete(key);
+      }
+    },
+  };
+  function consumeWrite() {
+    if (storage.remainingWriteCount-- <= 0) throw new Error('Storage is full');
+  }
+  return storage;
+}
+
+/** Records each stream. Tests advance its clock through `positionSeconds`. */
+export function createFakeAudio() {
+  const streams = [];
+  async function openStream(listener) {
+    const stream = {
+      listener,
+      chunks: [],
+      positionSeconds: 0,
+      isClosed: false,
+      enqueue: (samples) => stream.chunks.push(samples),
+      getPositionSeconds: () => stream.positionSeconds,
+      close: () => (stream.isClosed = true),
+    };
+    streams.push(stream);
+    return stream;
+  }
+  return { streams, openStream };
+}
+
+/** A valid tihai in Bilawal and teentaal. */
+export const FIXED_CANDIDATE = {
+  notation: parseSwaraCells('G R S G R S G R S').flat(),
+  phraseLength: 3,
+  gap: 0,
+  explanation: 'Falls to Sa from khali.',
+  division: 1,
+  startMatra: 9,
+};
+
+export function createTextFile(text: string) {
+  return { byteLength: Buffer.byteLength(text), readText: async () => text };
+}
+
+export function createFakeServices(overrides: Partial<AppServices> = {}): AppServices {
+  const observeNothing = () => () => {};
+  return {
+    appVersion: '1.0.0',
+    fileFormatVersion: 1,
+    storage: createMemoryStorage(),
+    createId: randomUUID,
+    playHaptic: jest.fn(),
+    acquireWakeLock: observeNothing,
+    observeOnline: observeNothing,
+    observeMuted: observeNothing,
+    audio: createFakeAudio(),
+    files: { observeOpenedFiles: observeNothing },
+    suggestions: { fetchCandidates: async () => [FIXED_CANDIDATE] },
+    ...overrides,
+  };
+}
