@@ -15,7 +15,12 @@ export default defineConfig({
   reporter: 'list',
   use: { ...phoneContextOptions, baseURL: previewUrl, launchOptions, actionTimeout: 20_000 },
   webServer: [
-    { command: 'npm run server', port: DEFAULT_PORT, env: { HOST: '127.0.0.1', PORT: String(DEFAULT_PORT) }, reuseExistingServer: true },
+    {
+      command: 'npm run server',
+      port: DEFAULT_PORT,
+      env: { HOST: '127.0.0.1', PORT: String(DEFAULT_PORT) },
+      reuseExistingServer: true,
+    },
     {
       command: `sirv dist/preview --quiet --host 127.0.0.1 --port ${previewPort}`,
       url: previewUrl,
