@@ -35,7 +35,11 @@ export function Dock({ children, footer, collapse }: DockProps) {
           <Grabber />
         </Pressable>
       )}
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={layout.fitContent}
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
       {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}

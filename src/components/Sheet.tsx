@@ -95,7 +95,11 @@ export function Sheet({
               </View>
               {header}
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={!isFullHeight && layout.fitContent}
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
             {footer && <View style={[styles.fixedArea, styles.footer]}>{footer}</View>}

@@ -32,7 +32,7 @@ export function TempoField({ label = 'Tempo', tempoBpm, onChange }: TempoFieldPr
           onPress={() => onChange(tempoBpm - 1)}
         />
         <Slider
-          aria-label={label}
+          accessibilityLabel={label}
           aria-valuenow={tempoBpm}
           value={tempoBpm}
           step={SLIDER_STEP_BPM}

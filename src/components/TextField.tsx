@@ -41,6 +41,8 @@ export function TextField({ label, icon, suffix, error, ...props }: TextFieldPro
           keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...props}
+          // An input method can exceed maxLength while it composes text.
+          onChangeText={(text) => props.onChangeText?.(text.slice(0, props.maxLength))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, props.multiline && styles.multiline]}

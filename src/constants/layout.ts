@@ -6,6 +6,8 @@ const column = { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' 
 /** Arrangements that many components share. */
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  /** For a ScrollView. On a phone its default flexGrow stretches its parent to the maximum size. */
+  fitContent: { flexGrow: 0 },
   shrink: { flexShrink: 1 },
   center: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import {
   useWindowDimensions,
   type LayoutChangeEvent,
@@ -9,7 +9,7 @@ import {
 import { clampNumber } from '../music/numbers';
 
 // Rows are mounted in bands of this height, so scrolling renders once a band and not once a frame.
-const BAND_HEIGHT = 240;
+const BAND_HEIGHT = 160;
 
 /** Tracks the grid's scroll position and the vertical range whose rows should be mounted. */
 export function useGridScroll(contentHeight: number) {
@@ -17,6 +17,8 @@ export function useGridScroll(contentHeight: number) {
   const offsetRef = useRef(0);
   const [bandIndex, setBandIndex] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height / 2);
+  // The first paint has only the visible rows.
+  const overscan = useDeferredValue(1.5 * BAND_HEIGHT, 0);
 
   function scrollTo(offset: number, isAnimated: boolean): void {
     const y = clampNumber(offset, 0, Math.max(0, contentHeight - viewportHeight));
@@ -38,8 +40,8 @@ export function useGridScroll(contentHeight: number) {
   return {
     scrollViewRef,
     viewportHeight,
-    mountedTop: (bandIndex - 1.5) * BAND_HEIGHT,
-    mountedBottom: (bandIndex + 1.5) * BAND_HEIGHT + viewportHeight,
+    mountedTop: bandIndex * BAND_HEIGHT - overscan,
+    mountedBottom: bandIndex * BAND_HEIGHT + viewportHeight + overscan,
     getOffset: () => offsetRef.current,
     scrollTo,
     revealRange,

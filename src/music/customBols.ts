@@ -4,7 +4,7 @@ import { createFailure, createSuccess, type Result } from './result';
 import { capitalizeWord } from './strings';
 import { buildBolDictionary } from './text/bolWord';
 
-export const MAX_CUSTOM_BOL_COUNT = 60;
+const MAX_CUSTOM_BOL_COUNT = 60;
 
 /** A variant spelling is stored as the bol it stands for, so exported text reads back the same. */
 export function addCustomBol(customBols: readonly string[], input: string): Result<string[]> {

@@ -59,7 +59,7 @@ export interface SuggestionService {
 }
 
 /** Has no error message, because a message could quote library content. */
-export interface CrashReport {
+interface CrashReport {
   readonly appVersion: string;
   readonly errorName: string;
   readonly componentStack: string;

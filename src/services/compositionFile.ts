@@ -5,7 +5,7 @@ import type { IncomingFile } from './appServices';
 import { decodeComposition, encodeComposition } from './compositionFormat';
 import { parseJson } from './json';
 
-export const MAX_FILE_BYTE_LENGTH = 2 * 1024 * 1024;
+const MAX_FILE_BYTE_LENGTH = 2 * 1024 * 1024;
 
 const versionSchema = z.object({ version: z.int().min(1) });
 

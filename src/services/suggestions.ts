@@ -3,7 +3,7 @@ import { MAX_CANDIDATE_COUNT, type SuggestionRequest } from '../music/suggestion
 import { validateCandidate, type Suggestion } from '../music/suggestion/validate';
 import type { SuggestionService } from './appServices';
 
-export const SUGGESTION_TIMEOUT_MS = 20_000;
+const SUGGESTION_TIMEOUT_MS = 20_000;
 
 export type SuggestionSetup = CompositionSetup & Pick<SuggestionRequest, 'type'>;
 

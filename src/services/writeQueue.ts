@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-export const AUTOSAVE_DELAY_MS = 2000;
-export const RETRY_DELAY_MS = 5000;
+const AUTOSAVE_DELAY_MS = 2000;
+const RETRY_DELAY_MS = 5000;
 
 type Write = () => Promise<void>;
 

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/browserTest';
 import { buildComposition } from '../support/compositions';
-import { FARMAISHI_TEXT, GAT_ENDING, SURMALIKA } from '../support/pieces';
+import { FARMAISHI_TEXT, FOUR_DENSE_LAYERS, GAT_ENDING, SURMALIKA } from '../support/pieces';
 
 test('a screen reader hears the matra, its accent and its notes', async ({ app }) => {
   await app.openComposition(GAT_ENDING);
@@ -100,3 +100,22 @@ test('the PDF is printed with its fonts embedded', async ({ app, page }) => {
     .poll(() => body.evaluate(() => [...document.fonts].map((font) => font.status)))
     .toEqual(['loaded', 'loaded', 'loaded']);
 });
+
+for (const script of ['latin', 'devanagari']) {
+  test(`four layers of eight bols fit 320 px in ${script}`, async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await app.openComposition(FOUR_DENSE_LAYERS, { script });
+    const edges = await app.getCell(1, 2).evaluate((cell) =>
+      [...cell.children]
+        .filter((child) => child.textContent)
+        .flatMap((glyph) => {
+          const range = new Range();
+          range.selectNodeContents(glyph);
+          const { left, right } = range.getBoundingClientRect();
+          return [left, right];
+        }),
+    );
+    expect(edges).toHaveLength(16);
+    expect([0, ...edges, 320]).toEqual([0, ...edges, 320].sort((left, right) => left - right));
+  });
+}

@@ -131,6 +131,7 @@ describe('verdict', () => {
     [TEXTBOOK_TEXT, { firstMatra: 9, landingMatra: 9 }, 'Lands on matra 9'],
     ['G R - G R - G R', { taalId: 'rupak' }, 'Lands on sam'],
     ['SRSR SR,,', {}, 'Phrase too short'],
+    ['G R G R G R S', { firstMatra: 11, landingRule: 'phraseEnd' }, 'Ends at sam'],
   ])('of "%s" with %j is "%s"', (text, overrides, expected) => {
     expect(formatVerdictHeadline(checkText(text, overrides))).toBe(expected);
   });

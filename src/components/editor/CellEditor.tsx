@@ -96,7 +96,7 @@ export const CellEditor = memo(function CellEditor({
           />
         )}
       </View>
-      {!hasInlineSlots && <UnitSlots editor={editor} />}
+      {!hasInlineSlots && <UnitSlots editor={editor} fillsRow />}
       <View style={layout.row}>
         {!isNarrow && (
           <AppText variant="label" style={styles.divisionLabel}>

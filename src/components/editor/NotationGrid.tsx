@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -52,6 +52,10 @@ export function NotationGrid({
   );
   const drag = useDragSelection(editor, layout, scroll);
   const pinch = usePinchZoom(zoom, editor.setZoom);
+  const gesture = useMemo(
+    () => (isReadOnly ? pinch.gesture : Gesture.Race(pinch.gesture, drag.gesture)),
+    [drag.gesture, isReadOnly, pinch.gesture],
+  );
   const rows = layout.rows.filter(
     ({ row, top }) => top + row.height > scroll.mountedTop && top < scroll.mountedBottom,
   );
@@ -85,9 +89,7 @@ export function NotationGrid({
   useEffect(() => revealCursor(), [cursor, zoom, scroll.viewportHeight]);
 
   return (
-    <GestureDetector
-      gesture={isReadOnly ? pinch.gesture : Gesture.Race(pinch.gesture, drag.gesture)}
-    >
+    <GestureDetector gesture={gesture}>
       <View
         collapsable={false}
         testID="grid"

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import { fonts } from '../../constants/fonts';
 import { radii } from '../../constants/theme';
@@ -15,8 +16,18 @@ interface GlyphProps {
   readonly color: string;
 }
 
+/** The marks derive from the other fields, so they need no comparison. */
+function arePropsEqual(left: GlyphProps, right: GlyphProps): boolean {
+  const keys = ['unit', 'text', 'centerX', 'baselineY'] as const;
+  return (
+    left.fontSize === right.fontSize &&
+    left.color === right.color &&
+    keys.every((key) => left.glyph[key] === right.glyph[key])
+  );
+}
+
 /** Text rather than SVG, because only the platform's text engine shapes Devanagari correctly. */
-export function Glyph({ glyph, fontSize, color }: GlyphProps) {
+export const Glyph = memo(function Glyph({ glyph, fontSize, color }: GlyphProps) {
   const { text, centerX, baselineY, marks } = glyph;
   const lineHeight = 1.6 * fontSize;
   // The extra width prevents wrapping when a platform rounds glyph advances up.
@@ -43,7 +54,7 @@ export function Glyph({ glyph, fontSize, color }: GlyphProps) {
       ))}
     </>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   text: { position: 'absolute', textAlign: 'center', includeFontPadding: false },

@@ -9,7 +9,7 @@ import { TICKS_PER_MATRA } from '../time';
 import { SWARAS, type Unit } from '../unit';
 import { writeCells } from './write';
 
-export const SPEED_FACTORS = { half: 0.5, dugun: 2, tigun: 3, chaugun: 4 } as const;
+const SPEED_FACTORS = { half: 0.5, dugun: 2, tigun: 3, chaugun: 4 } as const;
 export type Speed = keyof typeof SPEED_FACTORS;
 
 /** Replaces `range` with `cells` and moves the rest of the layer to follow them. */

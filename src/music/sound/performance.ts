@@ -15,7 +15,7 @@ import {
 } from '../timeline';
 import { convertSecondsToSamples, SAMPLE_RATE } from './samples';
 
-export interface Accompaniment {
+interface Accompaniment {
   readonly theka: boolean;
   readonly metronome: boolean;
   readonly drone: boolean;

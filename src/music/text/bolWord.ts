@@ -19,7 +19,7 @@ export function buildBolDictionary(customBols: readonly string[]): BolDictionary
 }
 
 /** Splits `run` into the fewest known bols. Returns no split, one, or two if it is ambiguous. */
-export function splitBolRun(run: string, dictionary: BolDictionary): string[][] {
+function splitBolRun(run: string, dictionary: BolDictionary): string[][] {
   const splitsByLength: string[][][] = [[[]]];
   for (let end = 1; end <= run.length; end++) {
     const splits: string[][] = [];

@@ -17,7 +17,8 @@ const PART_HEADING =
   /^#*\s*((?:a?stha+y?(?:i|ee)|anta?ra+|manjha|sanchari|abhog|स्थायी|स्थाई|अंतरा|अन्तरा)(?: \d+)?)\s*(?::(.*))?$/i;
 const METADATA_HEADING =
   /^(title|name|ra+ga?|ta+la?|laya?|tempo|bpm|tha+t|matras?|beats|vadi|samvadi|time|jati|composer|by|source|date|type|राग|ताल|लय|थाट)\s*(:|-\s)/i;
-const MARKER_ROW = /^[\s|\d०-९xX×+oO]*$/;
+const UNPUNCTUATED_HEADING = /^(raag|taal|राग|ताल)\s/i;
+const MARKER = /^([x×+o]|[\d०-९]*)$/i;
 
 /** Maps typographic variants to the characters that the word readers expect. */
 export function normalizeText(text: string): string {
@@ -62,8 +63,9 @@ export function parseLine(line: string): Result<ParsedLine> {
       : createFailure(`Layers are numbered 1 to ${MAX_LAYER_COUNT}.`);
   }
 
-  if (line.startsWith('#') || METADATA_HEADING.test(line) || MARKER_ROW.test(line))
-    return createSuccess({});
+  const isMetadata = METADATA_HEADING.test(line) || UNPUNCTUATED_HEADING.test(line);
+  const isMarkerRow = line.split(/[\s|]+/).every((word) => MARKER.test(word));
+  if (line.startsWith('#') || isMetadata || isMarkerRow) return createSuccess({});
   if (line.includes(':'))
     return createFailure(
       'If this line is a heading, start it with #. If it is music, remove its label.',

@@ -19,7 +19,7 @@ const SCAN_WINDOW_TICKS = 64 * TICKS_PER_MATRA;
 /** A selection, or a whole layer. */
 export type CheckScope = MatraRange | { readonly layerIndex: number };
 
-export interface Landing {
+interface Landing {
   readonly rule: LandingRule;
   readonly tick: Ticks;
   readonly location: TickLocation;

@@ -5,7 +5,7 @@ import { REST, SUSTAIN } from '../unit';
 import { measureClosingStroke } from './phrase';
 import { measureTihai } from './reading';
 
-export type GapStyle = 'held' | 'silent';
+type GapStyle = 'held' | 'silent';
 
 /** The notes of a tihai, before it is positioned. */
 export interface TihaiMaterial {

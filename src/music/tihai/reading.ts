@@ -129,7 +129,11 @@ export function readTihai(
   saved: SavedReading | null,
 ): TihaiReading | null {
   const reading = saved && applyShape(strokes, saved, saved.source);
-  if (reading?.source === 'user') return reading;
+  if (reading?.source === 'user') {
+    const finalStroke = getItemAt(strokes, -1);
+    const hasAddedLanding = finalStroke.tick === getTihaiEndTick(reading);
+    return hasAddedLanding ? { ...reading, lastStroke: finalStroke } : reading;
+  }
   if (!reading || reading.lastStroke.endTick < getTihaiEndTick(reading))
     return detectTihai(strokes);
   if (isExactMatch(strokes, reading)) return reading;

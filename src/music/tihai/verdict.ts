@@ -48,7 +48,8 @@ export function formatVerdictHeadline(check: TihaiCheck): string {
     return `${formatDuration(Math.abs(landing.missTicks))} ${landing.missTicks > 0 ? 'past' : 'before'} ${target}`;
   }
   const label = formatVerdictLabel(check);
-  return status === 'pass' && landing.rule === 'phraseEnd'
+  const hasStrokeOnLanding = check.reading?.lastStroke.tick === landing.tick;
+  return status === 'pass' && !hasStrokeOnLanding
     ? `${label}. No stroke falls on ${target}`
     : label;
 }

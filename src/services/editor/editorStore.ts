@@ -16,7 +16,7 @@ import { getNotationKind, type NotationKind } from '../../music/text/write';
 import { checkTihai, isDeliberateTihai, type TihaiCheck } from '../../music/tihai/check';
 import { isDivision, type Division } from '../../music/time';
 
-export const MAX_UNDO_STEP_COUNT = 100;
+const MAX_UNDO_STEP_COUNT = 100;
 export const MIN_ZOOM = 0.5;
 export const MAX_ZOOM = 2;
 

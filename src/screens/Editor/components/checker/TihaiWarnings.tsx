@@ -41,6 +41,9 @@ export function TihaiWarnings({ check, onJump }: TihaiWarningsProps) {
           message={`Checking layer ${scope.layerIndex + 1}. Tap a matra in another layer to check that one.`}
         />
       )}
+      {check.reading?.source === 'user' && (
+        <Notice message="The start, P and G are the ones you set under Read as." />
+      )}
       {check.isTruncated && (
         <Notice
           message={`Only the last ${MAX_CHECKED_STROKE_COUNT} strokes were read. For a longer tihai, use Read as.`}
