@@ -45,8 +45,9 @@ export function createApp({
       const body = parseJson(await context.req.text());
       if (body === undefined) return context.json({ error: 'Request body is not valid JSON' }, 400);
       const request = suggestionRequestSchema.safeParse(body);
-      if (request.success)
+      if (request.success) {
         return context.json({ candidates: composeCandidates(request.data, createSeed()) });
+      }
       const problems = request.error.issues.map(
         ({ path, message }) => `${path.join('.') || 'body'}: ${message}`,
       );

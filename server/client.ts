@@ -10,8 +10,9 @@ const responseSchema = z.object({
 export function createSuggestionClient(baseUrl: string | undefined): SuggestionService {
   return {
     async fetchCandidates(request, signal) {
-      if (!baseUrl)
+      if (!baseUrl) {
         throw new Error('baseUrl is missing: set EXPO_PUBLIC_SUGGEST_URL when building');
+      }
       const response = await fetch(`${baseUrl.replace(/\/$/, '')}/suggest`, {
         method: 'POST',
         headers: { 'Content-Type': 'application/json' },

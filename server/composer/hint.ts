@@ -96,8 +96,9 @@ export function parseHint(hint: string, context: HintContext): ParsedHint {
   }
   // Among bols, "ending on dha" names the stroke that every bol tihai already ends on.
   const isBolRequest = preferences.kind === 'bol' || preferences.phrase?.[0]?.kind === 'bol';
-  if (isBolRequest && preferences.endingSwara?.toUpperCase() === 'D')
+  if (isBolRequest && preferences.endingSwara?.toUpperCase() === 'D') {
     delete preferences.endingSwara;
+  }
   return {
     preferences,
     unknownWords: words.filter(

@@ -53,8 +53,9 @@ const readEndingSwara: ReadMatch = ([octave, variant = '', name = ''], { raag })
   const register = octave
     ? ({ register: /mandra|low/i.test(octave) ? 'low' : 'high' } as const)
     : {};
-  if (/vadi/i.test(name))
+  if (/vadi/i.test(name)) {
     return { ...register, endingSwara: /sam/i.test(name) ? raag.samvadi : raag.vadi };
+  }
   const marks: Record<string, string> = { komal: '(k)', tivra: '(t)', teevra: '(t)' };
   const word = /shud/i.test(variant)
     ? name.charAt(0).toUpperCase().replace('M', 'm')

@@ -33,8 +33,9 @@ export function listRestingSwaras({ vadi, samvadi }: Raag): Swara[] {
 function sumMoveWeights(raag: Raag): Map<string, number> {
   const weights = new Map<string, number>();
   const addLines = (lines: readonly (readonly SwaraUnit[] | null)[], weight: number) => {
-    for (const key of new Set(lines.flatMap((line) => listMoveKeys(line ?? []))))
+    for (const key of new Set(lines.flatMap((line) => listMoveKeys(line ?? [])))) {
       weights.set(key, (weights.get(key) ?? 0) + weight);
+    }
   };
   addLines([raag.aroha, raag.avaroha], MOVE_WEIGHTS.scale);
   // Some avarohas, such as Lalit's, skip taar Sa, which would otherwise leave Sa with no exit.

@@ -16,7 +16,16 @@ import { composeSwaraNotes } from './swaraPhrases';
 import { selectTihaiPlans, type TihaiPlan } from './tihaiPlans';
 
 const PLAN_COUNT = 16;
-const ATTEMPTS_PER_PLAN = 8;
+const MAX_ATTEMPTS_PER_PLAN = 8;
+const SAMPLED_NOTES_PER_PLAN = 120;
+
+/** Longer plans get fewer attempts, which bounds the time of a request. */
+function countAttempts({ unitCount, leadInUnitCount }: TihaiPlan): number {
+  return Math.min(
+    MAX_ATTEMPTS_PER_PLAN,
+    Math.ceil(SAMPLED_NOTES_PER_PLAN / (unitCount + leadInUnitCount)),
+  );
+}
 
 function explainRhythm(plan: TihaiPlan, check: TihaiCheck, reading: TihaiReading): string[] {
   const start = describePosition(locateTick(check.timeline, reading.startTick));
@@ -82,7 +91,7 @@ export function draftTihais(context: ComposerContext): Draft[] {
   const usesBols = (phrase?.[0]?.kind ?? kind) === 'bol';
   const model = buildRaagModel(context.raag);
   return selectTihaiPlans(context, PLAN_COUNT)
-    .flatMap((plan) => repeatItem(plan, ATTEMPTS_PER_PLAN))
+    .flatMap((plan) => repeatItem(plan, countAttempts(plan)))
     .flatMap((plan) => {
       const notes = usesBols
         ? composeBolNotes(context, plan)

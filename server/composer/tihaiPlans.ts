@@ -126,8 +126,9 @@ function classifyGap(gapTicks: number): Traits['gap'] {
 /** The plan preceded by a lead-in from the requested start, landing after the requested cycles. */
 function addLeadIn(plan: TihaiPlan, { taal, preferences }: ComposerContext): TihaiPlan[] {
   const { cycleCount, startMatra = 1 } = preferences;
-  if (!cycleCount || cycleCount > MAX_CYCLE_COUNT || startMatra < 1 || startMatra > taal.matras)
+  if (!cycleCount || cycleCount > MAX_CYCLE_COUNT || startMatra < 1 || startMatra > taal.matras) {
     return [];
+  }
   const addedCycleCount = cycleCount - (plan.traits.cycleCount ?? 0);
   if (addedCycleCount <= 0) return [];
   const startTick = plan.placement.startTick + addedCycleCount * taal.matras * TICKS_PER_MATRA;

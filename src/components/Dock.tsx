@@ -18,7 +18,6 @@ export function Dock({ children, footer, collapse }: DockProps) {
   return (
     <View
       style={[
-        layout.column,
         layout.raisedPanel,
         styles.dock,
         { paddingBottom },
@@ -38,11 +37,11 @@ export function Dock({ children, footer, collapse }: DockProps) {
       <ScrollView
         alwaysBounceVertical={false}
         style={layout.fitContent}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[layout.column, styles.content]}
       >
         {children}
       </ScrollView>
-      {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+      {footer && <View style={[layout.column, styles.content, styles.footer]}>{footer}</View>}
     </View>
   );
 }

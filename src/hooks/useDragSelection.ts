@@ -45,8 +45,9 @@ export function useDragSelection(editor: Editor, layout: NotationLayout, scroll:
   const extendSelection = useEffectEvent((anchor: CellAddress) => {
     const { x, y } = touch.getState();
     const edgeDirection = Number(y > scroll.viewportHeight - EDGE_HEIGHT) - Number(y < EDGE_HEIGHT);
-    if (edgeDirection !== 0)
+    if (edgeDirection !== 0) {
       scroll.scrollTo(scroll.getOffset() + edgeDirection * EDGE_SCROLL_STEP, false);
+    }
 
     const { matraIndex } = findCell(x, Math.min(y, scroll.viewportHeight));
     editor.selectRange({

@@ -14,8 +14,9 @@ interface PaltaFormValues {
 }
 
 function getInitialValues({ raagId, taalId, paltaSpec }: Composition): PaltaFormValues {
-  if (!paltaSpec)
+  if (!paltaSpec) {
     return { raagId, taalId, seedText: 'SRG', direction: 'both', chosenGrouping: null };
+  }
   const { seed, direction, grouping } = paltaSpec;
   return {
     raagId,

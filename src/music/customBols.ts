@@ -10,11 +10,14 @@ const MAX_CUSTOM_BOL_COUNT = 60;
 export function addCustomBol(customBols: readonly string[], input: string): Result<string[]> {
   const spelling = input.trim().toLowerCase();
   const bol = buildBolDictionary([]).get(spelling) ?? spelling;
-  if (!isValidBol(bol))
+  if (!isValidBol(bol)) {
     return createFailure(`Write the bol as 2 to ${MAX_BOL_LENGTH} Latin letters, such as ghen.`);
-  if ([...PRIMARY_BOLS, ...SECONDARY_BOLS, ...customBols].includes(bol))
+  }
+  if ([...PRIMARY_BOLS, ...SECONDARY_BOLS, ...customBols].includes(bol)) {
     return createFailure(`${capitalizeWord(bol)} is already on the keypad.`);
-  if (customBols.length >= MAX_CUSTOM_BOL_COUNT)
+  }
+  if (customBols.length >= MAX_CUSTOM_BOL_COUNT) {
     return createFailure(`The keypad holds up to ${MAX_CUSTOM_BOL_COUNT} custom bols.`);
+  }
   return createSuccess([...customBols, bol]);
 }

@@ -80,8 +80,9 @@ export function listDirectionHints(composition: Composition): DirectionHint[] {
         if (isRising !== wasRising || isOutsideRaag(raag, finding.swara)) continue;
         const scale = isRising ? raag.aroha : raag.avaroha;
         if (scale.some(({ value }) => value === finding.swara.value)) continue;
-        if (!knownMoves.has(getMoveKey(pitch, nextPitch)))
+        if (!knownMoves.has(getMoveKey(pitch, nextPitch))) {
           hints.push({ ...finding, direction: isRising ? 'rising' : 'falling' });
+        }
       }
     }
   }
@@ -92,8 +93,9 @@ export function listDirectionHints(composition: Composition): DirectionHint[] {
 export function listNearestSwaras(raag: Raag, swara: SwaraUnit): SwaraUnit[] {
   return [-1, 1].flatMap((direction) => {
     let candidate = findSwaraAtPitch(getPitch(swara) + direction);
-    while (candidate && isOutsideRaag(raag, candidate))
+    while (candidate && isOutsideRaag(raag, candidate)) {
       candidate = findSwaraAtPitch(getPitch(candidate) + direction);
+    }
     return candidate ?? [];
   });
 }

@@ -86,8 +86,9 @@ export function buildTimeline(sections: readonly Section[]): Timeline {
     const { section, skippedAtStart: sectionOffset } = bounds;
     const matraCount = bounds.matraCount - sectionOffset - bounds.skippedAtEnd;
     const startMatraIndex = sectionStartIndex + sectionOffset;
-    if (matraCount > 0)
+    if (matraCount > 0) {
       segments.push({ section, startTick, startMatraIndex, sectionOffset, matraCount });
+    }
     startTick += matraCount * TICKS_PER_MATRA;
     sectionStartIndex += bounds.matraCount;
   }

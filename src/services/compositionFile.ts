@@ -18,18 +18,21 @@ export async function readCompositionFile(
   file: IncomingFile,
   formatVersion: number,
 ): Promise<Result<Composition>> {
-  if (file.byteLength > MAX_FILE_BYTE_LENGTH)
+  if (file.byteLength > MAX_FILE_BYTE_LENGTH) {
     return createFailure('This file is over 2 MB, more than any composition.');
+  }
   // trim() also removes a byte-order mark.
   const text = (await file.readText()).trim();
   if (text === '') return createFailure('This file is empty.');
   const json = parseJson(text);
-  if (json === undefined)
+  if (json === undefined) {
     return createFailure('This is not a composition file (.json in UTF-8), or it was cut short.');
+  }
 
   const header = versionSchema.safeParse(json);
-  if (!header.success)
+  if (!header.success) {
     return createFailure('This is not an Aamad composition: it has no format version.');
+  }
   if (header.data.version > formatVersion) return createFailure('Made with a newer version');
   return decodeComposition(json);
 }

@@ -106,8 +106,9 @@ export function encodeComposition({
 function decodeCell(text: string, unitCache: Map<string, Unit>): Result<Cell> {
   if (text === '') return createSuccess(null);
   const tokens = text.split(' ');
-  if (!isDivision(tokens.length))
+  if (!isDivision(tokens.length)) {
     return createFailure(`has ${tokens.length} units. ${DIVISION_RULE}`);
+  }
   const units: Unit[] = [];
   for (const token of tokens) {
     const unit = unitCache.get(token) ?? parseToken(token);
@@ -132,10 +133,11 @@ function decodeSections(encodedSections: readonly EncodedSection[]): Result<Sect
     }
     const layers: Cell[][] = [];
     for (const texts of encoded.layers) {
-      if (texts.length !== matraCount)
+      if (texts.length !== matraCount) {
         return createFailure(
           `${label} has ${texts.length} matras in a layer, but should have ${matraCount}.`,
         );
+      }
       const cells: Cell[] = [];
       for (const text of texts) {
         const cell = decodeCell(text, unitCache);

@@ -46,8 +46,9 @@ export function createPlayer({
   function pumpStream(playback: Playback, stream: AudioStream, bank: SampleBank): void {
     try {
       const playedSamples = stream.getPositionSeconds() * SAMPLE_RATE;
-      if (playedSamples >= countSamples(playback.performance))
+      if (playedSamples >= countSamples(playback.performance)) {
         return endPlayback(playback, 'finished');
+      }
       playback.timer = setTimeout(() => pumpStream(playback, stream, bank), PUMP_INTERVAL_MS);
       if (playback.renderedSamples - playedSamples >= LOOKAHEAD_SAMPLES) return;
       const sampleCount = playback.renderedSamples === 0 ? FIRST_CHUNK_SAMPLES : CHUNK_SAMPLES;

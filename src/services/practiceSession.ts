@@ -29,8 +29,9 @@ export function createGuidedSession(
   }));
 
   function updateDuration(): void {
-    if (!store.getState().isFinished)
+    if (!store.getState().isFinished) {
       store.setState({ durationSec: Math.max(0, differenceInSeconds(new Date(), startedAt)) });
+    }
   }
 
   function applyStep(changes: Partial<PracticeState>): void {

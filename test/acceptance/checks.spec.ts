@@ -14,8 +14,9 @@ async function keyAndCheckTihai(app: AppDriver) {
 }
 
 async function expectChecker(app: AppDriver, expectedFields: Record<string, string>) {
-  for (const [field, expected] of Object.entries(expectedFields))
+  for (const [field, expected] of Object.entries(expectedFields)) {
     await expect(app.getById(`checker-${field}`)).toHaveText(expected);
+  }
 }
 
 async function practiseToTarget(app: AppDriver) {

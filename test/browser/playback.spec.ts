@@ -7,8 +7,9 @@ function installOutputMeter() {
   const { connect } = AudioNode.prototype;
   let analyser;
   AudioNode.prototype.connect = function (destination) {
-    if (destination instanceof AudioDestinationNode)
+    if (destination instanceof AudioDestinationNode) {
       connect.call(this, (analyser ??= new AnalyserNode(this.context)));
+    }
     return connect.call(this, destination);
   };
   window.readOutputPeak = () => {

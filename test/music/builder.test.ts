@@ -130,8 +130,9 @@ test('the solver finds exactly the ways that trying every start and gap finds', 
       for (let gapTicks = 0; gapTicks <= cycleTicks / 2; gapTicks += getStepTicks(phrase)) {
         for (let startTick = 0; startTick < cycleTicks; startTick += 4) {
           const built = buildTihai(composition, draft, { startTick, gapTicks, outerGapTicks: 0 });
-          if (built.ok && built.value.check.status === 'pass')
+          if (built.ok && built.value.check.status === 'pass') {
             expected.push({ startTick, gapTicks, outerGapTicks: 0 });
+          }
         }
       }
       expect(

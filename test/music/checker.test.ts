@@ -38,6 +38,7 @@ describe('reading', () => {
     ['bols in the gap', repeatPhrase('TiRaKiTa Tun Dha', 'GeNa'), [0, 3, 1]],
     ['an added landing stroke', `${repeatPhrase('KaTa GaDi GeNa')} Dha`, [0, 3, 0]],
     ['a nested tihai', repeatPhrase(repeatPhrase('TeTe Dha'), '-'), [0, 6, 1]],
+    ['a two-stroke phrase whose last bol varies', 'Ti Ta Ti Ta Ti Tin', [0, 2, 0]],
     ['a one-stroke phrase', 'Dha - Dha - Dha', [0, 1, 1]],
     ['a compound bol spelt out in one repeat', 'Tirakita Dha TiRaKiTa Dha Tirakita Dha', [0, 2, 0]],
   ])('finds the start, P and G with %s', (_, text, expected) => {

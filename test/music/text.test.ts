@@ -125,3 +125,7 @@ test.each([
 ])('adding the custom bol %j gives %j', (input, expected) => {
   expect(addCustomBol([], input)).toMatchObject(expected);
 });
+
+test('sections that together pass the length limit are refused while reading', () => {
+  expect(readText('# Section\n(S)x1500\n'.repeat(3)).reason).toContain('up to 2048 matras');
+});

@@ -44,15 +44,17 @@ test.each([
 test('the 121st request in a minute from one address is refused', async () => {
   const postRequest = createClient();
   const statuses = [];
-  for (let index = 0; index < 121; index++)
+  for (let index = 0; index < 121; index++) {
     statuses.push((await postRequest('{', { 'X-Forwarded-For': `client-${index}` })).status);
+  }
   expect(statuses.indexOf(429)).toBe(120);
 });
 
 test('behind a proxy, each forwarded client has its own limit', async () => {
   const postRequest = createClient({ trustedProxyCount: 1, requestsPerMinute: 1 });
   const statuses = [];
-  for (const header of ['first', 'second', 'other, first'])
+  for (const header of ['first', 'second', 'other, first']) {
     statuses.push((await postRequest(REQUEST, { 'X-Forwarded-For': header })).status);
+  }
   expect(statuses).toEqual([200, 200, 429]);
 });

@@ -68,8 +68,9 @@ test.each([
   ['corrupt', (rows, key) => rows.set(key, '{"summ')],
 ])('a %s index is rebuilt', async (_, damageRow) => {
   const app = await startWith(GAT_ENDING, PALTA);
-  for (const key of app.storage.rows.keys())
+  for (const key of app.storage.rows.keys()) {
     if (key.startsWith('index')) damageRow(app.storage.rows, key);
+  }
   expect((await app.restart()).listTitles().sort()).toEqual(['Gat ending', 'Morning riyaz']);
 });
 

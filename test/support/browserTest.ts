@@ -8,8 +8,9 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     page.on('pageerror', (error) => problems.push(error.message));
     page.on('request', (request) => {
       const { origin, pathname, protocol } = new URL(request.url());
-      if (protocol.startsWith('http') && origin !== baseURL && pathname !== '/suggest')
+      if (protocol.startsWith('http') && origin !== baseURL && pathname !== '/suggest') {
         problems.push(request.url());
+      }
     });
     await runTest(new AppDriver(page));
     expect(problems).toEqual([]);

@@ -78,9 +78,9 @@ export function NotationGrid({
     if (!placed) return scroll.revealRange(layout.height, layout.height + GRID_FOOTER_HEIGHT);
     const { row, top } = placed;
     const layerTop = top + row.cellsTop + cursor.layerIndex * row.layerHeight;
-    if (row.height > scroll.viewportHeight)
+    if (row.height > scroll.viewportHeight) {
       scroll.revealRange(layerTop, layerTop + row.layerHeight);
-    else scroll.revealRange(top, top + row.height);
+    } else scroll.revealRange(top, top + row.height);
   }
 
   const revealCursor = useEffectEvent(() => {

@@ -29,8 +29,9 @@ export function growComposition(composition: Composition, matraCount: number): R
   const lastSection = getItemAt(composition.sections, -1);
   const taal = getTaal(lastSection.taalId);
   const addedAvartans = Math.ceil((matraCount - currentCount) / taal.matras);
-  if (currentCount + addedAvartans * taal.matras > MAX_MATRA_COUNT)
+  if (currentCount + addedAvartans * taal.matras > MAX_MATRA_COUNT) {
     return createFailure(TOO_LONG_REASON);
+  }
 
   const totalAvartans = lastSection.avartans + addedAvartans;
   const sections = composition.sections.slice(0, -1);

@@ -18,14 +18,16 @@ export function padLayers(sections: readonly Section[], layerCount: number): Sec
 
 export function addLayer(composition: Composition): Result<Composition> {
   const layerCount = countLayers(composition.sections) + 1;
-  if (layerCount > MAX_LAYER_COUNT)
+  if (layerCount > MAX_LAYER_COUNT) {
     return createFailure(`A composition holds up to ${MAX_LAYER_COUNT} layers.`);
+  }
   return createSuccess(replaceSections(composition, padLayers(composition.sections, layerCount)));
 }
 
 export function removeLayer(composition: Composition, layerIndex: number): Result<Composition> {
-  if (countLayers(composition.sections) === 1)
+  if (countLayers(composition.sections) === 1) {
     return createFailure('A composition needs at least one layer.');
+  }
   const sections = composition.sections.map((section) => ({
     ...section,
     layers: section.layers.filter((_, index) => index !== layerIndex),

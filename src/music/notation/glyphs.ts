@@ -15,7 +15,11 @@ export interface Box {
 }
 
 /** Advance widths of Inter SemiBold and Noto Sans Devanagari SemiBold, in em, rounded up. */
-const ADVANCE_WIDTHS: Readonly<Record<string, number>> = advanceWidths;
+const ADVANCE_WIDTHS: Readonly<Record<string, number>> = {
+  ...advanceWidths,
+  // Wider than the glyph, so that consecutive sustains do not join into one line.
+  '–': 0.62,
+};
 const UNKNOWN_ADVANCE_WIDTH = 1.3;
 
 /** An upper bound on the width of `text`, in em. */

@@ -48,8 +48,9 @@ export function breakRows<Column extends WidthRange>(
   rowWidth: number,
   prefersSingleRow = false,
 ): Column[][] {
-  if (prefersSingleRow && sumWidths(vibhags.flat(), 'minWidth') <= rowWidth)
+  if (prefersSingleRow && sumWidths(vibhags.flat(), 'minWidth') <= rowWidth) {
     return [vibhags.flat()];
+  }
   const blocks = vibhags
     .flatMap((vibhag) => packEvenly(vibhag, (column) => column.minWidth, rowWidth))
     .map((columns) => ({ columns, width: sumWidths(columns, 'preferredWidth') }));

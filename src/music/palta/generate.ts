@@ -79,10 +79,11 @@ function groupIntoCells(swaras: readonly SwaraUnit[], grouping: number): Cell[] 
 
 function listRemarks(raag: Raag, shape: SeedShape, firstGroup: readonly SwaraUnit[]): string[] {
   const remarks: string[] = [];
-  if (!raag.ladderUp)
+  if (!raag.ladderUp) {
     remarks.push(
       `${raag.name} moves in zigzags, so this is an exercise on its notes, not the raag itself.`,
     );
+  }
   if (!shape.isOnLadder) {
     remarks.push(
       `${raag.name} does not climb through those notes, so the same shape starts as ${formatCellText(firstGroup, 'swara')}.`,
@@ -104,10 +105,11 @@ export function generatePalta(composition: Composition, spec: PaltaSpec): Result
     direction === 'asc'
       ? []
       : walkLadder(descending, descending.pitches.indexOf(TAAR_SA_PITCH), shape.steps, -1);
-  if (!ascent || !descent)
+  if (!ascent || !descent) {
     return createFailure(
       `In ${raag.name} this seed runs beyond the three octaves. Try a narrower one.`,
     );
+  }
 
   const swaras = [...ascent, ...descent];
   const cells = groupIntoCells(swaras, grouping);

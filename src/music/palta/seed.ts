@@ -32,8 +32,9 @@ export function readSeed(text: string, raag: Raag): Result<SwaraUnit[]> {
   for (const word of normalizeText(text).split(/[\s,]+/)) {
     const units = readSwaraWord(word, raag);
     if (!units.ok) return units;
-    if (units.value.some((unit) => unit.kind !== 'swara'))
+    if (units.value.some((unit) => unit.kind !== 'swara')) {
       return createFailure('A seed has swaras only, with no holds.');
+    }
     seed.push(...units.value.filter((unit) => unit.kind === 'swara'));
   }
   if (seed.length === 0) return createFailure('Type a seed such as SRG, or choose a pattern.');

@@ -36,8 +36,9 @@ function listPasses(performance: Performance, streamRange: TickRange): Pass[] {
 /** The start of the nearest matra at or before `tick` that does not begin with a sustain. */
 function findSustainOrigin(timeline: Timeline, layerIndex: number, tick: Ticks): Ticks {
   let originTick = tick - wrapIndex(tick, TICKS_PER_MATRA);
-  while (originTick > 0 && getUnitKindAt(timeline, layerIndex, originTick) === 'sustain')
+  while (originTick > 0 && getUnitKindAt(timeline, layerIndex, originTick) === 'sustain') {
     originTick -= TICKS_PER_MATRA;
+  }
   return originTick;
 }
 

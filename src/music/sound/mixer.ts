@@ -59,7 +59,8 @@ export function renderSamples(
 ): Int16Array {
   const buffer = { samples: new Float32Array(sampleCount), startSample };
   const masterGain = MAX_AMPLITUDE / getPeakGain(performance);
-  for (const voice of listVoices(performance, bank, startSample, startSample + sampleCount))
+  for (const voice of listVoices(performance, bank, startSample, startSample + sampleCount)) {
     mixVoice(buffer, voice, masterGain);
+  }
   return new Int16Array(buffer.samples);
 }

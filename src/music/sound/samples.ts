@@ -13,7 +13,8 @@ export function normalizePeak(samples: Float32Array, level: number): Float32Arra
     else if (-value > peak) peak = -value;
   }
   const gain = level / peak;
-  for (let index = 0; index < samples.length; index++)
+  for (let index = 0; index < samples.length; index++) {
     samples[index] = (samples[index] ?? 0) * gain;
+  }
   return samples;
 }

@@ -1,6 +1,6 @@
 import { buildBolDictionary, readBolWord } from './bolWord';
 import { normalizeText, parseLine } from './lines';
-import { MAX_WORD_LENGTH, TOKEN_PATTERN, type ReaderContext } from './read';
+import { MAX_WORD_LENGTH, TOKEN_PATTERN, type ReaderContext } from './words';
 import { readSwaraWord } from './swaraWord';
 import type { NotationKind } from './write';
 

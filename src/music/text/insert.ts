@@ -83,8 +83,9 @@ export function insertNotation(
 ): Result<Insertion> {
   const [firstSection] = notation.sections;
   if (!firstSection) return createFailure('There is no notation in this text.');
-  if (notation.sections.some(({ heading }) => heading))
+  if (notation.sections.some(({ heading }) => heading)) {
     return appendTextSections(composition, cursor, notation.sections);
+  }
   return writeAtCursor(
     composition,
     notation.hasLayerHeadings ? { ...cursor, layerIndex: 0 } : cursor,

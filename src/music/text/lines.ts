@@ -48,11 +48,12 @@ export function parseLine(line: string): Result<ParsedLine> {
   if (section) return parseSectionHeading(section[1], section[2] ?? '');
 
   const part = PART_HEADING.exec(line);
-  if (part)
+  if (part) {
     return createSuccess({
       section: { name: capitalizeWord((part[1] ?? '').toLowerCase()), taalId: null },
       music: part[2],
     });
+  }
 
   const layer = LAYER_HEADING.exec(line);
   if (layer) {
@@ -66,9 +67,10 @@ export function parseLine(line: string): Result<ParsedLine> {
   const isMetadata = METADATA_HEADING.test(line) || UNPUNCTUATED_HEADING.test(line);
   const isMarkerRow = line.split(/[\s|]+/).every((word) => MARKER.test(word));
   if (line.startsWith('#') || isMetadata || isMarkerRow) return createSuccess({});
-  if (line.includes(':'))
+  if (line.includes(':')) {
     return createFailure(
       'If this line is a heading, start it with #. If it is music, remove its label.',
     );
+  }
   return createSuccess({ music: line });
 }

@@ -42,10 +42,11 @@ function resolveName(name: string, raag: Raag): Swara | undefined {
 
 function readSwara(name: string, isMandra: boolean, marks: string, raag: Raag): Result<Unit> {
   const unmarked = resolveName(name, raag);
-  if (!unmarked)
+  if (!unmarked) {
     return createFailure(
       `“${name}” is not a swara. Small letters are komal, so write ${name.toUpperCase()}.`,
     );
+  }
 
   const taarCount = marks.split("'").length - 1;
   if (taarCount + Number(isMandra) > 1) return createFailure('A swara takes only one octave mark.');

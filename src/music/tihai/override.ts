@@ -49,8 +49,9 @@ export function getOverrideDraft(
     }),
   );
   const saved = composition.savedReading;
-  if (saved?.source === 'user' && saved.layerIndex === layerIndex)
+  if (saved?.source === 'user' && saved.layerIndex === layerIndex) {
     return { reading: saved, stepTicks };
+  }
   return {
     reading: { ...getInitialShape(composition, check, stepTicks), source: 'user', layerIndex },
     stepTicks,

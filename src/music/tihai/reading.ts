@@ -134,8 +134,9 @@ export function readTihai(
     const hasAddedLanding = finalStroke.tick === getTihaiEndTick(reading);
     return hasAddedLanding ? { ...reading, lastStroke: finalStroke } : reading;
   }
-  if (!reading || reading.lastStroke.endTick < getTihaiEndTick(reading))
+  if (!reading || reading.lastStroke.endTick < getTihaiEndTick(reading)) {
     return detectTihai(strokes);
+  }
   if (isExactMatch(strokes, reading)) return reading;
 
   const detected = detectTihai(strokes);

@@ -38,8 +38,9 @@ function proposeStart({ check, reading }: CheckedTihai, shiftTicks: Ticks): Prop
 
 function proposeGap({ check, reading }: CheckedTihai, shiftTicks: Ticks): Proposal | null {
   const gapTicks = reading.gapTicks + shiftTicks / 2;
-  if (!isProportionate(check, shiftTicks) || gapTicks < 0 || !Number.isInteger(gapTicks))
+  if (!isProportionate(check, shiftTicks) || gapTicks < 0 || !Number.isInteger(gapTicks)) {
     return null;
+  }
   const verb = shiftTicks < 0 ? 'Shorten' : 'Lengthen';
   return {
     title: gapTicks === 0 ? 'Remove the gap' : `${verb} the gap to ${formatMatras(gapTicks)}`,

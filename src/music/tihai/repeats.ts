@@ -127,7 +127,7 @@ export function findRepeats(strokes: readonly Stroke[]): Repeats | null {
   const endingBeforeLast = findBestRepeats(
     strokes,
     lastIndex - 1,
-    (endingOnLast?.score ?? MIN_SCORE) + 1,
+    endingOnLast ? endingOnLast.score + 1 : MIN_SCORE,
   );
   if (!endingBeforeLast) return endingOnLast;
 

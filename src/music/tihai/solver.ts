@@ -29,8 +29,9 @@ function findLandingTick({ sections, landingMatra }: LandingTarget, minTick: Tic
   while (matraIndex < MAX_MATRA_COUNT) {
     const { matraNumber, taal } = locateMatra(sections, matraIndex);
     const hasLandingMatra = landingMatra <= taal.matras;
-    if (hasLandingMatra && matraNumber <= landingMatra)
+    if (hasLandingMatra && matraNumber <= landingMatra) {
       return (matraIndex + landingMatra - matraNumber) * TICKS_PER_MATRA;
+    }
     if (!hasLandingMatra && matraIndex >= countMatras(sections)) break;
     matraIndex += taal.matras - matraNumber + 1;
   }

@@ -35,9 +35,9 @@ export function NewCompositionScreen({ navigation, route }: ScreenProps<'NewComp
 
   function openEditor(): void {
     if (setup.mode === 'ai') navigation.replace('Suggest', { setup });
-    else if (setup.mode === 'palta')
+    else if (setup.mode === 'palta') {
       navigation.replace('PaltaSetup', { setup: { ...setup, type: 'palta' } });
-    else navigation.replace('Editor', { id: library.addComposition(createComposition(setup)) });
+    } else navigation.replace('Editor', { id: library.addComposition(createComposition(setup)) });
   }
 
   return (

@@ -91,11 +91,12 @@ export function createLibrary(
     if (record && record.updatedAt === findSummary(id)?.updatedAt) return record;
 
     if (record) updateSummary(record);
-    else
+    else {
       store.setState(({ damagedIds }) => ({
         summaries: listOtherSummaries(id),
         damagedIds: [...new Set([...damagedIds, id])],
       }));
+    }
     writeQueue.enqueue(`summary:${id}`, () => writeIndex(id));
     return record;
   }

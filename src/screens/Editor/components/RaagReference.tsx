@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
 import { UnitLine } from '../../../components/notation/UnitLine';
-import { spacing } from '../../../constants/theme';
+import { colors, spacing } from '../../../constants/theme';
 import { getRaag } from '../../../music/raag';
 import { createSwara, REST, type Unit } from '../../../music/unit';
 import type { Editor } from '../../../services/editor/editorStore';
@@ -42,7 +42,7 @@ export const RaagStrip = memo(function RaagStrip({ editor }: { readonly editor: 
 });
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
+  strip: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.cardBorder },
   facts: {
     gap: spacing.gutter,
     paddingHorizontal: spacing.notation,

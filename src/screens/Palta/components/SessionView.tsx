@@ -53,7 +53,7 @@ export function SessionView({ composition, plan, practice }: SessionViewProps) {
               taal={getTaal(composition.taalId)}
               playhead={playhead}
               tempoBpm={practice.tempoBpm}
-              caption={`BPM · Loop ${practice.attemptNumber}`}
+              loopNumber={practice.attemptNumber}
             />
           </View>
           <TempoSteps tempos={tempos} currentIndex={stepIndex} />

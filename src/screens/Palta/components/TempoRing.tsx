@@ -13,17 +13,18 @@ import type { Taal } from '../../../music/taal';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const DOT_SIZE = 18;
+const MIN_SIZE_FOR_LOOP_NUMBER = 200;
 
 interface TempoRingProps {
   readonly size: number;
   readonly taal: Taal;
   readonly playhead: Playhead;
   readonly tempoBpm: number;
-  readonly caption: string;
+  readonly loopNumber: number;
 }
 
 /** The tempo, inside a ring that fills through each avartan without rendering React. */
-export function TempoRing({ size, taal, playhead, tempoBpm, caption }: TempoRingProps) {
+export function TempoRing({ size, taal, playhead, tempoBpm, loopNumber }: TempoRingProps) {
   const { radius, strokeWidth } = measureRing(size, true);
   const { matras } = taal;
   const circumference = 2 * Math.PI * radius;
@@ -54,7 +55,7 @@ export function TempoRing({ size, taal, playhead, tempoBpm, caption }: TempoRing
         {tempoBpm}
       </AppText>
       <AppText variant="label" allowFontScaling={false}>
-        {caption}
+        {size < MIN_SIZE_FOR_LOOP_NUMBER ? 'BPM' : `BPM · Loop ${loopNumber}`}
       </AppText>
     </TaalRing>
   );

@@ -61,8 +61,9 @@ export function BuilderSheet({ editor, onClose }: EditorSheetProps) {
   );
 
   function finishPart(part: PhrasePart, spans: readonly Span[]): void {
-    if (spans !== parts[part])
+    if (spans !== parts[part]) {
       updateNotes(part === 'phrase' ? { phrase: spans } : { chakradar: { opening: spans } });
+    }
     setEditedPart(null);
   }
 
@@ -93,7 +94,7 @@ export function BuilderSheet({ editor, onClose }: EditorSheetProps) {
     </>
   );
 
-  if (editedPart)
+  if (editedPart) {
     return (
       <PhraseSheet
         editor={editor}
@@ -103,6 +104,7 @@ export function BuilderSheet({ editor, onClose }: EditorSheetProps) {
         onCancel={onClose}
       />
     );
+  }
   return (
     <Sheet
       title="Build a tihai"

@@ -43,10 +43,11 @@ export function PhraseSheet({ editor, part, initialPhrase, onDone, onCancel }: P
     phraseEditor.applyEdit(blank.composition, { cursor: blank.cursor });
   }
 
-  if (sheetName)
+  if (sheetName) {
     return (
       <CommonSheet name={sheetName} editor={phraseEditor} onClose={() => setSheetName(null)} />
     );
+  }
   return (
     <Sheet
       title={`Enter the ${part}`}
