@@ -12,7 +12,7 @@ import { pickMotif, planLines, planSlots } from './surmalikaPlan';
 import { sampleLineRhythm } from './surmalikaRhythm';
 
 const DRAFT_COUNT = 18;
-const MAX_ATTEMPT_COUNT = 120;
+const MAX_ATTEMPT_COUNT = 360;
 
 /** Rewards idiomatic figures, a sthayi that uses its range, and the pakad's return in the antara. */
 function rateSurmalika(

@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../constants/layout';
 import { colors, radii, spacing, TOUCH_TARGET } from '../constants/theme';
 import { AppText } from './AppText';
@@ -22,21 +21,6 @@ export function Chip({ label, isSelected, ...props }: ChipProps) {
   );
 }
 
-/** A row that scrolls sideways when its items overflow. */
-export function ScrollRow({ children }: { readonly children: ReactNode }) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollRow}
-      contentContainerStyle={layout.stretchRow}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
   chip: {
@@ -46,5 +30,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.control,
   },
   selected: { backgroundColor: colors.accent },
-  scrollRow: { flexGrow: 0, flexShrink: 0 },
 });

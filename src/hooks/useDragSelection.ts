@@ -1,6 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
-import { createStore } from 'zustand/vanilla';
+import { useEffect, useEffectEvent } from 'react';
 import { spacing } from '../constants/theme';
 import { useRuntime } from '../contexts/RuntimeContext';
 import type { CellAddress } from '../music/grid';
@@ -8,33 +6,20 @@ import { findCellAtPoint } from '../music/notation/geometry';
 import type { NotationLayout } from '../music/notation/layout';
 import type { Editor } from '../services/editor/editorStore';
 import type { GridScroll } from './useGridScroll';
+import type { LongPressDrag } from './useLongPressDrag';
 
-const LONG_PRESS_MS = 350;
 const EDGE_HEIGHT = 44;
 const EDGE_SCROLL_STEP = 12;
 const TRACKING_INTERVAL_MS = 30;
 
 /** Long-press and drag selects matras, and scrolls while the finger is at an edge. */
-export function useDragSelection(editor: Editor, layout: NotationLayout, scroll: GridScroll) {
+export function useDragSelection(
+  editor: Editor,
+  layout: NotationLayout,
+  scroll: GridScroll,
+  { isDragging, touch }: LongPressDrag,
+): void {
   const { playHaptic } = useRuntime().services;
-  const [isDragging, setIsDragging] = useState(false);
-  // The finger's position changes every frame, so it is kept outside React state.
-  const [touch] = useState(() => createStore(() => ({ x: 0, y: 0, startX: 0, startY: 0 })));
-
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .maxPointers(1)
-        .activateAfterLongPress(LONG_PRESS_MS)
-        .onStart(({ x, y }) => {
-          touch.setState({ x, y, startX: x, startY: y });
-          setIsDragging(true);
-        })
-        .onUpdate(({ x, y }) => touch.setState({ x, y }))
-        .onFinalize(() => setIsDragging(false)),
-    [touch],
-  );
 
   const findCell = (x: number, y: number) =>
     findCellAtPoint(layout, x - spacing.notation, y + scroll.getOffset());
@@ -68,6 +53,4 @@ export function useDragSelection(editor: Editor, layout: NotationLayout, scroll:
       extendSelection(anchor);
     };
   }, [isDragging, playHaptic]);
-
-  return { gesture, isDragging };
 }

@@ -12,9 +12,10 @@ import { clampNumber } from '../music/numbers';
 const BAND_HEIGHT = 160;
 
 /** Tracks the grid's scroll position and the vertical range whose rows should be mounted. */
-export function useGridScroll(contentHeight: number) {
+export function useGridScroll() {
   const scrollViewRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const [bandIndex, setBandIndex] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height / 2);
   // The first paint has only the visible rows.
@@ -40,12 +41,14 @@ export function useGridScroll(contentHeight: number) {
   return {
     scrollViewRef,
     viewportHeight,
+    contentHeight,
     mountedTop: bandIndex * BAND_HEIGHT - overscan,
     mountedBottom: bandIndex * BAND_HEIGHT + viewportHeight + overscan,
     getOffset: () => offsetRef.current,
     scrollTo,
     revealRange,
     handleScroll,
+    handleContentSizeChange: (_width: number, height: number) => setContentHeight(height),
     handleLayout: ({ nativeEvent }: LayoutChangeEvent) =>
       setViewportHeight(nativeEvent.layout.height),
   };

@@ -36,6 +36,10 @@ export interface MatraLocation {
   readonly taal: Taal;
 }
 
+export function getCellRange({ layerIndex, matraIndex }: CellAddress): MatraRange {
+  return { layerIndex, startIndex: matraIndex, endIndex: matraIndex + 1 };
+}
+
 export function convertToTickRange({ startIndex, endIndex }: MatraInterval): TickRange {
   return { startTick: startIndex * TICKS_PER_MATRA, endTick: endIndex * TICKS_PER_MATRA };
 }

@@ -6,7 +6,7 @@ import { layout } from '../../constants/layout';
 import { colors, spacing, TOUCH_TARGET } from '../../constants/theme';
 import { useOverlays } from '../../contexts/OverlayContext';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { locateMatra } from '../../music/grid';
+import { getCellRange, locateMatra } from '../../music/grid';
 import { describeUnit } from '../../music/notation/speech';
 import { getAccent } from '../../music/taal';
 import { NOTATION_KINDS } from '../../music/text/write';
@@ -33,10 +33,7 @@ function CursorPosition({ editor }: { readonly editor: Editor }) {
     useShallow(({ composition, cursor }) => locateMatra(composition.sections, cursor.matraIndex)),
   );
 
-  function selectMatra(): void {
-    const { layerIndex, matraIndex } = editor.store.getState().cursor;
-    editor.selectRange({ layerIndex, startIndex: matraIndex, endIndex: matraIndex + 1 });
-  }
+  const selectMatra = () => editor.selectRange(getCellRange(editor.store.getState().cursor));
 
   return (
     <Touchable

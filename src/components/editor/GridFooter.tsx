@@ -40,7 +40,9 @@ export const GridFooter = memo(function GridFooter({ editor }: { readonly editor
         icon="add"
         label="Avartan"
         aria-label="Add avartan"
-        onPress={() => commitEdit(appendAvartan(editor.getComposition()))}
+        onPress={() =>
+          commitEdit(appendAvartan(editor.getComposition()), { onApplied: moveCursorHere })
+        }
         style={styles.button}
       />
       <Button

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { Chip, ScrollRow } from '../../../components/Chip';
+import { Chip } from '../../../components/Chip';
+import { ScrollRow } from '../../../components/ScrollRow';
 import { EmptyState } from '../../../components/EmptyState';
 import { TextField, VERBATIM_INPUT_PROPS } from '../../../components/TextField';
 import { COMPOSITION_TYPES } from '../../../music/composition';

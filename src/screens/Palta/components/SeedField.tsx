@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Chip, ScrollRow } from '../../../components/Chip';
+import { Chip } from '../../../components/Chip';
+import { ScrollRow } from '../../../components/ScrollRow';
 import { ActionKey, KeyRow, KeyRows } from '../../../components/editor/Key';
 import { OctaveKeys, SwaraKeys } from '../../../components/editor/SwaraKeys';
 import { Field } from '../../../components/Field';

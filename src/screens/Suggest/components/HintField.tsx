@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { Chip, ScrollRow } from '../../../components/Chip';
+import { Chip } from '../../../components/Chip';
+import { ScrollRow } from '../../../components/ScrollRow';
 import { TextField } from '../../../components/TextField';
 import { layout } from '../../../constants/layout';
 import { MAX_HINT_LENGTH } from '../../../music/suggestion/protocol';

@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/shallow';
 import { AppText } from '../../../../components/AppText';
-import { ScrollRow } from '../../../../components/Chip';
+import { ScrollRow } from '../../../../components/ScrollRow';
 import { ChoiceCard } from '../../../../components/ChoiceCard';
 import { Field } from '../../../../components/Field';
 import { Notice } from '../../../../components/Notice';
