@@ -17,6 +17,7 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: 2,
   testTimeout: 120_000,
   projects: [
     {

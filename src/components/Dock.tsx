@@ -28,7 +28,7 @@ export function Dock({ children, footer, collapse }: DockProps) {
         <Pressable
           role="button"
           aria-label={collapse.label}
-          hitSlop={{ top: TOUCH_TARGET - GRABBER_HEIGHT }}
+          style={styles.collapseTarget}
           onPress={collapse.onPress}
         >
           <Grabber />
@@ -48,6 +48,14 @@ export function Dock({ children, footer, collapse }: DockProps) {
 
 const styles = StyleSheet.create({
   dock: { maxHeight: '64%' },
+  // The target extends above the dock to reach its full height.
+  collapseTarget: {
+    alignSelf: 'center',
+    width: 2 * TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    marginTop: GRABBER_HEIGHT - TOUCH_TARGET,
+    justifyContent: 'flex-end',
+  },
   withoutGrabber: { paddingTop: spacing.medium },
   content: { paddingHorizontal: spacing.notation, gap: spacing.small },
   footer: { paddingTop: spacing.small },

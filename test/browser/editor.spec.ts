@@ -22,6 +22,15 @@ test('a smaller division asks before dropping notes', async ({ app }) => {
   await app.expectCells('SR');
 });
 
+test('writing begins on the start matra chosen in the details', async ({ app }) => {
+  await app.createComposition();
+  await app.tapButton(/Edit details/);
+  await app.tapButton('Increase Starts on', 2);
+  await app.tapButton('Close');
+  await app.pressKeys('S');
+  await expect(app.getCell(3)).toHaveText('S');
+});
+
 test('undo and redo step through keys', async ({ app }) => {
   await app.createComposition();
   await app.pressKeys('S R G');

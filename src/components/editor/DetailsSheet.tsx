@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useEditCommit } from '../../hooks/useEditCommit';
 import type { Composition } from '../../music/composition';
-import { getStartMatra, moveStart } from '../../music/edits/start';
+import { getStartIndex, getStartMatra, moveStart } from '../../music/edits/start';
 import { findLongestTaalLength } from '../../music/grid';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../music/limits';
 import { getTaal } from '../../music/taal';
@@ -30,6 +30,12 @@ export function DetailsSheet({ editor, onClose }: EditorSheetProps) {
   function changeTitle(text: string): void {
     setTitleText(text);
     updateDetails({ title: text.trim() || initialTitle });
+  }
+
+  function changeStart(startMatra: number): void {
+    const onApplied = () =>
+      editor.moveCursor({ layerIndex: 0, matraIndex: getStartIndex(editor.getComposition()) });
+    commitEdit(moveStart(composition, startMatra), { onApplied });
   }
 
   const picker = usePicker(composition, updateDetails);
@@ -63,7 +69,7 @@ export function DetailsSheet({ editor, onClose }: EditorSheetProps) {
               label="Starts on"
               value={getStartMatra(composition)}
               maximum={getTaal(composition.taalId).matras}
-              onChange={(startMatra) => commitEdit(moveStart(composition, startMatra))}
+              onChange={changeStart}
             />
             <MatraStepper
               label="Lands on"

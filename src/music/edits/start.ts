@@ -4,10 +4,13 @@ import { countLayers, findWrittenRange, locateMatra } from '../grid';
 import { createSuccess, type Result } from '../result';
 import { spliceCells } from './range';
 
-/** The matra number of the first written matra, or the stored start while the grid is blank. */
-export function getStartMatra({ sections, startMatra }: Composition): number {
-  const written = findWrittenRange(sections);
-  return written ? locateMatra(sections, written.startIndex).matraNumber : startMatra;
+/** The matraIndex of the first written matra, or of the stored start while the grid is blank. */
+export function getStartIndex({ sections, startMatra }: Composition): number {
+  return findWrittenRange(sections)?.startIndex ?? startMatra - 1;
+}
+
+export function getStartMatra(composition: Composition): number {
+  return locateMatra(composition.sections, getStartIndex(composition)).matraNumber;
 }
 
 /** Moves all layers together so that the piece begins on `startMatra` of the same avartan. */

@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Composition } from '../../music/composition';
+import { getStartIndex } from '../../music/edits/start';
 import {
   countLayers,
   countMatras,
-  findWrittenRange,
   getCell,
   locateMatra,
   type CellAddress,
@@ -81,7 +81,7 @@ export function checkEditorTihai({
 
 /** A composition being edited, with its cursor, selection and undo history. */
 export function createEditor(initial: Composition) {
-  const firstMatraIndex = findWrittenRange(initial.sections)?.startIndex ?? initial.startMatra - 1;
+  const firstMatraIndex = getStartIndex(initial);
   const store = createStore<EditorState>(() => ({
     composition: initial,
     cursor: clampCursor(initial, { layerIndex: 0, matraIndex: firstMatraIndex, unitIndex: 0 }),
