@@ -24,7 +24,7 @@ function SaveFailureNotice() {
     <View style={layout.footer}>
       <Notice
         tone="fail"
-        message="Couldn’t save. Your changes are kept while the app is open. Free some space on this device."
+        message="Couldn’t save. Free some space and keep the app open."
         action={{ label: 'Retry', onPress: writeQueue.flush }}
       />
     </View>
