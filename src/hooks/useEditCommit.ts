@@ -1,5 +1,6 @@
 import { useOverlays } from '../contexts/OverlayContext';
 import type { Composition } from '../music/composition';
+import { formatCount } from '../music/numbers';
 import type { Result } from '../music/result';
 import type { Editor } from '../services/editor/editorStore';
 
@@ -8,6 +9,15 @@ interface CommitOptions {
   readonly confirmation?:
     { readonly title: string; readonly message: string; readonly label: string } | false;
   readonly onApplied?: () => void;
+}
+
+/** The question for removing `subject`, or false when it has nothing written. */
+export function buildRemovalConfirmation(
+  subject: string,
+  writtenCount: number,
+): CommitOptions['confirmation'] {
+  const message = `It has ${formatCount(writtenCount, 'written matra')}.`;
+  return writtenCount > 0 && { title: `Remove ${subject}?`, message, label: 'Remove' };
 }
 
 /** Returns a function that applies an edit as one undo step, or shows why it was refused. */

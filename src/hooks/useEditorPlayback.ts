@@ -43,7 +43,6 @@ export function useEditorPlayback(editor: Editor) {
     ...options,
     isPlaying: playback.isPlaying,
     playhead: playback.playhead,
-    stop: playback.stop,
     updateOptions,
     restart: () => start(),
     togglePlayback: () => (playback.isPlaying ? playback.stop() : start({ entryMatraIndex: null })),

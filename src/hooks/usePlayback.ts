@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { useOverlays } from '../contexts/OverlayContext';
 import { useRuntime } from '../contexts/RuntimeContext';
 import { planPerformance, type PlayRequest } from '../music/sound/performance';
-import type { PlaybackOutcome } from '../services/player';
 
 /** The fractional matraIndex that is sounding, or null. Updating it does not render React. */
 export type Playhead = SharedValue<number | null>;
@@ -43,16 +42,12 @@ export function usePlayback() {
     };
   }, [isPlaying, player, playhead, services, showToast]);
 
-  async function play(request: Request): Promise<PlaybackOutcome> {
+  async function play(request: Request): Promise<void> {
     const { accompaniment, tonic } = settings.store.getState();
     const performance = planPerformance({ accompaniment, ...request });
-    if (!performance) {
-      showToast('There are no notes to play here');
-      return 'stopped';
-    }
+    if (!performance) return showToast('There are no notes to play here');
     const outcome = await player.play(ownerId, performance, tonic);
     if (outcome === 'failed') showToast('Couldn’t play the sound, try again');
-    return outcome;
   }
 
   return { isPlaying, playhead, play, stop };

@@ -45,8 +45,7 @@ export function createSettings(storage: KeyValueStore, writeQueue: WriteQueue) {
 
   function update(changes: Partial<Settings>): void {
     store.setState(changes);
-    writeQueue.enqueue(SETTINGS_KEY, () => writeRow(storage, SETTINGS_KEY, store.getState()));
-    void writeQueue.flush();
+    writeQueue.writeNow(SETTINGS_KEY, () => writeRow(storage, SETTINGS_KEY, store.getState()));
   }
 
   return { store, load, update };

@@ -32,8 +32,7 @@ export function createSuggestionQuota(storage: KeyValueStore, writeQueue: WriteQ
   function tryConsume(): boolean {
     if (getBlockedUntil() !== null) return false;
     requestTimes = [...listRecentTimes(), Date.now()];
-    writeQueue.enqueue(QUOTA_KEY, () => writeRow(storage, QUOTA_KEY, { requestTimes }));
-    void writeQueue.flush();
+    writeQueue.writeNow(QUOTA_KEY, () => writeRow(storage, QUOTA_KEY, { requestTimes }));
     return true;
   }
 

@@ -49,11 +49,16 @@ export function createWriteQueue() {
     scheduleFlush(AUTOSAVE_DELAY_MS);
   }
 
+  function writeNow(key: string, write: Write): void {
+    pendingWrites.set(key, write);
+    void flush();
+  }
+
   function cancelWhere(predicate: (key: string) => boolean): void {
     for (const key of [...pendingWrites.keys()].filter(predicate)) pendingWrites.delete(key);
   }
 
-  return { store, enqueue, flush, cancelWhere, runExclusively };
+  return { store, enqueue, writeNow, flush, cancelWhere, runExclusively };
 }
 
 export type WriteQueue = ReturnType<typeof createWriteQueue>;

@@ -1,5 +1,5 @@
 import { createComposition, type Cell, type Composition } from '../../src/music/composition';
-import { layOutSection } from '../../src/music/edits/sections';
+import { layOutSection } from '../../src/music/edits/avartans';
 import { getLayerCells } from '../../src/music/grid';
 import type { Result } from '../../src/music/result';
 import { capitalizeWord } from '../../src/music/strings';

@@ -1,25 +1,12 @@
-import { getItemAt, repeatItem } from '../arrays';
-import {
-  createBlankSection,
-  replaceSections,
-  type Composition,
-  type Section,
-} from '../composition';
+import { getItemAt } from '../arrays';
+import { replaceSections, type Composition } from '../composition';
 import { countMatras } from '../grid';
-import { MAX_AVARTAN_COUNT, MAX_MATRA_COUNT } from '../limits';
+import { MAX_MATRA_COUNT } from '../limits';
 import { createFailure, createSuccess, type Result } from '../result';
 import { getTaal } from '../taal';
+import { layOutSection } from './avartans';
 
 export const TOO_LONG_REASON = `A composition holds up to ${MAX_MATRA_COUNT} matras.`;
-
-/** Pads with blanks or truncates. Callers confirm before truncating written cells. */
-export function resizeSection(section: Omit<Section, 'avartans'>, avartans: number): Section {
-  const matraCount = avartans * getTaal(section.taalId).matras;
-  const layers = section.layers.map((layer) =>
-    layer.slice(0, matraCount).concat(repeatItem(null, Math.max(0, matraCount - layer.length))),
-  );
-  return { ...section, avartans, layers };
-}
 
 /** Appends whole avartans until the grid has `matraCount` matras. Overflow starts a new section. */
 export function growComposition(composition: Composition, matraCount: number): Result<Composition> {
@@ -33,22 +20,8 @@ export function growComposition(composition: Composition, matraCount: number): R
     return createFailure(TOO_LONG_REASON);
   }
 
-  const totalAvartans = lastSection.avartans + addedAvartans;
-  const sections = composition.sections.slice(0, -1);
-  sections.push(resizeSection(lastSection, Math.min(totalAvartans, MAX_AVARTAN_COUNT)));
-  for (
-    let remaining = totalAvartans - MAX_AVARTAN_COUNT;
-    remaining > 0;
-    remaining -= MAX_AVARTAN_COUNT
-  ) {
-    sections.push(
-      createBlankSection(
-        taal.id,
-        Math.min(remaining, MAX_AVARTAN_COUNT),
-        lastSection.layers.length,
-      ),
-    );
-  }
+  const grown = layOutSection(lastSection, (lastSection.avartans + addedAvartans) * taal.matras);
+  const sections = [...composition.sections.slice(0, -1), ...grown];
   return createSuccess(replaceSections(composition, sections));
 }
 

@@ -12,11 +12,12 @@ import {
   findLongestTaalLength,
   isMatraWritten,
 } from '../grid';
-import { MAX_AVARTAN_COUNT, MAX_MATRA_COUNT } from '../limits';
+import { MAX_MATRA_COUNT } from '../limits';
 import { createFailure, createSuccess, type Result } from '../result';
 import { getTaal } from '../taal';
 import { TICKS_PER_MATRA } from '../time';
-import { resizeSection, TOO_LONG_REASON } from './grow';
+import { layOutSection, resizeSection, sliceSection } from './avartans';
+import { TOO_LONG_REASON } from './grow';
 import { findBolViolation } from './write';
 
 /** Replaces `removedCount` sections at `sectionIndex`, like Array.prototype.splice. */
@@ -54,38 +55,6 @@ export function spliceSections(
         ? { ...savedReading, startTick: savedReading.startTick + shiftTicks }
         : savedReading,
   });
-}
-
-/** A section whose layers may have any length. */
-type SectionContent = Omit<Section, 'avartans'>;
-
-export function countContentMatras({ layers }: Pick<Section, 'layers'>): number {
-  return Math.max(...layers.map((layer) => layer.length));
-}
-
-/** Lays the first `matraCount` cells of `section` into whole avartans, in several sections if needed. */
-export function layOutSection(
-  section: SectionContent,
-  matraCount = countContentMatras(section),
-): Section[] {
-  const { matras } = getTaal(section.taalId);
-  const totalAvartans = Math.max(1, Math.ceil(matraCount / matras));
-  const sections: Section[] = [];
-  for (let first = 0; first < totalAvartans; first += MAX_AVARTAN_COUNT) {
-    sections.push(sliceSection(section, first, Math.min(totalAvartans, first + MAX_AVARTAN_COUNT)));
-  }
-  return sections;
-}
-
-/** Avartans [startIndex, endIndex) as a section. Only a slice from the start keeps the name. */
-function sliceSection(section: SectionContent, startIndex: number, endIndex: number): Section {
-  const layers = section.layers.map((layer) =>
-    layer.slice(startIndex * getTaal(section.taalId).matras),
-  );
-  return resizeSection(
-    { ...section, name: startIndex === 0 ? section.name : '', layers },
-    endIndex - startIndex,
-  );
 }
 
 export function appendSection(composition: Composition): Result<Composition> {

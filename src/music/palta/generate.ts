@@ -1,6 +1,6 @@
 import { chunkItems, getItemAt, repeatItem } from '../arrays';
 import { replaceSections, type Cell, type Composition, type PaltaSpec } from '../composition';
-import { layOutSection } from '../edits/sections';
+import { layOutSection } from '../edits/avartans';
 import { wrapIndex } from '../numbers';
 import { getRaag, type Raag } from '../raag';
 import { createFailure, createSuccess, type Result } from '../result';

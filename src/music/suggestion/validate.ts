@@ -5,7 +5,8 @@ import {
   type CompositionSetup,
   type Section,
 } from '../composition';
-import { layOutSection, spliceSections } from '../edits/sections';
+import { layOutSection } from '../edits/avartans';
+import { spliceSections } from '../edits/sections';
 import { sumNumbers } from '../numbers';
 import { listOutsideRaag } from '../raagCheck';
 import { packSpans } from '../spans';

@@ -1,6 +1,7 @@
 import { replaceSections, type Composition, type Section } from '../composition';
 import { padLayers } from '../edits/layers';
-import { countContentMatras, layOutSection, spliceSections } from '../edits/sections';
+import { countContentMatras, layOutSection } from '../edits/avartans';
+import { spliceSections } from '../edits/sections';
 import { writeCells } from '../edits/write';
 import {
   countLayers,

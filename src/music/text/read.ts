@@ -1,7 +1,7 @@
 import { getItemAt } from '../arrays';
 import type { Cell } from '../composition';
 import { TOO_LONG_REASON } from '../edits/grow';
-import { countContentMatras } from '../edits/sections';
+import { countContentMatras } from '../edits/avartans';
 import { MAX_MATRA_COUNT } from '../limits';
 import { createFailure, createSuccess, type Failure, type Result } from '../result';
 import { normalizeText, parseLine, type ParsedLine } from './lines';

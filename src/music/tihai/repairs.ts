@@ -1,4 +1,5 @@
 import type { LandingRule } from '../composition';
+import { findLongestTaalLength } from '../grid';
 import { formatDuration, formatMatras, TICKS_PER_MATRA, type Ticks } from '../time';
 import { locateTick } from '../timeline';
 import { checkTihai, type TihaiCheck } from './check';
@@ -82,11 +83,7 @@ function verifyProposal(
 
 function findSmallestRepair(tihai: CheckedTihai, propose: ProposeRepair): Repair | null {
   const { timeline, landing, landingMatra } = tihai.check;
-  const searchRadius =
-    2 *
-    Math.max(
-      ...timeline.segments.map(({ startTick }) => locateTick(timeline, startTick).taal.matras),
-    );
+  const searchRadius = 2 * findLongestTaalLength(timeline.sections);
   const shifts = Array.from(
     { length: 2 * searchRadius },
     (_, index) => (index - searchRadius) * TICKS_PER_MATRA - landing.location.offsetTicks,

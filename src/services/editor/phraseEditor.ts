@@ -5,7 +5,7 @@ import {
   type Cell,
   type Composition,
 } from '../../music/composition';
-import { layOutSection } from '../../music/edits/sections';
+import { layOutSection } from '../../music/edits/avartans';
 import { getLayerCells } from '../../music/grid';
 import { wrapIndex } from '../../music/numbers';
 import {

@@ -131,12 +131,11 @@ export function createLibrary(
       summary.id === session.compositionId
         ? { ...summary, bestBpm: findBestBpm([session], summary.bestBpm) }
         : summary;
-    writeQueue.enqueue(getSessionKey(session), async () => {
+    writeQueue.writeNow(getSessionKey(session), async () => {
       await writeSession(storage, session);
       store.setState(({ summaries }) => ({ summaries: summaries.map(updateBestBpm) }));
       await writeIndex(session.compositionId);
     });
-    void writeQueue.flush();
   }
 
   function listSessions(compositionId: string): Promise<PracticeSession[]> {

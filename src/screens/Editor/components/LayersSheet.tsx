@@ -10,7 +10,7 @@ import { ScriptControl } from '../../../components/SettingControls';
 import { Sheet } from '../../../components/Sheet';
 import { Stepper } from '../../../components/Stepper';
 import { layout } from '../../../constants/layout';
-import { useEditCommit } from '../../../hooks/useEditCommit';
+import { buildRemovalConfirmation, useEditCommit } from '../../../hooks/useEditCommit';
 import type { EditorPlayback } from '../../../hooks/useEditorPlayback';
 import { addLayer, removeLayer } from '../../../music/edits/layers';
 import { countLayers, findWrittenRange, getLayerCells } from '../../../music/grid';
@@ -52,11 +52,7 @@ export function LayersSheet({
       index > layerIndex ? index - 1 : index,
     );
     commitEdit(removeLayer(composition, layerIndex), {
-      confirmation: writtenCount > 0 && {
-        title: `Remove layer ${layerIndex + 1}?`,
-        message: `It has ${formatCount(writtenCount, 'written matra')}.`,
-        label: 'Remove',
-      },
+      confirmation: buildRemovalConfirmation(`layer ${layerIndex + 1}`, writtenCount),
       onApplied: () => playback.updateOptions({ mutedLayers: renumberedMutes }),
     });
   }

@@ -12,7 +12,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Stepper } from '../../../components/Stepper';
 import { TextField } from '../../../components/TextField';
 import { layout } from '../../../constants/layout';
-import { useEditCommit } from '../../../hooks/useEditCommit';
+import { buildRemovalConfirmation, useEditCommit } from '../../../hooks/useEditCommit';
 import { useTaalChange } from '../../../hooks/useTaalChange';
 import { getItemAt } from '../../../music/arrays';
 import {
@@ -26,7 +26,6 @@ import {
 } from '../../../music/edits/sections';
 import { locateMatra } from '../../../music/grid';
 import { MAX_AVARTAN_COUNT, MAX_SECTION_NAME_LENGTH } from '../../../music/limits';
-import { formatCount } from '../../../music/numbers';
 
 const USUAL_NAMES = ['Sthayi', 'Manjha', 'Antara', 'Tihai'];
 
@@ -46,16 +45,8 @@ export function SectionSheet({ editor, onClose }: EditorSheetProps) {
       mergeKey: `sectionName:${sectionIndex}`,
     });
 
-  function buildConfirmation(startOffset: number, noun: string) {
-    const writtenCount = listWrittenOffsets(section, startOffset).length;
-    return (
-      writtenCount > 0 && {
-        title: `Remove ${noun}?`,
-        message: `It has ${formatCount(writtenCount, 'written matra')}.`,
-        label: 'Remove',
-      }
-    );
-  }
+  const buildConfirmation = (startOffset: number, subject: string) =>
+    buildRemovalConfirmation(subject, listWrittenOffsets(section, startOffset).length);
 
   function changeAvartanCount(avartans: number): void {
     commitEdit(setAvartanCount(composition, sectionIndex, avartans), {

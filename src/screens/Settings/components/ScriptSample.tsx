@@ -1,6 +1,6 @@
 import { NotationPreview } from '../../../components/notation/NotationPreview';
 import { createComposition, replaceSections } from '../../../music/composition';
-import { layOutSection } from '../../../music/edits/sections';
+import { layOutSection } from '../../../music/edits/avartans';
 import { parseSwaraCells } from '../../../music/tokens';
 
 // Madhuvanti shows every mark: komal, tivra, mandra and taar.
