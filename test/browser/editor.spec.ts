@@ -128,3 +128,14 @@ for (const script of ['latin', 'devanagari']) {
     expect([0, ...edges, 320]).toEqual([0, ...edges, 320].sort((left, right) => left - right));
   });
 }
+
+test('the section sheet stays on its section when the cursor’s avartan is removed', async ({
+  app,
+}) => {
+  await app.openComposition(SURMALIKA);
+  await app.getCell(33).click();
+  await app.tapButton(/Sthayi.*Section options/);
+  await app.tapButton('Decrease Avartans');
+  await app.tapButton('Remove');
+  await expect(app.getTextbox('Section name')).toHaveValue('Sthayi');
+});

@@ -51,6 +51,8 @@ export function SectionSheet({ editor, onClose }: EditorSheetProps) {
   function changeAvartanCount(avartans: number): void {
     commitEdit(setAvartanCount(composition, sectionIndex, avartans), {
       confirmation: buildConfirmation(avartans * taal.matras, 'the last avartan'),
+      // A cursor in the removed avartan would otherwise move this sheet to the next section.
+      onApplied: () => editor.moveCursorToSection(sectionIndex),
     });
   }
 
