@@ -3,7 +3,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 // A layer may import only the layers listed after it.
-const LAYERS = ['screens', 'components', 'hooks', 'contexts', 'services', 'music'];
+const LAYERS = ['screens', 'components', 'hooks', 'contexts', 'services', 'music', 'utils'];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: `./src/${layer}`,
@@ -11,6 +11,12 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 }));
 
 const PLATFORM_MODULES = { regex: '^(react|react-native.*|expo(-.*|/.*)?|@expo.*|@react-.*)$' };
+
+const MUSIC_INTERNALS = {
+  regex: '/music/[^/]+/',
+  message: "Import from the music folder's index.",
+};
+const SIBLING_FOLDER_INTERNALS = { ...MUSIC_INTERNALS, regex: '^(\\.\\./)+(?!utils/)\\w+/' };
 
 module.exports = defineConfig([
   globalIgnores(['dist', '**/.expo', 'test-results']),
@@ -25,7 +31,11 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**', 'server/**', 'dev/**'],
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }], 'no-nested-ternary': 'error' },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'no-nested-ternary': 'error',
+      'no-restricted-imports': ['error', { patterns: [MUSIC_INTERNALS] }],
+    },
   },
   {
     files: ['src/**/*.{ts,tsx}'],
@@ -36,6 +46,15 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
+            { target: './src/components/ui', from: './src/music' },
+            {
+              target: './src/components/notation',
+              from: [
+                './src/components/editor',
+                './src/services/editor',
+                './src/contexts/EditorContext.ts',
+              ],
+            },
             { target: './src', from: ['./dev', './test', './server', './bench'] },
             {
               target: [
@@ -53,13 +72,19 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/music/**', 'src/services/**'],
+    files: ['src/services/**', 'src/utils/**'],
     ignores: ['src/services/device/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [PLATFORM_MODULES] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [PLATFORM_MODULES, MUSIC_INTERNALS] }],
+    },
   },
   {
     files: ['src/music/**'],
     rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [PLATFORM_MODULES, SIBLING_FOLDER_INTERNALS] },
+      ],
       'no-restricted-globals': ['error', 'Date', 'performance', 'setTimeout', 'crypto'],
       'no-restricted-properties': ['error', { object: 'Math', property: 'random' }],
     },

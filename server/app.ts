@@ -2,8 +2,8 @@ import { Hono, type Context } from 'hono';
 import { rateLimiter } from 'hono-rate-limiter';
 import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
-import { suggestionRequestSchema } from '../src/music/suggestion/protocol';
-import { parseJson } from '../src/services/json';
+import { suggestionRequestSchema } from '../src/music/suggestion';
+import { parseJson } from '../src/services/storage/json';
 import { composeCandidates } from './composer/compose';
 
 const MAX_BODY_BYTE_LENGTH = 4096;

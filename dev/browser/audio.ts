@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from '../../src/music/sound/samples';
+import { SAMPLE_RATE } from '../../src/music/sound';
 import type { AudioOutput } from '../../src/services/appServices';
 
 const INT16_RANGE = 32_768;

@@ -1,5 +1,4 @@
-import { parseBolCells } from '../../src/music/tokens';
-import { isSoundUnit, type Unit } from '../../src/music/unit';
+import { isSoundUnit, parseBolCells, type Unit } from '../../src/music/units';
 import type { ComposerContext, TihaiNotes } from './draft';
 import type { Random } from './random';
 import type { TihaiPlan } from './tihaiPlans';

@@ -1,16 +1,18 @@
 import { isDeepStrictEqual } from 'node:util';
-import { containsBol, type CompositionSetup } from '../../src/music/composition';
-import { LAYA_TEMPOS } from '../../src/music/laya';
-import { getRaag } from '../../src/music/raag';
-import { listDirectionHints } from '../../src/music/raagCheck';
+import { getRaag, getTaal } from '../../src/music/catalog';
+import { listDirectionHints } from '../../src/music/melody';
 import {
+  containsBol,
+  LAYA_TEMPOS,
+  TICKS_PER_MATRA,
+  type CompositionSetup,
+} from '../../src/music/model';
+import {
+  checkCandidate,
   MAX_CANDIDATE_COUNT,
   type Candidate,
   type SuggestionRequest,
-} from '../../src/music/suggestion/protocol';
-import { checkCandidate } from '../../src/music/suggestion/validate';
-import { getTaal } from '../../src/music/taal';
-import { TICKS_PER_MATRA } from '../../src/music/time';
+} from '../../src/music/suggestion';
 import type { Draft } from './draft';
 import { parseHint, type ParsedHint } from './hint';
 import { reportOnHint } from './hintReport';

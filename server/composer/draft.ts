@@ -1,7 +1,7 @@
-import type { Laya } from '../../src/music/laya';
-import type { Candidate } from '../../src/music/suggestion/protocol';
-import type { TihaiCheck } from '../../src/music/tihai/check';
-import type { Unit } from '../../src/music/unit';
+import type { Laya } from '../../src/music/model';
+import type { Candidate } from '../../src/music/suggestion';
+import type { TihaiCheck } from '../../src/music/tihai';
+import type { Unit } from '../../src/music/units';
 import type { HintContext } from './hintRules';
 import type { Preferences, Traits } from './preferences';
 import type { Random } from './random';

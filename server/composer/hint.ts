@@ -1,8 +1,11 @@
-import { buildBolDictionary, readBolWord } from '../../src/music/text/bolWord';
-import { normalizeText } from '../../src/music/text/lines';
-import { readSwaraWord } from '../../src/music/text/swaraWord';
-import { collapseWhitespace } from '../../src/music/strings';
-import { isSoundUnit, type Unit } from '../../src/music/unit';
+import {
+  buildBolDictionary,
+  normalizeText,
+  readBolWord,
+  readSwaraWord,
+} from '../../src/music/text';
+import { isSoundUnit, type Unit } from '../../src/music/units';
+import { collapseWhitespace } from '../../src/utils/strings';
 import { HINT_RULES, type HintContext } from './hintRules';
 import type { Preferences } from './preferences';
 

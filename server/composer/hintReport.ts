@@ -1,8 +1,7 @@
 // The part of "Why" that answers the hint.
-import { formatCount } from '../../src/music/numbers';
-import { describeSwara } from '../../src/music/swara';
-import { describeMatra } from '../../src/music/tihai/verdict';
-import { createSwara } from '../../src/music/unit';
+import { describeMatra } from '../../src/music/tihai';
+import { createSwara, describeSwara } from '../../src/music/units';
+import { formatCount } from '../../src/utils/numbers';
 import type { ParsedHint } from './hint';
 import { comparePreferences, type Preferences, type Traits } from './preferences';
 

@@ -1,6 +1,5 @@
-import type { Raag } from '../../src/music/raag';
-import { findKhaliMatra, type Taal } from '../../src/music/taal';
-import { readSwaraWord } from '../../src/music/text/swaraWord';
+import { findKhaliMatra, type Raag, type Taal } from '../../src/music/catalog';
+import { readSwaraWord } from '../../src/music/text';
 import type { Preferences } from './preferences';
 
 export interface HintContext {

@@ -1,8 +1,7 @@
 // Samples a path through the raag's graph that follows a contour and meets fixed notes.
-import { getItemAt } from '../../src/music/arrays';
-import { sumNumbers } from '../../src/music/numbers';
-import { getPitch } from '../../src/music/swara';
-import type { Swara, SwaraUnit } from '../../src/music/unit';
+import { getPitch, type Swara, type SwaraUnit } from '../../src/music/units';
+import { getItemAt } from '../../src/utils/arrays';
+import { sumNumbers } from '../../src/utils/numbers';
 import { getFigureKey, type RaagModel } from './raagModel';
 import type { Random } from './random';
 

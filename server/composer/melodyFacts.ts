@@ -1,8 +1,7 @@
 // Facts measured on a finished melody, for scoring and for its explanation.
-import { sumNumbers } from '../../src/music/numbers';
-import type { Raag } from '../../src/music/raag';
-import { describeSwara, getPitch, SWARA_INFO } from '../../src/music/swara';
-import type { SwaraUnit } from '../../src/music/unit';
+import type { Raag } from '../../src/music/catalog';
+import { describeSwara, getPitch, SWARA_INFO, type SwaraUnit } from '../../src/music/units';
+import { sumNumbers } from '../../src/utils/numbers';
 import type { Traits } from './preferences';
 
 export function classifyRegister(melody: readonly SwaraUnit[]): Traits['register'] {

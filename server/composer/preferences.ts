@@ -1,5 +1,5 @@
-import type { Division } from '../../src/music/time';
-import type { Swara, Unit } from '../../src/music/unit';
+import type { Division } from '../../src/music/model';
+import type { Swara, Unit } from '../../src/music/units';
 
 /** What a hint asks for. Every field is optional. */
 export interface Preferences {

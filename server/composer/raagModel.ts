@@ -1,9 +1,14 @@
 // A raag as a weighted graph: only the moves in its aroha, avaroha, pakad and ladders exist.
-import { getItemAt } from '../../src/music/arrays';
-import type { Raag } from '../../src/music/raag';
-import { getMoveKey, listMoveKeys } from '../../src/music/raagCheck';
-import { findSwaraAtPitch, getPitch } from '../../src/music/swara';
-import { createSwara, type Swara, type SwaraUnit } from '../../src/music/unit';
+import type { Raag } from '../../src/music/catalog';
+import { getMoveKey, listMoveKeys } from '../../src/music/melody';
+import {
+  createSwara,
+  findSwaraAtPitch,
+  getPitch,
+  type Swara,
+  type SwaraUnit,
+} from '../../src/music/units';
+import { getItemAt } from '../../src/utils/arrays';
 
 const LOWEST_PITCH = -8;
 const HIGHEST_PITCH = 17;

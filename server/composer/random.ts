@@ -1,7 +1,7 @@
 import { uniformFloat32 } from 'pure-rand/distribution/uniformFloat32';
 import { mersenne } from 'pure-rand/generator/mersenne';
-import { getItemAt } from '../../src/music/arrays';
-import { sumNumbers } from '../../src/music/numbers';
+import { getItemAt } from '../../src/utils/arrays';
+import { sumNumbers } from '../../src/utils/numbers';
 
 export function createRandom(seed: number) {
   const generator = mersenne(seed);

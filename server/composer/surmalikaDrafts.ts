@@ -1,9 +1,14 @@
-import { getItemAt, repeatItem } from '../../src/music/arrays';
-import { sumNumbers } from '../../src/music/numbers';
-import type { Raag } from '../../src/music/raag';
-import { describeSwara, getPitch, TAAR_SA_PITCH } from '../../src/music/swara';
-import { formatToken } from '../../src/music/tokens';
-import { SUSTAIN, type SwaraUnit } from '../../src/music/unit';
+import type { Raag } from '../../src/music/catalog';
+import {
+  describeSwara,
+  formatToken,
+  getPitch,
+  SUSTAIN,
+  TAAR_SA_PITCH,
+  type SwaraUnit,
+} from '../../src/music/units';
+import { getItemAt, repeatItem } from '../../src/utils/arrays';
+import { sumNumbers } from '../../src/utils/numbers';
 import type { ComposerContext, Draft } from './draft';
 import { rateMelody, sampleMelody } from './melody';
 import { classifyRegister, describeRole, findPakadQuote, formatSyllables } from './melodyFacts';

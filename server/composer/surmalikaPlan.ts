@@ -1,7 +1,6 @@
-import { getItemAt } from '../../src/music/arrays';
-import { clampNumber } from '../../src/music/numbers';
-import { getPitch, TAAR_SA_PITCH } from '../../src/music/swara';
-import { createSwara, type SwaraUnit } from '../../src/music/unit';
+import { createSwara, getPitch, TAAR_SA_PITCH, type SwaraUnit } from '../../src/music/units';
+import { getItemAt } from '../../src/utils/arrays';
+import { clampNumber } from '../../src/utils/numbers';
 import type { ComposerContext } from './draft';
 import { pinPitches, traceContour, type NoteSlot } from './melody';
 import { listRestingSwaras } from './raagModel';

@@ -1,5 +1,5 @@
-import { getAccent, type Taal } from '../../src/music/taal';
-import type { Division } from '../../src/music/time';
+import { getAccent, type Taal } from '../../src/music/catalog';
+import type { Division } from '../../src/music/model';
 import type { Random } from './random';
 
 export interface RhythmNote {

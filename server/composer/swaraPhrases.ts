@@ -1,6 +1,6 @@
-import { getItemAt } from '../../src/music/arrays';
-import { clampNumber } from '../../src/music/numbers';
-import { getPitch, TAAR_SA_PITCH } from '../../src/music/swara';
+import { getPitch, TAAR_SA_PITCH } from '../../src/music/units';
+import { getItemAt } from '../../src/utils/arrays';
+import { clampNumber } from '../../src/utils/numbers';
 import type { ComposerContext, TihaiNotes } from './draft';
 import { pinPitches, rateMelody, sampleMelody, traceContour } from './melody';
 import { classifyRegister, describeRole, findPakadQuote, formatSyllables } from './melodyFacts';

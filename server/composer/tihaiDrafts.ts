@@ -1,13 +1,14 @@
-import { repeatItem } from '../../src/music/arrays';
-import { wrapIndex } from '../../src/music/numbers';
-import type { TihaiCheck } from '../../src/music/tihai/check';
-import { composeTihaiSpans } from '../../src/music/tihai/design';
-import type { TihaiReading } from '../../src/music/tihai/reading';
-import { describePosition, formatTihaiSum } from '../../src/music/tihai/verdict';
-import { TICKS_PER_MATRA } from '../../src/music/time';
-import { locateTick } from '../../src/music/timeline';
-import { formatToken } from '../../src/music/tokens';
-import { REST, SUSTAIN, type Unit } from '../../src/music/unit';
+import { locateTick, TICKS_PER_MATRA } from '../../src/music/model';
+import {
+  composeTihaiSpans,
+  describePosition,
+  formatTihaiSum,
+  type TihaiCheck,
+  type TihaiReading,
+} from '../../src/music/tihai';
+import { formatToken, REST, SUSTAIN, type Unit } from '../../src/music/units';
+import { repeatItem } from '../../src/utils/arrays';
+import { wrapIndex } from '../../src/utils/numbers';
 import { composeBolNotes } from './bolPhrases';
 import type { ComposerContext, Draft, TihaiNotes } from './draft';
 import { DIVISION_NAMES } from './hintReport';

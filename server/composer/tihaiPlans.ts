@@ -1,11 +1,15 @@
 // Enumerates the rhythms of tihais that land on sam, before any notes are chosen.
-import { repeatItem } from '../../src/music/arrays';
-import { createBlankSection } from '../../src/music/composition';
-import { getOuterShape, measureMaterial, type Placement } from '../../src/music/tihai/design';
-import { measureTihai } from '../../src/music/tihai/reading';
-import { listPlacements, ratePlacement } from '../../src/music/tihai/solver';
-import { TICKS_PER_MATRA, type Division } from '../../src/music/time';
-import { createSwara } from '../../src/music/unit';
+import { createBlankSection, TICKS_PER_MATRA, type Division } from '../../src/music/model';
+import {
+  getOuterShape,
+  listPlacements,
+  measureMaterial,
+  measureTihai,
+  ratePlacement,
+  type Placement,
+} from '../../src/music/tihai';
+import { createSwara } from '../../src/music/units';
+import { repeatItem } from '../../src/utils/arrays';
 import type { ComposerContext } from './draft';
 import { sortByCost, type Traits } from './preferences';
 

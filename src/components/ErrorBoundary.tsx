@@ -1,8 +1,8 @@
 import { Component, type ErrorInfo, type ReactNode } from 'react';
 import type { Runtime } from '../services/runtime';
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
-import { Screen } from './Screen';
+import { Button } from './ui/Button';
+import { EmptyState } from './ui/EmptyState';
+import { Screen } from './ui/Screen';
 
 interface ErrorBoundaryProps {
   readonly runtime: Runtime;

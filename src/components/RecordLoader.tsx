@@ -2,9 +2,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { colors } from '../constants/theme';
 import { useRuntime } from '../contexts/RuntimeContext';
 import type { LibraryRecord } from '../services/library/records';
-import { EmptyState, LoadingState } from './EmptyState';
-import { Header } from './Header';
-import { Screen } from './Screen';
+import { EmptyState, LoadingState } from './ui/EmptyState';
+import { Header } from './ui/Header';
+import { Screen } from './ui/Screen';
 
 interface RecordLoaderProps {
   readonly id: string;

@@ -1,4 +1,4 @@
-import { MODES, type Mode } from '../music/composition';
+import { MODES, type Mode } from '../music/model';
 import { useSetting } from './useSetting';
 
 export function useAvailableModes(): Mode[] {

@@ -1,8 +1,8 @@
 import { useOverlays } from '../contexts/OverlayContext';
-import type { Composition } from '../music/composition';
-import { formatCount } from '../music/numbers';
-import type { Result } from '../music/result';
+import type { Composition } from '../music/model';
 import type { Editor } from '../services/editor/editorStore';
+import { formatCount } from '../utils/numbers';
+import type { Result } from '../utils/result';
 
 interface CommitOptions {
   /** Asked before the edit is applied. Pass false when the edit loses nothing. */

@@ -4,7 +4,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { useOverlays } from '../contexts/OverlayContext';
 import { useRuntime } from '../contexts/RuntimeContext';
-import { planPerformance, type PlayRequest } from '../music/sound/performance';
+import { planPerformance, type PlayRequest } from '../music/sound';
 
 /** The fractional matraIndex that is sounding, or null. Updating it does not render React. */
 export type Playhead = SharedValue<number | null>;

@@ -1,10 +1,10 @@
 import { useOverlays } from '../contexts/OverlayContext';
-import { getItemAt } from '../music/arrays';
-import type { Composition } from '../music/composition';
-import { changeSectionTaal, listWrittenOffsets } from '../music/edits/sections';
-import { formatCount } from '../music/numbers';
-import { getTaal } from '../music/taal';
+import { getTaal } from '../music/catalog';
+import { changeSectionTaal, listWrittenOffsets } from '../music/edits';
+import type { Composition } from '../music/model';
 import type { Editor } from '../services/editor/editorStore';
+import { getItemAt } from '../utils/arrays';
+import { formatCount } from '../utils/numbers';
 import { useEditCommit } from './useEditCommit';
 
 interface SectionTarget {

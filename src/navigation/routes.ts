@@ -1,6 +1,6 @@
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { CompositionSetup, CompositionType, Mode } from '../music/composition';
-import type { PracticePlan } from '../music/palta/practice';
+import type { CompositionSetup, CompositionType, Mode } from '../music/model';
+import type { PracticePlan } from '../music/palta';
 import type { SuggestionSetup } from '../services/suggestions';
 
 export type RouteParams = {

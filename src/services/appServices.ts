@@ -1,5 +1,5 @@
 // The platform interfaces that an entry point passes to the app.
-import type { SuggestionRequest } from '../music/suggestion/protocol';
+import type { SuggestionRequest } from '../music/suggestion';
 
 export type Unsubscribe = () => void;
 

@@ -1,7 +1,7 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { createStore } from 'zustand/vanilla';
-import { getItemAt } from '../music/arrays';
-import { listTempoSteps, type PracticePlan } from '../music/palta/practice';
+import { listTempoSteps, type PracticePlan } from '../music/palta';
+import { getItemAt } from '../utils/arrays';
 import type { PracticeSession } from './library/sessions';
 
 interface PracticeState {

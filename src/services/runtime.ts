@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
-import type { Cell } from '../music/composition';
+import type { Cell } from '../music/model';
 import type { AppServices } from './appServices';
 import { createLibrary } from './library/library';
-import { createPlayer } from './player';
+import { createPlayer } from './playback/player';
 import { createSettings } from './settings';
+import { createWriteQueue } from './storage/writeQueue';
 import { createSuggestionQuota } from './suggestionQuota';
-import { createWriteQueue } from './writeQueue';
 
 /** The app's long-lived state, which outlives any screen. */
 export function createRuntime(services: AppServices) {

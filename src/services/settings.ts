@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { isValidBol } from '../music/bol';
-import { LAYAS } from '../music/laya';
-import { SCRIPTS } from '../music/notation/glyphs';
-import { taalIdSchema, tempoSchema } from '../music/schemas';
-import { TONICS } from '../music/sound/tuning';
+import { LAYAS, taalIdSchema, tempoSchema } from '../music/model';
+import { SCRIPTS } from '../music/notation';
+import { TONICS } from '../music/sound';
+import { isValidBol } from '../music/units';
 import type { KeyValueStore } from './appServices';
-import { readRow, writeRow } from './storageRows';
-import type { WriteQueue } from './writeQueue';
+import { readRow, writeRow } from './storage/storageRows';
+import type { WriteQueue } from './storage/writeQueue';
 
 const SETTINGS_KEY = 'settings';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { KeyValueStore } from './appServices';
-import { readRow, writeRow } from './storageRows';
-import type { WriteQueue } from './writeQueue';
+import { readRow, writeRow } from './storage/storageRows';
+import type { WriteQueue } from './storage/writeQueue';
 
 export const MAX_REQUESTS_PER_HOUR = 10;
 const WINDOW_MS = 60 * 60 * 1000;

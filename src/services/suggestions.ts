@@ -1,6 +1,10 @@
-import type { CompositionSetup } from '../music/composition';
-import { MAX_CANDIDATE_COUNT, type SuggestionRequest } from '../music/suggestion/protocol';
-import { validateCandidate, type Suggestion } from '../music/suggestion/validate';
+import type { CompositionSetup } from '../music/model';
+import {
+  MAX_CANDIDATE_COUNT,
+  validateCandidate,
+  type Suggestion,
+  type SuggestionRequest,
+} from '../music/suggestion';
 import type { SuggestionService } from './appServices';
 
 const SUGGESTION_TIMEOUT_MS = 20_000;

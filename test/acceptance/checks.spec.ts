@@ -1,8 +1,8 @@
-import { writeCompositionFile } from '../../src/services/compositionFile';
-import type { AppDriver } from '../support/appDriver';
-import { expect, test } from '../support/browserTest';
+import { writeCompositionFile } from '../../src/services/storage/compositionFile';
+import { AppDriver } from '../support/appDriver';
 import { buildComposition } from '../support/compositions';
 import { GAT_ENDING, PALTA, THREE_AGAINST_FOUR } from '../support/pieces';
+import { expect, test } from '../support/browserTest';
 
 /** Keys P 5, G 0.5 from matra 1 of the second avartan, and opens the checker. */
 async function keyAndCheckTihai(app: AppDriver) {

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { buildStorageRows, type AppDriver } from '../support/appDriver';
-import { expect, test } from '../support/browserTest';
+import { AppDriver, buildStorageRows } from '../support/appDriver';
 import { GAT_ENDING, LATE_TIHAI, PALTA, SURMALIKA } from '../support/pieces';
+import { expect, test } from '../support/browserTest';
 
 const ANIMATION_SETTLE_MS = 350;
 

@@ -1,6 +1,6 @@
-import type { AppDriver } from '../support/appDriver';
-import { expect, test } from '../support/browserTest';
+import { AppDriver } from '../support/appDriver';
 import { buildComposition } from '../support/compositions';
+import { expect, test } from '../support/browserTest';
 
 const SCALE = buildComposition('S R G m P D N');
 

@@ -1,6 +1,6 @@
 import { buildStorageRows } from '../support/appDriver';
-import { expect, test } from '../support/browserTest';
 import { GAT_ENDING, LATE_TIHAI, PALTA, SURMALIKA } from '../support/pieces';
+import { expect, test } from '../support/browserTest';
 
 const ROWS = buildStorageRows([GAT_ENDING, SURMALIKA, PALTA, LATE_TIHAI]);
 

@@ -1,11 +1,16 @@
 import * as fc from 'fast-check';
-import { convertCellsToSpans, measureSpans } from '../../src/music/spans';
-import { buildTihai, createBuilderDraft, getDraftTarget } from '../../src/music/tihai/builder';
-import { checkTihai } from '../../src/music/tihai/check';
-import { getStepTicks, trimPhrase } from '../../src/music/tihai/phrase';
-import { listPhraseFits, listPlacements } from '../../src/music/tihai/solver';
-import { formatPhraseAndGap } from '../../src/music/tihai/verdict';
-import { TICKS_PER_MATRA } from '../../src/music/time';
+import { convertCellsToSpans, measureSpans, TICKS_PER_MATRA } from '../../src/music/model';
+import {
+  buildTihai,
+  checkTihai,
+  createBuilderDraft,
+  formatPhraseAndGap,
+  getDraftTarget,
+  getStepTicks,
+  listPhraseFits,
+  listPlacements,
+  trimPhrase,
+} from '../../src/music/tihai';
 import { anyCell, anyTaal } from '../support/arbitraries';
 import {
   buildComposition,

@@ -1,7 +1,5 @@
-import { sumNumbers } from '../../src/music/numbers';
-import { RAAGS } from '../../src/music/raag';
-import { buildSearchKey, createSearchMatcher } from '../../src/music/search';
-import { TAALS } from '../../src/music/taal';
+import { buildSearchKey, createSearchMatcher, RAAGS, TAALS } from '../../src/music/catalog';
+import { sumNumbers } from '../../src/utils/numbers';
 
 test('45 raags and 17 taals are bundled', () => {
   expect([RAAGS.length, TAALS.length]).toEqual([45, 17]);

@@ -1,16 +1,17 @@
 import * as fc from 'fast-check';
-import { chunkItems, repeatItem } from '../../src/music/arrays';
-import { TAALS } from '../../src/music/taal';
-import { checkMainTihai, checkTihai } from '../../src/music/tihai/check';
-import { classifyTihai } from '../../src/music/tihai/form';
+import { TAALS } from '../../src/music/catalog';
+import { DIVISIONS, TICKS_PER_MATRA } from '../../src/music/model';
 import {
+  checkMainTihai,
+  checkTihai,
   describeDifference,
   describeLanding,
   formatTihaiSum,
   formatVerdictHeadline,
-} from '../../src/music/tihai/verdict';
-import { DIVISIONS, TICKS_PER_MATRA } from '../../src/music/time';
-import { REST } from '../../src/music/unit';
+} from '../../src/music/tihai';
+import { classifyTihai } from '../../src/music/tihai/analysis/form';
+import { REST } from '../../src/music/units';
+import { chunkItems, repeatItem } from '../../src/utils/arrays';
 import { anyDistinctPhrase } from '../support/arbitraries';
 import {
   buildComposition,

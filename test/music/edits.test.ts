@@ -1,22 +1,21 @@
-import { changeCellDivision } from '../../src/music/edits/cell';
-import { addLayer, removeLayer } from '../../src/music/edits/layers';
-import { countOverwrittenCells } from '../../src/music/edits/overwrites';
 import {
+  addLayer,
+  appendSection,
+  changeCellDivision,
+  changeSectionTaal,
   changeSpeed,
   clearMatras,
+  countOverwrittenCells,
   deleteMatras,
   insertMatras,
-  shiftOctave,
-} from '../../src/music/edits/range';
-import {
-  appendSection,
-  changeSectionTaal,
   isolateAvartan,
+  moveStart,
+  removeLayer,
   removeSection,
+  shiftOctave,
   swapSections,
-} from '../../src/music/edits/sections';
-import { moveStart } from '../../src/music/edits/start';
-import { writeCells } from '../../src/music/edits/write';
+  writeCells,
+} from '../../src/music/edits';
 import {
   buildComposition,
   formatCells,

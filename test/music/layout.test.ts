@@ -1,10 +1,13 @@
 import * as fc from 'fast-check';
-import { writeCells } from '../../src/music/edits/write';
-import { layOutCell } from '../../src/music/notation/cellLayout';
-import { findCellAtPoint, findMatraBox } from '../../src/music/notation/geometry';
-import { layOutNotation } from '../../src/music/notation/layout';
-import { describeCell } from '../../src/music/notation/speech';
-import { getTaal } from '../../src/music/taal';
+import { getTaal } from '../../src/music/catalog';
+import { writeCells } from '../../src/music/edits';
+import {
+  describeCell,
+  findCellAtPoint,
+  findMatraBox,
+  layOutCell,
+  layOutNotation,
+} from '../../src/music/notation';
 import { anyComposition } from '../support/arbitraries';
 import { buildSections, parseCells, unwrapResult } from '../support/compositions';
 import { SURMALIKA } from '../support/pieces';

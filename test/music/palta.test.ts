@@ -1,12 +1,19 @@
 import * as fc from 'fast-check';
-import { writeCells } from '../../src/music/edits/write';
-import { getLayerCells } from '../../src/music/grid';
-import { findExactTaal, generatePalta, hasPaltaEdits } from '../../src/music/palta/generate';
-import { findPlanProblem, listTempoSteps } from '../../src/music/palta/practice';
-import { CLASSIC_SEEDS, getDefaultGrouping, readSeed } from '../../src/music/palta/seed';
-import { getRaag, RAAGS } from '../../src/music/raag';
-import { listOutsideRaag } from '../../src/music/raagCheck';
-import { parseSwaras } from '../../src/music/tokens';
+import { getRaag, RAAGS } from '../../src/music/catalog';
+import { writeCells } from '../../src/music/edits';
+import { listOutsideRaag } from '../../src/music/melody';
+import { getLayerCells } from '../../src/music/model';
+import {
+  CLASSIC_SEEDS,
+  findExactTaal,
+  findPlanProblem,
+  generatePalta,
+  getDefaultGrouping,
+  hasPaltaEdits,
+  listTempoSteps,
+  readSeed,
+} from '../../src/music/palta';
+import { parseSwaras } from '../../src/music/units';
 import { anySwara, anyTaal } from '../support/arbitraries';
 import { buildComposition, formatLayer, parseCells, unwrapResult } from '../support/compositions';
 import { PALTA } from '../support/pieces';

@@ -1,6 +1,6 @@
-import { getRaag } from '../../src/music/raag';
-import { listDirectionHints, listNearestSwaras, listOutsideRaag } from '../../src/music/raagCheck';
-import { formatToken, parseSwaras } from '../../src/music/tokens';
+import { getRaag } from '../../src/music/catalog';
+import { listDirectionHints, listNearestSwaras, listOutsideRaag } from '../../src/music/melody';
+import { formatToken, parseSwaras } from '../../src/music/units';
 import { buildComposition } from '../support/compositions';
 
 test('a swara in neither aroha nor avaroha is listed with its address', () => {

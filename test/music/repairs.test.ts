@@ -1,10 +1,8 @@
 import * as fc from 'fast-check';
-import { packSpans } from '../../src/music/spans';
-import { checkTihai } from '../../src/music/tihai/check';
-import { findLastStrokeMove, listRepairs } from '../../src/music/tihai/repairs';
-import { rewriteTihai, stepTihai } from '../../src/music/tihai/rewrite';
-import { TICKS_PER_MATRA } from '../../src/music/time';
-import { SUSTAIN } from '../../src/music/unit';
+import { packSpans, TICKS_PER_MATRA } from '../../src/music/model';
+import { checkTihai, findLastStrokeMove, listRepairs, stepTihai } from '../../src/music/tihai';
+import { rewriteTihai } from '../../src/music/tihai/repair/rewrite';
+import { SUSTAIN } from '../../src/music/units';
 import { anyDistinctPhrase, anyDivision, anyTaal } from '../support/arbitraries';
 import {
   buildComposition,

@@ -1,14 +1,14 @@
-import { BUNDLED_BOLS } from '../../src/music/bol';
-import { renderSamples } from '../../src/music/sound/mixer';
 import {
   countSamples,
+  createSampleBank,
+  encodeWav,
   getPlayheadPosition,
   planPerformance,
-} from '../../src/music/sound/performance';
-import { createSampleBank } from '../../src/music/sound/sampleBank';
-import { SAMPLE_RATE } from '../../src/music/sound/samples';
+  renderSamples,
+  SAMPLE_RATE,
+} from '../../src/music/sound';
 import { listBolSounds } from '../../src/music/sound/tabla';
-import { encodeWav } from '../../src/music/sound/wav';
+import { BUNDLED_BOLS } from '../../src/music/units';
 import { buildComposition, buildSections } from '../support/compositions';
 import { SURMALIKA } from '../support/pieces';
 import { findPeak, findPeakFrequency, measureMaxDifference } from '../support/signal';

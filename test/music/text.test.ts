@@ -1,10 +1,12 @@
 import * as fc from 'fast-check';
-import { addCustomBol } from '../../src/music/customBols';
-import { getRaag } from '../../src/music/raag';
-import { detectNotationKind } from '../../src/music/text/detect';
-import { insertNotation } from '../../src/music/text/insert';
-import { readNotation } from '../../src/music/text/read';
-import { writeNotation } from '../../src/music/text/write';
+import { getRaag } from '../../src/music/catalog';
+import {
+  addCustomBol,
+  detectNotationKind,
+  insertNotation,
+  readNotation,
+  writeNotation,
+} from '../../src/music/text';
 import { anyComposition } from '../support/arbitraries';
 import { buildComposition, formatCells, formatLayer, unwrapResult } from '../support/compositions';
 import { SURMALIKA } from '../support/pieces';

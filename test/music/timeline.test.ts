@@ -1,6 +1,10 @@
-import { listStrokes } from '../../src/music/strokes';
-import { formatMatras, TICKS_PER_MATRA } from '../../src/music/time';
-import { buildTimeline, locateTick } from '../../src/music/timeline';
+import {
+  buildTimeline,
+  formatMatras,
+  listStrokes,
+  locateTick,
+  TICKS_PER_MATRA,
+} from '../../src/music/model';
 import { buildSections } from '../support/compositions';
 
 function listOnsetMatras(...sections) {

@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from '../../src/music/sound/samples';
+import { SAMPLE_RATE } from '../../src/music/sound';
 import { deviceAudio } from '../../src/services/device/audio';
 import { playlists, setAudioModeAsync } from './standIns/expoAudio';
 import { contentsByUri } from './standIns/expoFileSystem';

@@ -1,12 +1,11 @@
 import * as fc from 'fast-check';
 import { composeCandidates } from '../../server/composer/compose';
-import { LAYAS } from '../../src/music/laya';
-import { RAAGS } from '../../src/music/raag';
-import { listDirectionHints } from '../../src/music/raagCheck';
-import { validateCandidate } from '../../src/music/suggestion/validate';
-import { TAALS } from '../../src/music/taal';
-import { classifyTihai } from '../../src/music/tihai/form';
-import { formatToken } from '../../src/music/tokens';
+import { RAAGS, TAALS } from '../../src/music/catalog';
+import { listDirectionHints } from '../../src/music/melody';
+import { LAYAS } from '../../src/music/model';
+import { validateCandidate } from '../../src/music/suggestion';
+import { classifyTihai } from '../../src/music/tihai/analysis/form';
+import { formatToken } from '../../src/music/units';
 import { anyRaag, anyTaal } from '../support/arbitraries';
 import { DEFAULT_SETUP, formatCells } from '../support/compositions';
 

@@ -1,7 +1,6 @@
 import { parseHint } from '../../server/composer/hint';
-import { getRaag } from '../../src/music/raag';
-import { getTaal } from '../../src/music/taal';
-import { parseBolCells, parseSwaras } from '../../src/music/tokens';
+import { getRaag, getTaal } from '../../src/music/catalog';
+import { parseBolCells, parseSwaras } from '../../src/music/units';
 
 const CONTEXT = { raag: getRaag('yaman'), taal: getTaal('teentaal') };
 

@@ -1,7 +1,10 @@
 import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
-import { repeatItem } from '../../src/music/arrays';
-import { readCompositionFile, writeCompositionFile } from '../../src/services/compositionFile';
+import {
+  readCompositionFile,
+  writeCompositionFile,
+} from '../../src/services/storage/compositionFile';
+import { repeatItem } from '../../src/utils/arrays';
 import { anyComposition } from '../support/arbitraries';
 import {
   buildComposition,

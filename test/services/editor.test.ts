@@ -1,14 +1,19 @@
 import * as fc from 'fast-check';
-import { addLayer, removeLayer } from '../../src/music/edits/layers';
-import { deleteMatras, insertMatras } from '../../src/music/edits/range';
-import { appendSection, changeSectionTaal, removeSection } from '../../src/music/edits/sections';
-import { moveStart } from '../../src/music/edits/start';
-import { countMatras } from '../../src/music/grid';
-import { measureSpans } from '../../src/music/spans';
-import { decodeComposition, encodeComposition } from '../../src/services/compositionFormat';
+import {
+  addLayer,
+  appendSection,
+  changeSectionTaal,
+  deleteMatras,
+  insertMatras,
+  moveStart,
+  removeLayer,
+  removeSection,
+} from '../../src/music/edits';
+import { countMatras, measureSpans } from '../../src/music/model';
 import { createEditor } from '../../src/services/editor/editorStore';
 import { deleteUnit, enterUnit, setDivision } from '../../src/services/editor/keyEntry';
 import { createPhraseEditor, readPhrase } from '../../src/services/editor/phraseEditor';
+import { decodeComposition, encodeComposition } from '../../src/services/storage/compositionFormat';
 import { anyDivision, anySwara, anyTaal } from '../support/arbitraries';
 import { buildComposition, formatLayer, parseCells, unwrapResult } from '../support/compositions';
 import { GAT_ENDING } from '../support/pieces';

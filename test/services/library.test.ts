@@ -2,11 +2,11 @@ import * as fc from 'fast-check';
 import { filterSummaries } from '../../src/services/library/search';
 import { createGuidedSession } from '../../src/services/practiceSession';
 import { createRuntime } from '../../src/services/runtime';
-import storeVersion1 from '../fixtures/store-v1.json';
 import { anyComposition } from '../support/arbitraries';
 import { formatLayer } from '../support/compositions';
 import { createFakeServices, createMemoryStorage } from '../support/fakeServices';
 import { GAT_ENDING, PALTA, SURMALIKA } from '../support/pieces';
+import storeVersion1 from '../fixtures/store-v1.json';
 
 const PLAN = { startBpm: 60, stepBpm: 10, targetBpm: 90 };
 

@@ -1,7 +1,6 @@
-import { sumNumbers } from '../../src/music/numbers';
-import { planPerformance } from '../../src/music/sound/performance';
-import { SAMPLE_RATE } from '../../src/music/sound/samples';
-import { createPlayer } from '../../src/services/player';
+import { planPerformance, SAMPLE_RATE } from '../../src/music/sound';
+import { createPlayer } from '../../src/services/playback/player';
+import { sumNumbers } from '../../src/utils/numbers';
 import { createFakeAudio } from '../support/fakeServices';
 import { SURMALIKA } from '../support/pieces';
 

@@ -1,5 +1,5 @@
 import { createSuggestionClient } from '../../server/client';
-import { parseSwaras } from '../../src/music/tokens';
+import { parseSwaras } from '../../src/music/units';
 import { createRuntime } from '../../src/services/runtime';
 import { fetchSuggestions } from '../../src/services/suggestions';
 import { DEFAULT_SETUP } from '../support/compositions';

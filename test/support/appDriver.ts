@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { Composition } from '../../src/music/composition';
-import { encodeComposition } from '../../src/services/compositionFormat';
+import type { Composition } from '../../src/music/model';
+import { encodeComposition } from '../../src/services/storage/compositionFormat';
 
 interface Point {
   x: number;

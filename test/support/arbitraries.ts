@@ -1,10 +1,15 @@
 import * as fc from 'fast-check';
-import { BUNDLED_BOLS } from '../../src/music/bol';
-import { replaceSections } from '../../src/music/composition';
-import { RAAGS } from '../../src/music/raag';
-import { TAALS } from '../../src/music/taal';
-import { DIVISIONS } from '../../src/music/time';
-import { createBol, createSwara, OCTAVES, REST, SUSTAIN, SWARAS } from '../../src/music/unit';
+import { RAAGS, TAALS } from '../../src/music/catalog';
+import { DIVISIONS, replaceSections } from '../../src/music/model';
+import {
+  BUNDLED_BOLS,
+  createBol,
+  createSwara,
+  OCTAVES,
+  REST,
+  SUSTAIN,
+  SWARAS,
+} from '../../src/music/units';
 import { buildComposition } from './compositions';
 
 // A fixed seed makes every property test repeatable. Set FAST_CHECK_SEED to explore other cases.

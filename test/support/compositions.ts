@@ -1,9 +1,13 @@
-import { createComposition, type Cell, type Composition } from '../../src/music/composition';
-import { layOutSection } from '../../src/music/edits/avartans';
-import { getLayerCells } from '../../src/music/grid';
-import type { Result } from '../../src/music/result';
-import { capitalizeWord } from '../../src/music/strings';
-import { formatToken, parseBolCells, parseSwaraCells } from '../../src/music/tokens';
+import { layOutSection } from '../../src/music/edits';
+import {
+  createComposition,
+  getLayerCells,
+  type Cell,
+  type Composition,
+} from '../../src/music/model';
+import { formatToken, parseBolCells, parseSwaraCells } from '../../src/music/units';
+import type { Result } from '../../src/utils/result';
+import { capitalizeWord } from '../../src/utils/strings';
 
 export const DEFAULT_SETUP = {
   type: 'tihai',

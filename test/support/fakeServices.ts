@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { parseSwaraCells } from '../../src/music/tokens';
+import { parseSwaraCells } from '../../src/music/units';
 import type { AppServices } from '../../src/services/appServices';
 
 /** In-memory storage. Once `remainingWriteCount` reaches 0, every write fails. */

@@ -1,7 +1,7 @@
 // Pieces written for these tests.
-import { replaceSections } from '../../src/music/composition';
-import { generatePalta } from '../../src/music/palta/generate';
-import { parseSwaras } from '../../src/music/tokens';
+import { replaceSections } from '../../src/music/model';
+import { generatePalta } from '../../src/music/palta';
+import { parseSwaras } from '../../src/music/units';
 import { buildComposition, buildSections, repeatPhrase, unwrapResult } from './compositions';
 
 /** P 5, G 1 from sam in teentaal: the last stroke is on sam. */

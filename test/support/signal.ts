@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from '../../src/music/sound/samples';
+import { SAMPLE_RATE } from '../../src/music/sound';
 
 export function findPeak(samples: Int16Array): number {
   return samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);

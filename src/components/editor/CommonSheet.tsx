@@ -1,8 +1,8 @@
-import { CustomBolsField } from '../CustomBolsField';
-import { Sheet } from '../Sheet';
+import { CustomBolsField } from '../fields/CustomBolsField';
+import { Sheet } from '../ui/Sheet';
 import { DetailsSheet } from './DetailsSheet';
 import { ExportSheet } from './ExportSheet';
-import type { KeypadSheetName } from './Keypad';
+import type { KeypadSheetName } from './keypad/Keypad';
 import { TextEntrySheet } from './TextEntrySheet';
 import type { EditorSheetProps } from './types';
 

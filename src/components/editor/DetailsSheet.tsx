@@ -1,17 +1,20 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useEditCommit } from '../../hooks/useEditCommit';
-import type { Composition } from '../../music/composition';
-import { getStartIndex, getStartMatra, moveStart } from '../../music/edits/start';
-import { findLongestTaalLength } from '../../music/grid';
-import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../music/limits';
-import { getTaal } from '../../music/taal';
-import { Field } from '../Field';
-import { MatraStepper } from '../MatraStepper';
-import { usePicker } from '../pickers/usePicker';
-import { Sheet } from '../Sheet';
-import { SoundFields } from '../SoundFields';
-import { TextField } from '../TextField';
+import { getTaal } from '../../music/catalog';
+import { getStartIndex, getStartMatra, moveStart } from '../../music/edits';
+import {
+  findLongestTaalLength,
+  MAX_NOTES_LENGTH,
+  MAX_TITLE_LENGTH,
+  type Composition,
+} from '../../music/model';
+import { MatraStepper } from '../fields/MatraStepper';
+import { SoundFields } from '../fields/SoundFields';
+import { usePicker } from '../fields/usePicker';
+import { Field } from '../ui/Field';
+import { Sheet } from '../ui/Sheet';
+import { TextField } from '../ui/TextField';
 import type { EditorSheetProps } from './types';
 
 export function DetailsSheet({ editor, onClose }: EditorSheetProps) {

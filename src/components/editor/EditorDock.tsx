@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { EditorPlayback } from '../../hooks/useEditorPlayback';
 import type { Editor } from '../../services/editor/editorStore';
-import { Dock } from '../Dock';
-import { CellEditor } from './CellEditor';
-import type { KeypadSheetName } from './Keypad';
+import { Dock } from '../ui/Dock';
+import { CellEditor } from './keypad/CellEditor';
+import type { KeypadSheetName } from './keypad/Keypad';
 import { SelectionPanel } from './SelectionPanel';
 import { TransportPanel } from './TransportPanel';
 

@@ -5,7 +5,7 @@ import { spacing } from '../../constants/theme';
 import type { EditorPlayback } from '../../hooks/useEditorPlayback';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { Editor } from '../../services/editor/editorStore';
-import { IconButton } from '../IconButton';
+import { IconButton } from '../ui/IconButton';
 
 interface EditorToolbarProps {
   readonly editor: Editor;

@@ -6,16 +6,15 @@ import { colors } from '../../constants/theme';
 import { useOverlays } from '../../contexts/OverlayContext';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useSetting } from '../../hooks/useSetting';
-import { describeSetup, type Composition } from '../../music/composition';
-import { countLayers } from '../../music/grid';
-import { checkMainTihai } from '../../music/tihai/check';
+import { countLayers, describeSetup, type Composition } from '../../music/model';
+import { checkMainTihai } from '../../music/tihai';
 import { shareAsFile, shareAsPdf, shareAsText } from '../../services/export/shareComposition';
-import { AppText } from '../AppText';
-import { Field } from '../Field';
-import { ListRow } from '../ListRow';
+import { ScriptControl } from '../fields/SettingControls';
 import { NotationPreview } from '../notation/NotationPreview';
-import { ScriptControl } from '../SettingControls';
-import { Sheet, type SheetProps } from '../Sheet';
+import { AppText } from '../ui/AppText';
+import { Field } from '../ui/Field';
+import { ListRow } from '../ui/ListRow';
+import { Sheet, type SheetProps } from '../ui/Sheet';
 
 const MAX_PREVIEW_CELL_COUNT = 24;
 

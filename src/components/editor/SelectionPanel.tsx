@@ -11,18 +11,18 @@ import {
   insertMatras,
   shiftOctave,
   spliceCells,
+  writeCells,
   type Speed,
-} from '../../music/edits/range';
-import { writeCells } from '../../music/edits/write';
-import { countMatras, getRangeCells, locateMatra, type MatraRange } from '../../music/grid';
-import { formatCount } from '../../music/numbers';
-import { capitalizeWord } from '../../music/strings';
+} from '../../music/edits';
+import { countMatras, getRangeCells, locateMatra, type MatraRange } from '../../music/model';
 import type { Editor } from '../../services/editor/editorStore';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { IconButton } from '../IconButton';
-import { Stepper } from '../Stepper';
-import { ActionKey, KeyRow, KeyRows } from './Key';
+import { formatCount } from '../../utils/numbers';
+import { capitalizeWord } from '../../utils/strings';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Stepper } from '../ui/Stepper';
+import { ActionKey, KeyRow, KeyRows } from './keypad/Key';
 
 const SPEEDS: readonly Speed[] = ['half', 'dugun', 'tigun', 'chaugun'];
 

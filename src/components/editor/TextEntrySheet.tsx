@@ -3,24 +3,28 @@ import { useStore } from 'zustand';
 import { useOverlays } from '../../contexts/OverlayContext';
 import { useEditCommit } from '../../hooks/useEditCommit';
 import { useSetting } from '../../hooks/useSetting';
-import { countOverwrittenCells } from '../../music/edits/overwrites';
-import { countLayers } from '../../music/grid';
-import { formatCount } from '../../music/numbers';
-import { getRaag } from '../../music/raag';
-import { createSuccess } from '../../music/result';
-import { capitalizeWord } from '../../music/strings';
-import { detectNotationKind } from '../../music/text/detect';
-import { insertNotation, type Insertion } from '../../music/text/insert';
-import { readNotation } from '../../music/text/read';
-import { NOTATION_KINDS, type NotationKind } from '../../music/text/write';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Field } from '../Field';
+import { getRaag } from '../../music/catalog';
+import { countOverwrittenCells } from '../../music/edits';
+import { countLayers } from '../../music/model';
+import {
+  detectNotationKind,
+  insertNotation,
+  NOTATION_KINDS,
+  readNotation,
+  type Insertion,
+  type NotationKind,
+} from '../../music/text';
+import { formatCount } from '../../utils/numbers';
+import { createSuccess } from '../../utils/result';
+import { capitalizeWord } from '../../utils/strings';
 import { NotationPreview } from '../notation/NotationPreview';
-import { Notice } from '../Notice';
-import { SegmentedControl } from '../SegmentedControl';
-import { Sheet } from '../Sheet';
-import { TextField, VERBATIM_INPUT_PROPS } from '../TextField';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Field } from '../ui/Field';
+import { Notice } from '../ui/Notice';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Sheet } from '../ui/Sheet';
+import { TextField, VERBATIM_INPUT_PROPS } from '../ui/TextField';
 import type { EditorSheetProps } from './types';
 
 const EXAMPLES = { swara: '(.nS gm P -)x3', bol: 'DhaGe TiRaKiTa Dha -' };

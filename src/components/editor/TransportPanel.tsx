@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { layout } from '../../constants/layout';
 import type { EditorPlayback } from '../../hooks/useEditorPlayback';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Chip } from '../Chip';
-import { AccompanimentChips, TonicStepper } from '../SettingControls';
+import { AccompanimentChips, TonicStepper } from '../fields/SettingControls';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
 
 /** Replaces the keypad while the piece plays. Each change restarts the sound. */
 export function TransportPanel({ playback }: { readonly playback: EditorPlayback }) {

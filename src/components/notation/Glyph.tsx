@@ -2,9 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import { fonts } from '../../constants/fonts';
 import { radii } from '../../constants/theme';
-import type { PlacedGlyph } from '../../music/notation/cellLayout';
-import { getBaselineOffset, type Box } from '../../music/notation/glyphs';
-import { containsDevanagari } from '../../music/strings';
+import { getBaselineOffset, type Box, type PlacedGlyph } from '../../music/notation';
+import { containsDevanagari } from '../../utils/strings';
 
 export function convertBoxToStyle({ x, y, width, height }: Box): ViewStyle {
   return { position: 'absolute', left: x, top: y, width, height };

@@ -1,15 +1,17 @@
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
-import type { Cell } from '../../music/composition';
-import type { CellAddress } from '../../music/grid';
-import { layOutCell, type CellSlot, type CellStyle } from '../../music/notation/cellLayout';
-import type { Box } from '../../music/notation/glyphs';
-import { describeCell } from '../../music/notation/speech';
-import type { Raag } from '../../music/raag';
-import { isOutsideRaag } from '../../music/raagCheck';
-import type { Taal } from '../../music/taal';
-import { Icon } from '../Icon';
+import type { Raag, Taal } from '../../music/catalog';
+import { isOutsideRaag } from '../../music/melody';
+import type { Cell, CellAddress } from '../../music/model';
+import {
+  describeCell,
+  layOutCell,
+  type Box,
+  type CellSlot,
+  type CellStyle,
+} from '../../music/notation';
+import { Icon } from '../ui/Icon';
 import { convertBoxToStyle, Glyph } from './Glyph';
 
 // The props are flat, so memo skips every cell that an edit did not touch.

@@ -1,18 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
-import { useNotationLayout } from '../../hooks/useNotationLayout';
 import type { Playhead } from '../../hooks/usePlayback';
-import type { Composition } from '../../music/composition';
-import { findWrittenRange, type MatraInterval } from '../../music/grid';
-import { formatCount } from '../../music/numbers';
-import { getRaag } from '../../music/raag';
-import { getTaal } from '../../music/taal';
-import type { TihaiCheck } from '../../music/tihai/check';
-import { getTihaiMarks } from '../../music/tihai/marks';
-import { AppText } from '../AppText';
+import { getRaag, getTaal } from '../../music/catalog';
+import { findWrittenRange, type Composition, type MatraInterval } from '../../music/model';
+import { getTihaiMarks, type TihaiCheck } from '../../music/tihai';
+import { formatCount } from '../../utils/numbers';
+import { AppText } from '../ui/AppText';
 import { NotationRows } from './NotationRows';
 import { PlayheadBox } from './PlayheadBox';
+import { useNotationLayout } from './useNotationLayout';
 
 const HEADING_HEIGHT = 20;
 

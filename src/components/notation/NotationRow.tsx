@@ -2,11 +2,10 @@ import { Fragment, memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { fonts } from '../../constants/fonts';
 import { colors } from '../../constants/theme';
-import type { CellAddress } from '../../music/grid';
-import { formatMarker } from '../../music/notation/glyphs';
-import type { Column, LayoutOptions, Row } from '../../music/notation/layout';
-import type { Raag } from '../../music/raag';
-import type { TihaiMarks } from '../../music/tihai/marks';
+import type { Raag } from '../../music/catalog';
+import type { CellAddress } from '../../music/model';
+import { formatMarker, type Column, type LayoutOptions, type Row } from '../../music/notation';
+import type { TihaiMarks } from '../../music/tihai';
 import { NotationCell } from './NotationCell';
 
 interface ColumnFrameProps extends Pick<Column, 'x' | 'width' | 'matraNumber' | 'marker'> {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { applyAlpha, PHRASE_COLORS } from '../../constants/theme';
-import type { CellAddress } from '../../music/grid';
-import type { LayoutOptions, PlacedRow, Row } from '../../music/notation/layout';
-import type { Raag } from '../../music/raag';
-import type { TihaiMarks } from '../../music/tihai/marks';
+import type { Raag } from '../../music/catalog';
+import type { CellAddress } from '../../music/model';
+import type { LayoutOptions, PlacedRow, Row } from '../../music/notation';
+import type { TihaiMarks } from '../../music/tihai';
 import { NotationRow } from './NotationRow';
 import { RangeBoxes } from './RangeBoxes';
 

@@ -4,8 +4,7 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radii } from '../../constants/theme';
 import type { Playhead } from '../../hooks/usePlayback';
-import { findMatraBox } from '../../music/notation/geometry';
-import type { NotationLayout } from '../../music/notation/layout';
+import { findMatraBox, type NotationLayout } from '../../music/notation';
 import { convertBoxToStyle } from './Glyph';
 
 interface PlayheadBoxProps {

@@ -1,7 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { findRangeBox } from '../../music/notation/geometry';
-import type { PlacedRow } from '../../music/notation/layout';
-import type { TickRange } from '../../music/time';
+import type { TickRange } from '../../music/model';
+import { findRangeBox, type PlacedRow } from '../../music/notation';
 import { convertBoxToStyle } from './Glyph';
 
 interface RangeBoxesProps {

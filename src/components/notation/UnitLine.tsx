@@ -1,9 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors } from '../../constants/theme';
 import { useSetting } from '../../hooks/useSetting';
-import { layOutGlyph } from '../../music/notation/cellLayout';
-import { describeUnit } from '../../music/notation/speech';
-import type { Unit } from '../../music/unit';
+import { describeUnit, layOutGlyph } from '../../music/notation';
+import type { Unit } from '../../music/units';
 import { Glyph } from './Glyph';
 
 const MAX_FONT_SCALE = 1.3;

@@ -1,8 +1,7 @@
 // Fits cells into whole avartans.
-import { repeatItem } from '../arrays';
-import type { Section } from '../composition';
-import { MAX_AVARTAN_COUNT } from '../limits';
-import { getTaal } from '../taal';
+import { repeatItem } from '../../utils/arrays';
+import { getTaal } from '../catalog';
+import { MAX_AVARTAN_COUNT, type Section } from '../model';
 
 /** A section whose layers may have any length. */
 type SectionContent = Omit<Section, 'avartans'>;

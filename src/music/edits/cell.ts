@@ -1,7 +1,6 @@
-import { repeatItem } from '../arrays';
-import type { Cell } from '../composition';
-import type { Division } from '../time';
-import { isSoundUnit, SUSTAIN, type SoundUnit, type Unit } from '../unit';
+import { repeatItem } from '../../utils/arrays';
+import type { Cell, Division } from '../model';
+import { isSoundUnit, SUSTAIN, type SoundUnit, type Unit } from '../units';
 
 /** Replaces a unit with a sustain. Deleting the first unit of an otherwise empty cell blanks it. */
 export function deleteCellUnit(units: readonly Unit[], unitIndex: number): Cell {

@@ -1,9 +1,7 @@
-import { getItemAt } from '../arrays';
-import { replaceSections, type Composition } from '../composition';
-import { countMatras } from '../grid';
-import { MAX_MATRA_COUNT } from '../limits';
-import { createFailure, createSuccess, type Result } from '../result';
-import { getTaal } from '../taal';
+import { getItemAt } from '../../utils/arrays';
+import { createFailure, createSuccess, type Result } from '../../utils/result';
+import { getTaal } from '../catalog';
+import { countMatras, MAX_MATRA_COUNT, replaceSections, type Composition } from '../model';
 import { layOutSection } from './avartans';
 
 export const TOO_LONG_REASON = `A composition holds up to ${MAX_MATRA_COUNT} matras.`;

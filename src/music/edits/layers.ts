@@ -1,8 +1,14 @@
-import { repeatItem } from '../arrays';
-import { replaceSections, type Cell, type Composition, type Section } from '../composition';
-import { countLayers, countSectionMatras } from '../grid';
-import { MAX_LAYER_COUNT } from '../limits';
-import { createFailure, createSuccess, type Result } from '../result';
+import { repeatItem } from '../../utils/arrays';
+import { createFailure, createSuccess, type Result } from '../../utils/result';
+import {
+  countLayers,
+  countSectionMatras,
+  MAX_LAYER_COUNT,
+  replaceSections,
+  type Cell,
+  type Composition,
+  type Section,
+} from '../model';
 
 /** Adds blank layers until every section has at least `layerCount`. */
 export function padLayers(sections: readonly Section[], layerCount: number): Section[] {

@@ -1,6 +1,5 @@
-import type { Cell, Composition } from '../composition';
-import { countLayers, getLayerCells } from '../grid';
-import { areUnitsEqual, isSoundUnit } from '../unit';
+import { countLayers, getLayerCells, type Cell, type Composition } from '../model';
+import { areUnitsEqual, isSoundUnit } from '../units';
 
 /** Whether every stroke of `before` is at the same time in `after`, in whatever division. */
 function keepsStrokes(before: Cell, after: Cell): boolean {

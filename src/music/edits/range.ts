@@ -1,12 +1,18 @@
 // Edits on a range of matras in one layer.
-import { repeatItem } from '../arrays';
-import type { Cell, Composition } from '../composition';
-import { getLayerCells, getRangeCells, type MatraRange } from '../grid';
-import { createFailure, createSuccess, type Result } from '../result';
-import { convertCellsToSpans, NO_DIVISION_REASON, packSpans } from '../spans';
-import { describeSwara, findSwaraAtPitch, getPitch } from '../swara';
-import { TICKS_PER_MATRA } from '../time';
-import { SWARAS, type Unit } from '../unit';
+import { repeatItem } from '../../utils/arrays';
+import { createFailure, createSuccess, type Result } from '../../utils/result';
+import {
+  convertCellsToSpans,
+  getLayerCells,
+  getRangeCells,
+  NO_DIVISION_REASON,
+  packSpans,
+  TICKS_PER_MATRA,
+  type Cell,
+  type Composition,
+  type MatraRange,
+} from '../model';
+import { describeSwara, findSwaraAtPitch, getPitch, SWARAS, type Unit } from '../units';
 import { writeCells } from './write';
 
 const SPEED_FACTORS = { half: 0.5, dugun: 2, tigun: 3, chaugun: 4 } as const;

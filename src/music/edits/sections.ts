@@ -1,21 +1,19 @@
-import { getItemAt } from '../arrays';
-import {
-  createBlankSection,
-  replaceSections,
-  type Composition,
-  type Section,
-} from '../composition';
+import { getItemAt } from '../../utils/arrays';
+import { createFailure, createSuccess, type Result } from '../../utils/result';
+import { getTaal } from '../catalog';
 import {
   countLayers,
   countMatras,
   countSectionMatras,
+  createBlankSection,
   findLongestTaalLength,
   isMatraWritten,
-} from '../grid';
-import { MAX_MATRA_COUNT } from '../limits';
-import { createFailure, createSuccess, type Result } from '../result';
-import { getTaal } from '../taal';
-import { TICKS_PER_MATRA } from '../time';
+  MAX_MATRA_COUNT,
+  replaceSections,
+  TICKS_PER_MATRA,
+  type Composition,
+  type Section,
+} from '../model';
 import { layOutSection, resizeSection, sliceSection } from './avartans';
 import { TOO_LONG_REASON } from './grow';
 import { findBolViolation } from './write';

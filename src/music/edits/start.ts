@@ -1,7 +1,6 @@
-import { repeatItem } from '../arrays';
-import type { Composition } from '../composition';
-import { countLayers, findWrittenRange, locateMatra } from '../grid';
-import { createSuccess, type Result } from '../result';
+import { repeatItem } from '../../utils/arrays';
+import { createSuccess, type Result } from '../../utils/result';
+import { countLayers, findWrittenRange, locateMatra, type Composition } from '../model';
 import { spliceCells } from './range';
 
 /** The matraIndex of the first written matra, or of the stored start while the grid is blank. */

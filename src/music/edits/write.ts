@@ -1,23 +1,28 @@
-import { repeatItem } from '../arrays';
+import { repeatItem } from '../../utils/arrays';
+import { createFailure, createSuccess, type Failure, type Result } from '../../utils/result';
 import {
   containsBol,
-  replaceSections,
-  type Cell,
-  type Composition,
-  type Section,
-} from '../composition';
-import {
+  convertCellsToSpans,
   convertToMatraInterval,
   countSectionMatras,
   getCell,
   getRangeCells,
+  measureSpans,
+  packSpans,
+  replaceSections,
+  sliceSpans,
+  TICKS_PER_MATRA,
+  type Cell,
   type CellAddress,
+  type Composition,
+  type Division,
+  type Section,
+  type Span,
+  type TickRange,
+  type Ticks,
   type UnitAddress,
-} from '../grid';
-import { createFailure, createSuccess, type Failure, type Result } from '../result';
-import { convertCellsToSpans, measureSpans, packSpans, sliceSpans, type Span } from '../spans';
-import { TICKS_PER_MATRA, type Division, type TickRange, type Ticks } from '../time';
-import { SUSTAIN, type Unit } from '../unit';
+} from '../model';
+import { SUSTAIN, type Unit } from '../units';
 import { growComposition } from './grow';
 
 /** Only a tihai may contain bols. */

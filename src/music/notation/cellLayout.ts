@@ -1,8 +1,7 @@
-import { chunkItems, getItemAt } from '../arrays';
-import type { BolContext } from '../bolScript';
-import { containsBol, type Cell } from '../composition';
-import { clampNumber, sumNumbers } from '../numbers';
-import { isSoundUnit, type Unit } from '../unit';
+import { chunkItems, getItemAt } from '../../utils/arrays';
+import { clampNumber, sumNumbers } from '../../utils/numbers';
+import { containsBol, type Cell } from '../model';
+import { isSoundUnit, type BolContext, type Unit } from '../units';
 import { formatGlyph, listGlyphMarks, measureText, type Box, type Script } from './glyphs';
 
 export interface CellStyle {

@@ -1,8 +1,7 @@
 // Queries on a layout, shared by hit testing, selection, phrase bands and the playhead.
-import { getItemAt } from '../arrays';
-import type { CellAddress } from '../grid';
-import { clampNumber } from '../numbers';
-import { TICKS_PER_MATRA, type TickRange, type Ticks } from '../time';
+import { getItemAt } from '../../utils/arrays';
+import { clampNumber } from '../../utils/numbers';
+import { TICKS_PER_MATRA, type CellAddress, type TickRange, type Ticks } from '../model';
 import type { Box } from './glyphs';
 import type { NotationLayout, PlacedRow, Row } from './layout';
 

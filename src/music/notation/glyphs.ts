@@ -1,8 +1,6 @@
-import { formatBolInDevanagari, type BolContext } from '../bolScript';
-import advanceWidths from '../data/advanceWidths.json';
-import { capitalizeWord, containsDevanagari } from '../strings';
-import { SWARA_INFO } from '../swara';
-import type { Unit } from '../unit';
+import { capitalizeWord, containsDevanagari } from '../../utils/strings';
+import { formatBolInDevanagari, SWARA_INFO, type BolContext, type Unit } from '../units';
+import advanceWidths from './advanceWidths.json';
 
 export const SCRIPTS = ['latin', 'devanagari'] as const;
 export type Script = (typeof SCRIPTS)[number];

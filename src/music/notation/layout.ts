@@ -1,10 +1,9 @@
 // Positions rows and columns. The screen and the PDF only draw the result.
-import { getItemAt } from '../arrays';
-import type { Cell, Section } from '../composition';
-import type { MatraInterval } from '../grid';
-import { clampNumber } from '../numbers';
-import { getTaal, type Taal } from '../taal';
-import { isSoundUnit } from '../unit';
+import { getItemAt } from '../../utils/arrays';
+import { clampNumber } from '../../utils/numbers';
+import { getTaal, type Taal } from '../catalog';
+import type { Cell, MatraInterval, Section } from '../model';
+import { isSoundUnit } from '../units';
 import { measureCell, measureCellHeight, type CellStyle } from './cellLayout';
 import { breakRows, distributeWidths } from './rowBreaks';
 

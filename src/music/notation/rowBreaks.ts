@@ -1,5 +1,5 @@
-import { getItemAt } from '../arrays';
-import { sumNumbers } from '../numbers';
+import { getItemAt } from '../../utils/arrays';
+import { sumNumbers } from '../../utils/numbers';
 import type { WidthRange } from './cellLayout';
 
 function packGreedily<Item>(

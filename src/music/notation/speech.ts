@@ -1,8 +1,7 @@
 // Spoken descriptions for screen readers and messages.
-import type { Cell } from '../composition';
-import { describeSwara } from '../swara';
-import { getAccent, type Taal } from '../taal';
-import type { Unit } from '../unit';
+import { getAccent, type Taal } from '../catalog';
+import type { Cell } from '../model';
+import { describeSwara, type Unit } from '../units';
 
 export function describeUnit(unit: Unit): string {
   switch (unit.kind) {

@@ -1,14 +1,20 @@
-import { chunkItems, getItemAt, repeatItem } from '../arrays';
-import { replaceSections, type Cell, type Composition, type PaltaSpec } from '../composition';
-import { layOutSection } from '../edits/avartans';
-import { wrapIndex } from '../numbers';
-import { getRaag, type Raag } from '../raag';
-import { createFailure, createSuccess, type Result } from '../result';
-import { findSwaraAtPitch, getPitch, TAAR_SA_PITCH } from '../swara';
-import { getTaal, TAALS, type Taal } from '../taal';
-import { formatCellText } from '../text/write';
-import { DIVISIONS } from '../time';
-import { OCTAVES, REST, SUSTAIN, type SwaraUnit, type Unit } from '../unit';
+import { chunkItems, getItemAt, repeatItem } from '../../utils/arrays';
+import { wrapIndex } from '../../utils/numbers';
+import { createFailure, createSuccess, type Result } from '../../utils/result';
+import { getRaag, getTaal, TAALS, type Raag, type Taal } from '../catalog';
+import { layOutSection } from '../edits';
+import { DIVISIONS, replaceSections, type Cell, type Composition, type PaltaSpec } from '../model';
+import { formatCellText } from '../text';
+import {
+  findSwaraAtPitch,
+  getPitch,
+  OCTAVES,
+  REST,
+  SUSTAIN,
+  TAAR_SA_PITCH,
+  type SwaraUnit,
+  type Unit,
+} from '../units';
 import { getAscendingLadder, getDescendingLadder, type Ladder } from './ladder';
 
 export const MIN_GROUPING = 2;

@@ -1,7 +1,6 @@
-import { getItemAt } from '../arrays';
-import type { Raag } from '../raag';
-import { getPitch } from '../swara';
-import { SWARAS, type SwaraUnit } from '../unit';
+import { getItemAt } from '../../utils/arrays';
+import type { Raag } from '../catalog';
+import { getPitch, SWARAS, type SwaraUnit } from '../units';
 
 const OCTAVE = SWARAS.length;
 

@@ -1,7 +1,6 @@
-import { getItemAt } from '../arrays';
-import type { Composition } from '../composition';
-import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../limits';
-import { findKhaliMatra, getTaal } from '../taal';
+import { getItemAt } from '../../utils/arrays';
+import { findKhaliMatra, getTaal } from '../catalog';
+import { MAX_TEMPO_BPM, MIN_TEMPO_BPM, type Composition } from '../model';
 
 export const MAX_STEP_BPM = 20;
 export const MAX_LOOP_COUNT = 16;

@@ -1,10 +1,8 @@
-import { MAX_SEED_LENGTH } from '../limits';
-import type { Raag } from '../raag';
-import { createFailure, createSuccess, type Result } from '../result';
-import { normalizeText } from '../text/lines';
-import { readSwaraWord } from '../text/swaraWord';
-import { formatToken } from '../tokens';
-import type { SwaraUnit, Unit } from '../unit';
+import { createFailure, createSuccess, type Result } from '../../utils/result';
+import type { Raag } from '../catalog';
+import { MAX_SEED_LENGTH } from '../model';
+import { normalizeText, readSwaraWord } from '../text';
+import { formatToken, type SwaraUnit, type Unit } from '../units';
 import { MAX_GROUPING, MIN_GROUPING } from './generate';
 
 export const CLASSIC_SEEDS = [

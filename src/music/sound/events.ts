@@ -1,10 +1,16 @@
 // Lists what sounds within a range of stream ticks.
-import { getCell } from '../grid';
-import { wrapIndex } from '../numbers';
-import { listStrokes, type Stroke } from '../strokes';
-import { getAccent, type Accent } from '../taal';
-import { TICKS_PER_MATRA, type TickRange, type Ticks } from '../time';
-import { locateTick, type Timeline } from '../timeline';
+import { wrapIndex } from '../../utils/numbers';
+import { getAccent, type Accent } from '../catalog';
+import {
+  getCell,
+  listStrokes,
+  locateTick,
+  TICKS_PER_MATRA,
+  type Stroke,
+  type TickRange,
+  type Ticks,
+  type Timeline,
+} from '../model';
 import {
   convertTickToSample,
   getPass,

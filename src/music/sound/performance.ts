@@ -1,18 +1,22 @@
 // A performance is a count-in followed by passes over a range of the timeline.
 // Stream ticks count from the start of the sound, including the count-in.
-import { getItemAt } from '../arrays';
-import type { Composition } from '../composition';
-import { countLayers, findWrittenRange, type MatraInterval } from '../grid';
-import { clampNumber } from '../numbers';
-import { TICKS_PER_MATRA, type TickRange, type Ticks } from '../time';
+import { getItemAt } from '../../utils/arrays';
+import { clampNumber } from '../../utils/numbers';
 import {
   buildTimeline,
   convertMatraRange,
   convertToGridTick,
   convertToTimelineTick,
+  countLayers,
+  findWrittenRange,
   locateTick,
+  TICKS_PER_MATRA,
+  type Composition,
+  type MatraInterval,
+  type TickRange,
+  type Ticks,
   type Timeline,
-} from '../timeline';
+} from '../model';
 import { convertSecondsToSamples, SAMPLE_RATE } from './samples';
 
 interface Accompaniment {

@@ -1,4 +1,4 @@
-import type { Accent } from '../taal';
+import type { Accent } from '../catalog';
 import { synthesizeStrike } from './percussion';
 import { synthesizeDrone, synthesizeHarmonium } from './reeds';
 import { synthesizeTabla, type TablaSound } from './tabla';

@@ -1,4 +1,4 @@
-import { BUNDLED_BOLS, isClosedTa } from '../bol';
+import { BUNDLED_BOLS, isClosedTa } from '../units';
 import { synthesizeStrike, type StrikeModel } from './percussion';
 
 export type Drum = 'dayan' | 'bayan';

@@ -1,7 +1,6 @@
 // Converts part of a performance into voices: source samples with a start, an end and a gain.
-import { getRaag } from '../raag';
-import { getPitch } from '../swara';
-import { createSwara } from '../unit';
+import { getRaag } from '../catalog';
+import { createSwara, getPitch } from '../units';
 import { listClicks, listLayerEvents, listThekaEvents, type SoundEvent } from './events';
 import { countSamples, RING_OUT_SAMPLES, type Performance } from './performance';
 import type { SampleBank } from './sampleBank';

@@ -1,10 +1,14 @@
 // The contract of POST /suggest, shared by the app and the server.
 import { z } from 'zod';
-import { COMPOSED_TYPES } from '../composition';
-import { LAYAS } from '../laya';
-import { MAX_SECTION_NAME_LENGTH } from '../limits';
-import { raagIdSchema, taalIdSchema, unitSchema } from '../schemas';
-import { DIVISIONS } from '../time';
+import {
+  COMPOSED_TYPES,
+  DIVISIONS,
+  LAYAS,
+  MAX_SECTION_NAME_LENGTH,
+  raagIdSchema,
+  taalIdSchema,
+  unitSchema,
+} from '../model';
 
 export const MAX_HINT_LENGTH = 200;
 export const MAX_CANDIDATE_COUNT = 3;

@@ -1,19 +1,18 @@
-import { repeatItem } from '../arrays';
+import { repeatItem } from '../../utils/arrays';
+import { sumNumbers } from '../../utils/numbers';
+import { getTaal } from '../catalog';
+import { layOutSection, spliceSections } from '../edits';
+import { listOutsideRaag } from '../melody';
 import {
   createComposition,
+  packSpans,
+  TICKS_PER_MATRA,
   type Composition,
   type CompositionSetup,
   type Section,
-} from '../composition';
-import { layOutSection } from '../edits/avartans';
-import { spliceSections } from '../edits/sections';
-import { sumNumbers } from '../numbers';
-import { listOutsideRaag } from '../raagCheck';
-import { packSpans } from '../spans';
-import { getTaal } from '../taal';
-import { checkTihai, type TihaiCheck } from '../tihai/check';
-import { TICKS_PER_MATRA } from '../time';
-import { isSoundUnit } from '../unit';
+} from '../model';
+import { checkTihai, type TihaiCheck } from '../tihai';
+import { isSoundUnit } from '../units';
 import { candidateSchema, type Candidate } from './protocol';
 
 export interface Suggestion {

@@ -1,9 +1,16 @@
-import { BUNDLED_BOLS, findCompoundStrokes, isValidBol } from '../bol';
-import { MAX_BOL_LENGTH } from '../limits';
-import type { Raag } from '../raag';
-import { createFailure, createSuccess, type Result } from '../result';
-import { isDivision } from '../time';
-import { createBol, REST, SUSTAIN, type Unit } from '../unit';
+import { createFailure, createSuccess, type Result } from '../../utils/result';
+import type { Raag } from '../catalog';
+import { isDivision } from '../model';
+import {
+  BUNDLED_BOLS,
+  createBol,
+  findCompoundStrokes,
+  isValidBol,
+  MAX_BOL_LENGTH,
+  REST,
+  SUSTAIN,
+  type Unit,
+} from '../units';
 import { readSwaraWord } from './swaraWord';
 import { formatCellText } from './write';
 

@@ -1,7 +1,7 @@
 import { buildBolDictionary, readBolWord } from './bolWord';
 import { normalizeText, parseLine } from './lines';
-import { MAX_WORD_LENGTH, TOKEN_PATTERN, type ReaderContext } from './words';
 import { readSwaraWord } from './swaraWord';
+import { MAX_WORD_LENGTH, TOKEN_PATTERN, type ReaderContext } from './words';
 import type { NotationKind } from './write';
 
 const DETECTION_WORD_COUNT = 64;

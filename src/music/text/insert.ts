@@ -1,17 +1,16 @@
-import { replaceSections, type Composition, type Section } from '../composition';
-import { padLayers } from '../edits/layers';
-import { countContentMatras, layOutSection } from '../edits/avartans';
-import { spliceSections } from '../edits/sections';
-import { writeCells } from '../edits/write';
+import { createFailure, createSuccess, type Result } from '../../utils/result';
+import { countContentMatras, layOutSection, padLayers, spliceSections, writeCells } from '../edits';
 import {
   countLayers,
   countMatras,
   findWrittenRange,
   locateMatra,
+  replaceSections,
   type CellAddress,
+  type Composition,
   type MatraRange,
-} from '../grid';
-import { createFailure, createSuccess, type Result } from '../result';
+  type Section,
+} from '../model';
 import type { TextNotation, TextSection } from './read';
 
 export interface Insertion {

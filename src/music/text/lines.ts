@@ -1,9 +1,8 @@
 // Classifies each line of typed notation as a heading, a marker row or music.
-import { MAX_LAYER_COUNT, MAX_SECTION_NAME_LENGTH } from '../limits';
-import { createFailure, createSuccess, type Result } from '../result';
-import { buildSearchKey, foldSpelling } from '../search';
-import { capitalizeWord } from '../strings';
-import { TAALS } from '../taal';
+import { createFailure, createSuccess, type Result } from '../../utils/result';
+import { capitalizeWord } from '../../utils/strings';
+import { buildSearchKey, foldSpelling, TAALS } from '../catalog';
+import { MAX_LAYER_COUNT, MAX_SECTION_NAME_LENGTH } from '../model';
 
 export interface ParsedLine {
   readonly section?: { readonly name: string; readonly taalId: string | null };

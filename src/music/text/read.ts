@@ -1,9 +1,7 @@
-import { getItemAt } from '../arrays';
-import type { Cell } from '../composition';
-import { TOO_LONG_REASON } from '../edits/grow';
-import { countContentMatras } from '../edits/avartans';
-import { MAX_MATRA_COUNT } from '../limits';
-import { createFailure, createSuccess, type Failure, type Result } from '../result';
+import { getItemAt } from '../../utils/arrays';
+import { createFailure, createSuccess, type Failure, type Result } from '../../utils/result';
+import { countContentMatras, TOO_LONG_REASON } from '../edits';
+import { MAX_MATRA_COUNT, type Cell } from '../model';
 import { normalizeText, parseLine, type ParsedLine } from './lines';
 import { createWordReader, TOKEN_PATTERN, type ReaderContext } from './words';
 import type { NotationKind } from './write';

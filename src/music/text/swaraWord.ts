@@ -1,7 +1,6 @@
-import type { Raag } from '../raag';
-import { createFailure, createSuccess, type Result } from '../result';
-import { SWARA_INFO } from '../swara';
-import { createSwara, REST, SUSTAIN, SWARAS, type Swara, type Unit } from '../unit';
+import { createFailure, createSuccess, type Result } from '../../utils/result';
+import type { Raag } from '../catalog';
+import { createSwara, REST, SUSTAIN, SWARA_INFO, SWARAS, type Swara, type Unit } from '../units';
 
 const SPELLINGS_BY_SYLLABLE = {
   Sa: ['saa', 'sa', 'सा', 'स'],

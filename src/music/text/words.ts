@@ -1,7 +1,6 @@
-import type { Cell } from '../composition';
-import type { Raag } from '../raag';
-import { createFailure, createSuccess, type Result } from '../result';
-import { DIVISION_RULE, isDivision } from '../time';
+import { createFailure, createSuccess, type Result } from '../../utils/result';
+import type { Raag } from '../catalog';
+import { DIVISION_RULE, isDivision, type Cell } from '../model';
 import { buildBolDictionary, readBolWord } from './bolWord';
 import { readSwaraWord } from './swaraWord';
 import type { NotationKind } from './write';

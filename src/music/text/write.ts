@@ -1,12 +1,10 @@
-import { getItemAt } from '../arrays';
-import { containsBol, type Cell, type Composition, type Section } from '../composition';
-import { packEvenly } from '../notation/rowBreaks';
-import { sumNumbers } from '../numbers';
-import { getRaag } from '../raag';
-import { capitalizeWord, collapseWhitespace } from '../strings';
-import { getTaal, type Taal } from '../taal';
-import { formatToken } from '../tokens';
-import type { Unit } from '../unit';
+import { getItemAt } from '../../utils/arrays';
+import { sumNumbers } from '../../utils/numbers';
+import { capitalizeWord, collapseWhitespace } from '../../utils/strings';
+import { getRaag, getTaal, type Taal } from '../catalog';
+import { containsBol, type Cell, type Composition, type Section } from '../model';
+import { packEvenly } from '../notation';
+import { formatToken, type Unit } from '../units';
 
 export const NOTATION_KINDS = ['swara', 'bol'] as const;
 export type NotationKind = (typeof NOTATION_KINDS)[number];

@@ -1,15 +1,14 @@
 import { useCallback, useState } from 'react';
-import { Button } from '../../components/Button';
-import { Dock } from '../../components/Dock';
 import { CommonSheet, type CommonSheetName } from '../../components/editor/CommonSheet';
 import { EditorDock } from '../../components/editor/EditorDock';
 import { EditorToolbar } from '../../components/editor/EditorToolbar';
-import { NotationGrid } from '../../components/editor/NotationGrid';
-import { IconButton } from '../../components/IconButton';
+import { NotationGrid } from '../../components/editor/grid/NotationGrid';
 import { RecordLoader } from '../../components/RecordLoader';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/ui/Button';
+import { Dock } from '../../components/ui/Dock';
+import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
 import { useEditorPlayback } from '../../hooks/useEditorPlayback';
-import { useLiveVerdict } from '../../hooks/useLiveVerdict';
 import { useStoredEditor } from '../../hooks/useStoredEditor';
 import type { ScreenProps } from '../../navigation/routes';
 import type { LibraryRecord } from '../../services/library/records';
@@ -20,6 +19,7 @@ import { LayersSheet } from './components/LayersSheet';
 import { RaagStrip } from './components/RaagReference';
 import { SectionSheet } from './components/SectionSheet';
 import { VerdictPill } from './components/VerdictPill';
+import { useLiveVerdict } from './useLiveVerdict';
 
 type SheetName = CommonSheetName | 'checker' | 'builder' | 'layers' | 'section';
 

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { EmptyState, LoadingState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
-import { Screen } from '../../components/Screen';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { EmptyState, LoadingState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
 import { layout } from '../../constants/layout';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useImport } from '../../hooks/useImport';
-import type { Mode } from '../../music/composition';
+import type { Mode } from '../../music/model';
 import type { ScreenProps } from '../../navigation/routes';
 import type { CompositionSummary } from '../../services/library/summary';
 import { CompositionList } from './components/CompositionList';
@@ -17,6 +16,7 @@ import { DamagedNotice } from './components/DamagedNotice';
 import { ItemMenuSheet } from './components/ItemMenuSheet';
 import { Welcome } from './components/Welcome';
 import { styles } from './styles/LibraryScreen.styles';
+import { useImport } from './useImport';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const { library } = useRuntime();

@@ -1,26 +1,26 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { CommonSheet, type CommonSheetName } from '../../components/editor/CommonSheet';
 import { EditorDock } from '../../components/editor/EditorDock';
 import { EditorToolbar } from '../../components/editor/EditorToolbar';
-import { NotationGrid } from '../../components/editor/NotationGrid';
-import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
+import { NotationGrid } from '../../components/editor/grid/NotationGrid';
 import { RecordLoader } from '../../components/RecordLoader';
-import { Screen } from '../../components/Screen';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Header } from '../../components/ui/Header';
+import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
 import { layout } from '../../constants/layout';
 import { useEditorPlayback } from '../../hooks/useEditorPlayback';
-import { usePracticeHistory } from '../../hooks/usePracticeHistory';
 import { useStoredEditor } from '../../hooks/useStoredEditor';
-import { createDefaultPlan, type PracticePlan } from '../../music/palta/practice';
+import { createDefaultPlan, type PracticePlan } from '../../music/palta';
 import type { ScreenProps } from '../../navigation/routes';
 import type { LibraryRecord } from '../../services/library/records';
 import { HistorySheet } from './components/HistorySheet';
 import { PatternSheet } from './components/PatternSheet';
 import { PracticePanel } from './components/PracticePanel';
 import { describePalta } from './describePalta';
+import { usePracticeHistory } from './usePracticeHistory';
 
 type SheetName = CommonSheetName | 'pattern' | 'history';
 

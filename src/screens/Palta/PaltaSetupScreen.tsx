@@ -1,14 +1,14 @@
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Header } from '../../components/Header';
-import { usePicker } from '../../components/pickers/usePicker';
-import { Screen } from '../../components/Screen';
+import { usePicker } from '../../components/fields/usePicker';
+import { Button } from '../../components/ui/Button';
+import { Header } from '../../components/ui/Header';
+import { Screen } from '../../components/ui/Screen';
 import { layout } from '../../constants/layout';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { usePaltaDraft } from '../../hooks/usePaltaDraft';
-import { createComposition, getDefaultTitle } from '../../music/composition';
+import { createComposition, getDefaultTitle } from '../../music/model';
 import type { ScreenProps } from '../../navigation/routes';
 import { PaltaFields } from './components/PaltaFields';
+import { usePaltaDraft } from './usePaltaDraft';
 
 /** Nothing is saved until the palta is generated. */
 export function PaltaSetupScreen({ navigation, route }: ScreenProps<'PaltaSetup'>) {

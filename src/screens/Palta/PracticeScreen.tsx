@@ -1,13 +1,13 @@
-import { Header } from '../../components/Header';
 import { RecordLoader } from '../../components/RecordLoader';
-import { Screen } from '../../components/Screen';
-import { useGuidedPractice } from '../../hooks/useGuidedPractice';
-import type { PracticePlan } from '../../music/palta/practice';
+import { Header } from '../../components/ui/Header';
+import { Screen } from '../../components/ui/Screen';
+import type { PracticePlan } from '../../music/palta';
 import type { ScreenProps } from '../../navigation/routes';
 import type { LibraryRecord } from '../../services/library/records';
 import { SessionSummary } from './components/SessionSummary';
 import { SessionView } from './components/SessionView';
 import { describePalta } from './describePalta';
+import { useGuidedPractice } from './useGuidedPractice';
 
 interface GuidedSessionProps {
   readonly record: LibraryRecord;

@@ -1,7 +1,6 @@
-import type { Composition } from '../../music/composition';
-import { formatSeed } from '../../music/palta/seed';
-import { getRaag } from '../../music/raag';
-import { getTaal } from '../../music/taal';
+import { getRaag, getTaal } from '../../music/catalog';
+import type { Composition } from '../../music/model';
+import { formatSeed } from '../../music/palta';
 
 /** "Bilawal · Dadra · seed SRG". */
 export function describePalta({ raagId, taalId, paltaSpec }: Composition): string {

@@ -1,16 +1,20 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../components/AppText';
-import { CustomBolsField } from '../../components/CustomBolsField';
-import { Header } from '../../components/Header';
-import { LayaTempoFields } from '../../components/LayaTempoFields';
-import { ListRow } from '../../components/ListRow';
-import { TaalField } from '../../components/pickers/PickerFields';
-import { PickerSheet } from '../../components/pickers/PickerSheet';
-import { Screen } from '../../components/Screen';
-import { AccompanimentChips, ScriptControl, TonicStepper } from '../../components/SettingControls';
-import { Toggle } from '../../components/Toggle';
+import { CustomBolsField } from '../../components/fields/CustomBolsField';
+import { LayaTempoFields } from '../../components/fields/LayaTempoFields';
+import { TaalField } from '../../components/fields/PickerFields';
+import { PickerSheet } from '../../components/fields/PickerSheet';
+import {
+  AccompanimentChips,
+  ScriptControl,
+  TonicStepper,
+} from '../../components/fields/SettingControls';
+import { AppText } from '../../components/ui/AppText';
+import { Header } from '../../components/ui/Header';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { Toggle } from '../../components/ui/Toggle';
 import { layout } from '../../constants/layout';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { ScriptSample } from './components/ScriptSample';

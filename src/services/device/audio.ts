@@ -2,8 +2,7 @@
 import { createAudioPlaylist, setAudioModeAsync, type AudioPlaylist } from 'expo-audio';
 import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
-import { SAMPLE_RATE } from '../../music/sound/samples';
-import { encodeWav } from '../../music/sound/wav';
+import { encodeWav, SAMPLE_RATE } from '../../music/sound';
 import type { AudioOutput, AudioStream, AudioStreamListener } from '../appServices';
 import { getCacheDirectory } from './cacheDirectory';
 

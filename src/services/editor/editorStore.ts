@@ -1,20 +1,21 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { Composition } from '../../music/composition';
-import { getStartIndex } from '../../music/edits/start';
+import { getStartIndex } from '../../music/edits';
 import {
   countLayers,
   countMatras,
   getCell,
+  isDivision,
   locateMatra,
   type CellAddress,
+  type Composition,
+  type Division,
   type MatraRange,
   type UnitAddress,
-} from '../../music/grid';
-import { clampNumber } from '../../music/numbers';
-import { getNotationKind, type NotationKind } from '../../music/text/write';
-import { checkTihai, isDeliberateTihai, type TihaiCheck } from '../../music/tihai/check';
-import { isDivision, type Division } from '../../music/time';
+} from '../../music/model';
+import { getNotationKind, type NotationKind } from '../../music/text';
+import { checkTihai, isDeliberateTihai, type TihaiCheck } from '../../music/tihai';
+import { clampNumber } from '../../utils/numbers';
 
 const MAX_UNDO_STEP_COUNT = 100;
 export const MIN_ZOOM = 0.5;

@@ -1,11 +1,8 @@
 // What each key of the cell editor does.
-import type { Cell } from '../../music/composition';
-import { changeCellDivision, deleteCellUnit } from '../../music/edits/cell';
-import { replaceUnit, writeCells } from '../../music/edits/write';
-import { getCell, type UnitAddress } from '../../music/grid';
-import type { Failure } from '../../music/result';
-import type { Division } from '../../music/time';
-import type { SoundUnit, Unit } from '../../music/unit';
+import { changeCellDivision, deleteCellUnit, replaceUnit, writeCells } from '../../music/edits';
+import { getCell, type Cell, type Division, type UnitAddress } from '../../music/model';
+import type { SoundUnit, Unit } from '../../music/units';
+import type { Failure } from '../../utils/result';
 import { getCursorDivision, type Editor, type EditorState } from './editorStore';
 
 export function getCursorCell({ composition, cursor }: EditorState): Cell {

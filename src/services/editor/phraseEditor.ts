@@ -1,25 +1,23 @@
 // A scratch editor, so the builder takes a phrase with the grid's own keypad and text entry.
-import {
-  createComposition,
-  replaceSections,
-  type Cell,
-  type Composition,
-} from '../../music/composition';
-import { layOutSection } from '../../music/edits/avartans';
-import { getLayerCells } from '../../music/grid';
-import { wrapIndex } from '../../music/numbers';
+import { layOutSection } from '../../music/edits';
 import {
   convertCellsToSpans,
+  createComposition,
+  getLayerCells,
   isSoundSpan,
   measureSpans,
   packSpans,
+  replaceSections,
   sliceSpans,
+  TICKS_PER_MATRA,
+  type Cell,
+  type Composition,
   type Span,
-} from '../../music/spans';
-import type { NotationKind } from '../../music/text/write';
-import { trimPhrase } from '../../music/tihai/phrase';
-import { TICKS_PER_MATRA } from '../../music/time';
-import { REST } from '../../music/unit';
+} from '../../music/model';
+import type { NotationKind } from '../../music/text';
+import { trimPhrase } from '../../music/tihai';
+import { REST } from '../../music/units';
+import { wrapIndex } from '../../utils/numbers';
 import { createEditor, getCursorDivision, type Editor, type EditorState } from './editorStore';
 
 /** A phrase that ends mid-matra is closed with a rest, which keeps its exact length. */

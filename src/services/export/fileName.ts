@@ -1,4 +1,4 @@
-import { collapseWhitespace } from '../../music/strings';
+import { collapseWhitespace } from '../../utils/strings';
 
 // 60 code points stay under the 255-byte limit of file systems even at four bytes each.
 const MAX_BASE_NAME_LENGTH = 60;

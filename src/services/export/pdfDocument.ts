@@ -1,10 +1,8 @@
 import escapeHtml from 'escape-html';
-import { getItemAt } from '../../music/arrays';
-import type { Composition } from '../../music/composition';
-import type { Script } from '../../music/notation/glyphs';
-import { layOutNotation, MIN_NOTATION_FONT_SIZE } from '../../music/notation/layout';
-import { checkMainTihai, type TihaiCheck } from '../../music/tihai/check';
-import { getTihaiMarks } from '../../music/tihai/marks';
+import type { Composition } from '../../music/model';
+import { layOutNotation, MIN_NOTATION_FONT_SIZE, type Script } from '../../music/notation';
+import { checkMainTihai, getTihaiMarks, type TihaiCheck } from '../../music/tihai';
+import { getItemAt } from '../../utils/arrays';
 import { drawRow } from './pdfRow';
 import {
   buildStyleSheet,

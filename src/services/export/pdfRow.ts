@@ -1,10 +1,15 @@
-import { getItemAt } from '../../music/arrays';
-import { layOutCell, type CellSlot } from '../../music/notation/cellLayout';
-import { findRangeBox } from '../../music/notation/geometry';
-import { formatMarker } from '../../music/notation/glyphs';
-import type { Column, LayoutOptions, Row } from '../../music/notation/layout';
-import type { TihaiMarks } from '../../music/tihai/marks';
-import { TICKS_PER_MATRA } from '../../music/time';
+import { TICKS_PER_MATRA } from '../../music/model';
+import {
+  findRangeBox,
+  formatMarker,
+  layOutCell,
+  type CellSlot,
+  type Column,
+  type LayoutOptions,
+  type Row,
+} from '../../music/notation';
+import type { TihaiMarks } from '../../music/tihai';
+import { getItemAt } from '../../utils/arrays';
 import { drawArc, drawBox, drawGroup, drawText } from './svg';
 
 function drawCell(slot: CellSlot, options: LayoutOptions): string[] {

@@ -1,15 +1,14 @@
 // The words on the PDF, other than the notation.
-import type { Composition, Section } from '../../music/composition';
-import { measureText, type Script } from '../../music/notation/glyphs';
-import { getRaag } from '../../music/raag';
-import { capitalizeWord } from '../../music/strings';
-import { getTaal } from '../../music/taal';
-import type { TihaiCheck } from '../../music/tihai/check';
+import { getRaag, getTaal } from '../../music/catalog';
+import type { Composition, Section } from '../../music/model';
+import { measureText, type Script } from '../../music/notation';
 import {
   describeFormAndStart,
   formatPhraseAndGap,
   formatVerdictHeadline,
-} from '../../music/tihai/verdict';
+  type TihaiCheck,
+} from '../../music/tihai';
+import { capitalizeWord } from '../../utils/strings';
 
 const DEVANAGARI_TERMS = new Map([
   ['vilambit', 'विलंबित'],

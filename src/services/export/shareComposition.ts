@@ -1,8 +1,8 @@
-import type { Composition } from '../../music/composition';
-import type { Script } from '../../music/notation/glyphs';
-import { writeNotation } from '../../music/text/write';
+import type { Composition } from '../../music/model';
+import type { Script } from '../../music/notation';
+import { writeNotation } from '../../music/text';
 import type { AppServices } from '../appServices';
-import { writeCompositionFile } from '../compositionFile';
+import { writeCompositionFile } from '../storage/compositionFile';
 import { buildFileName } from './fileName';
 import { buildPdfHtml } from './pdfDocument';
 import type { PdfFonts } from './pdfStyles';

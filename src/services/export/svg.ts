@@ -1,5 +1,5 @@
 import escapeHtml from 'escape-html';
-import type { Box } from '../../music/notation/glyphs';
+import type { Box } from '../../music/notation';
 
 function roundCoordinate(value: number): number {
   return Math.round(value * 10) / 10;

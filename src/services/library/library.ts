@@ -1,8 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import type { Composition } from '../../music/composition';
-import { MAX_TITLE_LENGTH } from '../../music/limits';
+import { MAX_TITLE_LENGTH, type Composition } from '../../music/model';
 import type { KeyValueStore } from '../appServices';
-import type { WriteQueue } from '../writeQueue';
+import type { WriteQueue } from '../storage/writeQueue';
 import { getRecordKey, readRecord, writeRecord, type LibraryRecord } from './records';
 import {
   findBestBpm,

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import type { Composition } from '../../music/composition';
+import type { Composition } from '../../music/model';
 import type { KeyValueStore } from '../appServices';
-import { decodeComposition, encodeComposition } from '../compositionFormat';
-import { readRow, STORE_VERSION, writeRow } from '../storageRows';
+import { decodeComposition, encodeComposition } from '../storage/compositionFormat';
+import { readRow, STORE_VERSION, writeRow } from '../storage/storageRows';
 
 const RECORD_KEY_PREFIX = 'comp:';
 

@@ -1,7 +1,11 @@
-import type { CompositionType } from '../../music/composition';
-import { RAAGS } from '../../music/raag';
-import { buildSearchKey, createSearchMatcher, foldSpelling } from '../../music/search';
-import { TAALS } from '../../music/taal';
+import {
+  buildSearchKey,
+  createSearchMatcher,
+  foldSpelling,
+  RAAGS,
+  TAALS,
+} from '../../music/catalog';
+import type { CompositionType } from '../../music/model';
 import type { CompositionSummary } from './summary';
 
 export type TypeFilter = CompositionType | 'all';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { KeyValueStore } from '../appServices';
-import { readRow, writeRow } from '../storageRows';
+import { readRow, writeRow } from '../storage/storageRows';
 
 const sessionSchema = z.object({
   id: z.string(),

@@ -1,11 +1,14 @@
 import { z } from 'zod';
-import { COMPOSITION_TYPES, type Composition } from '../../music/composition';
-import { findWrittenRange } from '../../music/grid';
-import { listOutsideRaag } from '../../music/raagCheck';
-import { raagIdSchema, taalIdSchema } from '../../music/schemas';
-import { checkMainTihai, type TihaiCheck } from '../../music/tihai/check';
-import { formatVerdictLabel } from '../../music/tihai/verdict';
-import { getCycleFraction } from '../../music/timeline';
+import { listOutsideRaag } from '../../music/melody';
+import {
+  COMPOSITION_TYPES,
+  findWrittenRange,
+  getCycleFraction,
+  raagIdSchema,
+  taalIdSchema,
+  type Composition,
+} from '../../music/model';
+import { checkMainTihai, formatVerdictLabel, type TihaiCheck } from '../../music/tihai';
 import type { LibraryRecord } from './records';
 
 const verdictSchema = z.object({ tone: z.enum(['pass', 'fail', 'neutral']), label: z.string() });

@@ -1,7 +1,7 @@
 // The index is a cache of summaries. Records are the source of truth, so it can always be rebuilt.
 import { z } from 'zod';
 import type { KeyValueStore } from '../appServices';
-import { readRow, STORE_VERSION, writeRow } from '../storageRows';
+import { readRow, STORE_VERSION, writeRow } from '../storage/storageRows';
 import { listRecordIds, readRecord } from './records';
 import { findBestBpm, getSessionOwnerId, readSessions } from './sessions';
 import { summarizeRecord, summarySchema, type CompositionSummary } from './summary';

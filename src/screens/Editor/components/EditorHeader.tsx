@@ -1,12 +1,11 @@
 import { memo } from 'react';
 import { useStore } from 'zustand';
 import type { CommonSheetName } from '../../../components/editor/CommonSheet';
-import { Header } from '../../../components/Header';
-import { IconButton } from '../../../components/IconButton';
+import { Header } from '../../../components/ui/Header';
+import { IconButton } from '../../../components/ui/IconButton';
 import { useOverlays } from '../../../contexts/OverlayContext';
 import { useRuntime } from '../../../contexts/RuntimeContext';
-import { getRaag } from '../../../music/raag';
-import { getTaal } from '../../../music/taal';
+import { getRaag, getTaal } from '../../../music/catalog';
 import type { Editor, EditorState } from '../../../services/editor/editorStore';
 
 interface EditorHeaderProps {

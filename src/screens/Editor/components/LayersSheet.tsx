@@ -1,22 +1,26 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import type { EditorSheetProps } from '../../../components/editor/types';
-import { Field } from '../../../components/Field';
-import { IconButton } from '../../../components/IconButton';
-import { ListRow } from '../../../components/ListRow';
-import { ScriptControl } from '../../../components/SettingControls';
-import { Sheet } from '../../../components/Sheet';
-import { Stepper } from '../../../components/Stepper';
+import { ScriptControl } from '../../../components/fields/SettingControls';
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { Field } from '../../../components/ui/Field';
+import { IconButton } from '../../../components/ui/IconButton';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Stepper } from '../../../components/ui/Stepper';
 import { layout } from '../../../constants/layout';
 import { buildRemovalConfirmation, useEditCommit } from '../../../hooks/useEditCommit';
 import type { EditorPlayback } from '../../../hooks/useEditorPlayback';
-import { addLayer, removeLayer } from '../../../music/edits/layers';
-import { countLayers, findWrittenRange, getLayerCells } from '../../../music/grid';
-import { MAX_LAYER_COUNT } from '../../../music/limits';
-import { formatCount } from '../../../music/numbers';
+import { addLayer, removeLayer } from '../../../music/edits';
+import {
+  countLayers,
+  findWrittenRange,
+  getLayerCells,
+  MAX_LAYER_COUNT,
+} from '../../../music/model';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../services/editor/editorStore';
+import { formatCount } from '../../../utils/numbers';
 
 export function LayersSheet({
   editor,

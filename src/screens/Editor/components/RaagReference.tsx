@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../../components/AppText';
 import { UnitLine } from '../../../components/notation/UnitLine';
+import { AppText } from '../../../components/ui/AppText';
 import { colors, spacing } from '../../../constants/theme';
-import { getRaag } from '../../../music/raag';
-import { createSwara, REST, type Unit } from '../../../music/unit';
+import { getRaag } from '../../../music/catalog';
+import { createSwara, REST, type Unit } from '../../../music/units';
 import type { Editor } from '../../../services/editor/editorStore';
 
 /** The raag's aroha, avaroha, pakad, vadi and samvadi, each under its label. */

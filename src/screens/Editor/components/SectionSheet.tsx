@@ -1,20 +1,19 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
-import { ScrollRow } from '../../../components/ScrollRow';
 import type { EditorSheetProps } from '../../../components/editor/types';
-import { ListRow } from '../../../components/ListRow';
-import { TaalField } from '../../../components/pickers/PickerFields';
-import { PickerSheet } from '../../../components/pickers/PickerSheet';
-import { Sheet } from '../../../components/Sheet';
-import { Stepper } from '../../../components/Stepper';
-import { TextField } from '../../../components/TextField';
+import { TaalField } from '../../../components/fields/PickerFields';
+import { PickerSheet } from '../../../components/fields/PickerSheet';
+import { Button } from '../../../components/ui/Button';
+import { Chip } from '../../../components/ui/Chip';
+import { ListRow } from '../../../components/ui/ListRow';
+import { ScrollRow } from '../../../components/ui/ScrollRow';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Stepper } from '../../../components/ui/Stepper';
+import { TextField } from '../../../components/ui/TextField';
 import { layout } from '../../../constants/layout';
 import { buildRemovalConfirmation, useEditCommit } from '../../../hooks/useEditCommit';
 import { useTaalChange } from '../../../hooks/useTaalChange';
-import { getItemAt } from '../../../music/arrays';
 import {
   duplicateSection,
   isolateAvartan,
@@ -23,9 +22,9 @@ import {
   renameSection,
   setAvartanCount,
   swapSections,
-} from '../../../music/edits/sections';
-import { locateMatra } from '../../../music/grid';
-import { MAX_AVARTAN_COUNT, MAX_SECTION_NAME_LENGTH } from '../../../music/limits';
+} from '../../../music/edits';
+import { locateMatra, MAX_AVARTAN_COUNT, MAX_SECTION_NAME_LENGTH } from '../../../music/model';
+import { getItemAt } from '../../../utils/arrays';
 
 const USUAL_NAMES = ['Sthayi', 'Manjha', 'Antara', 'Tihai'];
 

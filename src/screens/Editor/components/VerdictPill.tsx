@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { TONES } from '../../../components/Badge';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
+import { AppText } from '../../../components/ui/AppText';
+import { TONES } from '../../../components/ui/Badge';
+import { Icon } from '../../../components/ui/Icon';
+import { Touchable } from '../../../components/ui/Touchable';
 import { layout } from '../../../constants/layout';
 import { radii, spacing, TOUCH_TARGET } from '../../../constants/theme';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';

@@ -1,14 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { Chip } from '../../../components/Chip';
-import { ScrollRow } from '../../../components/ScrollRow';
-import { EmptyState } from '../../../components/EmptyState';
-import { TextField, VERBATIM_INPUT_PROPS } from '../../../components/TextField';
-import { COMPOSITION_TYPES } from '../../../music/composition';
-import { capitalizeWord } from '../../../music/strings';
+import { Chip } from '../../../components/ui/Chip';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ScrollRow } from '../../../components/ui/ScrollRow';
+import { TextField, VERBATIM_INPUT_PROPS } from '../../../components/ui/TextField';
+import { COMPOSITION_TYPES } from '../../../music/model';
 import { filterSummaries, type TypeFilter } from '../../../services/library/search';
 import type { CompositionSummary } from '../../../services/library/summary';
+import { capitalizeWord } from '../../../utils/strings';
 import { styles } from '../styles/LibraryScreen.styles';
 import { LibraryItem } from './LibraryItem';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Notice } from '../../../components/Notice';
-import { formatCount } from '../../../music/numbers';
+import { Notice } from '../../../components/ui/Notice';
+import { formatCount } from '../../../utils/numbers';
 import { styles } from '../styles/LibraryScreen.styles';
 
 export function DamagedNotice({ damagedIds }: { readonly damagedIds: readonly string[] }) {

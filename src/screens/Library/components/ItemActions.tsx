@@ -1,5 +1,5 @@
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/ui/Button';
 import { useOverlays } from '../../../contexts/OverlayContext';
 import { useRuntime } from '../../../contexts/RuntimeContext';
 import type { CompositionSummary } from '../../../services/library/summary';

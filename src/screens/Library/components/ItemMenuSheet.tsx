@@ -1,4 +1,4 @@
-import { Sheet, type SheetProps } from '../../../components/Sheet';
+import { Sheet, type SheetProps } from '../../../components/ui/Sheet';
 import type { CompositionSummary } from '../../../services/library/summary';
 import { ItemActions } from './ItemActions';
 

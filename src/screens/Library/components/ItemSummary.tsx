@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
-import { IconTile } from '../../../components/IconTile';
-import { createMarkArcs, TaalRing } from '../../../components/TaalRing';
+import { createMarkArcs, TaalRing } from '../../../components/notation/TaalRing';
+import { AppText } from '../../../components/ui/AppText';
+import { Badge } from '../../../components/ui/Badge';
+import { IconTile } from '../../../components/ui/IconTile';
 import { layout } from '../../../constants/layout';
 import { colors, spacing } from '../../../constants/theme';
-import { describeSetup } from '../../../music/composition';
+import { describeSetup } from '../../../music/model';
 import { formatDay } from '../../../services/dates';
 import type { CompositionSummary } from '../../../services/library/summary';
 

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { IconTile } from '../../../components/IconTile';
-import { Touchable } from '../../../components/Touchable';
+import { AppText } from '../../../components/ui/AppText';
+import { Icon } from '../../../components/ui/Icon';
+import { IconTile } from '../../../components/ui/IconTile';
+import { Touchable } from '../../../components/ui/Touchable';
 import { layout } from '../../../constants/layout';
 import { MODE_APPEARANCE } from '../../../constants/modes';
 import { applyAlpha, colors, radii, spacing } from '../../../constants/theme';
-import type { Mode } from '../../../music/composition';
+import type { Mode } from '../../../music/model';
 
 export function ModeCard({ mode, onPress }: { readonly mode: Mode; readonly onPress: () => void }) {
   const { name, tagline, icon, fill, onFill } = MODE_APPEARANCE[mode];

@@ -1,12 +1,12 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { createMarkArcs, TaalRing } from '../../../components/TaalRing';
+import { createMarkArcs, TaalRing } from '../../../components/notation/TaalRing';
+import { AppText } from '../../../components/ui/AppText';
 import { layout } from '../../../constants/layout';
 import { colors } from '../../../constants/theme';
 import { useAvailableModes } from '../../../hooks/useAvailableModes';
-import type { Mode } from '../../../music/composition';
-import { clampNumber } from '../../../music/numbers';
-import { getTaal } from '../../../music/taal';
+import { getTaal } from '../../../music/catalog';
+import type { Mode } from '../../../music/model';
+import { clampNumber } from '../../../utils/numbers';
 import { styles } from '../styles/LibraryScreen.styles';
 import { ModeCard } from './ModeCard';
 

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { ChoiceCard } from '../../../components/ChoiceCard';
-import { Icon } from '../../../components/Icon';
+import { AppText } from '../../../components/ui/AppText';
+import { ChoiceCard } from '../../../components/ui/ChoiceCard';
+import { Icon } from '../../../components/ui/Icon';
 import { layout } from '../../../constants/layout';
 import { MODE_APPEARANCE } from '../../../constants/modes';
 import { useAvailableModes } from '../../../hooks/useAvailableModes';
-import type { Mode } from '../../../music/composition';
+import type { Mode } from '../../../music/model';
 
 export function ModeChoice({
   value,

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { EmptyState } from '../../../components/EmptyState';
-import { ListRow } from '../../../components/ListRow';
-import { PagedItems } from '../../../components/PagedItems';
-import { Sheet, type SheetProps } from '../../../components/Sheet';
+import { AppText } from '../../../components/ui/AppText';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ListRow } from '../../../components/ui/ListRow';
+import { PagedItems } from '../../../components/ui/PagedItems';
+import { Sheet, type SheetProps } from '../../../components/ui/Sheet';
 import { layout } from '../../../constants/layout';
 import { colors } from '../../../constants/theme';
-import { formatCount } from '../../../music/numbers';
 import { formatDay, formatElapsed } from '../../../services/dates';
 import type { PracticeSession } from '../../../services/library/sessions';
+import { formatCount } from '../../../utils/numbers';
 import { TempoChart } from './TempoChart';
 
 function renderSession({ startBpm, endBpm, loops, durationSec, startedAt }: PracticeSession) {

@@ -1,18 +1,13 @@
-import { Field } from '../../../components/Field';
 import { NotationPreview } from '../../../components/notation/NotationPreview';
-import { Notice } from '../../../components/Notice';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { Stepper } from '../../../components/Stepper';
-import type { PaltaDraft } from '../../../hooks/usePaltaDraft';
-import { PALTA_DIRECTIONS } from '../../../music/composition';
-import { formatCount } from '../../../music/numbers';
-import {
-  findExactTaal,
-  MAX_GROUPING,
-  MIN_GROUPING,
-  type Palta,
-} from '../../../music/palta/generate';
-import { getTaal } from '../../../music/taal';
+import { Field } from '../../../components/ui/Field';
+import { Notice } from '../../../components/ui/Notice';
+import { SegmentedControl } from '../../../components/ui/SegmentedControl';
+import { Stepper } from '../../../components/ui/Stepper';
+import { getTaal } from '../../../music/catalog';
+import { PALTA_DIRECTIONS } from '../../../music/model';
+import { findExactTaal, MAX_GROUPING, MIN_GROUPING, type Palta } from '../../../music/palta';
+import { formatCount } from '../../../utils/numbers';
+import type { PaltaDraft } from '../usePaltaDraft';
 import { SeedField } from './SeedField';
 
 const DIRECTION_LABELS = { asc: 'Ascending', desc: 'Descending', both: 'Both' };

@@ -1,11 +1,11 @@
-import { Button } from '../../../components/Button';
 import type { EditorSheetProps } from '../../../components/editor/types';
-import { usePicker } from '../../../components/pickers/usePicker';
-import { Sheet } from '../../../components/Sheet';
+import { usePicker } from '../../../components/fields/usePicker';
+import { Button } from '../../../components/ui/Button';
+import { Sheet } from '../../../components/ui/Sheet';
 import { useEditCommit } from '../../../hooks/useEditCommit';
-import { usePaltaDraft } from '../../../hooks/usePaltaDraft';
-import { hasPaltaEdits } from '../../../music/palta/generate';
-import { createSuccess } from '../../../music/result';
+import { hasPaltaEdits } from '../../../music/palta';
+import { createSuccess } from '../../../utils/result';
+import { usePaltaDraft } from '../usePaltaDraft';
 import { PaltaFields } from './PaltaFields';
 
 export function PatternSheet({ editor, onClose }: EditorSheetProps) {

@@ -1,17 +1,17 @@
-import { Button } from '../../../components/Button';
-import { Dock } from '../../../components/Dock';
-import { InlineField } from '../../../components/Field';
-import { Notice } from '../../../components/Notice';
-import { Stepper } from '../../../components/Stepper';
-import { TempoField } from '../../../components/TempoField';
-import { Toggle } from '../../../components/Toggle';
+import { TempoField } from '../../../components/fields/TempoField';
+import { Button } from '../../../components/ui/Button';
+import { Dock } from '../../../components/ui/Dock';
+import { InlineField } from '../../../components/ui/Field';
+import { Notice } from '../../../components/ui/Notice';
+import { Stepper } from '../../../components/ui/Stepper';
+import { Toggle } from '../../../components/ui/Toggle';
 import {
   createResumePlan,
   findPlanProblem,
   MAX_LOOP_COUNT,
   MAX_STEP_BPM,
   type PracticePlan,
-} from '../../../music/palta/practice';
+} from '../../../music/palta';
 import type { PracticeSession } from '../../../services/library/sessions';
 
 interface PracticePanelProps {

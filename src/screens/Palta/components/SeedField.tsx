@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Chip } from '../../../components/Chip';
-import { ScrollRow } from '../../../components/ScrollRow';
-import { ActionKey, KeyRow, KeyRows } from '../../../components/editor/Key';
-import { OctaveKeys, SwaraKeys } from '../../../components/editor/SwaraKeys';
-import { Field } from '../../../components/Field';
-import { IconButton } from '../../../components/IconButton';
-import { TextField, VERBATIM_INPUT_PROPS } from '../../../components/TextField';
+import { ActionKey, KeyRow, KeyRows } from '../../../components/editor/keypad/Key';
+import { OctaveKeys, SwaraKeys } from '../../../components/editor/keypad/SwaraKeys';
+import { Chip } from '../../../components/ui/Chip';
+import { Field } from '../../../components/ui/Field';
+import { IconButton } from '../../../components/ui/IconButton';
+import { ScrollRow } from '../../../components/ui/ScrollRow';
+import { TextField, VERBATIM_INPUT_PROPS } from '../../../components/ui/TextField';
 import { layout } from '../../../constants/layout';
-import { CLASSIC_SEEDS, formatSeed } from '../../../music/palta/seed';
-import type { Result } from '../../../music/result';
-import type { Octave, SwaraUnit } from '../../../music/unit';
+import { CLASSIC_SEEDS, formatSeed } from '../../../music/palta';
+import type { Octave, SwaraUnit } from '../../../music/units';
+import type { Result } from '../../../utils/result';
 
 const MAX_SEED_TEXT_LENGTH = 120;
 

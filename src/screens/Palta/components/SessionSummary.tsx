@@ -1,14 +1,14 @@
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { Field } from '../../../components/Field';
-import { StatTile } from '../../../components/StatTile';
+import { Button } from '../../../components/ui/Button';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Field } from '../../../components/ui/Field';
+import { StatTile } from '../../../components/ui/StatTile';
 import { layout } from '../../../constants/layout';
 import { colors } from '../../../constants/theme';
-import type { GuidedPractice } from '../../../hooks/useGuidedPractice';
-import { usePracticeHistory } from '../../../hooks/usePracticeHistory';
-import type { PracticePlan } from '../../../music/palta/practice';
+import type { PracticePlan } from '../../../music/palta';
 import { formatElapsed } from '../../../services/dates';
+import type { GuidedPractice } from '../useGuidedPractice';
+import { usePracticeHistory } from '../usePracticeHistory';
 import { TempoChart } from './TempoChart';
 
 interface SessionSummaryProps {

@@ -1,19 +1,19 @@
 import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { NotationGrid } from '../../../components/editor/NotationGrid';
-import { StatTile } from '../../../components/StatTile';
+import { NotationGrid } from '../../../components/editor/grid/NotationGrid';
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { StatTile } from '../../../components/ui/StatTile';
 import { layout } from '../../../constants/layout';
-import type { GuidedPractice } from '../../../hooks/useGuidedPractice';
 import type { Playhead } from '../../../hooks/usePlayback';
-import type { Composition } from '../../../music/composition';
-import { clampNumber } from '../../../music/numbers';
-import { getPracticeGuidance, type PracticePlan } from '../../../music/palta/practice';
-import { getTaal } from '../../../music/taal';
+import { getTaal } from '../../../music/catalog';
+import type { Composition } from '../../../music/model';
+import { getPracticeGuidance, type PracticePlan } from '../../../music/palta';
 import { formatElapsed } from '../../../services/dates';
 import { createEditor } from '../../../services/editor/editorStore';
+import { clampNumber } from '../../../utils/numbers';
 import { styles } from '../styles/PracticeScreen.styles';
+import type { GuidedPractice } from '../useGuidedPractice';
 import { TempoRing } from './TempoRing';
 import { TempoSteps } from './TempoSteps';
 

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
 import { fonts } from '../../../constants/fonts';
 import { colors } from '../../../constants/theme';
-import { getItemAt } from '../../../music/arrays';
 import { formatDay } from '../../../services/dates';
 import type { PracticeSession } from '../../../services/library/sessions';
+import { getItemAt } from '../../../utils/arrays';
 
 const HEIGHT = 132;
 const PLOT = { left: 36, right: 8, top: 10, bottom: 104 };

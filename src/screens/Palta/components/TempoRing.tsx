@@ -5,11 +5,11 @@ import Animated, {
   useDerivedValue,
 } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
-import { AppText } from '../../../components/AppText';
-import { measureRing, TaalRing } from '../../../components/TaalRing';
+import { measureRing, TaalRing } from '../../../components/notation/TaalRing';
+import { AppText } from '../../../components/ui/AppText';
 import { colors, radii } from '../../../constants/theme';
 import type { Playhead } from '../../../hooks/usePlayback';
-import type { Taal } from '../../../music/taal';
+import type { Taal } from '../../../music/catalog';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const DOT_SIZE = 18;

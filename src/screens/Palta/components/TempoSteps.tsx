@@ -1,9 +1,9 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { AppText } from '../../../components/ui/AppText';
 import { layout } from '../../../constants/layout';
 import { colors, radii } from '../../../constants/theme';
-import { clampNumber } from '../../../music/numbers';
+import { clampNumber } from '../../../utils/numbers';
 
 const MAX_VISIBLE_STEP_COUNT = 5;
 const TEXT_COLORS = {

@@ -1,7 +1,7 @@
 import { NotationPreview } from '../../../components/notation/NotationPreview';
-import { createComposition, replaceSections } from '../../../music/composition';
-import { layOutSection } from '../../../music/edits/avartans';
-import { parseSwaraCells } from '../../../music/tokens';
+import { layOutSection } from '../../../music/edits';
+import { createComposition, replaceSections } from '../../../music/model';
+import { parseSwaraCells } from '../../../music/units';
 
 // Madhuvanti shows every mark: komal, tivra, mandra and taar.
 const CELLS = parseSwaraCells(".NS gM P - N S'");

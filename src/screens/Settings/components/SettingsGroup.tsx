@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import type { IconName } from '../../../components/Icon';
-import { IconTile } from '../../../components/IconTile';
+import { AppText } from '../../../components/ui/AppText';
+import type { IconName } from '../../../components/ui/Icon';
+import { IconTile } from '../../../components/ui/IconTile';
 import { layout } from '../../../constants/layout';
 import { colors, spacing } from '../../../constants/theme';
 

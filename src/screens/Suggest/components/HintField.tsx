@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { Chip } from '../../../components/Chip';
-import { ScrollRow } from '../../../components/ScrollRow';
-import { TextField } from '../../../components/TextField';
+import { Chip } from '../../../components/ui/Chip';
+import { ScrollRow } from '../../../components/ui/ScrollRow';
+import { TextField } from '../../../components/ui/TextField';
 import { layout } from '../../../constants/layout';
-import { MAX_HINT_LENGTH } from '../../../music/suggestion/protocol';
+import { MAX_HINT_LENGTH } from '../../../music/suggestion';
 
 const QUICK_HINTS = {
   tihai: ['from khali', 'no gap', 'two cycles', 'bols', 'short', 'rising', 'chakradar', 'tigun'],

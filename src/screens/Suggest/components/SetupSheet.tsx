@@ -1,8 +1,8 @@
-import { usePicker } from '../../../components/pickers/usePicker';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { Sheet, type SheetProps } from '../../../components/Sheet';
-import { SoundFields } from '../../../components/SoundFields';
-import { COMPOSED_TYPES } from '../../../music/composition';
+import { SoundFields } from '../../../components/fields/SoundFields';
+import { usePicker } from '../../../components/fields/usePicker';
+import { SegmentedControl } from '../../../components/ui/SegmentedControl';
+import { Sheet, type SheetProps } from '../../../components/ui/Sheet';
+import { COMPOSED_TYPES } from '../../../music/model';
 import type { SuggestionSetup } from '../../../services/suggestions';
 
 interface SetupSheetProps extends SheetProps {

@@ -1,18 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { PassBadge } from '../../../components/Badge';
-import { Button } from '../../../components/Button';
 import { NotationPreview } from '../../../components/notation/NotationPreview';
+import { AppText } from '../../../components/ui/AppText';
+import { PassBadge } from '../../../components/ui/Badge';
+import { Button } from '../../../components/ui/Button';
 import { layout } from '../../../constants/layout';
 import { spacing } from '../../../constants/theme';
 import { usePlayback } from '../../../hooks/usePlayback';
-import { getRaag } from '../../../music/raag';
-import type { Suggestion } from '../../../music/suggestion/validate';
-import {
-  describeFormAndStart,
-  describeMatra,
-  formatPhraseAndGap,
-} from '../../../music/tihai/verdict';
+import { getRaag } from '../../../music/catalog';
+import type { Suggestion } from '../../../music/suggestion';
+import { describeFormAndStart, describeMatra, formatPhraseAndGap } from '../../../music/tihai';
 
 interface SuggestionCardProps {
   readonly suggestion: Suggestion;

@@ -1,30 +1,31 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../../components/AppText';
-import { PassBadge } from '../../../../components/Badge';
-import { Button } from '../../../../components/Button';
-import { Disclosure } from '../../../../components/Disclosure';
 import type { EditorSheetProps } from '../../../../components/editor/types';
-import { Field, InlineField } from '../../../../components/Field';
-import { MatraStepper } from '../../../../components/MatraStepper';
+import { MatraStepper } from '../../../../components/fields/MatraStepper';
 import { NotationPreview } from '../../../../components/notation/NotationPreview';
-import { Notice } from '../../../../components/Notice';
-import { SegmentedControl } from '../../../../components/SegmentedControl';
-import { Sheet } from '../../../../components/Sheet';
+import { AppText } from '../../../../components/ui/AppText';
+import { PassBadge } from '../../../../components/ui/Badge';
+import { Button } from '../../../../components/ui/Button';
+import { Disclosure } from '../../../../components/ui/Disclosure';
+import { Field, InlineField } from '../../../../components/ui/Field';
+import { Notice } from '../../../../components/ui/Notice';
+import { SegmentedControl } from '../../../../components/ui/SegmentedControl';
+import { Sheet } from '../../../../components/ui/Sheet';
 import { layout } from '../../../../constants/layout';
-import { useBuilder } from '../../../../hooks/useBuilder';
 import { usePlayback } from '../../../../hooks/usePlayback';
-import { findLongestTaalLength } from '../../../../music/grid';
-import type { Span } from '../../../../music/spans';
-import type { BuiltTihai } from '../../../../music/tihai/builder';
-import { getStepTicks } from '../../../../music/tihai/phrase';
-import { describeLanding, describePosition } from '../../../../music/tihai/verdict';
-import { locateGridTick } from '../../../../music/timeline';
+import { findLongestTaalLength, locateGridTick, type Span } from '../../../../music/model';
+import {
+  describeLanding,
+  describePosition,
+  getStepTicks,
+  type BuiltTihai,
+} from '../../../../music/tihai';
 import { PhraseCard } from './PhraseCard';
 import { PhraseFits } from './PhraseFits';
 import { PHRASE_PARTS, PhraseSheet, type PhrasePart } from './PhraseSheet';
 import { PlacementChoices } from './PlacementChoices';
 import { FineStartControls, PlacementControls } from './PlacementControls';
+import { useBuilder } from './useBuilder';
 
 export function BuilderSheet({ editor, onClose }: EditorSheetProps) {
   const {

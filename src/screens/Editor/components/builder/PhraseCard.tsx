@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../../components/AppText';
-import { Icon } from '../../../../components/Icon';
 import { UnitLine } from '../../../../components/notation/UnitLine';
-import { Touchable } from '../../../../components/Touchable';
+import { AppText } from '../../../../components/ui/AppText';
+import { Icon } from '../../../../components/ui/Icon';
+import { Touchable } from '../../../../components/ui/Touchable';
 import { layout } from '../../../../constants/layout';
 import { colors } from '../../../../constants/theme';
-import { measureSpans, type Span } from '../../../../music/spans';
-import { formatDuration } from '../../../../music/time';
-import { REST } from '../../../../music/unit';
+import { formatDuration, measureSpans, type Span } from '../../../../music/model';
+import { REST } from '../../../../music/units';
 import { convertPhraseToCells } from '../../../../services/editor/phraseEditor';
 
 const MAX_SHOWN_MATRA_COUNT = 32;

@@ -1,14 +1,25 @@
 import { View } from 'react-native';
-import { AppText } from '../../../../components/AppText';
-import { Badge } from '../../../../components/Badge';
-import { Button } from '../../../../components/Button';
-import { PagedItems } from '../../../../components/PagedItems';
+import { AppText } from '../../../../components/ui/AppText';
+import { Badge } from '../../../../components/ui/Badge';
+import { Button } from '../../../../components/ui/Button';
+import { PagedItems } from '../../../../components/ui/PagedItems';
 import { layout } from '../../../../constants/layout';
-import { measureSpans, type Span } from '../../../../music/spans';
-import { getStepTicks, measureClosingStroke } from '../../../../music/tihai/phrase';
-import { listPhraseFits, type LandingTarget, type PhraseFit } from '../../../../music/tihai/solver';
-import { describeMatra, formatPhraseAndGap } from '../../../../music/tihai/verdict';
-import { formatDuration, TICKS_PER_MATRA, type Ticks } from '../../../../music/time';
+import {
+  formatDuration,
+  measureSpans,
+  TICKS_PER_MATRA,
+  type Span,
+  type Ticks,
+} from '../../../../music/model';
+import {
+  describeMatra,
+  formatPhraseAndGap,
+  getStepTicks,
+  listPhraseFits,
+  measureClosingStroke,
+  type LandingTarget,
+  type PhraseFit,
+} from '../../../../music/tihai';
 
 interface PhraseFitsProps {
   readonly target: LandingTarget;

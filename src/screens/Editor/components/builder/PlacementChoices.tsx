@@ -1,16 +1,18 @@
 import { shallow } from 'zustand/shallow';
-import { AppText } from '../../../../components/AppText';
-import { ScrollRow } from '../../../../components/ScrollRow';
-import { ChoiceCard } from '../../../../components/ChoiceCard';
-import { Field } from '../../../../components/Field';
-import { Notice } from '../../../../components/Notice';
-import { PagedItems } from '../../../../components/PagedItems';
-import { capitalizeWord } from '../../../../music/strings';
-import type { Placement } from '../../../../music/tihai/design';
-import type { LandingTarget } from '../../../../music/tihai/solver';
-import { describeMatra, describePosition } from '../../../../music/tihai/verdict';
-import { formatMatras } from '../../../../music/time';
-import { locateGridTick } from '../../../../music/timeline';
+import { AppText } from '../../../../components/ui/AppText';
+import { ChoiceCard } from '../../../../components/ui/ChoiceCard';
+import { Field } from '../../../../components/ui/Field';
+import { Notice } from '../../../../components/ui/Notice';
+import { PagedItems } from '../../../../components/ui/PagedItems';
+import { ScrollRow } from '../../../../components/ui/ScrollRow';
+import { formatMatras, locateGridTick } from '../../../../music/model';
+import {
+  describeMatra,
+  describePosition,
+  type LandingTarget,
+  type Placement,
+} from '../../../../music/tihai';
+import { capitalizeWord } from '../../../../utils/strings';
 
 interface PlacementChoicesProps {
   readonly target: LandingTarget;

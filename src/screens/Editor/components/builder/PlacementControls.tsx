@@ -1,10 +1,14 @@
-import { Stepper } from '../../../../components/Stepper';
-import type { Section } from '../../../../music/composition';
-import { capitalizeWord } from '../../../../music/strings';
-import type { Placement } from '../../../../music/tihai/design';
-import { describePosition } from '../../../../music/tihai/verdict';
-import { formatDuration, formatMatras, TICKS_PER_MATRA, type Ticks } from '../../../../music/time';
-import { locateGridTick } from '../../../../music/timeline';
+import { Stepper } from '../../../../components/ui/Stepper';
+import {
+  formatDuration,
+  formatMatras,
+  locateGridTick,
+  TICKS_PER_MATRA,
+  type Section,
+  type Ticks,
+} from '../../../../music/model';
+import { describePosition, type Placement } from '../../../../music/tihai';
+import { capitalizeWord } from '../../../../utils/strings';
 
 export interface PlacementProps {
   readonly sections: readonly Section[];

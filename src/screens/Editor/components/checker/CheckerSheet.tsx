@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { AppText } from '../../../../components/AppText';
-import { Button } from '../../../../components/Button';
 import type { EditorSheetProps } from '../../../../components/editor/types';
-import { EmptyState } from '../../../../components/EmptyState';
-import { Sheet } from '../../../../components/Sheet';
+import { AppText } from '../../../../components/ui/AppText';
+import { Button } from '../../../../components/ui/Button';
+import { EmptyState } from '../../../../components/ui/EmptyState';
+import { Sheet } from '../../../../components/ui/Sheet';
 import { useRuntime } from '../../../../contexts/RuntimeContext';
-import type { UnitAddress } from '../../../../music/grid';
+import type { UnitAddress } from '../../../../music/model';
 import { checkEditorTihai } from '../../../../services/editor/editorStore';
 import { Glossary } from './Glossary';
 import { RaagReport } from './RaagReport';

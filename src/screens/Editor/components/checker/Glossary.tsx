@@ -1,5 +1,5 @@
-import { AppText } from '../../../../components/AppText';
-import { Disclosure } from '../../../../components/Disclosure';
+import { AppText } from '../../../../components/ui/AppText';
+import { Disclosure } from '../../../../components/ui/Disclosure';
 
 const TERMS = {
   Matra: 'One beat. An avartan is one whole cycle of the taal.',

@@ -1,29 +1,33 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../../components/AppText';
-import { Badge } from '../../../../components/Badge';
-import { Button } from '../../../../components/Button';
-import { Field } from '../../../../components/Field';
-import { ListRow } from '../../../../components/ListRow';
-import { Notice } from '../../../../components/Notice';
-import { PagedItems } from '../../../../components/PagedItems';
+import { AppText } from '../../../../components/ui/AppText';
+import { Badge } from '../../../../components/ui/Badge';
+import { Button } from '../../../../components/ui/Button';
+import { Field } from '../../../../components/ui/Field';
+import { ListRow } from '../../../../components/ui/ListRow';
+import { Notice } from '../../../../components/ui/Notice';
+import { PagedItems } from '../../../../components/ui/PagedItems';
 import { layout } from '../../../../constants/layout';
 import { spacing } from '../../../../constants/theme';
 import { useEditCommit } from '../../../../hooks/useEditCommit';
-import { getSectionTitle, type Composition } from '../../../../music/composition';
-import { replaceUnit } from '../../../../music/edits/write';
-import { locateMatra, type UnitAddress } from '../../../../music/grid';
-import { getRaag } from '../../../../music/raag';
+import { getRaag } from '../../../../music/catalog';
+import { replaceUnit } from '../../../../music/edits';
 import {
   listDirectionHints,
   listNearestSwaras,
   listOutsideRaag,
   type DirectionHint,
   type RaagFinding,
-} from '../../../../music/raagCheck';
-import { capitalizeWord } from '../../../../music/strings';
-import { describeSwara } from '../../../../music/swara';
+} from '../../../../music/melody';
+import {
+  getSectionTitle,
+  locateMatra,
+  type Composition,
+  type UnitAddress,
+} from '../../../../music/model';
+import { describeSwara } from '../../../../music/units';
 import type { Editor } from '../../../../services/editor/editorStore';
 import { getVerdict } from '../../../../services/library/summary';
+import { capitalizeWord } from '../../../../utils/strings';
 import { RaagFacts } from '../RaagReference';
 
 interface RaagReportProps {

@@ -1,16 +1,21 @@
-import { AppText } from '../../../../components/AppText';
-import { Button } from '../../../../components/Button';
-import { Disclosure } from '../../../../components/Disclosure';
-import { Notice } from '../../../../components/Notice';
-import { Stepper } from '../../../../components/Stepper';
-import type { Composition } from '../../../../music/composition';
-import { countMatras } from '../../../../music/grid';
-import type { TihaiCheck } from '../../../../music/tihai/check';
-import { getOverrideDraft } from '../../../../music/tihai/override';
-import type { TihaiShape } from '../../../../music/tihai/reading';
-import { formatPosition } from '../../../../music/tihai/verdict';
-import { formatDuration, TICKS_PER_MATRA } from '../../../../music/time';
-import { locateGridTick } from '../../../../music/timeline';
+import { AppText } from '../../../../components/ui/AppText';
+import { Button } from '../../../../components/ui/Button';
+import { Disclosure } from '../../../../components/ui/Disclosure';
+import { Notice } from '../../../../components/ui/Notice';
+import { Stepper } from '../../../../components/ui/Stepper';
+import {
+  countMatras,
+  formatDuration,
+  locateGridTick,
+  TICKS_PER_MATRA,
+  type Composition,
+} from '../../../../music/model';
+import {
+  formatPosition,
+  getOverrideDraft,
+  type TihaiCheck,
+  type TihaiShape,
+} from '../../../../music/tihai';
 import type { Editor } from '../../../../services/editor/editorStore';
 
 interface ReadingControlsProps {

@@ -1,23 +1,33 @@
-import { Button } from '../../../../components/Button';
-import { Field, InlineField } from '../../../../components/Field';
-import { ListRow } from '../../../../components/ListRow';
-import { MatraStepper } from '../../../../components/MatraStepper';
-import { Notice } from '../../../../components/Notice';
-import { SegmentedControl } from '../../../../components/SegmentedControl';
-import { Stepper } from '../../../../components/Stepper';
+import { MatraStepper } from '../../../../components/fields/MatraStepper';
+import { Button } from '../../../../components/ui/Button';
+import { Field, InlineField } from '../../../../components/ui/Field';
+import { ListRow } from '../../../../components/ui/ListRow';
+import { Notice } from '../../../../components/ui/Notice';
+import { SegmentedControl } from '../../../../components/ui/SegmentedControl';
+import { Stepper } from '../../../../components/ui/Stepper';
 import { useOverlays } from '../../../../contexts/OverlayContext';
 import { useEditCommit } from '../../../../hooks/useEditCommit';
-import { LANDING_RULES, type LandingRule } from '../../../../music/composition';
-import { findLongestTaalLength } from '../../../../music/grid';
-import { formatCount } from '../../../../music/numbers';
-import { createSuccess } from '../../../../music/result';
-import { capitalizeWord } from '../../../../music/strings';
-import { findLastStrokeMove, listRepairs } from '../../../../music/tihai/repairs';
-import { stepTihai, type CheckedTihai, type Rewrite } from '../../../../music/tihai/rewrite';
-import { describeMatra, describePosition } from '../../../../music/tihai/verdict';
-import { formatDuration, type Ticks } from '../../../../music/time';
-import { locateTick } from '../../../../music/timeline';
+import {
+  findLongestTaalLength,
+  formatDuration,
+  LANDING_RULES,
+  locateTick,
+  type LandingRule,
+  type Ticks,
+} from '../../../../music/model';
+import {
+  describeMatra,
+  describePosition,
+  findLastStrokeMove,
+  listRepairs,
+  stepTihai,
+  type CheckedTihai,
+  type Rewrite,
+} from '../../../../music/tihai';
 import type { Editor } from '../../../../services/editor/editorStore';
+import { formatCount } from '../../../../utils/numbers';
+import { createSuccess } from '../../../../utils/result';
+import { capitalizeWord } from '../../../../utils/strings';
 
 const RULE_LABELS = { lastStroke: 'Last stroke', phraseEnd: 'Phrase end' };
 

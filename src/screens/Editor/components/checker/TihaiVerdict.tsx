@@ -1,22 +1,27 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../../components/AppText';
-import { PassBadge } from '../../../../components/Badge';
-import { StatTile } from '../../../../components/StatTile';
-import { TaalRing } from '../../../../components/TaalRing';
+import { TaalRing } from '../../../../components/notation/TaalRing';
+import { AppText } from '../../../../components/ui/AppText';
+import { PassBadge } from '../../../../components/ui/Badge';
+import { StatTile } from '../../../../components/ui/StatTile';
 import { layout } from '../../../../constants/layout';
 import { colors, spacing } from '../../../../constants/theme';
 import { useIsNarrow } from '../../../../hooks/useIsNarrow';
-import type { TihaiCheck } from '../../../../music/tihai/check';
-import { listPhraseRanges } from '../../../../music/tihai/reading';
+import {
+  formatMatras,
+  getCycleFraction,
+  locateTick,
+  TICKS_PER_MATRA,
+  type Ticks,
+} from '../../../../music/model';
 import {
   describeLanding,
   describeRepeats,
   formatPosition,
   formatTihaiSum,
   formatVerdictHeadline,
-} from '../../../../music/tihai/verdict';
-import { formatMatras, TICKS_PER_MATRA, type Ticks } from '../../../../music/time';
-import { getCycleFraction, locateTick } from '../../../../music/timeline';
+  listPhraseRanges,
+  type TihaiCheck,
+} from '../../../../music/tihai';
 
 function LandingRing({ check: { landing, reading, status } }: { readonly check: TihaiCheck }) {
   const isNarrow = useIsNarrow();

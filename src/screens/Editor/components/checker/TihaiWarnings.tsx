@@ -1,11 +1,13 @@
-import { AppText } from '../../../../components/AppText';
-import { Notice } from '../../../../components/Notice';
-import { countLayers, type UnitAddress } from '../../../../music/grid';
-import { formatCount } from '../../../../music/numbers';
-import { MAX_CHECKED_STROKE_COUNT, type TihaiCheck } from '../../../../music/tihai/check';
-import type { RepeatDifference } from '../../../../music/tihai/reading';
-import { describeDifference } from '../../../../music/tihai/verdict';
-import { locateTick } from '../../../../music/timeline';
+import { AppText } from '../../../../components/ui/AppText';
+import { Notice } from '../../../../components/ui/Notice';
+import { countLayers, locateTick, type UnitAddress } from '../../../../music/model';
+import {
+  describeDifference,
+  MAX_CHECKED_STROKE_COUNT,
+  type RepeatDifference,
+  type TihaiCheck,
+} from '../../../../music/tihai';
+import { formatCount } from '../../../../utils/numbers';
 
 const MAX_LISTED_DIFFERENCE_COUNT = 3;
 

@@ -1,9 +1,0 @@
-import type { ComponentProps } from 'react';
-import { capitalizeWord } from '../music/strings';
-import { describeMatra } from '../music/tihai/verdict';
-import { Stepper } from './Stepper';
-
-/** Steps through 1-based matra numbers, showing 1 as "Sam". */
-export function MatraStepper(props: ComponentProps<typeof Stepper>) {
-  return <Stepper minimum={1} valueText={capitalizeWord(describeMatra(props.value))} {...props} />;
-}

@@ -1,0 +1,52 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { spacing } from '../../../constants/theme';
+import { GridContent, type GridProps } from './GridContent';
+import { GridFooter } from './GridFooter';
+import { useGridScroll } from './useGridScroll';
+import { useLongPressDrag } from './useLongPressDrag';
+import { usePinchZoom } from './usePinchZoom';
+
+/** The grid's scrolling and gestures. It does not subscribe to the notes, so a key skips it. */
+export function NotationGrid(props: GridProps) {
+  const { editor, isReadOnly, onPressSection } = props;
+  const zoom = useStore(editor.store, (state) => state.zoom);
+  const { scrollViewRef, ...scroll } = useGridScroll();
+  const drag = useLongPressDrag();
+  const pinch = usePinchZoom(zoom, editor.setZoom);
+
+  return (
+    <GestureDetector
+      gesture={isReadOnly ? pinch.gesture : Gesture.Race(pinch.gesture, drag.gesture)}
+    >
+      <View
+        collapsable={false}
+        testID="grid"
+        onLayout={scroll.handleLayout}
+        style={styles.viewport}
+      >
+        <Animated.View style={[styles.scaled, pinch.previewStyle]}>
+          <ScrollView
+            ref={scrollViewRef}
+            scrollEnabled={!drag.isDragging}
+            scrollEventThrottle={16}
+            onContentSizeChange={scroll.handleContentSizeChange}
+            onScroll={scroll.handleScroll}
+            contentContainerStyle={styles.content}
+          >
+            <GridContent {...props} scroll={scroll} drag={drag} />
+            {onPressSection && <GridFooter editor={editor} />}
+          </ScrollView>
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+  scaled: { flex: 1, transformOrigin: 'top left' },
+  content: { paddingHorizontal: spacing.notation },
+});

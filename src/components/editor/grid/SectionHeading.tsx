@@ -1,0 +1,54 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../../constants/layout';
+import { colors, TOUCH_TARGET } from '../../../constants/theme';
+import { getTaal } from '../../../music/catalog';
+import type { Section } from '../../../music/model';
+import { formatCount } from '../../../utils/numbers';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { Touchable } from '../../ui/Touchable';
+
+export const SECTION_HEADING_HEIGHT = 34;
+
+interface SectionHeadingProps extends Omit<Section, 'layers'> {
+  readonly sectionIndex: number;
+  /** The top of the section's first row. */
+  readonly rowTop: number;
+  readonly onPress: (sectionIndex: number) => void;
+}
+
+export const SectionHeading = memo(function SectionHeading({
+  name,
+  taalId,
+  avartans,
+  sectionIndex,
+  rowTop,
+  onPress,
+}: SectionHeadingProps) {
+  const summary = `${getTaal(taalId).name} · ${formatCount(avartans, 'avartan')}`;
+  return (
+    <Touchable
+      aria-label={`${name}, ${summary}. Section options`}
+      onPress={() => onPress(sectionIndex)}
+      style={[styles.target, { top: rowTop - SECTION_HEADING_HEIGHT }]}
+    >
+      <View style={[layout.row, styles.heading]}>
+        <AppText variant="label" color={colors.secondaryText} numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+        <AppText variant="caption" numberOfLines={1} style={layout.fill}>
+          {summary}
+        </AppText>
+        <Icon name="ellipsis-horizontal" size={18} color={colors.quietText} />
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The target extends over the matra numbers below the heading.
+  target: { position: 'absolute', left: 0, right: 0, height: TOUCH_TARGET },
+  heading: { height: SECTION_HEADING_HEIGHT },
+  name: { maxWidth: '45%' },
+});

@@ -1,0 +1,57 @@
+import { useDeferredValue, useRef, useState } from 'react';
+import {
+  useWindowDimensions,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollView,
+} from 'react-native';
+import { clampNumber } from '../../../utils/numbers';
+
+// Rows are mounted in bands of this height, so scrolling renders once a band and not once a frame.
+const BAND_HEIGHT = 160;
+
+/** Tracks the grid's scroll position and the vertical range whose rows should be mounted. */
+export function useGridScroll() {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const offsetRef = useRef(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [bandIndex, setBandIndex] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height / 2);
+  // The first paint has only the visible rows.
+  const overscan = useDeferredValue(1.5 * BAND_HEIGHT, 0);
+
+  function scrollTo(offset: number, isAnimated: boolean): void {
+    const y = clampNumber(offset, 0, Math.max(0, contentHeight - viewportHeight));
+    scrollViewRef.current?.scrollTo({ y, animated: isAnimated });
+  }
+
+  /** Scrolls by the least amount that shows [top, bottom], favouring the top. */
+  function revealRange(top: number, bottom: number): void {
+    const offset = Math.min(top, Math.max(offsetRef.current, bottom - viewportHeight));
+    const distance = Math.abs(offset - offsetRef.current);
+    if (distance >= 1) scrollTo(offset, distance < viewportHeight);
+  }
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    offsetRef.current = nativeEvent.contentOffset.y;
+    setBandIndex(Math.round(nativeEvent.contentOffset.y / BAND_HEIGHT));
+  }
+
+  return {
+    scrollViewRef,
+    viewportHeight,
+    contentHeight,
+    mountedTop: bandIndex * BAND_HEIGHT - overscan,
+    mountedBottom: bandIndex * BAND_HEIGHT + viewportHeight + overscan,
+    getOffset: () => offsetRef.current,
+    scrollTo,
+    revealRange,
+    handleScroll,
+    handleContentSizeChange: (_width: number, height: number) => setContentHeight(height),
+    handleLayout: ({ nativeEvent }: LayoutChangeEvent) =>
+      setViewportHeight(nativeEvent.layout.height),
+  };
+}
+
+export type GridScroll = Omit<ReturnType<typeof useGridScroll>, 'scrollViewRef'>;

@@ -1,0 +1,127 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '../../constants/layout';
+import { colors, spacing, TRANSITION_MS } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
+import { Grabber, GRABBER_HEIGHT } from './Grabber';
+import { IconButton } from './IconButton';
+
+const TOP_MARGIN = 24;
+const ANIMATION = { duration: TRANSITION_MS };
+
+export interface SheetProps {
+  readonly onClose: () => void;
+}
+
+interface SheetFrameProps extends SheetProps {
+  readonly title: string;
+  readonly testID?: string;
+  readonly children: ReactNode;
+  /** Fixed above and below the scrolling content. */
+  readonly header?: ReactNode;
+  readonly footer?: ReactNode;
+  /** For content whose length changes while it is used, such as search results. */
+  readonly isFullHeight?: boolean;
+  /** Pass false while `onClose` may keep the sheet open. */
+  readonly canSwipeClosed?: boolean;
+}
+
+function SheetHandle() {
+  return (
+    <View style={[layout.column, layout.raisedPanel]}>
+      <Grabber />
+    </View>
+  );
+}
+
+/** A bottom sheet, open while mounted. Pass it to Screen's `overlay`. */
+export function Sheet({
+  title,
+  onClose,
+  children,
+  header,
+  footer,
+  isFullHeight,
+  canSwipeClosed = true,
+  testID,
+}: SheetFrameProps) {
+  const insets = useSafeAreaInsets();
+  // The container shrinks when the keyboard opens, so it is measured.
+  const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height);
+  const maxHeight = containerHeight - insets.top - TOP_MARGIN - GRABBER_HEIGHT;
+
+  return (
+    <View
+      role="dialog"
+      testID={testID}
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      onLayout={({ nativeEvent }) => setContainerHeight(nativeEvent.layout.height)}
+      style={StyleSheet.absoluteFill}
+    >
+      <Backdrop onDismiss={onClose} />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose={canSwipeClosed}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
+        enableContentPanningGesture={false}
+        animationConfigs={ANIMATION}
+        backgroundComponent={null}
+        handleComponent={SheetHandle}
+        onClose={onClose}
+      >
+        <BottomSheetView>
+          <View
+            style={[
+              layout.column,
+              styles.body,
+              { maxHeight, paddingBottom: insets.bottom },
+              isFullHeight && { height: maxHeight },
+            ]}
+          >
+            <View style={styles.fixedArea}>
+              <View style={layout.row}>
+                <AppText role="heading" variant="title" numberOfLines={2} style={layout.fill}>
+                  {title}
+                </AppText>
+                <IconButton icon="close" label="Close" onPress={onClose} />
+              </View>
+              {header}
+            </View>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={!isFullHeight && layout.fitContent}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {footer && <View style={[styles.fixedArea, styles.footer]}>{footer}</View>}
+          </View>
+        </BottomSheetView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { backgroundColor: colors.surface },
+  fixedArea: {
+    paddingHorizontal: spacing.notation,
+    paddingBottom: spacing.small,
+    gap: spacing.small,
+  },
+  content: { paddingHorizontal: spacing.notation, paddingBottom: spacing.card, gap: 10 },
+  footer: {
+    paddingTop: spacing.small,
+    paddingBottom: spacing.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
+});

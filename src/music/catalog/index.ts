@@ -1,0 +1,11 @@
+export { getRaag, isRaagId, RAAGS, type Raag } from './raag';
+export { buildSearchKey, createSearchMatcher, foldSpelling } from './search';
+export {
+  findKhaliMatra,
+  getAccent,
+  getTaal,
+  isTaalId,
+  TAALS,
+  type Accent,
+  type Taal,
+} from './taal';

@@ -1,0 +1,52 @@
+import raagRecords from './raags.json';
+import { getItemAt } from '../../utils/arrays';
+import { parseSwaras, type Swara, type SwaraUnit } from '../units';
+
+export interface Raag {
+  readonly id: string;
+  readonly name: string;
+  readonly devanagari: string;
+  readonly aliases: readonly string[];
+  readonly thaat: string | null;
+  readonly time: string;
+  readonly aroha: readonly SwaraUnit[];
+  readonly avaroha: readonly SwaraUnit[];
+  readonly vadi: Swara;
+  readonly samvadi: Swara;
+  readonly pakad: readonly (readonly SwaraUnit[])[];
+  /** The aroha without its zigzags. Null when a straight run does not represent the raag. */
+  readonly ladderUp: readonly SwaraUnit[] | null;
+  readonly ladderDown: readonly SwaraUnit[] | null;
+  /** The union of the aroha and the avaroha. */
+  readonly swaras: ReadonlySet<Swara>;
+}
+
+function parseRaag(record: (typeof raagRecords)[number]): Raag {
+  const aroha = parseSwaras(record.aroha);
+  const avaroha = parseSwaras(record.avaroha);
+  return {
+    ...record,
+    aroha,
+    avaroha,
+    vadi: getItemAt(parseSwaras(record.vadi), 0).value,
+    samvadi: getItemAt(parseSwaras(record.samvadi), 0).value,
+    pakad: record.pakad.map(parseSwaras),
+    ladderUp: record.ladderUp === null ? null : parseSwaras(record.ladderUp),
+    ladderDown: record.ladderDown === null ? null : parseSwaras(record.ladderDown),
+    swaras: new Set([...aroha, ...avaroha].map((swara) => swara.value)),
+  };
+}
+
+export const RAAGS: readonly Raag[] = raagRecords.map(parseRaag);
+
+const RAAGS_BY_ID = new Map(RAAGS.map((raag) => [raag.id, raag]));
+
+export function isRaagId(raagId: string): boolean {
+  return RAAGS_BY_ID.has(raagId);
+}
+
+export function getRaag(raagId: string): Raag {
+  const raag = RAAGS_BY_ID.get(raagId);
+  if (!raag) throw new Error(`Unknown raagId "${raagId}"`);
+  return raag;
+}

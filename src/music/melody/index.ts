@@ -1,0 +1,10 @@
+export {
+  getMoveKey,
+  isOutsideRaag,
+  listDirectionHints,
+  listMoveKeys,
+  listNearestSwaras,
+  listOutsideRaag,
+  type DirectionHint,
+  type RaagFinding,
+} from './raagCheck';

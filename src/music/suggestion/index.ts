@@ -1,0 +1,8 @@
+export {
+  MAX_CANDIDATE_COUNT,
+  MAX_HINT_LENGTH,
+  suggestionRequestSchema,
+  type Candidate,
+  type SuggestionRequest,
+} from './protocol';
+export { checkCandidate, validateCandidate, type Suggestion } from './validate';

@@ -1,0 +1,4 @@
+export * from './analysis';
+export * from './construction';
+export * from './repair';
+export * from './writing';

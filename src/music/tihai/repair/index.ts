@@ -1,0 +1,9 @@
+export { getOverrideDraft } from './override';
+export { findLastStrokeMove, listRepairs } from './repairs';
+export {
+  getOccupiedRange,
+  isSilentGap,
+  stepTihai,
+  type CheckedTihai,
+  type Rewrite,
+} from './rewrite';
