@@ -25,6 +25,18 @@ module.exports = {
       testEnvironment: 'node',
       // Global lookups are slow inside Jest's sandbox, and synthesis and composing call Math heavily.
       sandboxInjectedGlobals: ['Math'],
+      // Node needs no down-levelling, and re-exports as getters would dominate the property tests.
+      transform: {
+        '\\.ts$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: ['@babel/preset-typescript'],
+            plugins: ['@babel/plugin-transform-modules-commonjs'],
+            assumptions: { constantReexports: true },
+          },
+        ],
+      },
       roots: ['<rootDir>/test'],
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/phone'],

@@ -10,7 +10,9 @@ export const DIVISION_NAMES = {
   2: 'dugun',
   3: 'tigun',
   4: 'chaugun',
+  5: 'khand',
   6: 'chhagun',
+  7: 'misra',
   8: 'athgun',
 };
 

@@ -1,4 +1,4 @@
-import { locateTick, TICKS_PER_MATRA } from '../../src/music/model';
+import { addTicks, convertToGridTick, locateTick, TICKS_PER_MATRA } from '../../src/music/model';
 import {
   composeTihaiSpans,
   describePosition,
@@ -32,7 +32,7 @@ function explainRhythm(plan: TihaiPlan, check: TihaiCheck, reading: TihaiReading
   const start = describePosition(locateTick(check.timeline, reading.startTick));
   const secondStart = locateTick(
     check.timeline,
-    reading.startTick + reading.phraseTicks + reading.gapTicks,
+    addTicks(reading.startTick, reading.phraseTicks + reading.gapTicks),
   );
   const entry =
     plan.leadInUnitCount > 0 ? `After a lead-in, it starts on ${start}` : `It starts on ${start}`;
@@ -81,7 +81,8 @@ function createDraft(plan: TihaiPlan, notes: TihaiNotes, { preferences }: Compos
       ...(preferences.phrase ? [] : [`ending:${notes.phrase.slice(-3).map(formatToken).join()}`]),
     ],
     explain: (check) =>
-      check?.reading?.startTick === placement.startTick
+      check?.reading &&
+      convertToGridTick(check.timeline, check.reading.startTick) === placement.startTick
         ? [notes.description, ...explainRhythm(plan, check, check.reading)]
         : null,
   };

@@ -1,5 +1,11 @@
 // Enumerates the rhythms of tihais that land on sam, before any notes are chosen.
-import { createBlankSection, TICKS_PER_MATRA, type Division } from '../../src/music/model';
+import {
+  addTicks,
+  createBlankSection,
+  getMatraTick,
+  TICKS_PER_MATRA,
+  type Division,
+} from '../../src/music/model';
 import {
   getOuterShape,
   listPlacements,
@@ -84,10 +90,15 @@ function listPlansForPhrase(
     Math.max(lengths.phraseTicks, 2 * TICKS_PER_MATRA),
   );
 
-  return listPlacements(material, { sections, landingMatra: 1, rule: 'lastStroke' }, 0, {
-    stepTicks: unitTicks,
-    maxGapTicks,
-  }).map((placement) => {
+  return listPlacements(
+    material,
+    { sections, landingMatra: 1, rule: 'lastStroke' },
+    getMatraTick(0),
+    {
+      stepTicks: unitTicks,
+      maxGapTicks,
+    },
+  ).map((placement) => {
     const shape = getOuterShape(lengths, placement);
     const totalTicks = measureTihai(shape.phraseTicks, shape.gapTicks) - unitTicks;
     const traits: Traits = {
@@ -135,7 +146,10 @@ function addLeadIn(plan: TihaiPlan, { taal, preferences }: ComposerContext): Tih
   }
   const addedCycleCount = cycleCount - (plan.traits.cycleCount ?? 0);
   if (addedCycleCount <= 0) return [];
-  const startTick = plan.placement.startTick + addedCycleCount * taal.matras * TICKS_PER_MATRA;
+  const startTick = addTicks(
+    plan.placement.startTick,
+    addedCycleCount * taal.matras * TICKS_PER_MATRA,
+  );
   const leadInUnitCount =
     ((startTick - (startMatra - 1) * TICKS_PER_MATRA) * plan.division) / TICKS_PER_MATRA;
   const traits = { ...plan.traits, cycleCount, startMatra };

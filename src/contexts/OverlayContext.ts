@@ -1,17 +1,5 @@
 import { createContext, use } from 'react';
-
-export interface DialogAction {
-  readonly label: string;
-  readonly isDestructive?: boolean;
-  readonly onPress: () => void;
-}
-
-export interface DialogRequest {
-  readonly title: string;
-  readonly message: string;
-  /** A Cancel button is added. With no actions, the dialog has only OK. */
-  readonly actions?: readonly DialogAction[];
-}
+import type { DialogRequest } from '../services/dialog';
 
 interface Overlays {
   showDialog(request: DialogRequest): void;

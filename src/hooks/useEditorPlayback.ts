@@ -1,33 +1,35 @@
-import { useState } from 'react';
-import type { Editor } from '../services/editor/editorStore';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useEditor } from '../contexts/EditorContext';
+import { listMutedLayers } from '../services/editor/editorState';
 import { usePlayback } from './usePlayback';
 
 interface TransportOptions {
   readonly isLooping: boolean;
-  readonly mutedLayers: readonly number[];
+
   /** Null plays the selection, or else the whole piece. */
   readonly entryMatraIndex: number | null;
 }
 
 /** Plays the editor's composition with its loop, mute and start options. */
-export function useEditorPlayback(editor: Editor) {
+export function useEditorPlayback() {
+  const editor = useEditor();
   const playback = usePlayback();
   const [options, setOptions] = useState<TransportOptions>({
     isLooping: false,
-    mutedLayers: [],
+
     entryMatraIndex: null,
   });
 
   function start(changes: Partial<TransportOptions> = {}): void {
     const nextOptions = { ...options, ...changes };
-    const { isLooping, mutedLayers, entryMatraIndex } = nextOptions;
+    const { isLooping, entryMatraIndex } = nextOptions;
     const { composition, selection } = editor.store.getState();
     const position =
       entryMatraIndex === null ? { range: selection ?? undefined } : { entryMatraIndex };
     setOptions(nextOptions);
     void playback.play({
       composition,
-      mutedLayers,
+      mutedLayers: listMutedLayers(editor.store.getState()),
       passCount: isLooping ? Infinity : 1,
       ...position,
     });
@@ -38,6 +40,17 @@ export function useEditorPlayback(editor: Editor) {
     if (playback.isPlaying) start(changes);
     else setOptions({ ...options, ...changes });
   }
+
+  const applyMutes = useEffectEvent(() => {
+    if (playback.isPlaying) start();
+  });
+  useEffect(
+    () =>
+      editor.store.subscribe((state, previous) => {
+        if (state.mutedLayerIds !== previous.mutedLayerIds) applyMutes();
+      }),
+    [editor],
+  );
 
   return {
     ...options,

@@ -1,6 +1,5 @@
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { CompositionSetup, CompositionType, Mode } from '../music/model';
-import type { PracticePlan } from '../music/palta';
+import type { CompositionSetup, CompositionType, Mode, PracticePlan } from '../music/model';
 import type { SuggestionSetup } from '../services/suggestions';
 
 export type RouteParams = {

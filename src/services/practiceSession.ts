@@ -1,6 +1,7 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { createStore } from 'zustand/vanilla';
-import { listTempoSteps, type PracticePlan } from '../music/palta';
+import type { PracticePlan } from '../music/model';
+import { listTempoSteps } from '../music/palta';
 import { getItemAt } from '../utils/arrays';
 import type { PracticeSession } from './library/sessions';
 

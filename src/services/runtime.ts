@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import type { Cell } from '../music/model';
 import type { AppServices } from './appServices';
+import type { Clipping } from './editor/commands/selection';
 import { createLibrary } from './library/library';
 import { createPlayer } from './playback/player';
 import { createSettings } from './settings';
@@ -17,7 +17,7 @@ export function createRuntime(services: AppServices) {
     settings: createSettings(services.storage, writeQueue),
     suggestionQuota: createSuggestionQuota(services.storage, writeQueue),
     player: createPlayer(services),
-    clipboard: createStore<{ readonly cells: readonly Cell[] }>(() => ({ cells: [] })),
+    clipboard: createStore<Clipping>(() => ({ cells: [], readings: [] })),
   };
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { LAYAS, taalIdSchema, tempoSchema } from '../music/model';
+import { LAYAS, raagIdSchema, taalIdSchema, tempoSchema } from '../music/model';
 import { SCRIPTS } from '../music/notation';
 import { TONICS } from '../music/sound';
 import { isValidBol } from '../music/units';
@@ -20,6 +20,8 @@ const settingsSchema = z.object({
   aiEnabled: z.boolean().catch(true),
   crashReportsEnabled: z.boolean().catch(false),
   customBols: z.array(z.string().refine(isValidBol)).readonly().catch([]),
+  recentRaagIds: z.array(raagIdSchema).readonly().catch([]),
+  recentTaalIds: z.array(taalIdSchema).readonly().catch([]),
   accompaniment: z
     .object({
       theka: z.boolean(),

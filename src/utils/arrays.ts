@@ -17,3 +17,23 @@ export function chunkItems<Item>(items: readonly Item[], size: number): Item[][]
     items.slice(index * size, (index + 1) * size),
   );
 }
+
+/** Multiset difference: each item of `removed` cancels one item of `items` with the same key. */
+export function subtractItems<Item>(
+  items: readonly Item[],
+  removed: readonly Item[],
+  getKey: (item: Item) => unknown = (item) => item,
+): Item[] {
+  const removedCounts = new Map<unknown, number>();
+  for (const key of removed.map(getKey)) removedCounts.set(key, (removedCounts.get(key) ?? 0) + 1);
+  return items.filter((item) => {
+    const key = getKey(item);
+    const count = removedCounts.get(key) ?? 0;
+    removedCounts.set(key, count - 1);
+    return count <= 0;
+  });
+}
+
+export function replaceItem<Item>(items: readonly Item[], index: number, item: Item): Item[] {
+  return items.map((existing, existingIndex) => (existingIndex === index ? item : existing));
+}

@@ -13,3 +13,11 @@ export function createSuccess<Value>(value: Value): Result<Value> {
 export function createFailure(reason: string): Failure {
   return { ok: false, reason };
 }
+
+/** Applies `transform` to a success and passes a failure through. */
+export function mapResult<Value, Mapped>(
+  result: Result<Value>,
+  transform: (value: Value) => Mapped,
+): Result<Mapped> {
+  return result.ok ? createSuccess(transform(result.value)) : result;
+}

@@ -1,5 +1,5 @@
 import { writeCompositionFile } from '../../src/services/storage/compositionFile';
-import { AppDriver } from '../support/appDriver';
+import type { AppDriver } from '../support/appDriver';
 import { buildComposition } from '../support/compositions';
 import { GAT_ENDING, PALTA, THREE_AGAINST_FOUR } from '../support/pieces';
 import { expect, test } from '../support/browserTest';

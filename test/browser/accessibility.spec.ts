@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { AppDriver, buildStorageRows } from '../support/appDriver';
+import { buildStorageRows, type AppDriver } from '../support/appDriver';
 import { GAT_ENDING, LATE_TIHAI, PALTA, SURMALIKA } from '../support/pieces';
 import { expect, test } from '../support/browserTest';
 

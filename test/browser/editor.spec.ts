@@ -70,8 +70,8 @@ test('a pasted 81-matra chakradar is named farmaishi', async ({ app }) => {
 test('unreadable text points at the word and cannot be inserted', async ({ app }) => {
   await app.createComposition();
   await app.tapIds('text-open');
-  await app.getById('text-input').fill('S R SRGmP');
-  await expect(app.getText('Line 1, “SRGmP”: It has 5 units')).toBeVisible();
+  await app.getById('text-input').fill('S R SRGmPDNSR');
+  await expect(app.getText('Line 1, “SRGmPDNSR”: It has 9 units')).toBeVisible();
   await expect(app.getById('text-insert')).toBeDisabled();
 });
 

@@ -1,4 +1,4 @@
-import { AppDriver } from '../support/appDriver';
+import type { AppDriver } from '../support/appDriver';
 import { buildComposition } from '../support/compositions';
 import { expect, test } from '../support/browserTest';
 
@@ -58,6 +58,7 @@ test('a selection made with buttons is copied and pasted', async ({ app }) => {
   await app.getCell(6).click();
   await app.tapButton(/Select from/);
   await app.tapButton('Paste');
+  await app.tapButton('Replace');
   await app.expectCells('S R G m P S R');
 });
 

@@ -97,25 +97,23 @@ describe('reading', () => {
   });
 
   test('applies a reading set by the user', () => {
-    const savedReading = {
+    const shape = {
       source: 'user',
-      layerIndex: 0,
-      startTick: 8 * 96,
-      phraseTicks: 3 * 96,
+
+      phraseTicks: 3 * TICKS_PER_MATRA,
       gapTicks: 0,
     };
-    expect(checkText('S R G R G m G m P', { firstMatra: 9, savedReading }).status).toBe('pass');
+    expect(checkText('S R G R G m G m P', { firstMatra: 9, shape }).status).toBe('pass');
   });
 
   test('ignores the builder reading once the notes no longer match it', () => {
-    const savedReading = {
+    const shape = {
       source: 'builder',
-      layerIndex: 0,
-      startTick: 0,
-      phraseTicks: 2 * 96,
+
+      phraseTicks: 2 * TICKS_PER_MATRA,
       gapTicks: 0,
     };
-    expect(readShape(checkText(TEXTBOOK_TEXT, { savedReading }))).toEqual([0, 5, 1]);
+    expect(readShape(checkText(TEXTBOOK_TEXT, { shape }))).toEqual([0, 5, 1]);
   });
 
   test('reports when the stroke limit cut the reading short', () => {

@@ -52,7 +52,7 @@ test('a cell wider than a row wraps onto two lines', () => {
 
 test.each([
   ['rM-,', 'रे म – ,'],
-  ['Dha-TiRaKiTaTaKa', 'धा ऽ ति र कि ट त क'],
+  ['Dha-TiRaKiṬaTăKa', 'धा ऽ ति र कि ट त क'],
   ['GhenKda', 'घेन् क्दा'],
 ])('%s is spelt "%s" in Devanagari', (text, expected) => {
   expect(
@@ -71,7 +71,7 @@ test('below a letter come the komal line, the dot and then the arc', () => {
 
 test('an edit keeps the rows of other avartans', () => {
   const edited = unwrapResult(
-    writeCells(SURMALIKA, { layerIndex: 0, matraIndex: 9 }, parseCells('P')),
+    writeCells(SURMALIKA, { partIndex: 0, layerIndex: 0, matraIndex: 9 }, parseCells('P')),
   );
   const before = layOutNotation(SURMALIKA.sections, OPTIONS).rows;
   const changed = layOutNotation(edited.sections, OPTIONS).rows.filter(
@@ -83,7 +83,10 @@ test('an edit keeps the rows of other avartans', () => {
 test('hit testing returns the matra whose box holds the point', () => {
   const layout = layOutNotation(SURMALIKA.sections, OPTIONS);
   const { x, y } = findMatraBox(layout, 53);
-  expect(findCellAtPoint(layout, x + 1, y + 1)).toEqual({ layerIndex: 0, matraIndex: 53 });
+  expect(findCellAtPoint(layout, x + 1, y + 1)).toEqual({
+    layerIndex: 0,
+    matraIndex: 53,
+  });
 });
 
 test('a cell is spoken with its matra, accent and notes', () => {

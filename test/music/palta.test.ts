@@ -36,7 +36,7 @@ test.each([
   ['yaman', 'SRGm', 'asc', ".NRGM RGMD GMDN MDNS'"],
   ['bhupali', 'GRS', 'both', "GRS PGR DPG S'DP PDS' GPD RGP SRG"],
   ['durga', 'S.DS', 'asc', "S.DS RSR mRm PmP DPD S'DS'"],
-  ['durga', 'SRmRS', 'asc', "SRmRS- RmPmR- mPDPm- PDS'DP-"],
+  ['durga', 'SRmRS', 'asc', "SRmRS RmPmR mPDPm PDS'DP"],
 ])('%s with seed %s, %s', (raagId, seed, direction, expected) => {
   expect(formatPalta(generateFrom(raagId, seed, direction))).toBe(expected);
 });
@@ -67,7 +67,9 @@ test('twelve matras fill ektaal exactly', () => {
 });
 
 test('only a changed step counts as an edit', () => {
-  const edited = unwrapResult(writeCells(PALTA, { layerIndex: 0, matraIndex: 0 }, parseCells('P')));
+  const edited = unwrapResult(
+    writeCells(PALTA, { partIndex: 0, layerIndex: 0, matraIndex: 0 }, parseCells('P')),
+  );
   expect([PALTA, edited].map(hasPaltaEdits)).toEqual([false, true]);
 });
 

@@ -20,7 +20,11 @@ const readCanonical = (text, raagId) =>
   formatCells(unwrapResult(readText(text, raagId)).sections[0].layers[0]);
 const pasteText = (text, composition = buildComposition(''), matraIndex = 0) =>
   unwrapResult(
-    insertNotation(composition, { layerIndex: 0, matraIndex }, unwrapResult(readText(text))),
+    insertNotation(
+      composition,
+      { partIndex: 0, layerIndex: 0, matraIndex },
+      unwrapResult(readText(text)),
+    ),
   ).composition;
 
 test.each([
@@ -36,7 +40,7 @@ test.each([
   ['dhage tirkit terekete katta', 'DhaGe Tirakita Tirakita KatTa'],
   ['Dha S DhaS DHIN', 'Dha - Dha- Dhin'],
   ['धागे तिरकिट धाऽ धिं', 'DhaGe Tirakita Dha- Dhin'],
-  ['dha-tirakitataka', 'Dha-TiRaKiTaTaKa'],
+  ['dha-tirakitataka', 'Dha-TiRaKiṬaTaKa'],
   ['Dha [SR] [.n]Ge', 'Dha SR .nGe'],
 ])('%j reads as "%s"', (text, expected) => {
   expect(readCanonical(text)).toBe(expected);
@@ -52,7 +56,7 @@ test.each([
 
 test.each([
   ['S R\nG Q', 'Line 2, “Q”: “Q” is not a swara.'],
-  ['SRGmP', 'It has 5 units'],
+  ['SRGmPDNSR', 'It has 9 units'],
   ['S N.', 'The dot for mandra goes before'],
   ['Sa(k) Re', 'Sa has no komal form'],
   ['S R G\nx3', 'Line 2, “x3”'],
@@ -60,7 +64,7 @@ test.each([
   ['(S R) G', 'needs its count'],
   ['S(RG)x2', 'whole matras'],
   ['dha xyz', '“xyz” is not a known bol'],
-  ['dha tirakitataka', 'It could be TirakitaTaKa or TiRaKiTaTaKa'],
+  ['dha tirakitataka', 'It could be TirakitaTaKa or TiRaKiṬaTaKa'],
   ['Taan 1: S R G', 'start it with #'],
   ['((S R)x999)x999999999', 'up to 2048 matras'],
   ['# Section (Waltz)\nS', '“Waltz” is not a known taal'],

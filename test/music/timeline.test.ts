@@ -63,11 +63,11 @@ test('a compound bol sounds as even strokes', () => {
 });
 
 test.each([
-  [480, '5'],
-  [48, '0.5'],
-  [128, '1⅓'],
-  [12, '⅛'],
-  [104, '1 1/12'],
+  [5 * TICKS_PER_MATRA, '5'],
+  [TICKS_PER_MATRA / 2, '0.5'],
+  [(4 * TICKS_PER_MATRA) / 3, '1⅓'],
+  [TICKS_PER_MATRA / 8, '⅛'],
+  [(13 * TICKS_PER_MATRA) / 12, '1 1/12'],
 ])('%i ticks are written as %s', (ticks, expected) => {
   expect(formatMatras(ticks)).toBe(expected);
 });

@@ -1,9 +1,11 @@
 import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
+import { TICKS_PER_MATRA } from '../../src/music/model';
 import {
   readCompositionFile,
   writeCompositionFile,
 } from '../../src/services/storage/compositionFile';
+import { FORMAT_VERSION } from '../../src/services/storage/compositionFormat';
 import { repeatItem } from '../../src/utils/arrays';
 import { anyComposition } from '../support/arbitraries';
 import {
@@ -15,26 +17,26 @@ import {
 import { createTextFile } from '../support/fakeServices';
 import { GAT_ENDING, PALTA } from '../support/pieces';
 
-const FILE_TEXT = writeCompositionFile(GAT_ENDING, 1);
+const FILE_TEXT = writeCompositionFile(GAT_ENDING, FORMAT_VERSION);
 const FILE_JSON = JSON.parse(FILE_TEXT);
 
-const importText = (text) => readCompositionFile(createTextFile(text), 1);
+const importText = (text) => readCompositionFile(createTextFile(text), FORMAT_VERSION);
 const changeFields = (changes) => JSON.stringify({ ...FILE_JSON, ...changes });
 
 test('any composition imports equal to what was exported', async () => {
   await fc.assert(
     fc.asyncProperty(anyComposition, async (composition) => {
-      expect(unwrapResult(await importText(writeCompositionFile(composition, 1)))).toEqual(
-        composition,
-      );
+      expect(
+        unwrapResult(await importText(writeCompositionFile(composition, FORMAT_VERSION))),
+      ).toEqual(composition);
     }),
   );
 });
 
 test('a palta keeps its spec', async () => {
-  expect(unwrapResult(await importText(writeCompositionFile(PALTA, 1))).paltaSpec).toEqual(
-    PALTA.paltaSpec,
-  );
+  expect(
+    unwrapResult(await importText(writeCompositionFile(PALTA, FORMAT_VERSION))).paltaSpec,
+  ).toEqual(PALTA.paltaSpec);
 });
 
 test('the largest legal piece fits one storage row and imports again', async () => {
@@ -49,11 +51,11 @@ test('the largest legal piece fits one storage row and imports again', async () 
     notes: '\u0001'.repeat(2000),
     title: 'ध'.repeat(80),
   });
-  const text = writeCompositionFile(largest, 1);
+  const text = writeCompositionFile(largest, FORMAT_VERSION);
   expect(Buffer.byteLength(text)).toBeLessThan(900_000);
-  expect(JSON.parse(writeCompositionFile(unwrapResult(await importText(text)), 1))).toEqual(
-    JSON.parse(text),
-  );
+  expect(
+    JSON.parse(writeCompositionFile(unwrapResult(await importText(text)), FORMAT_VERSION)),
+  ).toEqual(JSON.parse(text));
 });
 
 test.each([
@@ -65,7 +67,7 @@ test.each([
 });
 
 test.each([
-  ['Made with a newer version', '{"version":2,"movements":[]}'],
+  ['Made with a newer version', '{"version":3,"movements":[]}'],
   ['Unknown raag “jog”', changeFields({ raagId: 'jog' })],
   [
     'Unknown taal “matta”',
@@ -73,7 +75,7 @@ test.each([
   ],
   ['“title” is missing', changeFields({ title: undefined })],
   ['“tempoBpm” is not valid', changeFields({ tempoBpm: 900 })],
-  ['Section 1, matra 1 has 5 units', FILE_TEXT.replace('.n S', 'S R G m P')],
+  ['Section 1, matra 1 has 9 units', FILE_TEXT.replace('.n S', 'S R G m P D N S R')],
   ['A surmalika uses swaras only', changeFields({ type: 'surmalika' }).replace('.n S', 'dha')],
   ['cut short', FILE_TEXT.slice(0, 100)],
   ['no format version', '[]'],
@@ -112,8 +114,10 @@ test('a version 1 file opens whole', async () => {
   expect(composition).toMatchObject({
     title: 'Gat ending',
     notes: 'Sing it slowly first.',
-    landingRule: 'lastStroke',
-    savedReading: { phraseTicks: 192 },
+    sections: [
+      { readings: [{ landingRule: 'lastStroke', shape: { phraseTicks: 2 * TICKS_PER_MATRA } }] },
+      {},
+    ],
   });
   expect([formatLayer(composition, 0), formatLayer(composition, 1)]).toEqual([
     '.nS g - .nS g , .nS g',

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Composition } from '../../src/music/model';
-import { encodeComposition } from '../../src/services/storage/compositionFormat';
+import { encodeComposition, FORMAT_VERSION } from '../../src/services/storage/compositionFormat';
 
 interface Point {
   x: number;
@@ -18,7 +18,7 @@ export function buildStorageRows(
     return [
       `comp:${id}`,
       JSON.stringify({
-        version: 1,
+        version: FORMAT_VERSION,
         id,
         createdAt: updatedAt,
         updatedAt,
@@ -26,7 +26,10 @@ export function buildStorageRows(
       }),
     ];
   });
-  return { ...Object.fromEntries(records), settings: JSON.stringify({ version: 1, ...settings }) };
+  return {
+    ...Object.fromEntries(records),
+    settings: JSON.stringify({ version: FORMAT_VERSION, ...settings }),
+  };
 }
 
 /** Drives the preview build as a user would. */

@@ -37,6 +37,8 @@ function buildSectionArbitrary(layerCount: number) {
       name: fc.constantFrom('', 'Sthayi', 'अंतरा', 'Part (b): fast'),
       taalId: fc.constant(taal.id),
       avartans: fc.constant(avartans),
+      aim: fc.constant(null),
+      readings: fc.constant([]),
       layers: arrayOfLength(arrayOfLength(anyCell, avartans * taal.matras), layerCount),
     }),
   );

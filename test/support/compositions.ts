@@ -1,9 +1,12 @@
-import { layOutSection } from '../../src/music/edits';
+import { layOutSection, saveReading } from '../../src/music/edits';
 import {
+  convertToTickRange,
   createComposition,
+  findWrittenRange,
   getLayerCells,
   type Cell,
   type Composition,
+  type SavedReading,
 } from '../../src/music/model';
 import { formatToken, parseBolCells, parseSwaraCells } from '../../src/music/units';
 import type { Result } from '../../src/utils/result';
@@ -51,17 +54,44 @@ export function buildSections(layerTexts: string | string[], taalId = 'teentaal'
   return layOutSection({ name, taalId, layers });
 }
 
-/** Builds a composition from one text per layer, starting on `firstMatra`. */
+/** Builds a composition from one text per layer, from `firstMatra`. A reading covers all notes. */
 export function buildComposition(
   layerTexts: string | string[],
-  { firstMatra = 1, ...overrides }: Partial<Composition> & { firstMatra?: number } = {},
+  {
+    firstMatra = 1,
+    landingRule = null,
+    shape = null,
+    ...overrides
+  }: Partial<Composition & SavedReading> & { firstMatra?: number } = {},
 ): Composition {
   const composition = createComposition({ ...DEFAULT_SETUP, ...overrides });
   const texts = [layerTexts].flat().map((text) => '~ '.repeat(firstMatra - 1) + text);
-  return { ...composition, sections: buildSections(texts, composition.taalId), ...overrides };
+  const built = {
+    ...composition,
+    sections: buildSections(texts, composition.taalId),
+    ...overrides,
+  };
+  if (!landingRule && !shape) return built;
+  return saveReading(built, {
+    ...convertToTickRange(findWrittenRange(built.sections)),
+    layerIndex: 0,
+    shape,
+    landingRule,
+  });
 }
 
 /** Three copies of `phrase` separated by `gap`. */
 export function repeatPhrase(phrase: string, gap = ''): string {
   return [phrase, gap, phrase, gap, phrase].filter(Boolean).join(' ');
+}
+
+/** Builds a composition with one part for each entry of name and text. */
+export function buildParts(
+  textsByName: Record<string, string | string[]>,
+  overrides: Partial<Composition> = {},
+): Composition {
+  const sections = Object.entries(textsByName).flatMap(([name, text]) =>
+    buildSections(text, overrides.taalId, name),
+  );
+  return buildComposition('', { ...overrides, sections });
 }

@@ -1,44 +1,32 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
-import { useEditCommit } from '../../hooks/useEditCommit';
+import { useEditor, useEditorState } from '../../contexts/EditorContext';
 import { getTaal } from '../../music/catalog';
-import { getStartIndex, getStartMatra, moveStart } from '../../music/edits';
+import { getStartMatra } from '../../music/edits';
+import { findLongestTaalLength, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../music/model';
 import {
-  findLongestTaalLength,
-  MAX_NOTES_LENGTH,
-  MAX_TITLE_LENGTH,
-  type Composition,
-} from '../../music/model';
+  changeDetails,
+  changeLandingMatra,
+  changeStartMatra,
+  type Details,
+} from '../../services/editor/commands/details';
 import { MatraStepper } from '../fields/MatraStepper';
 import { SoundFields } from '../fields/SoundFields';
 import { usePicker } from '../fields/usePicker';
 import { Field } from '../ui/Field';
-import { Sheet } from '../ui/Sheet';
+import { Sheet, type SheetProps } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
-import type { EditorSheetProps } from './types';
 
-export function DetailsSheet({ editor, onClose }: EditorSheetProps) {
-  const composition = useStore(editor.store, (state) => state.composition);
-  const commitEdit = useEditCommit(editor);
+export function DetailsSheet({ onClose }: SheetProps) {
+  const editor = useEditor();
+  const composition = useEditorState((state) => state.composition);
   const [initialTitle] = useState(composition.title);
   const [titleText, setTitleText] = useState(composition.title);
 
-  function updateDetails(changes: Partial<Composition>): void {
-    editor.applyEdit(
-      { ...editor.getComposition(), ...changes },
-      { mergeKey: Object.keys(changes).join() },
-    );
-  }
+  const updateDetails = (changes: Partial<Details>) => editor.dispatch(changeDetails(changes));
 
   function changeTitle(text: string): void {
     setTitleText(text);
     updateDetails({ title: text.trim() || initialTitle });
-  }
-
-  function changeStart(startMatra: number): void {
-    const onApplied = () =>
-      editor.moveCursor({ layerIndex: 0, matraIndex: getStartIndex(editor.getComposition()) });
-    commitEdit(moveStart(composition, startMatra), { onApplied });
   }
 
   const picker = usePicker(composition, updateDetails);
@@ -72,13 +60,13 @@ export function DetailsSheet({ editor, onClose }: EditorSheetProps) {
               label="Starts on"
               value={getStartMatra(composition)}
               maximum={getTaal(composition.taalId).matras}
-              onChange={changeStart}
+              onChange={(matra) => editor.dispatch(changeStartMatra(matra))}
             />
             <MatraStepper
               label="Lands on"
               value={composition.landingMatra}
               maximum={findLongestTaalLength(composition.sections)}
-              onChange={(landingMatra) => updateDetails({ landingMatra })}
+              onChange={(matra) => editor.dispatch(changeLandingMatra(matra))}
             />
           </>
         )}

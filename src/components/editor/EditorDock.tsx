@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { useEditor, useEditorState } from '../../contexts/EditorContext';
 import type { EditorPlayback } from '../../hooks/useEditorPlayback';
-import type { Editor } from '../../services/editor/editorStore';
 import { Dock } from '../ui/Dock';
 import { CellEditor } from './keypad/CellEditor';
 import type { KeypadSheetName } from './keypad/Keypad';
+import { PastePanel } from './PastePanel';
 import { SelectionPanel } from './SelectionPanel';
 import { TransportPanel } from './TransportPanel';
 
 interface EditorDockProps {
-  readonly editor: Editor;
   readonly playback: EditorPlayback;
   readonly onOpenSheet: (name: KeypadSheetName) => void;
   /** The dock to show when the keypad is hidden. */
@@ -17,9 +16,12 @@ interface EditorDockProps {
 }
 
 /** The panel below the grid: playback options, selection actions or the cell editor. */
-export function EditorDock({ editor, playback, onOpenSheet, children }: EditorDockProps) {
-  const selection = useStore(editor.store, (state) => state.selection);
-  const isKeypadOpen = useStore(editor.store, (state) => state.isKeypadOpen);
+export function EditorDock({ playback, onOpenSheet, children }: EditorDockProps) {
+  const editor = useEditor();
+  const selection = useEditorState((state) => state.selection);
+  const isKeypadOpen = useEditorState((state) => state.isKeypadOpen);
+
+  const isPastePanelOpen = useEditorState((state) => state.isPastePanelOpen);
 
   if (playback.isPlaying) {
     return (
@@ -31,18 +33,23 @@ export function EditorDock({ editor, playback, onOpenSheet, children }: EditorDo
   if (selection) {
     return (
       <Dock>
-        <SelectionPanel
-          editor={editor}
-          selection={selection}
-          onPlayFromCursor={playback.playFromCursor}
-        />
+        <SelectionPanel selection={selection} onPlayFromCursor={playback.playFromCursor} />
+      </Dock>
+    );
+  }
+  if (isPastePanelOpen) {
+    return (
+      <Dock>
+        <PastePanel />
       </Dock>
     );
   }
   if (!isKeypadOpen) return children;
   return (
-    <Dock collapse={{ label: 'Hide keypad', onPress: () => editor.setKeypadOpen(false) }}>
-      <CellEditor editor={editor} onOpenSheet={onOpenSheet} showsPosition />
+    <Dock
+      collapse={{ label: 'Hide keypad', onPress: () => editor.updateView({ isKeypadOpen: false }) }}
+    >
+      <CellEditor onOpenSheet={onOpenSheet} showsPosition />
     </Dock>
   );
 }

@@ -1,22 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { spacing } from '../../constants/theme';
+import { useEditor, useEditorState } from '../../contexts/EditorContext';
 import type { EditorPlayback } from '../../hooks/useEditorPlayback';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import type { Editor } from '../../services/editor/editorStore';
 import { IconButton } from '../ui/IconButton';
 
 interface EditorToolbarProps {
-  readonly editor: Editor;
   readonly playback: EditorPlayback;
   /** The screen's own tools, between redo and play. */
   readonly children: ReactNode;
 }
 
-export function EditorToolbar({ editor, playback, children }: EditorToolbarProps) {
-  const canUndo = useStore(editor.store, (state) => state.undoStack.length > 0);
-  const canRedo = useStore(editor.store, (state) => state.redoStack.length > 0);
+export function EditorToolbar({ playback, children }: EditorToolbarProps) {
+  const editor = useEditor();
+  const canUndo = useEditorState((state) => state.undoStack.length > 0);
+  const canRedo = useEditorState((state) => state.redoStack.length > 0);
   const isNarrow = useIsNarrow();
   return (
     <View style={[styles.toolbar, isNarrow && styles.narrow]}>

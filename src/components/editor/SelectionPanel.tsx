@@ -1,21 +1,20 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { layout } from '../../constants/layout';
+import { useEditor, useEditorState } from '../../contexts/EditorContext';
 import { useOverlays } from '../../contexts/OverlayContext';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useEditCommit } from '../../hooks/useEditCommit';
+import type { Speed } from '../../music/edits';
+import { countMatras, locateMatra, type MatraRange } from '../../music/model';
 import {
-  changeSpeed,
-  clearMatras,
-  deleteMatras,
-  insertMatras,
-  shiftOctave,
-  spliceCells,
-  writeCells,
-  type Speed,
-} from '../../music/edits';
-import { countMatras, getRangeCells, locateMatra, type MatraRange } from '../../music/model';
-import type { Editor } from '../../services/editor/editorStore';
+  clearRange,
+  copyRange,
+  deleteRange,
+  insertBlanks,
+  pasteClipping,
+  setRangeSpeed,
+  shiftRangeOctave,
+} from '../../services/editor/commands/selection';
 import { formatCount } from '../../utils/numbers';
 import { capitalizeWord } from '../../utils/strings';
 import { AppText } from '../ui/AppText';
@@ -27,16 +26,15 @@ import { ActionKey, KeyRow, KeyRows } from './keypad/Key';
 const SPEEDS: readonly Speed[] = ['half', 'dugun', 'tigun', 'chaugun'];
 
 interface SelectionPanelProps {
-  readonly editor: Editor;
   readonly selection: MatraRange;
   readonly onPlayFromCursor: () => void;
 }
 
-export function SelectionPanel({ editor, selection, onPlayFromCursor }: SelectionPanelProps) {
+export function SelectionPanel({ selection, onPlayFromCursor }: SelectionPanelProps) {
+  const editor = useEditor();
   const { clipboard } = useRuntime();
   const { showToast } = useOverlays();
-  const commitEdit = useEditCommit(editor);
-  const composition = useStore(editor.store, (state) => state.composition);
+  const composition = useEditorState((state) => state.composition);
   const copiedCells = useStore(clipboard, (state) => state.cells);
   const { startIndex, endIndex } = selection;
   const sizeText = formatCount(endIndex - startIndex, 'matra');
@@ -45,28 +43,13 @@ export function SelectionPanel({ editor, selection, onPlayFromCursor }: Selectio
     editor.selectRange({ ...selection, endIndex: startIndex + matraCount });
 
   function copySelection(): void {
-    clipboard.setState({ cells: getRangeCells(composition.sections, selection) });
+    clipboard.setState(copyRange(composition, selection));
     showToast(`Copied ${sizeText}`);
   }
 
   function cutSelection(): void {
     copySelection();
-    commitEdit(clearMatras(composition, selection));
-  }
-
-  function pasteCells(): void {
-    const start = { layerIndex: selection.layerIndex, matraIndex: startIndex };
-    commitEdit(writeCells(composition, start, copiedCells), {
-      onApplied: () => resizeSelection(copiedCells.length),
-    });
-  }
-
-  function applySpeed(speed: Speed): void {
-    const cells = changeSpeed(getRangeCells(composition.sections, selection), speed);
-    if (!cells.ok) return commitEdit(cells);
-    commitEdit(spliceCells(composition, selection, cells.value), {
-      onApplied: () => resizeSelection(cells.value.length),
-    });
+    editor.dispatch(clearRange(selection));
   }
 
   return (
@@ -96,36 +79,33 @@ export function SelectionPanel({ editor, selection, onPlayFromCursor }: Selectio
         <KeyRow>
           <ActionKey label="Copy" onPress={copySelection} />
           <ActionKey label="Cut" onPress={cutSelection} />
-          <ActionKey label="Paste" disabled={copiedCells.length === 0} onPress={pasteCells} />
           <ActionKey
-            label="Clear"
-            onPress={() => commitEdit(clearMatras(composition, selection))}
+            label="Paste"
+            disabled={copiedCells.length === 0}
+            onPress={() => editor.dispatch(pasteClipping(clipboard.getState()))}
           />
+          <ActionKey label="Clear" onPress={() => editor.dispatch(clearRange(selection))} />
         </KeyRow>
         <KeyRow>
           <ActionKey
             label="Insert"
             aria-label="Insert matras"
-            onPress={() => commitEdit(insertMatras(composition, selection))}
+            onPress={() => editor.dispatch(insertBlanks(selection))}
           />
           <ActionKey
             label="Delete"
             aria-label="Delete matras"
-            onPress={() =>
-              commitEdit(deleteMatras(composition, selection), {
-                onApplied: () => editor.selectRange(null),
-              })
-            }
+            onPress={() => editor.dispatch(deleteRange(selection))}
           />
           <ActionKey
             label="Octave −"
             aria-label="Octave down"
-            onPress={() => commitEdit(shiftOctave(composition, selection, -1))}
+            onPress={() => editor.dispatch(shiftRangeOctave(selection, -1))}
           />
           <ActionKey
             label="Octave +"
             aria-label="Octave up"
-            onPress={() => commitEdit(shiftOctave(composition, selection, 1))}
+            onPress={() => editor.dispatch(shiftRangeOctave(selection, 1))}
           />
         </KeyRow>
         <KeyRow>
@@ -133,7 +113,7 @@ export function SelectionPanel({ editor, selection, onPlayFromCursor }: Selectio
             <ActionKey
               key={speed}
               label={speed === 'half' ? 'Half speed' : capitalizeWord(speed)}
-              onPress={() => applySpeed(speed)}
+              onPress={() => editor.dispatch(setRangeSpeed(selection, speed))}
             />
           ))}
         </KeyRow>

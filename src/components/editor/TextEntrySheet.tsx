@@ -1,21 +1,19 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import { useEditor } from '../../contexts/EditorContext';
 import { useOverlays } from '../../contexts/OverlayContext';
-import { useEditCommit } from '../../hooks/useEditCommit';
 import { useSetting } from '../../hooks/useSetting';
 import { getRaag } from '../../music/catalog';
-import { countOverwrittenCells } from '../../music/edits';
 import { countLayers } from '../../music/model';
 import {
   detectNotationKind,
   insertNotation,
   NOTATION_KINDS,
   readNotation,
-  type Insertion,
   type NotationKind,
 } from '../../music/text';
+import { insertText } from '../../services/editor/commands/text';
 import { formatCount } from '../../utils/numbers';
-import { createSuccess } from '../../utils/result';
 import { capitalizeWord } from '../../utils/strings';
 import { NotationPreview } from '../notation/NotationPreview';
 import { AppText } from '../ui/AppText';
@@ -23,18 +21,17 @@ import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { Sheet } from '../ui/Sheet';
+import { Sheet, type SheetProps } from '../ui/Sheet';
 import { TextField, VERBATIM_INPUT_PROPS } from '../ui/TextField';
-import type { EditorSheetProps } from './types';
 
 const EXAMPLES = { swara: '(.nS gm P -)x3', bol: 'DhaGe TiRaKiTa Dha -' };
 const MAX_PREVIEW_CELL_COUNT = 96;
 const MAX_LISTED_BOL_COUNT = 12;
 
-export function TextEntrySheet({ editor, onClose }: EditorSheetProps) {
+export function TextEntrySheet({ onClose }: SheetProps) {
+  const editor = useEditor();
   const { composition, cursor, keypadKind } = useStore(editor.store);
   const { showDialog } = useOverlays();
-  const commitEdit = useEditCommit(editor);
   const [customBols] = useSetting('customBols');
   const [text, setText] = useState('');
   const [chosenKind, setChosenKind] = useState<NotationKind | null>(
@@ -42,33 +39,18 @@ export function TextEntrySheet({ editor, onClose }: EditorSheetProps) {
   );
   const hasText = text.trim() !== '';
 
-  const { kind, insertion, newBols } = useMemo(() => {
+  const { kind, parsed, insertion, newBols } = useMemo(() => {
     const context = { raag: getRaag(composition.raagId), customBols };
     const readAs = chosenKind ?? (hasText ? detectNotationKind(text, context) : keypadKind);
     const notation = readNotation(text, readAs, context);
-    if (!notation.ok) return { kind: readAs, insertion: notation, newBols: [] };
+    if (!notation.ok) return { kind: readAs, parsed: notation, insertion: notation, newBols: [] };
     return {
       kind: readAs,
+      parsed: notation,
       insertion: insertNotation(composition, cursor, notation.value),
       newBols: notation.value.newBols,
     };
   }, [chosenKind, composition, cursor, customBols, hasText, keypadKind, text]);
-
-  function applyInsertion({ composition: inserted, range }: Insertion): void {
-    const overwrittenCount = countOverwrittenCells(composition, inserted);
-    commitEdit(createSuccess(inserted), {
-      confirmation: overwrittenCount > 0 && {
-        title: 'Replace notes?',
-        message: `The text covers ${formatCount(overwrittenCount, 'written matra')}.`,
-        label: 'Replace',
-      },
-      onApplied: () => {
-        editor.moveCursor({ layerIndex: range.layerIndex, matraIndex: range.endIndex });
-        editor.setKeypadKind(composition.type === 'tihai' ? kind : 'swara');
-        onClose();
-      },
-    });
-  }
 
   function requestClose(): void {
     if (!hasText) return onClose();
@@ -91,7 +73,7 @@ export function TextEntrySheet({ editor, onClose }: EditorSheetProps) {
           testID="text-insert"
           isProminent
           disabled={!insertion.ok}
-          onPress={() => insertion.ok && applyInsertion(insertion.value)}
+          onPress={() => parsed.ok && editor.dispatch(insertText(parsed.value, kind), onClose)}
         />
       }
     >

@@ -1,13 +1,12 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import type { TickRange } from '../../music/model';
+import type { GridRange } from '../../music/model';
 import { findRangeBox, type PlacedRow } from '../../music/notation';
 import { convertBoxToStyle } from './Glyph';
 
 interface RangeBoxesProps {
   readonly rows: readonly PlacedRow[];
   readonly layerIndex: number;
-  /** In grid ticks. */
-  readonly range: TickRange;
+  readonly range: GridRange;
   readonly style: StyleProp<ViewStyle>;
 }
 

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { TOUCH_TARGET } from '../../constants/theme';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing, TOUCH_TARGET } from '../../constants/theme';
 import { useSetting } from '../../hooks/useSetting';
 import type { MatraInterval, Section } from '../../music/model';
 import { layOutNotation, MIN_NOTATION_FONT_SIZE, type NotationLayout } from '../../music/notation';
@@ -35,4 +36,10 @@ export function useNotationLayout(
     [width, script, scale, headingHeight, startIndex, endIndex],
   );
   return useMemo(() => layOutNotation(sections, options), [sections, options]);
+}
+
+/** The width of notation that spans the screen, known before the first layout event. */
+export function useFullNotationWidth(): number {
+  const insets = useSafeAreaInsets();
+  return useWindowDimensions().width - insets.left - insets.right - 2 * spacing.notation;
 }

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/layout';
 import { colors, radii, spacing } from '../../constants/theme';
-import type { DialogRequest } from '../../contexts/OverlayContext';
+import type { DialogRequest } from '../../services/dialog';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';

@@ -4,7 +4,8 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../constants/layout';
 import { colors, radii, spacing, TRANSITION_MS } from '../../constants/theme';
-import { OverlayContext, type DialogRequest } from '../../contexts/OverlayContext';
+import { OverlayContext } from '../../contexts/OverlayContext';
+import type { DialogRequest } from '../../services/dialog';
 import { AppText } from './AppText';
 import { Dialog } from './Dialog';
 

@@ -1,18 +1,18 @@
 // Fits cells into whole avartans.
 import { repeatItem } from '../../utils/arrays';
 import { getTaal } from '../catalog';
-import { MAX_AVARTAN_COUNT, type Section } from '../model';
+import { MAX_AVARTAN_COUNT, TICKS_PER_MATRA, type Section } from '../model';
 
 /** A section whose layers may have any length. */
-type SectionContent = Omit<Section, 'avartans'>;
+type SectionContent = Pick<Section, 'name' | 'taalId' | 'layers'> & Partial<Section>;
 
-/** Pads with blanks or truncates. Callers confirm before truncating written cells. */
+/** Pads with blanks or truncates.  */
 export function resizeSection(section: SectionContent, avartans: number): Section {
   const matraCount = avartans * getTaal(section.taalId).matras;
   const layers = section.layers.map((layer) =>
     layer.slice(0, matraCount).concat(repeatItem(null, Math.max(0, matraCount - layer.length))),
   );
-  return { ...section, avartans, layers };
+  return { aim: null, readings: [], ...section, avartans, layers };
 }
 
 export function countContentMatras({ layers }: Pick<Section, 'layers'>): number {
@@ -33,17 +33,21 @@ export function layOutSection(
   return sections;
 }
 
-/** Avartans [startIndex, endIndex) as a section. Only a slice from the start keeps the name. */
+/** Avartans [startIndex, endIndex) as a section. Only the first slice keeps the name and aim. */
 export function sliceSection(
   section: SectionContent,
   startIndex: number,
   endIndex: number,
 ): Section {
-  const layers = section.layers.map((layer) =>
-    layer.slice(startIndex * getTaal(section.taalId).matras),
-  );
-  return resizeSection(
-    { ...section, name: startIndex === 0 ? section.name : '', layers },
-    endIndex - startIndex,
-  );
+  const { matras } = getTaal(section.taalId);
+  const cycleTicks = matras * TICKS_PER_MATRA;
+  const layers = section.layers.map((layer) => layer.slice(startIndex * matras));
+  const readings = (section.readings ?? [])
+    .filter(
+      ({ offsetTicks }) =>
+        offsetTicks >= startIndex * cycleTicks && offsetTicks < endIndex * cycleTicks,
+    )
+    .map((reading) => ({ ...reading, offsetTicks: reading.offsetTicks - startIndex * cycleTicks }));
+  const heading = startIndex === 0 ? {} : { name: '', aim: null };
+  return resizeSection({ ...section, ...heading, readings, layers }, endIndex - startIndex);
 }

@@ -1,28 +1,50 @@
 import { getItemAt } from '../../utils/arrays';
 import { createFailure, createSuccess, type Result } from '../../utils/result';
-import { getTaal } from '../catalog';
-import { countMatras, MAX_MATRA_COUNT, replaceSections, type Composition } from '../model';
+import {
+  countMatras,
+  countSectionMatras,
+  listParts,
+  MAX_MATRA_COUNT,
+  replaceSections,
+  type Composition,
+  type Part,
+  type Section,
+} from '../model';
 import { layOutSection } from './avartans';
 
 export const TOO_LONG_REASON = `A composition holds up to ${MAX_MATRA_COUNT} matras.`;
 
-/** Appends whole avartans until the grid has `matraCount` matras. Overflow starts a new section. */
-export function growComposition(composition: Composition, matraCount: number): Result<Composition> {
-  const currentCount = countMatras(composition.sections);
-  if (matraCount <= currentCount) return createSuccess(composition);
+/** Appends whole avartans until `sections` have `matraCount` matras. Overflow starts a new section. */
+export function growSections(sections: readonly Section[], matraCount: number): readonly Section[] {
+  const missingCount = matraCount - countMatras(sections);
+  if (missingCount <= 0) return sections;
+  const lastSection = getItemAt(sections, -1);
+  return [
+    ...sections.slice(0, -1),
+    ...layOutSection(lastSection, countSectionMatras(lastSection) + missingCount),
+  ];
+}
 
-  const lastSection = getItemAt(composition.sections, -1);
-  const taal = getTaal(lastSection.taalId);
-  const addedAvartans = Math.ceil((matraCount - currentCount) / taal.matras);
-  if (currentCount + addedAvartans * taal.matras > MAX_MATRA_COUNT) {
-    return createFailure(TOO_LONG_REASON);
-  }
-
-  const grown = layOutSection(lastSection, (lastSection.avartans + addedAvartans) * taal.matras);
-  const sections = [...composition.sections.slice(0, -1), ...grown];
+/** Replaces the sections of `part`. Every other section keeps its identity. */
+export function replacePart(
+  composition: Composition,
+  part: Part,
+  partSections: readonly Section[],
+): Result<Composition> {
+  const sections = [
+    ...composition.sections.slice(0, part.sectionIndex),
+    ...partSections,
+    ...composition.sections.slice(part.sectionIndex + part.sections.length),
+  ];
+  if (countMatras(sections) > MAX_MATRA_COUNT) return createFailure(TOO_LONG_REASON);
   return createSuccess(replaceSections(composition, sections));
 }
 
 export function appendAvartan(composition: Composition): Result<Composition> {
-  return growComposition(composition, countMatras(composition.sections) + 1);
+  const part = getItemAt(listParts(composition.sections), -1);
+  return replacePart(
+    composition,
+    part,
+    growSections(part.sections, countMatras(part.sections) + 1),
+  );
 }

@@ -1,28 +1,18 @@
 export { countContentMatras, layOutSection } from './avartans';
-export { changeCellDivision, deleteCellUnit } from './cell';
+export { changeCellDivision, deleteCellUnit, resampleUnits } from './cell';
 export { appendAvartan, TOO_LONG_REASON } from './grow';
 export { addLayer, padLayers, removeLayer } from './layers';
-export { countOverwrittenCells } from './overwrites';
+export { addPartAfter, duplicateSection, setPartAim, swapParts } from './parts';
+export { changeSpeed, insertMatras, shiftOctave, transformRange, type Speed } from './range';
+export { removeReadings, saveReading } from './readings';
 export {
-  changeSpeed,
-  clearMatras,
-  deleteMatras,
-  insertMatras,
-  shiftOctave,
-  spliceCells,
-  type Speed,
-} from './range';
-export {
-  appendSection,
   changeSectionTaal,
-  duplicateSection,
   isolateAvartan,
-  listWrittenOffsets,
   removeSection,
-  renameSection,
   setAvartanCount,
   spliceSections,
   swapSections,
+  updateSectionHeading,
 } from './sections';
 export { getStartIndex, getStartMatra, moveStart } from './start';
-export { clearTickRange, findBolViolation, replaceUnit, writeCells, writeSpans } from './write';
+export { clearTickRange, findBolViolation, restyleCells, writeCells, writeSpans } from './write';

@@ -37,10 +37,13 @@ export function removeLayer(composition: Composition, layerIndex: number): Resul
   const sections = composition.sections.map((section) => ({
     ...section,
     layers: section.layers.filter((_, index) => index !== layerIndex),
+    readings: section.readings
+      .filter((reading) => reading.layerIndex !== layerIndex)
+      .map((reading) =>
+        reading.layerIndex > layerIndex
+          ? { ...reading, layerIndex: reading.layerIndex - 1 }
+          : reading,
+      ),
   }));
-  const saved =
-    composition.savedReading?.layerIndex === layerIndex ? null : composition.savedReading;
-  const savedReading =
-    saved && saved.layerIndex > layerIndex ? { ...saved, layerIndex: saved.layerIndex - 1 } : saved;
-  return createSuccess({ ...replaceSections(composition, sections), savedReading });
+  return createSuccess(replaceSections(composition, sections));
 }

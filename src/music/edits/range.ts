@@ -3,59 +3,65 @@ import { repeatItem } from '../../utils/arrays';
 import { createFailure, createSuccess, type Result } from '../../utils/result';
 import {
   convertCellsToSpans,
-  getLayerCells,
+  countMatras,
+  getPart,
   getRangeCells,
   NO_DIVISION_REASON,
   packSpans,
-  TICKS_PER_MATRA,
+  splitRangeByPart,
   type Cell,
   type Composition,
   type MatraRange,
 } from '../model';
-import { describeSwara, findSwaraAtPitch, getPitch, SWARAS, type Unit } from '../units';
-import { writeCells } from './write';
+import { describeSwara, SWARAS, transposeSwara, type Unit } from '../units';
+import { restyleCells, spliceCells } from './write';
 
 const SPEED_FACTORS = { half: 0.5, dugun: 2, tigun: 3, chaugun: 4 } as const;
 export type Speed = keyof typeof SPEED_FACTORS;
 
-/** Replaces `range` with `cells` and moves the rest of the layer to follow them. */
-export function spliceCells(
+interface RangeEdit {
+  readonly composition: Composition;
+  /** Where the rewritten cells are. */
+  readonly range: MatraRange;
+}
+
+/** Replaces the cells of `range` with `transform` of them, separately in each part that it touches. */
+export function transformRange(
   composition: Composition,
   range: MatraRange,
-  cells: readonly Cell[],
-): Result<Composition> {
-  const { layerIndex, startIndex, endIndex } = range;
-  const shiftCount = cells.length - (endIndex - startIndex);
-  const following = getLayerCells(composition.sections, layerIndex).slice(endIndex);
-  const vacated = repeatItem(null, Math.max(0, -shiftCount));
-  const written = writeCells(composition, { layerIndex, matraIndex: startIndex }, [
-    ...cells,
-    ...following,
-    ...vacated,
-  ]);
-
-  const saved = composition.savedReading;
-  const isReadingMoved =
-    saved?.layerIndex === layerIndex && saved.startTick >= endIndex * TICKS_PER_MATRA;
-  if (!written.ok || !isReadingMoved) return written;
-  return createSuccess({
-    ...written.value,
-    savedReading: { ...saved, startTick: saved.startTick + shiftCount * TICKS_PER_MATRA },
-  });
+  transform: (cells: readonly Cell[]) => Result<readonly Cell[]>,
+): Result<RangeEdit> {
+  let edit = { composition, range };
+  for (const share of splitRangeByPart(composition.sections, range)) {
+    const cells = transform(getRangeCells(composition.sections, share));
+    if (!cells.ok) return cells;
+    // Earlier parts may have grown.
+    const addedCount = countMatras(edit.composition.sections) - countMatras(composition.sections);
+    const startIndex = share.startIndex + addedCount;
+    const spliced = spliceCells(
+      edit.composition,
+      { ...share, startIndex, endIndex: share.endIndex + addedCount },
+      cells.value,
+    );
+    if (!spliced.ok) return spliced;
+    const partEndIndex = getPart(spliced.value.sections, share.partIndex).endIndex;
+    const endIndex = Math.min(startIndex + cells.value.length, partEndIndex);
+    edit = { composition: spliced.value, range: { ...range, endIndex } };
+  }
+  return createSuccess(edit);
 }
 
-export function clearMatras(composition: Composition, range: MatraRange): Result<Composition> {
-  return spliceCells(composition, range, repeatItem(null, range.endIndex - range.startIndex));
-}
-
-export function deleteMatras(composition: Composition, range: MatraRange): Result<Composition> {
-  return spliceCells(composition, range, []);
-}
-
-/** Inserts as many blank matras as `range` has, before it. */
+/** Inserts as many blank matras as `range` has, before it, in each part that it touches. */
 export function insertMatras(composition: Composition, range: MatraRange): Result<Composition> {
-  const blanks = repeatItem(null, range.endIndex - range.startIndex);
-  return spliceCells(composition, { ...range, endIndex: range.startIndex }, blanks);
+  let updated = composition;
+  // Later parts go first, so a part that grows does not move a share that is still to be edited.
+  for (const share of splitRangeByPart(composition.sections, range).reverse()) {
+    const blanks = repeatItem(null, share.endIndex - share.startIndex);
+    const spliced = spliceCells(updated, { ...share, endIndex: share.startIndex }, blanks);
+    if (!spliced.ok) return spliced;
+    updated = spliced.value;
+  }
+  return createSuccess(updated);
 }
 
 export function shiftOctave(
@@ -64,19 +70,28 @@ export function shiftOctave(
   direction: 1 | -1,
 ): Result<Composition> {
   const shiftUnit = (unit: Unit) =>
-    unit.kind === 'swara' ? findSwaraAtPitch(getPitch(unit) + direction * SWARAS.length) : unit;
-  const cells = getRangeCells(composition.sections, range);
-  const blocked = cells.flat().find((unit) => unit && !shiftUnit(unit));
-  if (blocked?.kind === 'swara') {
+    unit.kind === 'swara'
+      ? transposeSwara(unit, (pitch) => pitch + direction * SWARAS.length)
+      : unit;
+  const blocked = getRangeCells(composition.sections, range)
+    .flat()
+    .flatMap((unit) => (unit?.kind === 'swara' ? [...(unit.kan ?? []), unit] : []))
+    .find((swara) => !shiftUnit(swara));
+  if (blocked) {
     return createFailure(
       `The selection has ${describeSwara(blocked)}, which cannot go ${direction > 0 ? 'higher' : 'lower'}.`,
     );
   }
-  return spliceCells(
-    composition,
-    range,
-    cells.map((cell) => cell && cell.map((unit) => shiftUnit(unit) ?? unit)),
-  );
+  let shifted = composition;
+  for (const share of splitRangeByPart(composition.sections, range)) {
+    const cells = getRangeCells(composition.sections, share).map(
+      (cell) => cell && cell.map((unit) => shiftUnit(unit) ?? unit),
+    );
+    const written = restyleCells(shifted, { ...share, matraIndex: share.startIndex }, cells);
+    if (!written.ok) return written;
+    shifted = written.value;
+  }
+  return createSuccess(shifted);
 }
 
 /** Rewrites `cells` at another speed. A last matra that is not filled holds its final unit. */

@@ -1,13 +1,12 @@
-import { getItemAt } from '../../utils/arrays';
+import { getItemAt, replaceItem } from '../../utils/arrays';
 import { createFailure, createSuccess, type Result } from '../../utils/result';
 import { getTaal } from '../catalog';
 import {
-  countLayers,
   countMatras,
   countSectionMatras,
-  createBlankSection,
   findLongestTaalLength,
-  isMatraWritten,
+  findWrittenRange,
+  getSectionPart,
   MAX_MATRA_COUNT,
   replaceSections,
   TICKS_PER_MATRA,
@@ -39,61 +38,58 @@ export function spliceSections(
   );
   if (violation) return violation;
 
-  const { landingMatra, startMatra, savedReading } = composition;
+  const { landingMatra, startMatra } = composition;
   const longestTaal = findLongestTaalLength(sections);
-  const removedEndTick =
-    countMatras(composition.sections.slice(0, sectionIndex + removedCount)) * TICKS_PER_MATRA;
-  const shiftTicks = (countMatras(sections) - countMatras(composition.sections)) * TICKS_PER_MATRA;
   return createSuccess({
     ...replaceSections(composition, sections),
     landingMatra: landingMatra > longestTaal ? 1 : landingMatra,
-    startMatra: startMatra > longestTaal ? 1 : startMatra,
-    savedReading:
-      savedReading && savedReading.startTick >= removedEndTick
-        ? { ...savedReading, startTick: savedReading.startTick + shiftTicks }
-        : savedReading,
+    startMatra: startMatra > getTaal(getItemAt(sections, 0).taalId).matras ? 1 : startMatra,
   });
 }
 
-export function appendSection(composition: Composition): Result<Composition> {
-  const { sections } = composition;
-  const lastSection = getItemAt(sections, -1);
-  const section = createBlankSection(lastSection.taalId, 1, countLayers(sections));
-  return spliceSections(composition, sections.length, 0, [
-    { ...section, name: lastSection.name === 'Sthayi' ? 'Antara' : '' },
-  ]);
-}
+type PartHeading = Pick<Section, 'name' | 'aim'>;
 
-export function renameSection(
+export function updateSectionHeading(
   composition: Composition,
   sectionIndex: number,
-  name: string,
+  changes: Partial<PartHeading>,
 ): Composition {
-  return replaceSections(
-    composition,
-    composition.sections.map((section, index) =>
-      index === sectionIndex ? { ...section, name } : section,
-    ),
-  );
+  const section = { ...getItemAt(composition.sections, sectionIndex), ...changes };
+  return replaceSections(composition, replaceItem(composition.sections, sectionIndex, section));
 }
 
-export function duplicateSection(
-  composition: Composition,
-  sectionIndex: number,
-): Result<Composition> {
-  return spliceSections(composition, sectionIndex + 1, 0, [
-    getItemAt(composition.sections, sectionIndex),
+function getHeading({ name, aim }: Section): PartHeading {
+  return { name, aim };
+}
+
+/** A section that continues the removed one inherits its heading, so the part survives. */
+export function removeSection(composition: Composition, sectionIndex: number): Result<Composition> {
+  const part = getSectionPart(composition.sections, sectionIndex);
+  const [first, second] = part.sections;
+  return first && second && part.sectionIndex === sectionIndex
+    ? spliceSections(composition, sectionIndex, 2, [{ ...second, ...getHeading(first) }])
+    : spliceSections(composition, sectionIndex, 1, []);
+}
+
+/** Swaps the sections at `sectionIndex` and `sectionIndex + 1` of one part. The heading stays first. */
+export function swapSections(composition: Composition, sectionIndex: number): Result<Composition> {
+  const first = getItemAt(composition.sections, sectionIndex);
+  const second = getItemAt(composition.sections, sectionIndex + 1);
+  return spliceSections(composition, sectionIndex, 2, [
+    { ...second, ...getHeading(first) },
+    { ...first, ...getHeading(second) },
   ]);
 }
 
-export function removeSection(composition: Composition, sectionIndex: number): Result<Composition> {
-  return spliceSections(composition, sectionIndex, 1, []);
-}
-
-/** Swaps the sections at `sectionIndex` and `sectionIndex + 1`. */
-export function swapSections(composition: Composition, sectionIndex: number): Result<Composition> {
-  const swapped = composition.sections.slice(sectionIndex, sectionIndex + 2).reverse();
-  return spliceSections({ ...composition, savedReading: null }, sectionIndex, 2, swapped);
+/** Ends the readings whose notes would be cut or separated if the section had `matraCount` matras. */
+function removeCutReadings(section: Section, matraCount: number): Section {
+  const keptTicks = Math.min(matraCount, countSectionMatras(section)) * TICKS_PER_MATRA;
+  return {
+    ...section,
+    readings: section.readings.filter(
+      ({ offsetTicks, lengthTicks }) => offsetTicks + lengthTicks <= keptTicks,
+    ),
+  };
 }
 
 export function setAvartanCount(
@@ -101,16 +97,11 @@ export function setAvartanCount(
   sectionIndex: number,
   avartans: number,
 ): Result<Composition> {
+  const section = getItemAt(composition.sections, sectionIndex);
+  const matraCount = avartans * getTaal(section.taalId).matras;
   return spliceSections(composition, sectionIndex, 1, [
-    resizeSection(getItemAt(composition.sections, sectionIndex), avartans),
+    resizeSection(removeCutReadings(section, matraCount), avartans),
   ]);
-}
-
-/** Section offsets, from `startOffset` on, where any layer has content. */
-export function listWrittenOffsets(section: Section, startOffset = 0): number[] {
-  return Array.from({ length: countSectionMatras(section) }, (_, offset) => offset).filter(
-    (offset) => offset >= startOffset && isMatraWritten(section, offset),
-  );
 }
 
 /** Re-lays the cells in `taalId`. Cells past the new length are removed or kept in more avartans. */
@@ -121,13 +112,13 @@ export function changeSectionTaal(
   overflow: 'remove' | 'keep',
 ): Result<Composition> {
   const section = getItemAt(composition.sections, sectionIndex);
-  const keptCount = overflow === 'keep' ? (listWrittenOffsets(section).at(-1) ?? 0) + 1 : 0;
+  const keptCount = overflow === 'keep' ? (findWrittenRange([section])?.endIndex ?? 0) : 0;
   const matraCount = Math.max(section.avartans * getTaal(taalId).matras, keptCount);
   return spliceSections(
     composition,
     sectionIndex,
     1,
-    layOutSection({ ...section, taalId }, matraCount),
+    layOutSection({ ...removeCutReadings(section, matraCount), taalId }, matraCount),
   );
 }
 

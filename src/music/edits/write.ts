@@ -1,29 +1,36 @@
-import { repeatItem } from '../../utils/arrays';
-import { createFailure, createSuccess, type Failure, type Result } from '../../utils/result';
+// Every change to notes goes through `replacePartLayer`, so no edit can reach another part.
+import { getItemAt, replaceItem } from '../../utils/arrays';
+import { wrapIndex } from '../../utils/numbers';
+import { createFailure, type Failure, type Result } from '../../utils/result';
 import {
+  addTicks,
   containsBol,
   convertCellsToSpans,
   convertToMatraInterval,
-  countSectionMatras,
-  getCell,
-  getRangeCells,
+  convertToTickRange,
+  getLayerCells,
+  getMatraIndex,
+  getPart,
+  getPartCell,
+  listReadings,
   measureSpans,
+  moveReading,
   packSpans,
-  replaceSections,
   sliceSpans,
   TICKS_PER_MATRA,
   type Cell,
-  type CellAddress,
   type Composition,
-  type Division,
+  type GridRange,
+  type GridTick,
+  type MatraRange,
+  type PartAddress,
+  type PartLayer,
+  type PlacedReading,
   type Section,
   type Span,
-  type TickRange,
-  type Ticks,
-  type UnitAddress,
 } from '../model';
-import { SUSTAIN, type Unit } from '../units';
-import { growComposition } from './grow';
+import { growSections, replacePart } from './grow';
+import { overlapsReading, storeReadings } from './readings';
 
 /** Only a tihai may contain bols. */
 export function findBolViolation({ type }: Composition, cells: readonly Cell[]): Failure | null {
@@ -32,100 +39,138 @@ export function findBolViolation({ type }: Composition, cells: readonly Cell[]):
     : null;
 }
 
-/** `startOffset` is the section offset of cells[0], and is negative when it is in an earlier section. */
-function overwriteSection(
-  section: Section,
+/** Distributes `cells` over `sections`, padding with blanks. Unchanged sections keep their identity. */
+function storeLayer(
+  sections: readonly Section[],
   layerIndex: number,
-  startOffset: number,
   cells: readonly Cell[],
-): Section {
-  const firstOffset = Math.max(0, startOffset);
-  const endOffset = Math.min(countSectionMatras(section), startOffset + cells.length);
-  if (firstOffset >= endOffset) return section;
-  const written = cells.slice(firstOffset - startOffset, endOffset - startOffset);
-  const layers = section.layers.map((layer, index) =>
-    index === layerIndex
-      ? layer.slice(0, firstOffset).concat(written, layer.slice(endOffset))
-      : layer,
-  );
-  return { ...section, layers };
+): Section[] {
+  let startOffset = 0;
+  return sections.map((section) => {
+    const current = getItemAt(section.layers, layerIndex);
+    const updated = current.map((_, offset) => cells[startOffset + offset] ?? null);
+    startOffset += current.length;
+    if (updated.every((cell, offset) => cell === current[offset])) return section;
+    return { ...section, layers: replaceItem(section.layers, layerIndex, updated) };
+  });
 }
 
-/** Overwrites cells from `start`, growing the grid for non-blank cells. Other data is shared. */
-export function writeCells(
+/** `cells` and `readings` are relative to the part, which grows by whole avartans to hold them. */
+function replacePartLayer(
   composition: Composition,
-  start: CellAddress,
+  { partIndex, layerIndex }: PartLayer,
+  cells: readonly Cell[],
+  readings: readonly PlacedReading[],
+): Result<Composition> {
+  const part = getPart(composition.sections, partIndex);
+  const grown = growSections(part.sections, cells.findLastIndex((cell) => cell !== null) + 1);
+  return replacePart(
+    composition,
+    part,
+    storeReadings(storeLayer(grown, layerIndex, cells), readings),
+  );
+}
+
+/**
+ * Replaces `range` with `cells` and moves the rest of the part's layer to follow them.
+ * Readings that overlap `range` end, and later ones move with their notes.
+ */
+export function spliceCells(
+  composition: Composition,
+  range: MatraRange & PartLayer,
   cells: readonly Cell[],
 ): Result<Composition> {
   const violation = findBolViolation(composition, cells);
   if (violation) return violation;
-  const writtenCount = cells.findLastIndex((cell) => cell !== null) + 1;
-  const grown = growComposition(
-    composition,
-    writtenCount > 0 ? start.matraIndex + writtenCount : 0,
-  );
-  if (!grown.ok) return grown;
 
-  const sections: Section[] = [];
-  let startOffset = start.matraIndex;
-  for (const section of grown.value.sections) {
-    sections.push(overwriteSection(section, start.layerIndex, startOffset, cells));
-    startOffset -= countSectionMatras(section);
-  }
-  return createSuccess(replaceSections(composition, sections));
+  const { layerIndex } = range;
+  const part = getPart(composition.sections, range.partIndex);
+  const startIndex = range.startIndex - part.startIndex;
+  const endIndex = range.endIndex - part.startIndex;
+  if (startIndex < 0) return createFailure('There is no room before the first matra of this part.');
+
+  const current = getLayerCells(part.sections, layerIndex);
+  const preceding = Array.from({ length: startIndex }, (_, offset) => current[offset] ?? null);
+  const replacedRange = convertToTickRange({ startIndex, endIndex });
+  const shiftTicks = (cells.length - (endIndex - startIndex)) * TICKS_PER_MATRA;
+  const readings = listReadings(part.sections)
+    .filter((reading) => !overlapsReading(reading, layerIndex, replacedRange))
+    .map((reading) =>
+      reading.layerIndex === layerIndex && reading.startTick >= replacedRange.endTick
+        ? moveReading(reading, shiftTicks)
+        : reading,
+    );
+  return replacePartLayer(
+    composition,
+    range,
+    [...preceding, ...cells, ...current.slice(endIndex)],
+    readings,
+  );
+}
+
+/** Overwrites cells from `start`. */
+export function writeCells(
+  composition: Composition,
+  start: PartAddress,
+  cells: readonly Cell[],
+): Result<Composition> {
+  return spliceCells(
+    composition,
+    { ...start, startIndex: start.matraIndex, endIndex: start.matraIndex + cells.length },
+    cells,
+  );
+}
+
+/** Like `writeCells`, for cells that keep every onset, so the readings over them still apply. */
+export function restyleCells(
+  composition: Composition,
+  start: PartAddress,
+  cells: readonly Cell[],
+): Result<Composition> {
+  const written = writeCells(composition, start, cells);
+  if (!written.ok) return written;
+  const part = getPart(written.value.sections, start.partIndex);
+  const readings = listReadings(getPart(composition.sections, start.partIndex).sections);
+  return replacePart(written.value, part, storeReadings(part.sections, readings));
 }
 
 /** Overwrites from `gridTick`, which may be mid-matra. The rest of a partly written matra is kept. */
 export function writeSpans(
   composition: Composition,
-  layerIndex: number,
-  gridTick: Ticks,
+  target: PartLayer,
+  gridTick: GridTick,
   spans: readonly Span[],
 ): Result<Composition> {
-  const readMatraAt = (tick: Ticks) =>
-    convertCellsToSpans([
-      getCell(composition.sections, { layerIndex, matraIndex: Math.floor(tick / TICKS_PER_MATRA) }),
-    ]);
+  const getAddress = (tick: GridTick) => ({ ...target, matraIndex: getMatraIndex(tick) });
+  const readMatraAt = (tick: GridTick) =>
+    convertCellsToSpans([getPartCell(composition.sections, getAddress(tick))]);
 
-  const endTick = gridTick + measureSpans(spans);
-  const endOffset = endTick % TICKS_PER_MATRA;
-  const prefix = sliceSpans(readMatraAt(gridTick), 0, gridTick % TICKS_PER_MATRA);
+  const endTick = addTicks(gridTick, measureSpans(spans));
+  const endOffset = wrapIndex(endTick, TICKS_PER_MATRA);
+  const prefix = sliceSpans(readMatraAt(gridTick), 0, wrapIndex(gridTick, TICKS_PER_MATRA));
   const suffix = endOffset > 0 ? sliceSpans(readMatraAt(endTick), endOffset, TICKS_PER_MATRA) : [];
   const packed = packSpans([...prefix, ...spans, ...suffix]);
   if (!packed.ok) return packed;
-  return writeCells(
-    composition,
-    { layerIndex, matraIndex: Math.floor(gridTick / TICKS_PER_MATRA) },
-    packed.value,
-  );
+  return writeCells(composition, getAddress(gridTick), packed.value);
 }
 
-/** Clears `range`, in grid ticks. A partly cleared matra becomes blank if only rests remain. */
+/** Clears `range`. A partly cleared matra becomes blank if only rests remain. */
 export function clearTickRange(
   composition: Composition,
-  layerIndex: number,
-  range: TickRange,
+  target: PartLayer,
+  range: GridRange,
 ): Result<Composition> {
   const { startIndex, endIndex } = convertToMatraInterval(range);
-  const cleared = writeSpans(composition, layerIndex, range.startTick, [
+  const cleared = writeSpans(composition, target, range.startTick, [
     { unit: null, ticks: range.endTick - range.startTick },
   ]);
   if (!cleared.ok) return cleared;
-  const cells = getRangeCells(cleared.value.sections, { layerIndex, startIndex, endIndex }).map(
-    (cell) => (cell?.every((unit) => unit.kind === 'rest') ? null : cell),
-  );
-  return writeCells(cleared.value, { layerIndex, matraIndex: startIndex }, cells);
-}
-
-/** A blank cell takes `division`, with sustains in its other units. */
-export function replaceUnit(
-  composition: Composition,
-  address: UnitAddress,
-  unit: Unit,
-  division: Division = 1,
-): Result<Composition> {
-  const units = getCell(composition.sections, address) ?? repeatItem<Unit>(SUSTAIN, division);
-  return writeCells(composition, address, [
-    units.map((existing, index) => (index === address.unitIndex ? unit : existing)),
-  ]);
+  const cells = Array.from({ length: endIndex - startIndex }, (_, offset) => {
+    const cell = getPartCell(cleared.value.sections, {
+      ...target,
+      matraIndex: startIndex + offset,
+    });
+    return cell?.every((unit) => unit.kind === 'rest') ? null : cell;
+  });
+  return writeCells(cleared.value, { ...target, matraIndex: startIndex }, cells);
 }

@@ -22,29 +22,55 @@ export type PaltaDirection = (typeof PALTA_DIRECTIONS)[number];
 /** One matra of one layer. Its length is its division; null is a blank, which is not a rest. */
 export type Cell = readonly Unit[] | null;
 
+/** Where a part's tihais should land: the mukhda, or a 1-based matra number, where 1 is sam. */
+export type Aim = 'mukhda' | number;
+
+/** A P and G that take precedence over the automatic split. */
+export interface SavedShape {
+  /** "user" is set under Read as. */
+  readonly source: 'builder' | 'user';
+  readonly phraseTicks: Ticks;
+  readonly gapTicks: Ticks;
+}
+
+/** How one tihai is read. It moves with the notes it covers and ends when any is replaced. */
+export interface SavedReading {
+  readonly layerIndex: number;
+  /** From the start of the section that stores it to the tihai's first stroke. */
+  readonly offsetTicks: Ticks;
+  /** The extent of the notes it covers, which may continue into later sections. */
+  readonly lengthTicks: Ticks;
+  readonly shape: SavedShape | null;
+  /** While null, either rule passes. */
+  readonly landingRule: LandingRule | null;
+}
+
 export interface Section {
-  /** Empty for an unnamed section. */
+  /** A name begins a part. An unnamed section continues the part before it. */
   readonly name: string;
   readonly taalId: string;
   readonly avartans: number;
+  /** Applies when the section begins a part. Null uses the composition's `landingMatra`. */
+  readonly aim: Aim | null;
+  /** The readings that start in this section. Those of one layer do not overlap. */
+  readonly readings: readonly SavedReading[];
   /** Each layer has one cell per matra. All sections have the same layer count. */
   readonly layers: readonly (readonly Cell[])[];
-}
-
-/** A saved start, P and G that take precedence over automatic tihai detection. */
-export interface SavedReading {
-  readonly source: 'builder' | 'user';
-  readonly layerIndex: number;
-  /** In grid ticks. */
-  readonly startTick: Ticks;
-  readonly phraseTicks: Ticks;
-  readonly gapTicks: Ticks;
 }
 
 export interface PaltaSpec {
   readonly seed: readonly SwaraUnit[];
   readonly direction: PaltaDirection;
   readonly grouping: number;
+}
+
+export interface PracticePlan {
+  readonly startBpm: number;
+  readonly stepBpm: number;
+  readonly targetBpm: number;
+  /** How many times the palta is played before each confirmation. */
+  readonly loopCount: number;
+  readonly hasMetronome: boolean;
 }
 
 /** The choices made before a composition exists. */
@@ -65,12 +91,12 @@ export interface Composition extends CompositionSetup {
   readonly notes: string;
   /** 1-based within the avartan. */
   readonly startMatra: number;
-  /** 1-based within the avartan; 1 is sam. */
+  /** The default aim: 1-based within the avartan, where 1 is sam. */
   readonly landingMatra: number;
-  /** While null, either rule passes. */
-  readonly landingRule: LandingRule | null;
-  readonly savedReading: SavedReading | null;
+
   readonly paltaSpec: PaltaSpec | null;
+  /** Null until the user changes a palta's default plan. */
+  readonly practicePlan: PracticePlan | null;
   readonly sections: readonly Section[];
 }
 
@@ -80,7 +106,14 @@ export function containsBol(cell: Cell): boolean {
 
 export function createBlankSection(taalId: string, avartans: number, layerCount: number): Section {
   const blankLayer = repeatItem<Cell>(null, avartans * getTaal(taalId).matras);
-  return { name: '', taalId, avartans, layers: repeatItem(blankLayer, layerCount) };
+  return {
+    name: '',
+    taalId,
+    avartans,
+    aim: null,
+    readings: [],
+    layers: repeatItem(blankLayer, layerCount),
+  };
 }
 
 export function getDefaultTitle({ raagId, type }: CompositionSetup): string {
@@ -96,9 +129,9 @@ export function createComposition(setup: CompositionSetup): Composition {
     notes: '',
     startMatra: 1,
     landingMatra: 1,
-    landingRule: null,
-    savedReading: null,
+
     paltaSpec: null,
+    practicePlan: null,
     sections: [setup.type === 'surmalika' ? { ...section, name: 'Sthayi' } : section],
   };
 }
@@ -112,9 +145,10 @@ export function replaceSections(
 
 /** The section's name, or a default for an unnamed one. */
 export function getSectionTitle({ sections, type }: Composition, sectionIndex: number): string {
+  const isWholeFirstPart = sectionIndex === 0 && sections[1]?.name !== '';
   return (
     sections[sectionIndex]?.name ||
-    (sections.length > 1 ? `Section ${sectionIndex + 1}` : capitalizeWord(type))
+    (isWholeFirstPart ? capitalizeWord(type) : `Section ${sectionIndex + 1}`)
   );
 }
 

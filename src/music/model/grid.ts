@@ -1,10 +1,10 @@
 // Grid addressing. A `matraIndex` is 0-based across all sections; a `matraNumber` is 1-based
-// within its avartan. A grid tick is matraIndex * TICKS_PER_MATRA plus an offset.
+// within its avartan.
 import { getItemAt } from '../../utils/arrays';
 import { sumNumbers, wrapIndex } from '../../utils/numbers';
 import { getTaal, type Taal } from '../catalog';
 import type { Cell, Section } from './composition';
-import { TICKS_PER_MATRA, type TickRange } from './time';
+import { getMatraIndex, getMatraTick, TICKS_PER_MATRA, type GridRange } from './time';
 
 /** A half-open interval of matra indices. */
 export interface MatraInterval {
@@ -40,14 +40,14 @@ export function getCellRange({ layerIndex, matraIndex }: CellAddress): MatraRang
   return { layerIndex, startIndex: matraIndex, endIndex: matraIndex + 1 };
 }
 
-export function convertToTickRange({ startIndex, endIndex }: MatraInterval): TickRange {
-  return { startTick: startIndex * TICKS_PER_MATRA, endTick: endIndex * TICKS_PER_MATRA };
+export function convertToTickRange({ startIndex, endIndex }: MatraInterval): GridRange {
+  return { startTick: getMatraTick(startIndex), endTick: getMatraTick(endIndex) };
 }
 
 /** The matras that a range of grid ticks touches. */
-export function convertToMatraInterval({ startTick, endTick }: TickRange): MatraInterval {
+export function convertToMatraInterval({ startTick, endTick }: GridRange): MatraInterval {
   return {
-    startIndex: Math.floor(startTick / TICKS_PER_MATRA),
+    startIndex: getMatraIndex(startTick),
     endIndex: Math.ceil(endTick / TICKS_PER_MATRA),
   };
 }
@@ -99,7 +99,7 @@ export function getRangeCells(sections: readonly Section[], range: MatraRange): 
 }
 
 /** Whether any layer has content at `sectionOffset`. */
-export function isMatraWritten(section: Section, sectionOffset: number): boolean {
+function isMatraWritten(section: Section, sectionOffset: number): boolean {
   return section.layers.some((layer) => layer[sectionOffset]);
 }
 

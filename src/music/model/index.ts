@@ -11,6 +11,7 @@ export {
   MODES,
   PALTA_DIRECTIONS,
   replaceSections,
+  type Aim,
   type Cell,
   type Composition,
   type CompositionSetup,
@@ -19,7 +20,9 @@ export {
   type Mode,
   type PaltaDirection,
   type PaltaSpec,
+  type PracticePlan,
   type SavedReading,
+  type SavedShape,
   type Section,
 } from './composition';
 export {
@@ -34,10 +37,10 @@ export {
   getCellRange,
   getLayerCells,
   getRangeCells,
-  isMatraWritten,
   locateMatra,
   type CellAddress,
   type MatraInterval,
+  type MatraLocation,
   type MatraRange,
   type UnitAddress,
 } from './grid';
@@ -53,6 +56,19 @@ export {
   MAX_TITLE_LENGTH,
   MIN_TEMPO_BPM,
 } from './limits';
+export {
+  getPart,
+  getPartAt,
+  getPartCell,
+  getPartTitle,
+  getSectionPart,
+  listParts,
+  splitRangeByPart,
+  type Part,
+  type PartAddress,
+  type PartLayer,
+} from './parts';
+export { listReadings, moveReading, type PlacedReading } from './readings';
 export { raagIdSchema, taalIdSchema, tempoSchema, unitSchema } from './schemas';
 export {
   convertCellsToSpans,
@@ -67,14 +83,24 @@ export {
 } from './spans';
 export { listStrokes, type Stroke } from './strokes';
 export {
+  addTicks,
   DIVISION_RULE,
   DIVISIONS,
   findGreatestCommonDivisor,
+  FIRST_PERFORMED_TICK,
   formatDuration,
   formatMatras,
+  getEarlierTick,
+  getLaterTick,
+  getMatraIndex,
+  getMatraTick,
   isDivision,
   TICKS_PER_MATRA,
   type Division,
+  type GridRange,
+  type GridTick,
+  type PerformedRange,
+  type PerformedTick,
   type TickRange,
   type Ticks,
 } from './time';

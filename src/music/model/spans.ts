@@ -5,7 +5,14 @@ import { createFailure, createSuccess, type Result } from '../../utils/result';
 import { findCompoundStrokes, isSoundUnit, REST, SUSTAIN, type Unit } from '../units';
 import type { Cell } from './composition';
 import { getCell } from './grid';
-import { DIVISION_RULE, DIVISIONS, TICKS_PER_MATRA, type TickRange, type Ticks } from './time';
+import {
+  addTicks,
+  DIVISION_RULE,
+  DIVISIONS,
+  TICKS_PER_MATRA,
+  type PerformedRange,
+  type Ticks,
+} from './time';
 import { convertToGridTick, type Timeline } from './timeline';
 
 export interface Span {
@@ -114,11 +121,11 @@ export function packSpans(spans: readonly Span[]): Result<Cell[]> {
   return createSuccess(cells);
 }
 
-/** Reads `range`, in timeline ticks, from one layer. */
-export function readSpans(timeline: Timeline, layerIndex: number, range: TickRange): Span[] {
-  const firstMatraTick = range.startTick - (range.startTick % TICKS_PER_MATRA);
+/** Reads `range` from one layer. */
+export function readSpans(timeline: Timeline, layerIndex: number, range: PerformedRange): Span[] {
+  const firstMatraTick = addTicks(range.startTick, -(range.startTick % TICKS_PER_MATRA));
   const cells: Cell[] = [];
-  for (let tick = firstMatraTick; tick < range.endTick; tick += TICKS_PER_MATRA) {
+  for (let tick = firstMatraTick; tick < range.endTick; tick = addTicks(tick, TICKS_PER_MATRA)) {
     const matraIndex = convertToGridTick(timeline, tick) / TICKS_PER_MATRA;
     cells.push(getCell(timeline.sections, { layerIndex, matraIndex }));
   }

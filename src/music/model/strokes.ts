@@ -1,14 +1,20 @@
 import { findCompoundStrokes, type SoundUnit } from '../units';
-import { TICKS_PER_MATRA, type TickRange, type Ticks } from './time';
+import {
+  addTicks,
+  FIRST_PERFORMED_TICK,
+  TICKS_PER_MATRA,
+  type PerformedRange,
+  type PerformedTick,
+} from './time';
 import type { Timeline } from './timeline';
 
 /** One attack. A compound bol yields several strokes with the same `unitIndex`. */
 export interface Stroke {
   readonly unit: SoundUnit;
-  /** The onset, in timeline ticks. */
-  readonly tick: Ticks;
+  /** The onset. */
+  readonly tick: PerformedTick;
   /** The written end, including sustains. */
-  endTick: Ticks;
+  endTick: PerformedTick;
   readonly matraIndex: number;
   readonly unitIndex: number;
 }
@@ -20,7 +26,7 @@ export interface Stroke {
 export function listStrokes(
   timeline: Timeline,
   layerIndex: number,
-  range: TickRange = { startTick: 0, endTick: timeline.endTick },
+  range: PerformedRange = { startTick: FIRST_PERFORMED_TICK, endTick: timeline.endTick },
 ): Stroke[] {
   const strokes: Stroke[] = [];
   let sounding: Stroke | null = null;
@@ -28,7 +34,7 @@ export function listStrokes(
     const layer = segment.section.layers[layerIndex] ?? [];
     const firstOffset = Math.floor((range.startTick - segment.startTick) / TICKS_PER_MATRA);
     for (let offset = Math.max(0, firstOffset); offset < segment.matraCount; offset++) {
-      let unitTick = segment.startTick + offset * TICKS_PER_MATRA;
+      let unitTick = addTicks(segment.startTick, offset * TICKS_PER_MATRA);
       if (unitTick >= range.endTick && !sounding) return strokes;
       const cell = layer[segment.sectionOffset + offset];
       if (!cell) {
@@ -42,19 +48,19 @@ export function listStrokes(
         if (unit.kind === 'rest') {
           sounding = null;
         } else if (unit.kind === 'sustain') {
-          if (sounding) sounding.endTick += unitTicks;
+          if (sounding) sounding.endTick = addTicks(sounding.endTick, unitTicks);
         } else {
           const parts = findCompoundStrokes(unit) ?? [unit];
           let tick = unitTick;
           for (const part of parts) {
-            const endTick = tick + unitTicks / parts.length;
+            const endTick = addTicks(tick, unitTicks / parts.length);
             const isInRange = tick >= range.startTick && tick < range.endTick;
             sounding = isInRange ? { unit: part, tick, endTick, matraIndex, unitIndex } : null;
             if (sounding) strokes.push(sounding);
             tick = endTick;
           }
         }
-        unitTick += unitTicks;
+        unitTick = addTicks(unitTick, unitTicks);
         unitIndex++;
       }
     }

@@ -1,19 +1,62 @@
-/** Musical time as an integer. */
-export type Ticks = number;
+declare const clock: unique symbol;
 
-/** A half-open interval of ticks. */
-export interface TickRange {
-  readonly startTick: Ticks;
-  readonly endTick: Ticks;
+/** A duration, as an integer. The difference of two positions on one clock is a duration. */
+export type Ticks = number & { readonly [clock]?: 'duration' };
+
+/** A position on the page: matraIndex * TICKS_PER_MATRA plus an offset. */
+export type GridTick = number & { readonly [clock]: 'grid' };
+
+/** A position in performed time, which skips blank avartans between sections. */
+export type PerformedTick = number & { readonly [clock]: 'performed' };
+
+/** A half-open interval on one clock. */
+export interface TickRange<Position extends number> {
+  readonly startTick: Position;
+  readonly endTick: Position;
 }
 
-/** Divisible by every division, and again by the four strokes of a compound bol. */
-export const TICKS_PER_MATRA: Ticks = 96;
+export type GridRange = TickRange<GridTick>;
+export type PerformedRange = TickRange<PerformedTick>;
 
-export const DIVISIONS = [1, 2, 3, 4, 6, 8] as const;
+/** Divisible by every division, and again by the four strokes of a compound bol. */
+export const TICKS_PER_MATRA: Ticks = 3360;
+
+export const FIRST_PERFORMED_TICK = 0 as PerformedTick;
+
+export function getMatraTick(matraIndex: number): GridTick {
+  return (matraIndex * TICKS_PER_MATRA) as GridTick;
+}
+
+export function getMatraIndex(gridTick: GridTick): number {
+  return Math.floor(gridTick / TICKS_PER_MATRA);
+}
+
+/** Moves a position along its own clock. `ticks` may be negative. */
+export function addTicks<Position extends GridTick | PerformedTick>(
+  position: Position,
+  ticks: Ticks,
+): Position {
+  return (position + ticks) as Position;
+}
+
+export function getEarlierTick<Position extends number>(
+  left: Position,
+  right: NoInfer<Position>,
+): Position {
+  return left < right ? left : right;
+}
+
+export function getLaterTick<Position extends number>(
+  left: Position,
+  right: NoInfer<Position>,
+): Position {
+  return left > right ? left : right;
+}
+
+export const DIVISIONS = [1, 2, 3, 4, 5, 6, 7, 8] as const;
 export type Division = (typeof DIVISIONS)[number];
 
-export const DIVISION_RULE = `A matra divides into ${DIVISIONS.slice(0, -1).join(', ')} or ${DIVISIONS.at(-1)}.`;
+export const DIVISION_RULE = `A matra divides into 1 to ${DIVISIONS.at(-1)}.`;
 
 export function isDivision(unitCount: number): unitCount is Division {
   return DIVISIONS.some((division) => division === unitCount);

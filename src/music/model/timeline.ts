@@ -1,4 +1,4 @@
-// Timeline ticks measure performed time. They equal grid ticks except after a section boundary
+// Performed ticks equal grid ticks except after a section boundary
 // where blank avartans are skipped. Both give the same matra number in the taal.
 import { getItemAt } from '../../utils/arrays';
 import { getTaal } from '../catalog';
@@ -10,12 +10,23 @@ import {
   type MatraInterval,
   type MatraLocation,
 } from './grid';
-import { TICKS_PER_MATRA, type TickRange, type Ticks } from './time';
+import {
+  addTicks,
+  FIRST_PERFORMED_TICK,
+  getMatraIndex,
+  getMatraTick,
+  TICKS_PER_MATRA,
+  type GridRange,
+  type GridTick,
+  type PerformedRange,
+  type PerformedTick,
+  type Ticks,
+} from './time';
 
 /** The performed matras of one section. */
 interface TimelineSegment {
   readonly section: Section;
-  readonly startTick: Ticks;
+  readonly startTick: PerformedTick;
   readonly startMatraIndex: number;
   readonly sectionOffset: number;
   readonly matraCount: number;
@@ -25,7 +36,7 @@ export interface Timeline {
   readonly sections: readonly Section[];
   readonly segments: readonly TimelineSegment[];
   /** Includes trailing blanks. */
-  readonly endTick: Ticks;
+  readonly endTick: PerformedTick;
 }
 
 export interface TickLocation extends MatraLocation {
@@ -80,7 +91,7 @@ export function buildTimeline(sections: readonly Section[]): Timeline {
   }
 
   const segments: TimelineSegment[] = [];
-  let startTick = 0;
+  let startTick = FIRST_PERFORMED_TICK;
   let sectionStartIndex = 0;
   for (const bounds of allBounds) {
     const { section, skippedAtStart: sectionOffset } = bounds;
@@ -89,50 +100,50 @@ export function buildTimeline(sections: readonly Section[]): Timeline {
     if (matraCount > 0) {
       segments.push({ section, startTick, startMatraIndex, sectionOffset, matraCount });
     }
-    startTick += matraCount * TICKS_PER_MATRA;
+    startTick = addTicks(startTick, matraCount * TICKS_PER_MATRA);
     sectionStartIndex += bounds.matraCount;
   }
   return { sections, segments, endTick: startTick };
 }
 
-export function convertToGridTick({ segments }: Timeline, tick: Ticks): Ticks {
+export function convertToGridTick({ segments }: Timeline, tick: PerformedTick): GridTick {
   const segment = segments.findLast(({ startTick }) => startTick <= tick) ?? getItemAt(segments, 0);
-  return segment.startMatraIndex * TICKS_PER_MATRA + tick - segment.startTick;
+  return addTicks(getMatraTick(segment.startMatraIndex), tick - segment.startTick);
 }
 
 /** A `gridTick` inside skipped blanks maps to the next performed matra. */
-export function convertToTimelineTick({ segments }: Timeline, gridTick: Ticks): Ticks {
+export function convertToTimelineTick({ segments }: Timeline, gridTick: GridTick): PerformedTick {
   const segment =
     segments.find(
       ({ startMatraIndex, matraCount }) =>
         gridTick < (startMatraIndex + matraCount) * TICKS_PER_MATRA,
     ) ?? getItemAt(segments, -1);
-  return segment.startTick + Math.max(0, gridTick - segment.startMatraIndex * TICKS_PER_MATRA);
+  return addTicks(segment.startTick, Math.max(0, gridTick - getMatraTick(segment.startMatraIndex)));
 }
 
-export function locateGridTick(sections: readonly Section[], gridTick: Ticks): TickLocation {
-  const matraIndex = Math.floor(gridTick / TICKS_PER_MATRA);
+export function locateGridTick(sections: readonly Section[], gridTick: GridTick): TickLocation {
+  const matraIndex = getMatraIndex(gridTick);
   const offsetTicks = gridTick - matraIndex * TICKS_PER_MATRA;
   return { ...locateMatra(sections, matraIndex), matraIndex, offsetTicks };
 }
 
-/** Locates a timeline tick in the taal. `tick` may be past the end of the timeline. */
-export function locateTick(timeline: Timeline, tick: Ticks): TickLocation {
+/** Locates a performed tick in the taal. `tick` may be past the end of the timeline. */
+export function locateTick(timeline: Timeline, tick: PerformedTick): TickLocation {
   return locateGridTick(timeline.sections, convertToGridTick(timeline, tick));
 }
 
-export function convertMatraRange(timeline: Timeline, range: MatraInterval): TickRange {
+export function convertMatraRange(timeline: Timeline, range: MatraInterval): PerformedRange {
   return {
-    startTick: convertToTimelineTick(timeline, range.startIndex * TICKS_PER_MATRA),
-    endTick: convertToTimelineTick(timeline, range.endIndex * TICKS_PER_MATRA),
+    startTick: convertToTimelineTick(timeline, getMatraTick(range.startIndex)),
+    endTick: convertToTimelineTick(timeline, getMatraTick(range.endIndex)),
   };
 }
 
-export function convertToGridRange(timeline: Timeline, range: TickRange): TickRange {
+export function convertToGridRange(timeline: Timeline, range: PerformedRange): GridRange {
   // The end is exclusive, so it is mapped through the last included tick.
   return {
     startTick: convertToGridTick(timeline, range.startTick),
-    endTick: convertToGridTick(timeline, range.endTick - 1) + 1,
+    endTick: addTicks(convertToGridTick(timeline, addTicks(range.endTick, -1)), 1),
   };
 }
 

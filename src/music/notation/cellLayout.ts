@@ -1,7 +1,7 @@
 import { chunkItems, getItemAt } from '../../utils/arrays';
 import { clampNumber, sumNumbers } from '../../utils/numbers';
 import { containsBol, type Cell } from '../model';
-import { isSoundUnit, type BolContext, type Unit } from '../units';
+import { isSoundUnit, type Unit } from '../units';
 import { formatGlyph, listGlyphMarks, measureText, type Box, type Script } from './glyphs';
 
 export interface CellStyle {
@@ -58,8 +58,8 @@ function getPreferredFontSize(units: readonly Unit[], style: CellStyle): number 
 function measureUnits(units: readonly Unit[], script: Script): number[] {
   const spacing = containsBol(units) || script === 'devanagari' ? 0.12 : 0.03;
   return units.map((unit, index) => {
-    const context = { previousBol: units[index - 1]?.value, nextValue: units[index + 1]?.value };
-    return measureText(formatGlyph(unit, script, context)) + spacing;
+    const previousBol = units[index - 1]?.value;
+    return measureText(formatGlyph(unit, script, previousBol)) + spacing;
   });
 }
 
@@ -98,10 +98,14 @@ function measureEqualSlot(unitWidths: readonly number[]): number {
 
 function placeGlyph(
   unit: Unit,
-  { script, fontSize, context }: { script: Script; fontSize: number; context?: BolContext },
+  {
+    script,
+    fontSize,
+    previousBol,
+  }: { script: Script; fontSize: number; previousBol?: string | null },
   { centerX, baselineY }: Pick<PlacedGlyph, 'centerX' | 'baselineY'>,
 ): PlacedGlyph {
-  const text = formatGlyph(unit, script, context);
+  const text = formatGlyph(unit, script, previousBol);
   const marks = listGlyphMarks(unit, script, fontSize).map((mark) => ({
     ...mark,
     x: mark.x + centerX,
@@ -147,9 +151,9 @@ export function layOutCell(slot: CellSlot, style: CellStyle): CellLayout {
     let x = (width - sumNumbers(slotWidths)) / 2;
     for (const slotWidth of slotWidths) {
       const unit = getItemAt(units, glyphs.length);
-      const context = { previousBol, nextValue: units[glyphs.length + 1]?.value };
+
       const origin = { centerX: x + slotWidth / 2, baselineY };
-      glyphs.push(placeGlyph(unit, { script, fontSize, context }, origin));
+      glyphs.push(placeGlyph(unit, { script, fontSize, previousBol }, origin));
       if (isSoundUnit(unit)) previousBol = unit.kind === 'bol' ? unit.value : null;
       x += slotWidth;
     }

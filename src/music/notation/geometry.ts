@@ -1,7 +1,7 @@
 // Queries on a layout, shared by hit testing, selection, phrase bands and the playhead.
 import { getItemAt } from '../../utils/arrays';
 import { clampNumber } from '../../utils/numbers';
-import { TICKS_PER_MATRA, type CellAddress, type TickRange, type Ticks } from '../model';
+import { TICKS_PER_MATRA, type CellAddress, type GridRange, type GridTick } from '../model';
 import type { Box } from './glyphs';
 import type { NotationLayout, PlacedRow, Row } from './layout';
 
@@ -21,7 +21,7 @@ export function findCellAtPoint(layout: NotationLayout, x: number, y: number): C
   };
 }
 
-function getTickX(row: Row, gridTick: Ticks): number {
+function getTickX(row: Row, gridTick: GridTick): number {
   const position = clampNumber(gridTick / TICKS_PER_MATRA, row.startIndex, row.endIndex);
   const column = getItemAt(
     row.columns,
@@ -30,8 +30,8 @@ function getTickX(row: Row, gridTick: Ticks): number {
   return column.x + (position - column.matraIndex) * column.width;
 }
 
-/** The part of `range`, in grid ticks, that is in `row`, relative to the row. */
-export function findRangeBox(row: Row, layerIndex: number, range: TickRange): Box | null {
+/** The part of `range` that is in `row`, relative to the row. */
+export function findRangeBox(row: Row, layerIndex: number, range: GridRange): Box | null {
   const x = getTickX(row, range.startTick);
   const width = getTickX(row, range.endTick) - x;
   return width > 0

@@ -1,5 +1,5 @@
 import { capitalizeWord, containsDevanagari } from '../../utils/strings';
-import { formatBolInDevanagari, SWARA_INFO, type BolContext, type Unit } from '../units';
+import { formatBolInDevanagari, formatBolInLatin, SWARA_INFO, type Unit } from '../units';
 import advanceWidths from './advanceWidths.json';
 
 export const SCRIPTS = ['latin', 'devanagari'] as const;
@@ -33,15 +33,17 @@ export function getBaselineOffset(text: string): number {
 }
 
 /** In Devanagari a sustain is an avagraha after a bol and a dash otherwise. */
-export function formatGlyph(unit: Unit, script: Script, context: BolContext = {}): string {
+export function formatGlyph(unit: Unit, script: Script, previousBol?: string | null): string {
   const isDevanagari = script === 'devanagari';
   switch (unit.kind) {
     case 'swara':
       return isDevanagari ? SWARA_INFO[unit.value].devanagari : unit.value;
     case 'bol':
-      return isDevanagari ? formatBolInDevanagari(unit.value, context) : capitalizeWord(unit.value);
+      return isDevanagari
+        ? formatBolInDevanagari(unit.value)
+        : capitalizeWord(formatBolInLatin(unit.value));
     case 'sustain':
-      return isDevanagari && context.previousBol ? 'ऽ' : '–';
+      return isDevanagari && previousBol ? 'ऽ' : '–';
     case 'rest':
       return ',';
   }

@@ -1,14 +1,14 @@
 // Spoken descriptions for screen readers and messages.
 import { getAccent, type Taal } from '../catalog';
 import type { Cell } from '../model';
-import { describeSwara, type Unit } from '../units';
+import { describeSwara, formatBolInLatin, type Unit } from '../units';
 
 export function describeUnit(unit: Unit): string {
   switch (unit.kind) {
     case 'swara':
       return describeSwara(unit);
     case 'bol':
-      return unit.value;
+      return formatBolInLatin(unit.value);
     case 'sustain':
       return 'hold';
     case 'rest':

@@ -3,14 +3,13 @@ import { wrapIndex } from '../../utils/numbers';
 import { createFailure, createSuccess, type Result } from '../../utils/result';
 import { getRaag, getTaal, TAALS, type Raag, type Taal } from '../catalog';
 import { layOutSection } from '../edits';
-import { DIVISIONS, replaceSections, type Cell, type Composition, type PaltaSpec } from '../model';
+import { replaceSections, type Cell, type Composition, type PaltaSpec } from '../model';
 import { formatCellText } from '../text';
 import {
   findSwaraAtPitch,
   getPitch,
   OCTAVES,
   REST,
-  SUSTAIN,
   TAAR_SA_PITCH,
   type SwaraUnit,
   type Unit,
@@ -75,11 +74,9 @@ function walkLadder(
   return swaras;
 }
 
-/** Groups of five and seven hold their last note to fill a division of six or eight. */
 function groupIntoCells(swaras: readonly SwaraUnit[], grouping: number): Cell[] {
-  const division = DIVISIONS.find((candidate) => candidate >= grouping) ?? grouping;
   return chunkItems<Unit>(swaras, grouping).map((group) =>
-    group.concat(repeatItem(group.length === grouping ? SUSTAIN : REST, division - group.length)),
+    group.concat(repeatItem(REST, grouping - group.length)),
   );
 }
 
@@ -126,7 +123,7 @@ export function generatePalta(composition: Composition, spec: PaltaSpec): Result
     composition: {
       ...replaceSections(composition, sections),
       paltaSpec: spec,
-      savedReading: null,
+
       startMatra: 1,
       landingMatra: 1,
     },

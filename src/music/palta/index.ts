@@ -14,6 +14,5 @@ export {
   listTempoSteps,
   MAX_LOOP_COUNT,
   MAX_STEP_BPM,
-  type PracticePlan,
 } from './practice';
 export { CLASSIC_SEEDS, formatSeed, getDefaultGrouping, readSeed } from './seed';

@@ -1,18 +1,9 @@
 import { getItemAt } from '../../utils/arrays';
 import { findKhaliMatra, getTaal } from '../catalog';
-import { MAX_TEMPO_BPM, MIN_TEMPO_BPM, type Composition } from '../model';
+import { MAX_TEMPO_BPM, MIN_TEMPO_BPM, type Composition, type PracticePlan } from '../model';
 
 export const MAX_STEP_BPM = 20;
 export const MAX_LOOP_COUNT = 16;
-
-export interface PracticePlan {
-  readonly startBpm: number;
-  readonly stepBpm: number;
-  readonly targetBpm: number;
-  /** How many times the palta is played before each confirmation. */
-  readonly loopCount: number;
-  readonly hasMetronome: boolean;
-}
 
 const DEFAULT_STEP_BPM = 10;
 const DEFAULT_STEP_COUNT = 3;

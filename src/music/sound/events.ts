@@ -2,16 +2,21 @@
 import { wrapIndex } from '../../utils/numbers';
 import { getAccent, type Accent } from '../catalog';
 import {
+  addTicks,
   getCell,
+  getEarlierTick,
+  getLaterTick,
   listStrokes,
   locateTick,
   TICKS_PER_MATRA,
+  type PerformedTick,
   type Stroke,
   type TickRange,
   type Ticks,
   type Timeline,
 } from '../model';
 import {
+  convertStreamTick,
   convertTickToSample,
   getPass,
   getPassIndex,
@@ -33,22 +38,26 @@ interface Click {
   readonly sample: number;
 }
 
-function listPasses(performance: Performance, streamRange: TickRange): Pass[] {
+function listPasses(performance: Performance, streamRange: TickRange<Ticks>): Pass[] {
   const firstIndex = getPassIndex(performance, streamRange.startTick);
   const passCount = getPassIndex(performance, streamRange.endTick) - firstIndex + 1;
   return Array.from({ length: passCount }, (_, index) => getPass(performance, firstIndex + index));
 }
 
 /** The start of the nearest matra at or before `tick` that does not begin with a sustain. */
-function findSustainOrigin(timeline: Timeline, layerIndex: number, tick: Ticks): Ticks {
-  let originTick = tick - wrapIndex(tick, TICKS_PER_MATRA);
+function findSustainOrigin(
+  timeline: Timeline,
+  layerIndex: number,
+  tick: PerformedTick,
+): PerformedTick {
+  let originTick = addTicks(tick, -wrapIndex(tick, TICKS_PER_MATRA));
   while (originTick > 0 && getUnitKindAt(timeline, layerIndex, originTick) === 'sustain') {
-    originTick -= TICKS_PER_MATRA;
+    originTick = addTicks(originTick, -TICKS_PER_MATRA);
   }
   return originTick;
 }
 
-function getUnitKindAt(timeline: Timeline, layerIndex: number, tick: Ticks) {
+function getUnitKindAt(timeline: Timeline, layerIndex: number, tick: PerformedTick) {
   const { matraIndex, offsetTicks } = locateTick(timeline, tick);
   const cell = getCell(timeline.sections, { layerIndex, matraIndex });
   return cell?.[Math.floor((offsetTicks * cell.length) / TICKS_PER_MATRA)]?.kind;
@@ -57,18 +66,20 @@ function getUnitKindAt(timeline: Timeline, layerIndex: number, tick: Ticks) {
 export function listLayerEvents(
   performance: Performance,
   layerIndex: number,
-  streamRange: TickRange,
+  streamRange: TickRange<Ticks>,
 ): SoundEvent[] {
   const { timeline, noteRange } = performance;
   return listPasses(performance, streamRange).flatMap((pass) => {
-    const firstTick = Math.min(streamRange.startTick - pass.streamOffset, noteRange.endTick - 1);
+    const firstTick = getEarlierTick(
+      convertStreamTick(pass, streamRange.startTick),
+      addTicks(noteRange.endTick, -1),
+    );
     const strokes = listStrokes(timeline, layerIndex, {
-      startTick: Math.max(
-        pass.startTick,
-        noteRange.startTick,
+      startTick: getLaterTick(
+        getLaterTick(pass.startTick, noteRange.startTick),
         findSustainOrigin(timeline, layerIndex, firstTick),
       ),
-      endTick: Math.min(noteRange.endTick, streamRange.endTick - pass.streamOffset),
+      endTick: getEarlierTick(noteRange.endTick, convertStreamTick(pass, streamRange.endTick)),
     });
     return strokes.map(({ unit, tick, endTick }) => ({
       unit,
@@ -83,20 +94,20 @@ export function listLayerEvents(
 }
 
 /** The matras that start in `streamRange`. Music that ends just before sam is given that sam too. */
-function listBeats(performance: Performance, streamRange: TickRange) {
+function listBeats(performance: Performance, streamRange: TickRange<Ticks>) {
   const { timeline } = performance;
   return listPasses(performance, streamRange).flatMap((pass) => {
     const hasClosingSam = pass.isLast && locateTick(timeline, pass.endTick).matraNumber === 1;
-    const startTick = Math.max(pass.startTick, streamRange.startTick - pass.streamOffset);
+    const startTick = getLaterTick(pass.startTick, convertStreamTick(pass, streamRange.startTick));
     const endTick = Math.min(
       pass.endTick + Number(hasClosingSam),
       streamRange.endTick - pass.streamOffset,
     );
     const beats = [];
     for (
-      let tick = startTick - wrapIndex(startTick, TICKS_PER_MATRA);
+      let tick = addTicks(startTick, -wrapIndex(startTick, TICKS_PER_MATRA));
       tick < endTick;
-      tick += TICKS_PER_MATRA
+      tick = addTicks(tick, TICKS_PER_MATRA)
     ) {
       const { taal, matraNumber } = locateTick(timeline, tick);
       beats.push({ taal, matraNumber, streamTick: tick + pass.streamOffset });
@@ -105,7 +116,10 @@ function listBeats(performance: Performance, streamRange: TickRange) {
   });
 }
 
-export function listThekaEvents(performance: Performance, streamRange: TickRange): SoundEvent[] {
+export function listThekaEvents(
+  performance: Performance,
+  streamRange: TickRange<Ticks>,
+): SoundEvent[] {
   return listBeats(performance, streamRange).flatMap(({ taal, matraNumber, streamTick }) =>
     (taal.theka[matraNumber - 1] ?? []).flatMap((unit, unitIndex, units) => {
       const getUnitSample = (index: number) =>
@@ -122,7 +136,7 @@ export function listThekaEvents(performance: Performance, streamRange: TickRange
 }
 
 /** The count-in is the matras before the entry, with their own accents. */
-export function listClicks(performance: Performance, streamRange: TickRange): Click[] {
+export function listClicks(performance: Performance, streamRange: TickRange<Ticks>): Click[] {
   const { taal, matraNumber } = locateTick(performance.timeline, performance.entryTick);
   const countInMatras = performance.countInTicks / TICKS_PER_MATRA;
   const countInBeats = Array.from({ length: countInMatras }, (_, index) => ({

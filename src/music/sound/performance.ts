@@ -3,17 +3,23 @@
 import { getItemAt } from '../../utils/arrays';
 import { clampNumber } from '../../utils/numbers';
 import {
+  addTicks,
   buildTimeline,
   convertMatraRange,
   convertToGridTick,
   convertToTimelineTick,
   countLayers,
   findWrittenRange,
+  FIRST_PERFORMED_TICK,
+  getEarlierTick,
+  getLaterTick,
+  getMatraTick,
   locateTick,
   TICKS_PER_MATRA,
   type Composition,
   type MatraInterval,
-  type TickRange,
+  type PerformedRange,
+  type PerformedTick,
   type Ticks,
   type Timeline,
 } from '../model';
@@ -43,28 +49,28 @@ export interface Performance {
   readonly accompaniment: Accompaniment;
   readonly timeline: Timeline;
   readonly audibleLayers: readonly number[];
-  /** The timeline ticks whose notes sound. */
-  readonly noteRange: TickRange;
+  /** The performed ticks whose notes sound. */
+  readonly noteRange: PerformedRange;
   /** `noteRange` extended to whole cycles, so that a loop stays in taal. */
-  readonly passRange: TickRange;
-  readonly entryTick: Ticks;
+  readonly passRange: PerformedRange;
+  readonly entryTick: PerformedTick;
   readonly passCount: number;
   readonly countInTicks: Ticks;
   readonly samplesPerTick: number;
 }
 
 /** The part of the timeline that one pass plays. */
-export interface Pass extends TickRange {
-  /** Added to a timeline tick to give its stream tick. */
+export interface Pass extends PerformedRange {
+  /** Added to a performed tick to give its stream tick. */
   readonly streamOffset: Ticks;
   readonly isLast: boolean;
 }
 
 export const RING_OUT_SAMPLES = convertSecondsToSamples(1.1);
 
-function extendToWholeCycles(timeline: Timeline, range: TickRange): TickRange {
+function extendToWholeCycles(timeline: Timeline, range: PerformedRange): PerformedRange {
   const first = locateTick(timeline, range.startTick);
-  const last = locateTick(timeline, range.endTick - 1);
+  const last = locateTick(timeline, addTicks(range.endTick, -1));
   const isOneTaal = timeline.sections
     .slice(first.sectionIndex, last.sectionIndex + 1)
     .every(({ taalId }) => taalId === first.taal.id);
@@ -72,13 +78,15 @@ function extendToWholeCycles(timeline: Timeline, range: TickRange): TickRange {
     const cycleTicks = first.taal.matras * TICKS_PER_MATRA;
     return {
       ...range,
-      endTick:
-        range.startTick + Math.ceil((range.endTick - range.startTick) / cycleTicks) * cycleTicks,
+      endTick: addTicks(
+        range.startTick,
+        Math.ceil((range.endTick - range.startTick) / cycleTicks) * cycleTicks,
+      ),
     };
   }
   return {
-    startTick: range.startTick - (first.matraNumber - 1) * TICKS_PER_MATRA,
-    endTick: range.endTick + (last.taal.matras - last.matraNumber) * TICKS_PER_MATRA,
+    startTick: addTicks(range.startTick, (1 - first.matraNumber) * TICKS_PER_MATRA),
+    endTick: addTicks(range.endTick, (last.taal.matras - last.matraNumber) * TICKS_PER_MATRA),
   };
 }
 
@@ -95,9 +103,9 @@ export function planPerformance(request: PlayRequest): Performance | null {
   if (!range) return null;
   const timeline = buildTimeline(composition.sections);
   const noteRange = convertMatraRange(timeline, range);
-  const entryTick = Math.max(
+  const entryTick = getLaterTick(
     noteRange.startTick,
-    convertToTimelineTick(timeline, entryMatraIndex * TICKS_PER_MATRA),
+    convertToTimelineTick(timeline, getMatraTick(entryMatraIndex)),
   );
   if (entryTick >= noteRange.endTick) return null;
 
@@ -131,6 +139,10 @@ export function getPass(performance: Performance, passIndex: number): Pass {
   };
 }
 
+export function convertStreamTick(pass: Pass, streamTick: Ticks): PerformedTick {
+  return addTicks(FIRST_PERFORMED_TICK, streamTick - pass.streamOffset);
+}
+
 export function getPassIndex(performance: Performance, streamTick: number): number {
   const { startTick, endTick } = performance.passRange;
   const elapsedTicks = streamTick - getPass(performance, 0).streamOffset - startTick;
@@ -159,6 +171,6 @@ export function getPlayheadPosition(performance: Performance, seconds: number): 
   const streamTick = (seconds * SAMPLE_RATE) / performance.samplesPerTick;
   if (streamTick < performance.countInTicks) return null;
   const pass = getPass(performance, getPassIndex(performance, streamTick));
-  const tick = Math.min(streamTick - pass.streamOffset, pass.endTick - 1);
+  const tick = getEarlierTick(convertStreamTick(pass, streamTick), addTicks(pass.endTick, -1));
   return convertToGridTick(performance.timeline, tick) / TICKS_PER_MATRA;
 }

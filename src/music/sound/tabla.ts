@@ -1,4 +1,4 @@
-import { BUNDLED_BOLS, isClosedTa } from '../units';
+import { BUNDLED_BOLS } from '../units';
 import { synthesizeStrike, type StrikeModel } from './percussion';
 
 export type Drum = 'dayan' | 'bayan';
@@ -115,7 +115,10 @@ function isTablaSound(name: string): name is TablaSound {
 
 /** The sounds struck together for `bol`: dha is na with ge. */
 export function listBolSounds(bol: string, previousBol?: string): TablaSound[] {
-  if (isClosedTa(bol, previousBol)) return ['ti'];
+  // The ta of kita and tita is a closed stroke, whichever way it is spelled.
+  const isClosedTa =
+    bol === 'ṭa' || (bol === 'ta' && (previousBol === 'ki' || previousBol === 'ti'));
+  if (isClosedTa) return ['ti'];
   const nearestBol = BUNDLED_BOLS.has(bol)
     ? bol
     : NEAREST_BOL_PATTERNS.find(([pattern]) => pattern.test(bol))?.[1];

@@ -60,7 +60,7 @@ export function checkCandidate(candidate: Candidate, setup: CompositionSetup): S
 
   const check = checkTihai(composition);
   if (check?.status !== 'pass' || check.reading?.differences.length !== 0) return null;
-  return { composition: { ...composition, landingRule: check.landing.rule }, explanation, check };
+  return { composition, explanation, check };
 }
 
 /** Validates an untrusted candidate from the network. */

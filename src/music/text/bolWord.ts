@@ -1,7 +1,7 @@
 import { createFailure, createSuccess, type Result } from '../../utils/result';
 import type { Raag } from '../catalog';
-import { isDivision } from '../model';
 import {
+  BOL_VARIANTS,
   BUNDLED_BOLS,
   createBol,
   findCompoundStrokes,
@@ -17,9 +17,19 @@ import { formatCellText } from './write';
 /** Maps each accepted spelling to its bol. */
 export type BolDictionary = ReadonlyMap<string, string>;
 
-const BUNDLED_SPELLINGS = [...BUNDLED_BOLS].flatMap(([bol, { devanagari, variants = [] }]) =>
-  [bol, ...devanagari, ...variants].map((spelling) => [spelling, bol] as const),
-);
+const BUNDLED_SPELLINGS = [
+  ...BOL_VARIANTS,
+  ...[...BUNDLED_BOLS].flatMap(
+    ([bol, { devanagari }]) =>
+      [
+        [bol, bol],
+        [devanagari, bol],
+      ] as const,
+  ),
+];
+
+// Fives and sevens are rare, so they do not make a compound beside other bols ambiguous.
+const COMMON_DIVISIONS = new Set([1, 2, 3, 4, 6, 8]);
 
 export function buildBolDictionary(customBols: readonly string[]): BolDictionary {
   return new Map([...BUNDLED_SPELLINGS, ...customBols.map((bol) => [bol, bol] as const)]);
@@ -41,7 +51,7 @@ function splitBolRun(run: string, dictionary: BolDictionary): string[][] {
 }
 
 // Bracketed swaras, a capitalised bol, a lower-case or Devanagari run, or one other character.
-const TOKEN_PATTERN = /\[[^\]]*\]|[A-Z][a-z]*|[a-z]+|[\u0900-\u0963]+|[^]/gu;
+const TOKEN_PATTERN = /\[[^\]]*\]|\p{Lu}\p{Ll}*|\p{Ll}+|[\u0900-\u0963]+|[^]/gu;
 
 function describeAmbiguity(readings: readonly (readonly Unit[])[]): string {
   return `It could be ${readings.map((units) => formatCellText(units, 'bol')).join(' or ')}. Start each bol with a capital.`;
@@ -51,7 +61,7 @@ function readToken(token: string, dictionary: BolDictionary, raag: Raag): Result
   if (token === '-' || token === 'S') return createSuccess([SUSTAIN]);
   if (token === ',') return createSuccess([REST]);
   if (/^\[.*\]$/.test(token)) return readSwaraWord(token.slice(1, -1), raag);
-  if (/^[A-Z]/.test(token)) {
+  if (/^\p{Lu}/u.test(token)) {
     const spelling = token.toLowerCase();
     return isValidBol(spelling)
       ? createSuccess([createBol(dictionary.get(spelling) ?? spelling)])
@@ -73,7 +83,7 @@ export function readBolWord(word: string, dictionary: BolDictionary, raag: Raag)
   for (const [token] of text.matchAll(TOKEN_PATTERN)) {
     const tokenUnits = readToken(token, dictionary, raag);
     if (!tokenUnits.ok) return tokenUnits;
-    const isCapitalised = /^[A-Z]/.test(token);
+    const isCapitalised = /^\p{Lu}/u.test(token);
     units.push(...tokenUnits.value);
     expandedUnits.push(
       ...tokenUnits.value.flatMap((unit) =>
@@ -84,9 +94,11 @@ export function readBolWord(word: string, dictionary: BolDictionary, raag: Raag)
 
   // Without capitals, a compound beside other bols is one unit or four, whichever fits a division.
   const hasExpandedReading =
-    units.length > 1 && expandedUnits.length > units.length && isDivision(expandedUnits.length);
+    units.length > 1 &&
+    expandedUnits.length > units.length &&
+    COMMON_DIVISIONS.has(expandedUnits.length);
   if (!hasExpandedReading) return createSuccess(units);
-  return isDivision(units.length)
+  return COMMON_DIVISIONS.has(units.length)
     ? createFailure(describeAmbiguity([units, expandedUnits]))
     : createSuccess(expandedUnits);
 }

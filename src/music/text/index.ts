@@ -1,9 +1,9 @@
 export { buildBolDictionary, readBolWord } from './bolWord';
 export { addCustomBol } from './customBols';
 export { detectNotationKind } from './detect';
-export { insertNotation, type Insertion } from './insert';
+export { insertNotation } from './insert';
 export { normalizeText } from './lines';
-export { readNotation } from './read';
+export { readNotation, type TextNotation } from './read';
 export { readSwaraWord } from './swaraWord';
 export {
   formatCellText,

@@ -6,9 +6,9 @@ import {
   findWrittenRange,
   locateMatra,
   replaceSections,
-  type CellAddress,
   type Composition,
   type MatraRange,
+  type PartAddress,
   type Section,
 } from '../model';
 import type { TextNotation, TextSection } from './read';
@@ -21,7 +21,7 @@ export interface Insertion {
 /** Writes each text layer from `start`, the first of them into `start.layerIndex`. */
 function writeAtCursor(
   composition: Composition,
-  start: CellAddress,
+  start: PartAddress,
   section: TextSection,
 ): Result<Insertion> {
   const layerCount = start.layerIndex + section.layers.length;
@@ -42,7 +42,7 @@ function writeAtCursor(
 /** Adds the sections after the last written one, in place of any blank sections there. */
 function appendTextSections(
   composition: Composition,
-  cursor: CellAddress,
+  cursor: PartAddress,
   textSections: readonly TextSection[],
 ): Result<Insertion> {
   const sections: Section[] = [];
@@ -78,7 +78,7 @@ function appendTextSections(
 /** Text with section headings becomes new sections. Other text overwrites from the cursor. */
 export function insertNotation(
   composition: Composition,
-  cursor: CellAddress,
+  cursor: PartAddress,
   notation: TextNotation,
 ): Result<Insertion> {
   const [firstSection] = notation.sections;

@@ -1,4 +1,5 @@
 import bolRecords from './bols.json';
+import { getItemAt } from '../../utils/arrays';
 import { createBol, type BolUnit, type Unit } from './unit';
 
 export const MAX_BOL_LENGTH = 10;
@@ -8,30 +9,54 @@ export const PRIMARY_BOLS = ['dha', 'dhin', 'ta', 'tin', 'na', 'ge', 'ka', 'tira
 export const SECONDARY_BOLS =
   'ti ra ki te re kat tet dhi dhe ga di ne tu tun dhet kre thei tat aa'.split(' ');
 
-interface BolInfo {
-  /** The first spelling is displayed; all of them are read. */
-  readonly devanagari: readonly string[];
-  /** Names of the drum sounds that are struck together. */
+interface StrokeRecord {
   readonly sounds: readonly string[];
+  /** Pairs of a stored value and its Devanagari. */
+  readonly spellings: readonly (readonly string[])[];
+  /** Other ways to type the stroke's first spelling. */
   readonly variants?: readonly string[];
 }
 
-export const BUNDLED_BOLS: ReadonlyMap<string, BolInfo> = new Map(Object.entries(bolRecords));
+interface BolInfo {
+  readonly devanagari: string;
+  /** Shared by all spellings of one stroke. */
+  readonly stroke: string;
+  /** Names of the drum sounds that are struck together. */
+  readonly sounds: readonly string[];
+}
 
-const COMPOUND_STROKES = new Map([['tirakita', ['ti', 'ra', 'ki', 'ta'].map(createBol)]]);
+const STROKE_RECORDS = Object.entries<StrokeRecord>(bolRecords);
 
-const BOL_PATTERN = new RegExp(`^[a-z]{2,${MAX_BOL_LENGTH}}$`);
+/** By stored value. A diacritic separates bols that share Latin letters: ta ता, tă त and ṭa ट. */
+export const BUNDLED_BOLS: ReadonlyMap<string, BolInfo> = new Map(
+  STROKE_RECORDS.flatMap(([stroke, { sounds, spellings }]) =>
+    spellings.map(
+      (pair) => [getItemAt(pair, 0), { devanagari: getItemAt(pair, 1), stroke, sounds }] as const,
+    ),
+  ),
+);
+
+/** Maps a typed variant, such as "tirkit", to a bundled value. */
+export const BOL_VARIANTS: ReadonlyMap<string, string> = new Map(
+  STROKE_RECORDS.flatMap(([stroke, { variants = [] }]) =>
+    variants.map((variant) => [variant, stroke] as const),
+  ),
+);
+
+const COMPOUND_STROKES = new Map([['tirakita', ['ti', 'ra', 'ki', 'ṭa'].map(createBol)]]);
+
+const CUSTOM_BOL_PATTERN = new RegExp(`^[a-z]{2,${MAX_BOL_LENGTH}}$`);
 
 export function isValidBol(value: string): boolean {
-  return BOL_PATTERN.test(value);
+  return BUNDLED_BOLS.has(value) || CUSTOM_BOL_PATTERN.test(value);
+}
+
+/** The stroke that a bol spells, for comparison: getBolStroke('ghe') is "ge". */
+export function getBolStroke(value: string): string {
+  return BUNDLED_BOLS.get(value)?.stroke ?? BOL_VARIANTS.get(value) ?? value;
 }
 
 /** The evenly spaced strokes of a compound bol, or undefined for any other unit. */
 export function findCompoundStrokes(unit: Unit): readonly BolUnit[] | undefined {
-  return COMPOUND_STROKES.get(unit.value);
-}
-
-/** The ta of kita and tita is a different, closed stroke (ट) from the ringing ta (ता). */
-export function isClosedTa(bol: string, previousBol: string | null | undefined): boolean {
-  return bol === 'ta' && (previousBol === 'ki' || previousBol === 'ti');
+  return unit.kind === 'bol' ? COMPOUND_STROKES.get(getBolStroke(unit.value)) : undefined;
 }

@@ -1,4 +1,4 @@
-import { BUNDLED_BOLS, isClosedTa } from './bol';
+import { BUNDLED_BOLS } from './bol';
 
 // Bols use informal romanisation (a final "a" is long), which scholarly schemes would misread.
 const CONSONANTS: Readonly<Record<string, string>> = {
@@ -65,19 +65,19 @@ function transliterateBol(bol: string): string {
     );
 }
 
-export interface BolContext {
-  readonly previousBol?: string | null;
-  readonly nextValue?: string;
+/** formatBolInDevanagari('dha') is "धा". A custom bol is transliterated. */
+export function formatBolInDevanagari(bol: string): string {
+  return BUNDLED_BOLS.get(bol)?.devanagari ?? transliterateBol(bol);
 }
 
-/** formatBolInDevanagari('dha') is "धा". A custom bol is transliterated. */
-export function formatBolInDevanagari(
-  bol: string,
-  { previousBol, nextValue }: BolContext = {},
-): string {
-  // Latin spelling merges letters that Devanagari separates, as in तिरकिटतक and तेटे.
-  if (isClosedTa(bol, previousBol)) return 'ट';
-  if (bol === 'ta' && (nextValue === 'ka' || nextValue === 'ki')) return 'त';
-  if (bol === 'te' && (nextValue === 'te' || nextValue === 're')) return 'ते';
-  return BUNDLED_BOLS.get(bol)?.devanagari[0] ?? transliterateBol(bol);
+const PLAIN_SPELLINGS = new Map(
+  [...BUNDLED_BOLS.keys()].map((bol) => [
+    bol,
+    bol.normalize('NFD').replace(/[\u0300-\u036f]/g, ''),
+  ]),
+);
+
+/** The everyday spelling, without diacritics: formatBolInLatin('ṭa') is "ta". */
+export function formatBolInLatin(bol: string): string {
+  return PLAIN_SPELLINGS.get(bol) ?? bol;
 }

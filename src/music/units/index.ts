@@ -1,14 +1,22 @@
 export {
+  BOL_VARIANTS,
   BUNDLED_BOLS,
   findCompoundStrokes,
-  isClosedTa,
+  getBolStroke,
   isValidBol,
   MAX_BOL_LENGTH,
   PRIMARY_BOLS,
   SECONDARY_BOLS,
 } from './bol';
-export { formatBolInDevanagari, type BolContext } from './bolScript';
-export { describeSwara, findSwaraAtPitch, getPitch, SWARA_INFO, TAAR_SA_PITCH } from './swara';
+export { formatBolInDevanagari, formatBolInLatin } from './bolScript';
+export {
+  describeSwara,
+  findSwaraAtPitch,
+  getPitch,
+  SWARA_INFO,
+  TAAR_SA_PITCH,
+  transposeSwara,
+} from './swara';
 export { formatToken, parseBolCells, parseSwaraCells, parseSwaras, parseToken } from './tokens';
 export {
   areUnitsEqual,

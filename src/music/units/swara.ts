@@ -1,6 +1,6 @@
 import { getItemAt } from '../../utils/arrays';
 import { wrapIndex } from '../../utils/numbers';
-import { createSwara, OCTAVES, SWARAS, type Swara, type SwaraUnit } from './unit';
+import { createSwara, OCTAVES, setOrnaments, SWARAS, type Swara, type SwaraUnit } from './unit';
 
 interface SwaraInfo {
   readonly syllable: string;
@@ -34,6 +34,17 @@ export function getPitch(swara: SwaraUnit): number {
 export function findSwaraAtPitch(pitch: number): SwaraUnit | null {
   const octave = OCTAVES[Math.floor(pitch / SWARAS.length) + 1];
   return octave ? createSwara(getItemAt(SWARAS, wrapIndex(pitch, SWARAS.length)), octave) : null;
+}
+
+/** Maps the pitch of `swara` and of its kan. Returns null if any leaves the three octaves. */
+export function transposeSwara(
+  swara: SwaraUnit,
+  mapPitch: (pitch: number) => number,
+): SwaraUnit | null {
+  const transposed = findSwaraAtPitch(mapPitch(getPitch(swara)));
+  const kan = (swara.kan ?? []).map((grace) => findSwaraAtPitch(mapPitch(getPitch(grace))));
+  if (!transposed || !kan.every((grace) => grace !== null)) return null;
+  return setOrnaments({ ...swara, ...transposed }, { kan });
 }
 
 /** The spoken name: "Pa", "komal Ni" or "taar Sa". */

@@ -5,7 +5,19 @@ export type Swara = (typeof SWARAS)[number];
 export const OCTAVES = ['mandra', 'madhya', 'taar'] as const;
 export type Octave = (typeof OCTAVES)[number];
 
-export interface SwaraUnit {
+export const MAX_KAN_LENGTH = 3;
+
+/** Ornaments take no time. An absent ornament has no key, so equal notes are deeply equal. */
+export interface Ornaments {
+  /** One to MAX_KAN_LENGTH plain grace swaras before the note. */
+  readonly kan?: readonly SwaraUnit[];
+  /** A glide to the next swara, across holds. */
+  readonly meend?: boolean;
+  /** A turn through the raag's swaras above and below. */
+  readonly khatka?: boolean;
+}
+
+export interface SwaraUnit extends Ornaments {
   readonly kind: 'swara';
   readonly value: Swara;
   readonly octave: Octave;
@@ -13,7 +25,7 @@ export interface SwaraUnit {
 
 export interface BolUnit {
   readonly kind: 'bol';
-  /** Lower-case ASCII letters; see `isValidBol`. */
+  /** The bol as written; see `isValidBol`. */
   readonly value: string;
   readonly octave: null;
 }
@@ -28,6 +40,17 @@ export function createSwara(value: Swara, octave: Octave = 'madhya'): SwaraUnit 
   return { kind: 'swara', value, octave };
 }
 
+/** Sets or removes the ornaments in `changes` and keeps the others. */
+export function setOrnaments(swara: SwaraUnit, changes: Ornaments): SwaraUnit {
+  const { kan = [], meend, khatka } = { ...swara, ...changes };
+  return {
+    ...createSwara(swara.value, swara.octave),
+    ...(kan.length > 0 && { kan }),
+    ...(meend && { meend }),
+    ...(khatka && { khatka }),
+  };
+}
+
 export function createBol(value: string): BolUnit {
   return { kind: 'bol', value, octave: null };
 }
@@ -36,6 +59,7 @@ export function isSoundUnit(unit: Unit): unit is SoundUnit {
   return unit.kind === 'swara' || unit.kind === 'bol';
 }
 
+/** Ignores ornaments. */
 export function areUnitsEqual(left: Unit, right: Unit): boolean {
   return left.value === right.value && left.octave === right.octave;
 }

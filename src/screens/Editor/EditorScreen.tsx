@@ -3,13 +3,14 @@ import { CommonSheet, type CommonSheetName } from '../../components/editor/Commo
 import { EditorDock } from '../../components/editor/EditorDock';
 import { EditorToolbar } from '../../components/editor/EditorToolbar';
 import { NotationGrid } from '../../components/editor/grid/NotationGrid';
+import { StoredEditorProvider } from '../../components/editor/StoredEditorProvider';
 import { RecordLoader } from '../../components/RecordLoader';
 import { Button } from '../../components/ui/Button';
 import { Dock } from '../../components/ui/Dock';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
+import { useEditor } from '../../contexts/EditorContext';
 import { useEditorPlayback } from '../../hooks/useEditorPlayback';
-import { useStoredEditor } from '../../hooks/useStoredEditor';
 import type { ScreenProps } from '../../navigation/routes';
 import type { LibraryRecord } from '../../services/library/records';
 import { BuilderSheet } from './components/builder/BuilderSheet';
@@ -24,9 +25,10 @@ import { useLiveVerdict } from './useLiveVerdict';
 type SheetName = CommonSheetName | 'checker' | 'builder' | 'layers' | 'section';
 
 function ExpertEditor({ record }: { readonly record: LibraryRecord }) {
-  const editor = useStoredEditor(record);
-  const playback = useEditorPlayback(editor);
-  const { verdict, marks } = useLiveVerdict(editor);
+  const editor = useEditor();
+
+  const playback = useEditorPlayback();
+  const { verdict, marks } = useLiveVerdict();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
 
   const openSection = useCallback(
@@ -38,14 +40,14 @@ function ExpertEditor({ record }: { readonly record: LibraryRecord }) {
   );
 
   function renderSheet(name: SheetName) {
-    const props = { editor, onClose: () => setSheetName(null) };
+    const props = { onClose: () => setSheetName(null) };
     switch (name) {
       case 'checker':
         return <CheckerSheet {...props} onOpenBuilder={() => setSheetName('builder')} />;
       case 'builder':
         return <BuilderSheet {...props} />;
       case 'layers':
-        return <LayersSheet {...props} playback={playback} />;
+        return <LayersSheet {...props} />;
       case 'section':
         return <SectionSheet {...props} />;
       default:
@@ -55,8 +57,8 @@ function ExpertEditor({ record }: { readonly record: LibraryRecord }) {
 
   return (
     <Screen hasDock overlay={sheetName && renderSheet(sheetName)}>
-      <EditorHeader editor={editor} onOpenSheet={setSheetName} />
-      <EditorToolbar editor={editor} playback={playback}>
+      <EditorHeader onOpenSheet={setSheetName} />
+      <EditorToolbar playback={playback}>
         <IconButton
           variant="bare"
           icon="layers-outline"
@@ -67,24 +69,20 @@ function ExpertEditor({ record }: { readonly record: LibraryRecord }) {
           variant="bare"
           icon="color-wand-outline"
           label="Build a tihai"
+          testID="builder-open"
           onPress={() => setSheetName('builder')}
         />
         <VerdictPill verdict={verdict} onPress={() => setSheetName('checker')} />
       </EditorToolbar>
-      {record.composition.type === 'surmalika' && <RaagStrip editor={editor} />}
-      <NotationGrid
-        editor={editor}
-        playhead={playback.playhead}
-        marks={marks}
-        onPressSection={openSection}
-      />
-      <EditorDock editor={editor} playback={playback} onOpenSheet={setSheetName}>
+      {record.composition.type === 'surmalika' && <RaagStrip />}
+      <NotationGrid playhead={playback.playhead} marks={marks} onPressSection={openSection} />
+      <EditorDock playback={playback} onOpenSheet={setSheetName}>
         <Dock>
           <Button
             variant="secondary"
             icon="keypad-outline"
             label="Show keypad"
-            onPress={() => editor.setKeypadOpen(true)}
+            onPress={() => editor.updateView({ isKeypadOpen: true })}
           />
         </Dock>
       </EditorDock>
@@ -94,6 +92,12 @@ function ExpertEditor({ record }: { readonly record: LibraryRecord }) {
 
 export function EditorScreen({ route }: ScreenProps<'Editor'>) {
   return (
-    <RecordLoader id={route.params.id}>{(record) => <ExpertEditor record={record} />}</RecordLoader>
+    <RecordLoader id={route.params.id}>
+      {(record) => (
+        <StoredEditorProvider record={record}>
+          <ExpertEditor record={record} />
+        </StoredEditorProvider>
+      )}
+    </RecordLoader>
   );
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useEditor } from '../../contexts/EditorContext';
 import { getTihaiMarks, type TihaiMarks } from '../../music/tihai';
 import { checkEditorTihai, type Editor } from '../../services/editor/editorStore';
 import { getVerdict, type Verdict } from '../../services/library/summary';
@@ -16,7 +17,8 @@ function computeVerdict(editor: Editor): LiveVerdict {
 }
 
 /** Debounced, so a key is painted before the piece is checked again. */
-export function useLiveVerdict(editor: Editor): LiveVerdict {
+export function useLiveVerdict(): LiveVerdict {
+  const editor = useEditor();
   const [liveVerdict, setLiveVerdict] = useState(() => computeVerdict(editor));
 
   useEffect(() => {

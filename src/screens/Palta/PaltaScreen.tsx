@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
 import { CommonSheet, type CommonSheetName } from '../../components/editor/CommonSheet';
 import { EditorDock } from '../../components/editor/EditorDock';
 import { EditorToolbar } from '../../components/editor/EditorToolbar';
 import { NotationGrid } from '../../components/editor/grid/NotationGrid';
+import { StoredEditorProvider } from '../../components/editor/StoredEditorProvider';
 import { RecordLoader } from '../../components/RecordLoader';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -11,9 +11,10 @@ import { Header } from '../../components/ui/Header';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { layout } from '../../constants/layout';
+import { useEditor, useEditorState } from '../../contexts/EditorContext';
 import { useEditorPlayback } from '../../hooks/useEditorPlayback';
-import { useStoredEditor } from '../../hooks/useStoredEditor';
-import { createDefaultPlan, type PracticePlan } from '../../music/palta';
+import type { PracticePlan } from '../../music/model';
+import { createDefaultPlan } from '../../music/palta';
 import type { ScreenProps } from '../../navigation/routes';
 import type { LibraryRecord } from '../../services/library/records';
 import { HistorySheet } from './components/HistorySheet';
@@ -30,20 +31,21 @@ interface PaltaEditorProps {
 }
 
 function PaltaEditor({ record, onStartPractice }: PaltaEditorProps) {
-  const editor = useStoredEditor(record);
-  const playback = useEditorPlayback(editor);
+  const editor = useEditor();
+
+  const playback = useEditorPlayback();
   const sessions = usePracticeHistory(record.id);
-  const title = useStore(editor.store, (state) => state.composition.title);
-  const subtitle = useStore(editor.store, (state) => describePalta(state.composition));
-  const isKeypadOpen = useStore(editor.store, (state) => state.isKeypadOpen);
+  const title = useEditorState((state) => state.composition.title);
+  const subtitle = useEditorState((state) => describePalta(state.composition));
+  const isKeypadOpen = useEditorState((state) => state.isKeypadOpen);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const [plan, setPlan] = useState(() => createDefaultPlan(record.composition.tempoBpm));
 
   function renderSheet(name: SheetName) {
     const onClose = () => setSheetName(null);
-    if (name === 'pattern') return <PatternSheet editor={editor} onClose={onClose} />;
+    if (name === 'pattern') return <PatternSheet onClose={onClose} />;
     if (name === 'history') return <HistorySheet sessions={sessions} onClose={onClose} />;
-    return <CommonSheet name={name} editor={editor} onClose={onClose} />;
+    return <CommonSheet name={name} onClose={onClose} />;
   }
 
   return (
@@ -61,7 +63,7 @@ function PaltaEditor({ record, onStartPractice }: PaltaEditorProps) {
           onPress={() => setSheetName('pattern')}
         />
       </Header>
-      <EditorToolbar editor={editor} playback={playback}>
+      <EditorToolbar playback={playback}>
         <AppText variant="caption" isCentered style={layout.fill}>
           {!isKeypadOpen && 'Tap a step to edit'}
         </AppText>
@@ -70,7 +72,7 @@ function PaltaEditor({ record, onStartPractice }: PaltaEditorProps) {
             variant="plain"
             icon="checkmark"
             label="Done editing"
-            onPress={() => editor.setKeypadOpen(false)}
+            onPress={() => editor.updateView({ isKeypadOpen: false })}
           />
         ) : (
           <Button
@@ -81,8 +83,8 @@ function PaltaEditor({ record, onStartPractice }: PaltaEditorProps) {
           />
         )}
       </EditorToolbar>
-      <NotationGrid editor={editor} playhead={playback.playhead} />
-      <EditorDock editor={editor} playback={playback} onOpenSheet={setSheetName}>
+      <NotationGrid playhead={playback.playhead} />
+      <EditorDock playback={playback} onOpenSheet={setSheetName}>
         <PracticePanel
           plan={plan}
           lastSession={sessions.at(-1)}
@@ -99,10 +101,12 @@ export function PaltaScreen({ navigation, route }: ScreenProps<'Palta'>) {
   return (
     <RecordLoader id={id}>
       {(record) => (
-        <PaltaEditor
-          record={record}
-          onStartPractice={(plan) => navigation.navigate('Practice', { id, plan })}
-        />
+        <StoredEditorProvider record={record}>
+          <PaltaEditor
+            record={record}
+            onStartPractice={(plan) => navigation.navigate('Practice', { id, plan })}
+          />
+        </StoredEditorProvider>
       )}
     </RecordLoader>
   );

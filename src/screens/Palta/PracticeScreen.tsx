@@ -1,7 +1,7 @@
 import { RecordLoader } from '../../components/RecordLoader';
 import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
-import type { PracticePlan } from '../../music/palta';
+import type { PracticePlan } from '../../music/model';
 import type { ScreenProps } from '../../navigation/routes';
 import type { LibraryRecord } from '../../services/library/records';
 import { SessionSummary } from './components/SessionSummary';

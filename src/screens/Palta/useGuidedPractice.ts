@@ -5,7 +5,7 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { useAppInactive } from '../../hooks/useAppInactive';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useSetting } from '../../hooks/useSetting';
-import type { PracticePlan } from '../../music/palta';
+import type { PracticePlan } from '../../music/model';
 import type { LibraryRecord } from '../../services/library/records';
 import { createGuidedSession } from '../../services/practiceSession';
 import { getItemAt } from '../../utils/arrays';

@@ -18,7 +18,11 @@ import type { NotationKind } from '../../music/text';
 import { trimPhrase } from '../../music/tihai';
 import { REST } from '../../music/units';
 import { wrapIndex } from '../../utils/numbers';
-import { createEditor, getCursorDivision, type Editor, type EditorState } from './editorStore';
+import { createSuccess } from '../../utils/result';
+import type { DialogRequest } from '../dialog';
+import type { Command } from './command';
+import { getCursorDivision, type EditorState } from './editorState';
+import { createEditor, type Editor } from './editorStore';
 
 /** A phrase that ends mid-matra is closed with a rest, which keeps its exact length. */
 export function convertPhraseToCells(phrase: readonly Span[]): Cell[] {
@@ -33,12 +37,16 @@ export function createPhraseEditor(
   composition: Composition,
   phrase: readonly Span[],
   keypadKind: NotationKind,
+  showDialog: (request: DialogRequest) => void,
 ): Editor {
   const cells = convertPhraseToCells(phrase);
   const sections = layOutSection({ name: '', taalId: composition.taalId, layers: [cells] });
-  const editor = createEditor(replaceSections(createComposition(composition), sections));
+  const editor = createEditor(
+    replaceSections(createComposition(composition), sections),
+    showDialog,
+  );
   editor.moveCursor({ layerIndex: 0, matraIndex: cells.length });
-  editor.setKeypadKind(keypadKind);
+  editor.updateView({ keypadKind });
   return editor;
 }
 
@@ -53,3 +61,10 @@ export function readPhrase(state: EditorState): Span[] {
     !state.isCursorPlaced && !sliceSpans(spans, cursorTick, Infinity).some(isSoundSpan);
   return trimPhrase(endsAtCursor ? sliceSpans(spans, 0, cursorTick) : spans);
 }
+
+export const clearPhrase: Command = ({ composition }) =>
+  createSuccess({
+    composition: createComposition(composition),
+    cursor: { layerIndex: 0, matraIndex: 0 },
+    targetUnits: getLayerCells(composition.sections, 0).flatMap((cell) => cell ?? []),
+  });

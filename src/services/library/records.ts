@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import type { Composition } from '../../music/model';
 import type { KeyValueStore } from '../appServices';
-import { decodeComposition, encodeComposition } from '../storage/compositionFormat';
-import { readRow, STORE_VERSION, writeRow } from '../storage/storageRows';
+import { encodeComposition } from '../storage/compositionFormat';
+import { decodeVersionedComposition } from '../storage/migrations';
+import { readRow, writeRow } from '../storage/storageRows';
 
 const RECORD_KEY_PREFIX = 'comp:';
 
@@ -14,7 +15,7 @@ export interface LibraryRecord {
 }
 
 const envelopeSchema = z.object({
-  version: z.literal(STORE_VERSION),
+  version: z.int().min(1),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
 });
@@ -36,8 +37,9 @@ export async function readRecord(
 ): Promise<LibraryRecord | null> {
   const json = await readRow(storage, getRecordKey(id));
   const envelope = envelopeSchema.safeParse(json);
-  const composition = decodeComposition(json);
-  if (!envelope.success || !composition.ok) return null;
+  if (!envelope.success) return null;
+  const composition = decodeVersionedComposition(json, envelope.data.version);
+  if (!composition.ok) return null;
   const { createdAt, updatedAt } = envelope.data;
   return { id, createdAt, updatedAt, composition: composition.value };
 }

@@ -1,14 +1,15 @@
 // The index is a cache of summaries. Records are the source of truth, so it can always be rebuilt.
 import { z } from 'zod';
 import type { KeyValueStore } from '../appServices';
-import { readRow, STORE_VERSION, writeRow } from '../storage/storageRows';
+import { FORMAT_VERSION } from '../storage/compositionFormat';
+import { readRow, writeRow } from '../storage/storageRows';
 import { listRecordIds, readRecord } from './records';
 import { findBestBpm, getSessionOwnerId, readSessions } from './sessions';
 import { summarizeRecord, summarySchema, type CompositionSummary } from './summary';
 
 const SHARD_KEY_PREFIX = 'index:';
 const shardSchema = z.object({
-  version: z.literal(STORE_VERSION),
+  version: z.literal(FORMAT_VERSION),
   summaries: z.array(summarySchema),
 });
 

@@ -2,8 +2,9 @@ import { z } from 'zod';
 import type { Composition } from '../../music/model';
 import { createFailure, type Result } from '../../utils/result';
 import type { IncomingFile } from '../appServices';
-import { decodeComposition, encodeComposition } from './compositionFormat';
+import { encodeComposition } from './compositionFormat';
 import { parseJson } from './json';
+import { decodeVersionedComposition } from './migrations';
 
 const MAX_FILE_BYTE_LENGTH = 2 * 1024 * 1024;
 
@@ -34,5 +35,5 @@ export async function readCompositionFile(
     return createFailure('This is not an Aamad composition: it has no format version.');
   }
   if (header.data.version > formatVersion) return createFailure('Made with a newer version');
-  return decodeComposition(json);
+  return decodeVersionedComposition(json, header.data.version);
 }

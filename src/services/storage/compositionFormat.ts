@@ -23,22 +23,45 @@ import {
   tempoSchema,
   type Cell,
   type Composition,
+  type SavedReading,
   type Section,
 } from '../../music/model';
-import { MAX_GROUPING, MIN_GROUPING } from '../../music/palta';
+import { MAX_GROUPING, MAX_LOOP_COUNT, MAX_STEP_BPM, MIN_GROUPING } from '../../music/palta';
 import { formatToken, OCTAVES, parseToken, type SwaraUnit, type Unit } from '../../music/units';
 import { getItemAt } from '../../utils/arrays';
+import { memoizeByIdentity } from '../../utils/memoize';
 import { createFailure, createSuccess, type Result } from '../../utils/result';
+import { encodeMatras, matrasSchema } from './matraFractions';
+
+export const FORMAT_VERSION = 2;
 
 const matraNumberSchema = z
   .int()
   .min(1)
   .max(Math.max(...TAALS.map((taal) => taal.matras)));
-const ticksSchema = z.int().min(0);
+
 const swaraTokenSchema = z
   .string()
   .transform(parseToken)
   .refine((unit): unit is SwaraUnit => unit?.kind === 'swara', 'Not a swara');
+
+const shapeSchema = z
+  .object({ source: z.enum(['builder', 'user']), phrase: matrasSchema, gap: matrasSchema })
+  .transform(({ source, phrase, gap }) => ({ source, phraseTicks: phrase, gapTicks: gap }));
+
+const readingSchema = z
+  .object({
+    layerIndex: z.int().min(0).lt(MAX_LAYER_COUNT),
+    offset: matrasSchema,
+    length: matrasSchema,
+    shape: shapeSchema.nullable(),
+    landingRule: z.enum(LANDING_RULES).nullable(),
+  })
+  .transform(({ offset, length, ...fields }) => ({
+    ...fields,
+    offsetTicks: offset,
+    lengthTicks: length,
+  }));
 
 const compositionSchema = z.object({
   title: z.string().trim().min(1).max(MAX_TITLE_LENGTH),
@@ -51,23 +74,23 @@ const compositionSchema = z.object({
   baseOctave: z.enum(OCTAVES),
   startMatra: matraNumberSchema,
   landingMatra: matraNumberSchema.default(1),
-  landingRule: z.enum(LANDING_RULES).nullable().default(null),
+
   notes: z.string().max(MAX_NOTES_LENGTH).default(''),
-  savedReading: z
-    .object({
-      source: z.enum(['builder', 'user']),
-      layerIndex: z.int().min(0).lt(MAX_LAYER_COUNT),
-      startTick: ticksSchema,
-      phraseTicks: ticksSchema,
-      gapTicks: ticksSchema,
-    })
-    .nullable()
-    .default(null),
   paltaSpec: z
     .object({
       seed: z.array(swaraTokenSchema).min(1).max(MAX_SEED_LENGTH),
       direction: z.enum(PALTA_DIRECTIONS),
       grouping: z.int().min(MIN_GROUPING).max(MAX_GROUPING),
+    })
+    .nullable()
+    .default(null),
+  practicePlan: z
+    .object({
+      startBpm: tempoSchema,
+      stepBpm: z.int().min(1).max(MAX_STEP_BPM),
+      targetBpm: tempoSchema,
+      loopCount: z.int().min(1).max(MAX_LOOP_COUNT),
+      hasMetronome: z.boolean(),
     })
     .nullable()
     .default(null),
@@ -77,6 +100,11 @@ const compositionSchema = z.object({
         name: z.string().max(MAX_SECTION_NAME_LENGTH).default(''),
         taalId: taalIdSchema,
         avartans: z.int().min(1).max(MAX_AVARTAN_COUNT),
+        aim: z
+          .union([z.literal('mukhda'), matraNumberSchema])
+          .nullable()
+          .default(null),
+        readings: z.array(readingSchema).default([]),
         layers: z.array(z.array(z.string())).min(1).max(MAX_LAYER_COUNT),
       }),
     )
@@ -85,19 +113,49 @@ const compositionSchema = z.object({
 
 type EncodedSection = z.output<typeof compositionSchema>['sections'][number];
 
+function encodeReading({
+  layerIndex,
+  offsetTicks,
+  lengthTicks,
+  shape,
+  landingRule,
+}: SavedReading): z.input<typeof readingSchema> {
+  return {
+    layerIndex,
+    offset: encodeMatras(offsetTicks),
+    length: encodeMatras(lengthTicks),
+    shape: shape && {
+      source: shape.source,
+      phrase: encodeMatras(shape.phraseTicks),
+      gap: encodeMatras(shape.gapTicks),
+    },
+    landingRule,
+  };
+}
+
+// Each edit measures its section, and shares all but a few cells with the one before.
+const encodeUnits = memoizeByIdentity((units: readonly Unit[]) => units.map(formatToken).join(' '));
+
+export function encodeSection({ name, taalId, avartans, aim, readings, layers }: Section) {
+  return {
+    name,
+    taalId,
+    avartans,
+    aim,
+    readings: readings.map(encodeReading),
+    layers: layers.map((layer) => layer.map((cell) => (cell ? encodeUnits(cell) : ''))),
+  };
+}
+
 export function encodeComposition({
   paltaSpec,
   sections,
   ...fields
 }: Composition): z.input<typeof compositionSchema> {
-  const encodeCell = (cell: Cell) => cell?.map(formatToken).join(' ') ?? '';
   return {
     ...fields,
     paltaSpec: paltaSpec && { ...paltaSpec, seed: paltaSpec.seed.map(formatToken) },
-    sections: sections.map((section) => ({
-      ...section,
-      layers: section.layers.map((layer) => layer.map(encodeCell)),
-    })),
+    sections: sections.map(encodeSection),
   };
 }
 
@@ -158,13 +216,20 @@ function describeIssue(issue: z.core.$ZodIssue): string {
     : `“${field}” is not valid. ${issue.message}.`;
 }
 
+export function parseWithSchema<Value>(schema: z.ZodType<Value>, input: unknown): Result<Value> {
+  const result = schema.safeParse(input, { reportInput: true });
+  return result.success
+    ? createSuccess(result.data)
+    : createFailure(describeIssue(getItemAt(result.error.issues, 0)));
+}
+
 /** Validates untrusted JSON. Unknown fields, such as `version`, are dropped. */
 export function decodeComposition(input: unknown): Result<Composition> {
-  const parsed = compositionSchema.safeParse(input, { reportInput: true });
-  if (!parsed.success) return createFailure(describeIssue(getItemAt(parsed.error.issues, 0)));
-  const sections = decodeSections(parsed.data.sections);
+  const parsed = parseWithSchema(compositionSchema, input);
+  if (!parsed.ok) return parsed;
+  const sections = decodeSections(parsed.value.sections);
   if (!sections.ok) return sections;
-  const composition = replaceSections({ ...parsed.data, sections: [] }, sections.value);
+  const composition = replaceSections({ ...parsed.value, sections: [] }, sections.value);
   return (
     findBolViolation(
       composition,

@@ -1,7 +1,6 @@
 import type { KeyValueStore } from '../appServices';
+import { FORMAT_VERSION } from './compositionFormat';
 import { parseJson } from './json';
-
-export const STORE_VERSION = 1;
 
 /** Resolves to undefined when the row is missing, unreadable or not JSON. */
 export async function readRow(storage: KeyValueStore, key: string): Promise<unknown> {
@@ -9,5 +8,5 @@ export async function readRow(storage: KeyValueStore, key: string): Promise<unkn
 }
 
 export function writeRow(storage: KeyValueStore, key: string, fields: object): Promise<void> {
-  return storage.setItem(key, JSON.stringify({ version: STORE_VERSION, ...fields }));
+  return storage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, ...fields }));
 }

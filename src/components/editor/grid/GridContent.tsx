@@ -1,36 +1,38 @@
 import { useCallback, useEffect, useEffectEvent } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { colors, radii, spacing } from '../../../constants/theme';
+import { useEditor, useEditorState } from '../../../contexts/EditorContext';
 import { useRuntime } from '../../../contexts/RuntimeContext';
 import type { Playhead } from '../../../hooks/usePlayback';
 import { getRaag } from '../../../music/catalog';
 import {
+  addTicks,
   convertToTickRange,
   getCellRange,
+  getMatraTick,
   getSectionTitle,
+  TICKS_PER_MATRA,
   type CellAddress,
 } from '../../../music/model';
 import { findRow } from '../../../music/notation';
 import type { TihaiMarks } from '../../../music/tihai';
-import type { Editor } from '../../../services/editor/editorStore';
+import { isCursorPastPart } from '../../../services/editor/editorState';
 import { getItemAt } from '../../../utils/arrays';
 import { NotationRows } from '../../notation/NotationRows';
 import { PlayheadBox } from '../../notation/PlayheadBox';
 import { RangeBoxes } from '../../notation/RangeBoxes';
-import { useNotationLayout } from '../../notation/useNotationLayout';
+import type { GridScroll } from '../../notation/useGridScroll';
+import { useFullNotationWidth, useNotationLayout } from '../../notation/useNotationLayout';
 import { GRID_FOOTER_HEIGHT } from './GridFooter';
 import { SECTION_HEADING_HEIGHT, SectionHeading } from './SectionHeading';
 import { useDragSelection } from './useDragSelection';
-import type { GridScroll } from './useGridScroll';
 import type { LongPressDrag } from './useLongPressDrag';
 
 export interface GridProps {
-  readonly editor: Editor;
   readonly playhead: Playhead;
   readonly marks?: TihaiMarks | null;
-  readonly isReadOnly?: boolean;
+
   /** Shows the section headings and the buttons that extend the piece. */
   readonly onPressSection?: (sectionIndex: number) => void;
 }
@@ -42,20 +44,25 @@ interface GridContentProps extends GridProps {
 
 /** The rows near the viewport, with the cursor, the selection and the playhead. */
 export function GridContent(props: GridContentProps) {
-  const { editor, playhead, marks = null, isReadOnly, onPressSection, scroll, drag } = props;
+  const editor = useEditor();
+  const { playhead, marks = null, onPressSection, scroll, drag } = props;
   const { composition, cursor, selection, zoom, isKeypadOpen } = useStore(editor.store);
   const { playHaptic } = useRuntime().services;
-  const insets = useSafeAreaInsets();
-  const width = useWindowDimensions().width - insets.left - insets.right - 2 * spacing.notation;
+  const width = useFullNotationWidth();
   const headingHeight = onPressSection ? SECTION_HEADING_HEIGHT : spacing.small;
   const layout = useNotationLayout(composition.sections, { width, zoom, headingHeight });
-  const rows = layout.rows.filter(
-    ({ row, top }) => top + row.height > scroll.mountedTop && top < scroll.mountedBottom,
-  );
+  const rows = layout.rows.filter(scroll.isRowMounted);
   const sectionStartRows = rows.filter(({ isSectionStart }) => isSectionStart);
+  const isPastPart = useEditorState(isCursorPastPart);
   const highlight = selection ?? getCellRange(cursor);
+  const cursorTick = getMatraTick(cursor.matraIndex);
+  // Past the end of a part there is no cell yet, so the cursor is a caret after the last one.
+  const highlightRange =
+    isPastPart && !selection
+      ? { startTick: addTicks(cursorTick, -TICKS_PER_MATRA / 16), endTick: cursorTick }
+      : convertToTickRange(highlight);
 
-  useDragSelection(editor, layout, scroll, drag);
+  useDragSelection(layout, scroll, drag);
 
   const pressCell = useCallback(
     (address: CellAddress) => {
@@ -87,14 +94,14 @@ export function GridContent(props: GridContentProps) {
         options={layout.options}
         raag={getRaag(composition.raagId)}
         marks={marks}
-        onPressCell={isReadOnly ? undefined : pressCell}
+        onPressCell={pressCell}
       >
         <PlayheadBox layout={layout} playhead={playhead} onMatraChange={revealMatra} />
         {(selection !== null || isKeypadOpen) && (
           <RangeBoxes
             rows={rows}
             layerIndex={highlight.layerIndex}
-            range={convertToTickRange(highlight)}
+            range={highlightRange}
             style={[styles.cursor, selection && styles.selection]}
           />
         )}

@@ -1,12 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { layout } from '../../../constants/layout';
 import { colors, radii, spacing, TOUCH_TARGET } from '../../../constants/theme';
-import { useEditCommit } from '../../../hooks/useEditCommit';
-import { appendAvartan, appendSection } from '../../../music/edits';
+import { useEditor, useEditorState } from '../../../contexts/EditorContext';
 import { countMatras } from '../../../music/model';
-import type { Editor } from '../../../services/editor/editorStore';
+import { addAvartan, addPart } from '../../../services/editor/commands/sections';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Touchable } from '../../ui/Touchable';
@@ -14,11 +12,11 @@ import { Touchable } from '../../ui/Touchable';
 export const GRID_FOOTER_HEIGHT = 64;
 
 /** The next sam, where writing adds an avartan, and the buttons that extend the piece. */
-export const GridFooter = memo(function GridFooter({ editor }: { readonly editor: Editor }) {
-  const commitEdit = useEditCommit(editor);
-  const matraIndex = useStore(editor.store, (state) => countMatras(state.composition.sections));
-  const layerIndex = useStore(editor.store, (state) => state.cursor.layerIndex);
-  const hasCursor = useStore(editor.store, (state) => state.cursor.matraIndex === matraIndex);
+export const GridFooter = memo(function GridFooter() {
+  const editor = useEditor();
+  const matraIndex = useEditorState((state) => countMatras(state.composition.sections));
+  const layerIndex = useEditorState((state) => state.cursor.layerIndex);
+  const hasCursor = useEditorState((state) => state.cursor.matraIndex === matraIndex);
   const moveCursorHere = () => editor.moveCursor({ layerIndex, matraIndex });
 
   return (
@@ -39,9 +37,7 @@ export const GridFooter = memo(function GridFooter({ editor }: { readonly editor
         icon="add"
         label="Avartan"
         aria-label="Add avartan"
-        onPress={() =>
-          commitEdit(appendAvartan(editor.getComposition()), { onApplied: moveCursorHere })
-        }
+        onPress={() => editor.dispatch(addAvartan)}
         style={styles.button}
       />
       <Button
@@ -49,9 +45,7 @@ export const GridFooter = memo(function GridFooter({ editor }: { readonly editor
         icon="add"
         label="Section"
         aria-label="Add section"
-        onPress={() =>
-          commitEdit(appendSection(editor.getComposition()), { onApplied: moveCursorHere })
-        }
+        onPress={() => editor.dispatch(addPart)}
         style={styles.button}
       />
     </View>

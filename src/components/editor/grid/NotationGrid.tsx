@@ -1,26 +1,25 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { useStore } from 'zustand';
 import { spacing } from '../../../constants/theme';
+import { useEditor, useEditorState } from '../../../contexts/EditorContext';
+import { useGridScroll } from '../../notation/useGridScroll';
 import { GridContent, type GridProps } from './GridContent';
 import { GridFooter } from './GridFooter';
-import { useGridScroll } from './useGridScroll';
 import { useLongPressDrag } from './useLongPressDrag';
 import { usePinchZoom } from './usePinchZoom';
 
 /** The grid's scrolling and gestures. It does not subscribe to the notes, so a key skips it. */
 export function NotationGrid(props: GridProps) {
-  const { editor, isReadOnly, onPressSection } = props;
-  const zoom = useStore(editor.store, (state) => state.zoom);
+  const editor = useEditor();
+  const { onPressSection } = props;
+  const zoom = useEditorState((state) => state.zoom);
   const { scrollViewRef, ...scroll } = useGridScroll();
   const drag = useLongPressDrag();
   const pinch = usePinchZoom(zoom, editor.setZoom);
 
   return (
-    <GestureDetector
-      gesture={isReadOnly ? pinch.gesture : Gesture.Race(pinch.gesture, drag.gesture)}
-    >
+    <GestureDetector gesture={Gesture.Race(pinch.gesture, drag.gesture)}>
       <View
         collapsable={false}
         testID="grid"
@@ -37,7 +36,7 @@ export function NotationGrid(props: GridProps) {
             contentContainerStyle={styles.content}
           >
             <GridContent {...props} scroll={scroll} drag={drag} />
-            {onPressSection && <GridFooter editor={editor} />}
+            {onPressSection && <GridFooter />}
           </ScrollView>
         </Animated.View>
       </View>

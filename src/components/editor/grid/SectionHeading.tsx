@@ -11,7 +11,7 @@ import { Touchable } from '../../ui/Touchable';
 
 export const SECTION_HEADING_HEIGHT = 34;
 
-interface SectionHeadingProps extends Omit<Section, 'layers'> {
+interface SectionHeadingProps extends Pick<Section, 'name' | 'taalId' | 'avartans'> {
   readonly sectionIndex: number;
   /** The top of the section's first row. */
   readonly rowTop: number;

@@ -1,23 +1,24 @@
 import { useEffect, useEffectEvent } from 'react';
 import { spacing } from '../../../constants/theme';
+import { useEditor } from '../../../contexts/EditorContext';
 import { useRuntime } from '../../../contexts/RuntimeContext';
 import type { CellAddress } from '../../../music/model';
 import { findCellAtPoint, type NotationLayout } from '../../../music/notation';
-import type { Editor } from '../../../services/editor/editorStore';
-import type { GridScroll } from './useGridScroll';
+import type { GridScroll } from '../../notation/useGridScroll';
 import type { LongPressDrag } from './useLongPressDrag';
 
 const EDGE_HEIGHT = 44;
+const MIN_EDGE_TRAVEL = 24;
 const EDGE_SCROLL_STEP = 12;
 const TRACKING_INTERVAL_MS = 30;
 
 /** Long-press and drag selects matras, and scrolls while the finger is at an edge. */
 export function useDragSelection(
-  editor: Editor,
   layout: NotationLayout,
   scroll: GridScroll,
   { isDragging, touch }: LongPressDrag,
 ): void {
+  const editor = useEditor();
   const { playHaptic } = useRuntime().services;
 
   const findCell = (x: number, y: number) =>
@@ -27,9 +28,10 @@ export function useDragSelection(
   );
 
   const extendSelection = useEffectEvent((anchor: CellAddress) => {
-    const { x, y } = touch.getState();
+    const { x, y, startY } = touch.getState();
     const edgeDirection = Number(y > scroll.viewportHeight - EDGE_HEIGHT) - Number(y < EDGE_HEIGHT);
-    if (edgeDirection !== 0) {
+    // A drag along the top or bottom row is in the edge zone too, but does not move towards the edge.
+    if (edgeDirection * (y - startY) > MIN_EDGE_TRAVEL) {
       scroll.scrollTo(scroll.getOffset() + edgeDirection * EDGE_SCROLL_STEP, false);
     }
 

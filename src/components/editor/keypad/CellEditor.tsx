@@ -1,17 +1,19 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { layout } from '../../../constants/layout';
 import { colors, spacing, TOUCH_TARGET } from '../../../constants/theme';
-import { useOverlays } from '../../../contexts/OverlayContext';
+import { useEditor, useEditorState } from '../../../contexts/EditorContext';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { getAccent } from '../../../music/catalog';
-import { DIVISIONS, getCellRange, locateMatra, type Division } from '../../../music/model';
-import { describeUnit } from '../../../music/notation';
+import { DIVISIONS, getCellRange } from '../../../music/model';
 import { NOTATION_KINDS } from '../../../music/text';
-import { getCursorDivision, type Editor } from '../../../services/editor/editorStore';
-import { listUnitsDroppedByDivision, setDivision } from '../../../services/editor/keyEntry';
+import { setDivision } from '../../../services/editor/commands/keys';
+import {
+  getCursorDivision,
+  isCursorPastPart,
+  locateCursor,
+} from '../../../services/editor/editorState';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -20,19 +22,20 @@ import { Keypad, type KeypadSheetName } from './Keypad';
 import { UnitSlots } from './UnitSlots';
 
 interface CellEditorProps {
-  readonly editor: Editor;
   readonly onOpenSheet: (name: KeypadSheetName) => void;
   /** Shows the cursor's position in the taal, as a button that starts a selection. */
   readonly showsPosition?: boolean;
 }
 
-function CursorPosition({ editor }: { readonly editor: Editor }) {
-  const { taal, matraNumber, avartanNumber } = useStore(
-    editor.store,
-    useShallow(({ composition, cursor }) => locateMatra(composition.sections, cursor.matraIndex)),
-  );
+function CursorPosition() {
+  const editor = useEditor();
+  const { taal, matraNumber, avartanNumber } = useEditorState(useShallow(locateCursor));
 
-  const selectMatra = () => editor.selectRange(getCellRange(editor.store.getState().cursor));
+  function selectMatra(): void {
+    const state = editor.store.getState();
+    if (isCursorPastPart(state)) editor.updateView({ isPastePanelOpen: true });
+    else editor.selectRange(getCellRange(state.cursor));
+  }
 
   return (
     <Touchable
@@ -53,46 +56,34 @@ function CursorPosition({ editor }: { readonly editor: Editor }) {
 
 /** The units, division and keypad for the matra at the cursor. */
 export const CellEditor = memo(function CellEditor({
-  editor,
   onOpenSheet,
   showsPosition,
 }: CellEditorProps) {
-  const { showDialog } = useOverlays();
+  const editor = useEditor();
+
   const isNarrow = useIsNarrow();
-  const division = useStore(editor.store, getCursorDivision);
-  const allowsBols = useStore(editor.store, (state) => state.composition.type === 'tihai');
-  const kind = useStore(editor.store, (state) => state.keypadKind);
+  const division = useEditorState(getCursorDivision);
+  const allowsBols = useEditorState((state) => state.composition.type === 'tihai');
+  const kind = useEditorState((state) => state.keypadKind);
   const maxInlineSlotCount = (isNarrow ? 1 : 2) + (allowsBols ? 0 : 2);
   const hasInlineSlots = !showsPosition || division <= maxInlineSlotCount;
-
-  function changeDivision(nextDivision: Division): void {
-    const droppedUnits = listUnitsDroppedByDivision(editor, nextDivision);
-    if (droppedUnits.length === 0) return setDivision(editor, nextDivision);
-    showDialog({
-      title: 'Remove notes?',
-      message: `A division of ${nextDivision} leaves no room for ${droppedUnits.map(describeUnit).join(', ')}.`,
-      actions: [
-        { label: 'Remove', isDestructive: true, onPress: () => setDivision(editor, nextDivision) },
-      ],
-    });
-  }
 
   return (
     <>
       <View style={[layout.row, styles.header]}>
-        {showsPosition && <CursorPosition editor={editor} />}
-        {hasInlineSlots && <UnitSlots editor={editor} />}
+        {showsPosition && <CursorPosition />}
+        {hasInlineSlots && <UnitSlots />}
         {allowsBols && (
           <SegmentedControl
             label="Keypad"
             isCompact
             options={NOTATION_KINDS}
             value={kind}
-            onChange={editor.setKeypadKind}
+            onChange={(keypadKind) => editor.updateView({ keypadKind })}
           />
         )}
       </View>
-      {!hasInlineSlots && <UnitSlots editor={editor} fillsRow />}
+      {!hasInlineSlots && <UnitSlots fillsRow />}
       <View style={layout.row}>
         {!isNarrow && (
           <AppText variant="label" style={styles.divisionLabel}>
@@ -103,12 +94,12 @@ export const CellEditor = memo(function CellEditor({
           label="Division"
           options={DIVISIONS}
           value={division}
-          onChange={changeDivision}
+          onChange={(value) => editor.dispatch(setDivision(value))}
           testIDPrefix="division"
           style={layout.fill}
         />
       </View>
-      <Keypad editor={editor} kind={kind} onOpenSheet={onOpenSheet} />
+      <Keypad kind={kind} onOpenSheet={onOpenSheet} />
     </>
   );
 });

@@ -1,10 +1,8 @@
-import { memo, useState } from 'react';
-import { useStore } from 'zustand';
-import { useOverlays } from '../../../contexts/OverlayContext';
+import { memo } from 'react';
+import { useEditor, useEditorState } from '../../../contexts/EditorContext';
 import type { NotationKind } from '../../../music/text';
-import { REST, SUSTAIN, type Octave, type Unit } from '../../../music/units';
-import type { Editor } from '../../../services/editor/editorStore';
-import { deleteUnit, enterUnit } from '../../../services/editor/keyEntry';
+import { REST, SUSTAIN, type Unit } from '../../../music/units';
+import { deleteUnit, enterUnit } from '../../../services/editor/commands/keys';
 import { BolKeys } from './BolKeys';
 import { ActionKey, KeyRow, KeyRows, UnitKey } from './Key';
 import { OctaveKeys, SwaraKeys } from './SwaraKeys';
@@ -12,22 +10,18 @@ import { OctaveKeys, SwaraKeys } from './SwaraKeys';
 export type KeypadSheetName = 'text' | 'customBols';
 
 interface KeypadProps {
-  readonly editor: Editor;
   readonly kind: NotationKind;
   readonly onOpenSheet: (name: KeypadSheetName) => void;
 }
 
 /** Memoised, and subscribed only to the raag, so that a key press does not redraw the keys. */
-export const Keypad = memo(function Keypad({ editor, kind, onOpenSheet }: KeypadProps) {
-  const { showToast } = useOverlays();
-  const raagId = useStore(editor.store, (state) => state.composition.raagId);
-  const [octave, setOctave] = useState<Octave>('madhya');
-  const [isSecondPage, setIsSecondPage] = useState(false);
+export const Keypad = memo(function Keypad({ kind, onOpenSheet }: KeypadProps) {
+  const editor = useEditor();
 
-  function pressUnit(unit: Unit): void {
-    const failure = enterUnit(editor, unit);
-    if (failure) showToast(failure.reason);
-  }
+  const raagId = useEditorState((state) => state.composition.raagId);
+  const octave = useEditorState((state) => state.octave);
+  const isSecondPage = useEditorState((state) => state.isSecondBolPage);
+  const pressUnit = (unit: Unit) => editor.dispatch(enterUnit(unit));
 
   return (
     <KeyRows>
@@ -38,14 +32,14 @@ export const Keypad = memo(function Keypad({ editor, kind, onOpenSheet }: Keypad
       )}
       <KeyRow>
         {kind === 'swara' ? (
-          <OctaveKeys octave={octave} onChange={setOctave} />
+          <OctaveKeys octave={octave} onChange={(value) => editor.updateView({ octave: value })} />
         ) : (
           <>
             <ActionKey
               label="More"
               aria-label="More bols"
               isOn={isSecondPage}
-              onPress={() => setIsSecondPage(!isSecondPage)}
+              onPress={() => editor.updateView({ isSecondBolPage: !isSecondPage })}
             />
             <ActionKey
               label="+ Bol"
@@ -65,7 +59,7 @@ export const Keypad = memo(function Keypad({ editor, kind, onOpenSheet }: Keypad
         <ActionKey
           label="Delete note"
           icon="backspace-outline"
-          onPress={() => deleteUnit(editor)}
+          onPress={() => editor.dispatch(deleteUnit)}
         />
       </KeyRow>
     </KeyRows>

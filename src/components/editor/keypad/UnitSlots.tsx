@@ -1,25 +1,25 @@
 import { memo, useEffect, useRef } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { layout } from '../../../constants/layout';
 import { colors, radii, TOUCH_TARGET } from '../../../constants/theme';
+import { useEditor, useEditorState } from '../../../contexts/EditorContext';
 import { describeUnit } from '../../../music/notation';
-import { getCursorDivision, type Editor } from '../../../services/editor/editorStore';
-import { getCursorCell } from '../../../services/editor/keyEntry';
+import { getCursorUnits } from '../../../services/editor/commands/keys';
+import { getCursorDivision } from '../../../services/editor/editorState';
 import { UnitGlyph } from '../../notation/UnitLine';
 import { KEY_GAP } from './Key';
 
 const ALWAYS_VISIBLE_SLOT_COUNT = 4;
 
 interface UnitSlotProps {
-  readonly editor: Editor;
   readonly unitIndex: number;
 }
 
 /** Subscribes to its own unit, so a key redraws two slots and not all eight. */
-const UnitSlot = memo(function UnitSlot({ editor, unitIndex }: UnitSlotProps) {
-  const unit = useStore(editor.store, (state) => getCursorCell(state)?.[unitIndex]);
-  const isActive = useStore(editor.store, (state) => state.cursor.unitIndex === unitIndex);
+const UnitSlot = memo(function UnitSlot({ unitIndex }: UnitSlotProps) {
+  const editor = useEditor();
+  const unit = useEditorState((state) => getCursorUnits(state)?.[unitIndex]);
+  const isActive = useEditorState((state) => state.cursor.unitIndex === unitIndex);
   return (
     <Pressable
       role="radio"
@@ -34,16 +34,9 @@ const UnitSlot = memo(function UnitSlot({ editor, unitIndex }: UnitSlotProps) {
 });
 
 /** The units of the matra at the cursor. Tapping one moves the cursor to it. */
-export function UnitSlots({
-  editor,
-  fillsRow,
-}: {
-  readonly editor: Editor;
-  readonly fillsRow?: boolean;
-}) {
-  const division = useStore(editor.store, getCursorDivision);
-  const isScrolledToEnd = useStore(
-    editor.store,
+export function UnitSlots({ fillsRow }: { readonly fillsRow?: boolean }) {
+  const division = useEditorState(getCursorDivision);
+  const isScrolledToEnd = useEditorState(
     (state) => state.cursor.unitIndex >= ALWAYS_VISIBLE_SLOT_COUNT,
   );
   const scrollViewRef = useRef<ScrollView>(null);
@@ -62,7 +55,7 @@ export function UnitSlots({
       contentContainerStyle={[styles.slots, fillsRow && styles.stretched]}
     >
       {Array.from({ length: division }, (_, unitIndex) => (
-        <UnitSlot key={unitIndex} editor={editor} unitIndex={unitIndex} />
+        <UnitSlot key={unitIndex} unitIndex={unitIndex} />
       ))}
     </ScrollView>
   );

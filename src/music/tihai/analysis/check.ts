@@ -1,18 +1,23 @@
 import { wrapIndex } from '../../../utils/numbers';
 import {
+  addTicks,
   buildTimeline,
   convertMatraRange,
   convertToTimelineTick,
+  FIRST_PERFORMED_TICK,
+  getEarlierTick,
+  getLaterTick,
+  listReadings,
   listStrokes,
   locateTick,
   TICKS_PER_MATRA,
   type Composition,
   type LandingRule,
   type MatraRange,
-  type SavedReading,
+  type PerformedRange,
+  type PerformedTick,
   type Stroke,
   type TickLocation,
-  type TickRange,
   type Ticks,
   type Timeline,
 } from '../../model';
@@ -26,7 +31,7 @@ export type CheckScope = MatraRange | { readonly layerIndex: number };
 
 interface Landing {
   readonly rule: LandingRule;
-  readonly tick: Ticks;
+  readonly tick: PerformedTick;
   readonly location: TickLocation;
   /** Signed distance from the nearest landing matra; positive is late. */
   readonly missTicks: Ticks;
@@ -39,6 +44,8 @@ export interface TihaiCheck {
   readonly landingMatra: number;
   readonly reading: TihaiReading | null;
   readonly landing: Landing;
+  /** The rule that the tihai is held to. While null, either passes. */
+  readonly landingRule: LandingRule | null;
   /** Set when the stored rule misses and this one would pass. */
   readonly passingAlternative: LandingRule | null;
   /** True when the scope has more than MAX_CHECKED_STROKE_COUNT strokes. */
@@ -49,37 +56,25 @@ export interface TihaiCheck {
 function listLastStrokes(
   timeline: Timeline,
   layerIndex: number,
-  range: TickRange,
+  range: PerformedRange,
   minCount: number,
 ): Stroke[] {
   let strokes: Stroke[] = [];
   let endTick = range.endTick;
   while (endTick > range.startTick && strokes.length < minCount) {
-    const startTick = Math.max(range.startTick, endTick - SCAN_WINDOW_TICKS);
+    const startTick = getLaterTick(range.startTick, addTicks(endTick, -SCAN_WINDOW_TICKS));
     strokes = listStrokes(timeline, layerIndex, { startTick, endTick }).concat(strokes);
     endTick = startTick;
   }
   const lastStroke = strokes.at(-1);
-  if (lastStroke) lastStroke.endTick = Math.min(lastStroke.endTick, range.endTick);
+  if (lastStroke) lastStroke.endTick = getEarlierTick(lastStroke.endTick, range.endTick);
   return strokes;
-}
-
-/** Returns the saved reading in timeline ticks, if it lies within the layer and range. */
-function findSavedReading(
-  saved: SavedReading | null,
-  timeline: Timeline,
-  layerIndex: number,
-  range: TickRange,
-): SavedReading | null {
-  if (saved?.layerIndex !== layerIndex) return null;
-  const startTick = convertToTimelineTick(timeline, saved.startTick);
-  return startTick >= range.startTick ? { ...saved, startTick } : null;
 }
 
 function measureLanding(
   timeline: Timeline,
   rule: LandingRule,
-  tick: Ticks,
+  tick: PerformedTick,
   landingMatra: number,
 ): Landing {
   const location = locateTick(timeline, tick);
@@ -101,12 +96,12 @@ export function checkTihai(
   composition: Composition,
   scope: CheckScope = { layerIndex: 0 },
 ): TihaiCheck | null {
-  const { landingMatra, landingRule } = composition;
+  const { landingMatra } = composition;
   const timeline = buildTimeline(composition.sections);
   const range =
     'startIndex' in scope
       ? convertMatraRange(timeline, scope)
-      : { startTick: 0, endTick: timeline.endTick };
+      : { startTick: FIRST_PERFORMED_TICK, endTick: timeline.endTick };
   const scannedStrokes = listLastStrokes(
     timeline,
     scope.layerIndex,
@@ -116,13 +111,21 @@ export function checkTihai(
   const finalStroke = scannedStrokes.at(-1);
   if (!finalStroke) return null;
 
-  const saved = findSavedReading(composition.savedReading, timeline, scope.layerIndex, range);
+  const savedReading = listReadings(composition.sections).findLast(
+    ({ layerIndex, startTick }) =>
+      layerIndex === scope.layerIndex &&
+      convertToTimelineTick(timeline, startTick) >= range.startTick,
+  );
+  const saved = savedReading?.shape
+    ? { ...savedReading.shape, startTick: convertToTimelineTick(timeline, savedReading.startTick) }
+    : null;
+  const landingRule = savedReading?.landingRule ?? null;
   const recentStrokes = scannedStrokes.slice(-MAX_CHECKED_STROKE_COUNT);
   // The stroke limit applies to automatic detection only; a saved reading is read from its start.
   const earlierStrokes = saved
     ? listStrokes(timeline, scope.layerIndex, {
         startTick: saved.startTick,
-        endTick: recentStrokes[0]?.tick ?? 0,
+        endTick: recentStrokes[0]?.tick ?? FIRST_PERFORMED_TICK,
       })
     : [];
   const reading = readTihai(earlierStrokes.concat(recentStrokes), saved);
@@ -138,6 +141,7 @@ export function checkTihai(
     reading,
     isTruncated,
     landing: byLastStroke,
+    landingRule,
     passingAlternative: null,
   };
   if (!reading) return { ...base, status: 'noRepeats' };

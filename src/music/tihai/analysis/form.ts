@@ -1,5 +1,5 @@
 import { getItemAt } from '../../../utils/arrays';
-import { locateTick, type Timeline } from '../../model';
+import { addTicks, locateTick, type Timeline } from '../../model';
 import { detectTihai, type TihaiReading } from './reading';
 
 export type TihaiForm = 'bedam' | 'damdar' | 'chakradar' | 'farmaishi';
@@ -17,12 +17,12 @@ export function classifyTihai(timeline: Timeline, reading: TihaiReading): TihaiF
 
   const innerPeriodTicks = inner.phraseTicks + inner.gapTicks;
   const outerPeriodTicks = reading.phraseTicks + reading.gapTicks;
-  const firstLandingTick = inner.lastStroke.tick - 2 * innerPeriodTicks;
+  const firstLandingTick = addTicks(inner.lastStroke.tick, -2 * innerPeriodTicks);
   // Farmaishi: the nth inner landing of the nth repeat is on sam.
   const isFarmaishi = [0, 1, 2].every((repeatIndex) => {
     const location = locateTick(
       timeline,
-      firstLandingTick + repeatIndex * (innerPeriodTicks + outerPeriodTicks),
+      addTicks(firstLandingTick, repeatIndex * (innerPeriodTicks + outerPeriodTicks)),
     );
     return location.matraNumber === 1 && location.offsetTicks === 0;
   });

@@ -1,18 +1,21 @@
-import { clampNumber } from '../../../utils/numbers';
+import { wrapIndex } from '../../../utils/numbers';
 import {
+  addTicks,
   convertToGridRange,
+  getEarlierTick,
+  getLaterTick,
   locateTick,
   TICKS_PER_MATRA,
-  type TickRange,
+  type GridRange,
   type UnitAddress,
 } from '../../model';
 import type { TihaiCheck } from './check';
 import { getTihaiEndTick, listPhraseRanges } from './reading';
 
-/** What the grid and the PDF highlight for a tihai. Ticks are grid ticks. */
+/** What the grid and the PDF highlight for a tihai.  */
 export interface TihaiMarks {
   readonly layerIndex: number;
-  readonly phraseRanges: readonly TickRange[];
+  readonly phraseRanges: readonly GridRange[];
   /** Set when the last stroke is on the landing matra. */
   readonly landingUnit: UnitAddress | null;
   readonly differingMatraIndices: readonly number[];
@@ -26,8 +29,11 @@ export function getTihaiMarks(check: TihaiCheck | null): TihaiMarks | null {
   const hasLandingStroke = check.status === 'pass' && check.landing.rule === 'lastStroke';
   // A last stroke that is held to the end of its matra is drawn there, so its band covers it.
   const phraseEndTick = getTihaiEndTick(reading);
-  const matraEndTick = Math.ceil(phraseEndTick / TICKS_PER_MATRA) * TICKS_PER_MATRA;
-  const finalEndTick = clampNumber(reading.lastStroke.endTick, phraseEndTick, matraEndTick);
+  const matraEndTick = addTicks(phraseEndTick, wrapIndex(-phraseEndTick, TICKS_PER_MATRA));
+  const finalEndTick = getEarlierTick(
+    getLaterTick(reading.lastStroke.endTick, phraseEndTick),
+    matraEndTick,
+  );
   return {
     layerIndex,
     phraseRanges: listPhraseRanges(reading).map((range, index) =>

@@ -1,10 +1,17 @@
 import { getItemAt } from '../../../utils/arrays';
-import type { SavedReading, Stroke, TickRange, Ticks } from '../../model';
+import {
+  addTicks,
+  type PerformedRange,
+  type PerformedTick,
+  type SavedShape,
+  type Stroke,
+  type Ticks,
+} from '../../model';
 import { areStrokesAlike, findRepeats, findStrokeIndex } from './repeats';
 
 /** Start, P and G. */
 export interface TihaiShape {
-  readonly startTick: Ticks;
+  readonly startTick: PerformedTick;
   readonly phraseTicks: Ticks;
   readonly gapTicks: Ticks;
 }
@@ -12,14 +19,14 @@ export interface TihaiShape {
 /** A position where one repeat differs from the others. An undefined stroke is a missing one. */
 export interface RepeatDifference {
   readonly repeatIndex: number;
-  readonly tick: Ticks;
+  readonly tick: PerformedTick;
   readonly actual: Stroke | undefined;
   readonly expected: Stroke | undefined;
 }
 
-/** A tihai found in the notes. All ticks are timeline ticks. */
+/** A tihai found in the notes.  */
 export interface TihaiReading extends TihaiShape {
-  readonly source: SavedReading['source'] | 'automatic';
+  readonly source: SavedShape['source'] | 'automatic';
   /** The strokes of each of the three phrases. */
   readonly phrases: readonly (readonly Stroke[])[];
   /** The third phrase's last stroke, or a landing stroke added after it. */
@@ -27,10 +34,14 @@ export interface TihaiReading extends TihaiShape {
   readonly differences: readonly RepeatDifference[];
 }
 
-export function listPhraseRanges({ startTick, phraseTicks, gapTicks }: TihaiShape): TickRange[] {
+export function listPhraseRanges({
+  startTick,
+  phraseTicks,
+  gapTicks,
+}: TihaiShape): PerformedRange[] {
   return [0, 1, 2].map((repeatIndex) => {
-    const phraseStartTick = startTick + repeatIndex * (phraseTicks + gapTicks);
-    return { startTick: phraseStartTick, endTick: phraseStartTick + phraseTicks };
+    const phraseStartTick = addTicks(startTick, repeatIndex * (phraseTicks + gapTicks));
+    return { startTick: phraseStartTick, endTick: addTicks(phraseStartTick, phraseTicks) };
   });
 }
 
@@ -39,18 +50,18 @@ export function measureTihai(phraseTicks: Ticks, gapTicks: Ticks): Ticks {
   return 3 * phraseTicks + 2 * gapTicks;
 }
 
-export function getTihaiEndTick(shape: TihaiShape): Ticks {
-  return shape.startTick + measureTihai(shape.phraseTicks, shape.gapTicks);
+export function getTihaiEndTick(shape: TihaiShape): PerformedTick {
+  return addTicks(shape.startTick, measureTihai(shape.phraseTicks, shape.gapTicks));
 }
 
 function listDifferences(
   phrases: readonly (readonly Stroke[])[],
   periodTicks: Ticks,
 ): RepeatDifference[] {
-  const strokesByPosition = new Map<Ticks, (Stroke | undefined)[]>();
+  const strokesByPosition = new Map<PerformedTick, (Stroke | undefined)[]>();
   phrases.forEach((phrase, repeatIndex) => {
     for (const stroke of phrase) {
-      const position = stroke.tick - repeatIndex * periodTicks;
+      const position = addTicks(stroke.tick, -repeatIndex * periodTicks);
       const aligned = strokesByPosition.get(position) ?? [undefined, undefined, undefined];
       aligned[repeatIndex] = stroke;
       strokesByPosition.set(position, aligned);
@@ -65,7 +76,7 @@ function listDifferences(
       if (areStrokesAlike(actual, expected)) return;
       differences.push({
         repeatIndex,
-        tick: position + repeatIndex * periodTicks,
+        tick: addTicks(position, repeatIndex * periodTicks),
         actual,
         expected,
       });
@@ -83,8 +94,8 @@ function applyShape(
   const { startTick, phraseTicks, gapTicks } = shape;
   const phrases = listPhraseRanges(shape).map((range) =>
     strokes.slice(
-      findStrokeIndex(strokes, range.startTick - 1) + 1,
-      findStrokeIndex(strokes, range.endTick - 1) + 1,
+      findStrokeIndex(strokes, addTicks(range.startTick, -1)) + 1,
+      findStrokeIndex(strokes, addTicks(range.endTick, -1)) + 1,
     ),
   );
   if (phrases.some((phrase) => phrase.length === 0)) return null;
@@ -120,11 +131,10 @@ function haveSamePhrases(left: TihaiReading, right: TihaiReading): boolean {
 
 /**
  * A user's reading always applies. The builder's applies while the notes still match it.
- * `saved.startTick` is in timeline ticks.
  */
 export function readTihai(
   strokes: readonly Stroke[],
-  saved: SavedReading | null,
+  saved: (SavedShape & TihaiShape) | null,
 ): TihaiReading | null {
   const reading = saved && applyShape(strokes, saved, saved.source);
   if (reading?.source === 'user') {

@@ -1,10 +1,16 @@
 // Finds three repeats at the end of a stroke list by comparing onsets, independently of cells.
 import { getItemAt } from '../../../utils/arrays';
-import type { Stroke, Ticks } from '../../model';
-import { areUnitsEqual } from '../../units';
+import {
+  addTicks,
+  FIRST_PERFORMED_TICK,
+  type PerformedTick,
+  type Stroke,
+  type Ticks,
+} from '../../model';
+import { areUnitsEqual, getBolStroke } from '../../units';
 
 export interface Repeats {
-  readonly startTick: Ticks;
+  readonly startTick: PerformedTick;
   readonly periodTicks: Ticks;
   /** Index of the third phrase's last stroke. */
   readonly lastIndex: number;
@@ -27,11 +33,14 @@ const MIN_SCORE = 1;
 const ABANDON_SCORE = -16;
 
 export function areStrokesAlike(left: Stroke | undefined, right: Stroke | undefined): boolean {
-  return left && right ? areUnitsEqual(left.unit, right.unit) : left === right;
+  if (!left || !right) return left === right;
+  return left.unit.kind === 'bol'
+    ? getBolStroke(left.unit.value) === getBolStroke(right.unit.value)
+    : areUnitsEqual(left.unit, right.unit);
 }
 
 /** Binary search for the last stroke with an onset at or before `tick`; -1 if there is none. */
-export function findStrokeIndex(strokes: readonly Stroke[], tick: Ticks): number {
+export function findStrokeIndex(strokes: readonly Stroke[], tick: PerformedTick): number {
   let low = 0;
   let high = strokes.length;
   while (low < high) {
@@ -54,8 +63,8 @@ function listPeriodCandidates(strokes: readonly Stroke[], lastIndex: number): Pe
   }
   return [...periods]
     .map((periodTicks): PeriodCandidate => {
-      const firstEnd = findStrokeIndex(strokes, lastTick - 2 * periodTicks);
-      const secondEnd = findStrokeIndex(strokes, lastTick - periodTicks);
+      const firstEnd = findStrokeIndex(strokes, addTicks(lastTick, -2 * periodTicks));
+      const secondEnd = findStrokeIndex(strokes, addTicks(lastTick, -periodTicks));
       const maxScore = Math.min(firstEnd + 1, secondEnd - firstEnd, lastIndex - secondEnd);
       return { periodTicks, endIndices: [firstEnd, secondEnd, lastIndex], maxScore };
     })
@@ -73,7 +82,7 @@ function scorePeriod(strokes: readonly Stroke[], candidate: PeriodCandidate): Sc
   const scanLimitTick = getItemAt(strokes, thirdIndex).tick - 3 * periodTicks;
   let runningScore = 0;
   let score = -Infinity;
-  let startTick = 0;
+  let startTick = FIRST_PERFORMED_TICK;
 
   while (runningScore > ABANDON_SCORE || score >= MIN_SCORE) {
     const firstTick = strokes[firstIndex]?.tick ?? -Infinity;
@@ -96,7 +105,7 @@ function scorePeriod(strokes: readonly Stroke[], candidate: PeriodCandidate): Sc
     if (!doLaterRepeatsAgree) score--;
     if ((isFirstRepeated || isOpeningStroke) && runningScore >= score) {
       score = runningScore;
-      startTick = tick;
+      startTick = addTicks(FIRST_PERFORMED_TICK, tick);
     }
   }
   return { startTick, periodTicks, lastIndex: endIndices[2], score };
@@ -132,10 +141,10 @@ export function findRepeats(strokes: readonly Stroke[]): Repeats | null {
 
   // If the earlier repeats have a stroke at that position too, it is a varied phrase ending.
   const { startTick, periodTicks } = endingBeforeLast;
-  const firstRepeatTick = getItemAt(strokes, lastIndex).tick - 2 * periodTicks;
+  const firstRepeatTick = addTicks(getItemAt(strokes, lastIndex).tick, -2 * periodTicks);
   const isVariedEnding =
     firstRepeatTick < startTick + periodTicks &&
-    [firstRepeatTick, firstRepeatTick + periodTicks].some(
+    [firstRepeatTick, addTicks(firstRepeatTick, periodTicks)].some(
       (tick) => strokes[findStrokeIndex(strokes, tick)]?.tick === tick,
     );
   return isVariedEnding ? { ...endingBeforeLast, lastIndex } : endingBeforeLast;

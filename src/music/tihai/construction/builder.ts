@@ -1,19 +1,24 @@
 import { getItemAt } from '../../../utils/arrays';
 import { createSuccess, type Result } from '../../../utils/result';
 import {
+  addTicks,
   convertCellsToSpans,
   convertToGridRange,
   convertToTickRange,
   getLayerCells,
+  getMatraIndex,
+  getMatraTick,
+  getPartAt,
   getRangeCells,
   readSpans,
   TICKS_PER_MATRA,
   type Composition,
+  type GridRange,
+  type GridTick,
   type LandingRule,
   type MatraRange,
+  type PerformedTick,
   type Span,
-  type TickRange,
-  type Ticks,
 } from '../../model';
 import {
   checkTihai,
@@ -44,9 +49,9 @@ export interface BuilderDraft {
   /** The stored rule while the draft is the grid's own tihai; null once the phrase is new. */
   readonly landingRule: LandingRule | null;
   /** The grid ticks that the draft was read from, which writing it clears. */
-  readonly sourceRange: TickRange | null;
+  readonly sourceRange: GridRange | null;
   /** Suggested placements start at or after this grid tick, so they overwrite nothing before it. */
-  readonly minStartTick: Ticks;
+  readonly minStartTick: GridTick;
 }
 
 export interface BuiltTihai extends WrittenTihai {
@@ -58,13 +63,13 @@ function findWrittenEndTick(
   composition: Composition,
   layerIndex: number,
   endIndex?: number,
-): Ticks {
+): GridTick {
   const cells = getLayerCells(composition.sections, layerIndex).slice(0, endIndex);
-  return (cells.findLastIndex((cell) => cell !== null) + 1) * TICKS_PER_MATRA;
+  return getMatraTick(cells.findLastIndex((cell) => cell !== null) + 1);
 }
 
 function readExistingTihai(check: TihaiCheck, reading: TihaiReading) {
-  const readRange = (startTick: Ticks, endTick: Ticks): Span[] =>
+  const readRange = (startTick: PerformedTick, endTick: PerformedTick): Span[] =>
     readSpans(check.timeline, check.scope.layerIndex, { startTick, endTick });
 
   const inner = findInnerTihai(reading);
@@ -82,7 +87,9 @@ function readExistingTihai(check: TihaiCheck, reading: TihaiReading) {
   const sourceRange = convertToGridRange(check.timeline, getOccupiedRange(reading));
   const material: TihaiMaterial = {
     phrase: trimPhrase(readRange(startTick, endTick)),
-    gapStyle: isSilentGap(readRange(endTick, endTick + shape.gapTicks)) ? 'silent' : 'held',
+    gapStyle: isSilentGap(readRange(endTick, addTicks(endTick, shape.gapTicks)))
+      ? 'silent'
+      : 'held',
     chakradar: isChakradar ? { opening: readRange(reading.startTick, startTick) } : null,
   };
   const placement = {
@@ -115,7 +122,12 @@ export function createBuilderDraft(
     const existing = readExistingTihai(check, check.reading);
     const startIndex = Math.floor(existing.sourceRange.startTick / TICKS_PER_MATRA);
     const minStartTick = findWrittenEndTick(composition, layerIndex, startIndex);
-    return { ...emptyDraft, ...existing, landingRule: composition.landingRule, minStartTick };
+    return {
+      ...emptyDraft,
+      ...existing,
+      landingRule: check.landing.rule === 'phraseEnd' ? 'phraseEnd' : null,
+      minStartTick,
+    };
   }
   if (!selection) return emptyDraft;
 
@@ -139,7 +151,6 @@ export function getDraftTarget(composition: Composition, draft: BuilderDraft): L
   };
 }
 
-/** Writes the draft. When it has no landing rule and passes, the passing rule is stored. */
 export function buildTihai(
   composition: Composition,
   draft: BuilderDraft,
@@ -151,19 +162,21 @@ export function buildTihai(
     placement,
   );
   const written = writeTihai(
-    { ...composition, landingMatra, landingRule },
+    { ...composition, landingMatra },
     composeTihaiSpans(material, placement),
-    { ...shape, source: 'builder', layerIndex, startTick: placement.startTick },
+    {
+      partIndex: getPartAt(composition.sections, getMatraIndex(placement.startTick)).partIndex,
+      layerIndex,
+      startTick: placement.startTick,
+      shape: { ...shape, source: 'builder' },
+      landingRule,
+    },
     draft.sourceRange,
   );
   if (!written.ok) return written;
 
-  const { range } = written.value;
-  const check = checkTihai(written.value.composition, range);
-  const storedRule = check?.status === 'pass' ? check.landing.rule : landingRule;
   return createSuccess({
-    composition: { ...written.value.composition, landingRule: storedRule },
-    range,
-    check,
+    ...written.value,
+    check: checkTihai(written.value.composition, written.value.range),
   });
 }

@@ -1,4 +1,4 @@
-import { measureSpans, type LandingRule, type Span, type Ticks } from '../../model';
+import { measureSpans, type GridTick, type LandingRule, type Span, type Ticks } from '../../model';
 import { REST, SUSTAIN } from '../../units';
 import { measureTihai } from '../analysis';
 import { measureClosingStroke } from '../writing';
@@ -14,8 +14,7 @@ export interface TihaiMaterial {
 }
 
 export interface Placement {
-  /** In grid ticks. */
-  readonly startTick: Ticks;
+  readonly startTick: GridTick;
   readonly gapTicks: Ticks;
   /** The gap between the three parts of a chakradar; unused otherwise. */
   readonly outerGapTicks: Ticks;

@@ -1,11 +1,14 @@
-// Solves R = 3P + 2G on the grid. All ticks are grid ticks.
+// Solves R = 3P + 2G on the grid.
 import { getAccent } from '../../catalog';
 import {
+  addTicks,
   countMatras,
+  getMatraTick,
   locateMatra,
   MAX_MATRA_COUNT,
   packSpans,
   TICKS_PER_MATRA,
+  type GridTick,
   type LandingRule,
   type Section,
   type Ticks,
@@ -29,13 +32,16 @@ export interface LandingTarget {
 const MAX_INNER_GAP_TICKS = 2 * TICKS_PER_MATRA;
 
 /** The first landing matra at or after `minTick`, or null if the grid cannot have one. */
-function findLandingTick({ sections, landingMatra }: LandingTarget, minTick: Ticks): Ticks | null {
+function findLandingTick(
+  { sections, landingMatra }: LandingTarget,
+  minTick: GridTick,
+): GridTick | null {
   let matraIndex = Math.ceil(minTick / TICKS_PER_MATRA);
   while (matraIndex < MAX_MATRA_COUNT) {
     const { matraNumber, taal } = locateMatra(sections, matraIndex);
     const hasLandingMatra = landingMatra <= taal.matras;
     if (hasLandingMatra && matraNumber <= landingMatra) {
-      return (matraIndex + landingMatra - matraNumber) * TICKS_PER_MATRA;
+      return getMatraTick(matraIndex + landingMatra - matraNumber);
     }
     if (!hasLandingMatra && matraIndex >= countMatras(sections)) break;
     matraIndex += taal.matras - matraNumber + 1;
@@ -70,7 +76,8 @@ export function ratePlacement(
     Math.floor(placement.startTick / TICKS_PER_MATRA),
   );
   const startCost =
-    2 * rateFraction(placement.startTick) + (getAccent(taal, matraNumber) ? 0 : 0.8);
+    2 * rateFraction(placement.startTick % TICKS_PER_MATRA) +
+    (getAccent(taal, matraNumber) ? 0 : 0.8);
   return startCost + rateGap(placement.gapTicks) + rateGap(placement.outerGapTicks);
 }
 
@@ -81,7 +88,7 @@ export function ratePlacement(
 export function listPlacements(
   material: TihaiMaterial,
   target: LandingTarget,
-  minStartTick: Ticks,
+  minStartTick: GridTick,
   gapLimits?: { readonly stepTicks: Ticks; readonly maxGapTicks: Ticks },
 ): Placement[] {
   const lengths = measureMaterial(material, target.rule);
@@ -111,10 +118,10 @@ export function listPlacements(
     .flatMap((gapPair) => {
       const shape = getOuterShape(lengths, gapPair);
       const totalTicks = measureTihai(shape.phraseTicks, shape.gapTicks) - lengths.overhangTicks;
-      const landingTick = findLandingTick(target, minStartTick + totalTicks);
+      const landingTick = findLandingTick(target, addTicks(minStartTick, totalTicks));
       const isValid =
         landingTick !== null && lengths.phraseTicks > 0 && shape.phraseTicks >= TICKS_PER_MATRA;
-      return isValid ? { ...gapPair, startTick: landingTick - totalTicks } : [];
+      return isValid ? { ...gapPair, startTick: addTicks(landingTick, -totalTicks) } : [];
     })
     .filter(isWritable)
     .map((placement) => ({
@@ -136,12 +143,16 @@ export interface PhraseFit {
  */
 export function listPhraseFits(
   target: LandingTarget,
-  startTick: Ticks,
+  startTick: GridTick,
   stepTicks: Ticks,
   overhangTicks: Ticks,
 ): PhraseFit[] {
-  const firstLanding = findLandingTick(target, startTick + 3 * TICKS_PER_MATRA - overhangTicks);
-  const secondLanding = firstLanding === null ? null : findLandingTick(target, firstLanding + 1);
+  const firstLanding = findLandingTick(
+    target,
+    addTicks(startTick, 3 * TICKS_PER_MATRA - overhangTicks),
+  );
+  const secondLanding =
+    firstLanding === null ? null : findLandingTick(target, addTicks(firstLanding, 1));
   return [firstLanding, secondLanding].flatMap((landingTick) => {
     if (landingTick === null) return [];
     const totalTicks = landingTick - startTick + overhangTicks;

@@ -1,4 +1,4 @@
-export { getOverrideDraft } from './override';
+export { getOverrideDraft, type ReadingDraft } from './override';
 export { findLastStrokeMove, listRepairs } from './repairs';
 export {
   getOccupiedRange,

@@ -1,23 +1,34 @@
 import {
+  addTicks,
   convertToGridTick,
+  FIRST_PERFORMED_TICK,
+  getLaterTick,
   getLayerCells,
+  getMatraTick,
+  listReadings,
   readSpans,
   TICKS_PER_MATRA,
   type Composition,
-  type SavedReading,
+  type GridTick,
+  type PlacedReading,
+  type SavedShape,
   type Ticks,
 } from '../../model';
-import type { TihaiCheck, TihaiShape } from '../analysis';
+import type { TihaiCheck } from '../analysis';
 import { getStepTicks } from '../writing';
 
 const PULSE_SAMPLE_TICKS = 16 * TICKS_PER_MATRA;
+
+export interface ReadingDraft extends Omit<SavedShape, 'source'> {
+  readonly startTick: GridTick;
+}
 
 /** The checker's shape in grid ticks, or three equal phrases over the scope if it found none. */
 function getInitialShape(
   { sections }: Composition,
   check: TihaiCheck,
   stepTicks: Ticks,
-): TihaiShape {
+): ReadingDraft {
   const { reading, scope, timeline, landing } = check;
   if (reading) {
     return {
@@ -32,7 +43,7 @@ function getInitialShape(
       : getLayerCells(sections, scope.layerIndex).findIndex(Boolean);
   const totalTicks = (landing.location.matraIndex + 1 - startIndex) * TICKS_PER_MATRA;
   return {
-    startTick: startIndex * TICKS_PER_MATRA,
+    startTick: getMatraTick(startIndex),
     phraseTicks: Math.ceil(totalTicks / 3 / stepTicks) * stepTicks,
     gapTicks: 0,
   };
@@ -42,21 +53,23 @@ function getInitialShape(
 export function getOverrideDraft(
   composition: Composition,
   check: TihaiCheck,
-): { reading: SavedReading; stepTicks: Ticks } {
+): { reading: ReadingDraft; stepTicks: Ticks; saved?: PlacedReading } {
   const { layerIndex } = check.scope;
-  const endTick = check.landing.tick - check.landing.location.offsetTicks + TICKS_PER_MATRA;
+  const endTick = addTicks(
+    check.landing.tick,
+    TICKS_PER_MATRA - check.landing.location.offsetTicks,
+  );
   const stepTicks = getStepTicks(
     readSpans(check.timeline, layerIndex, {
-      startTick: Math.max(0, endTick - PULSE_SAMPLE_TICKS),
+      startTick: getLaterTick(FIRST_PERFORMED_TICK, addTicks(endTick, -PULSE_SAMPLE_TICKS)),
       endTick,
     }),
   );
-  const saved = composition.savedReading;
-  if (saved?.source === 'user' && saved.layerIndex === layerIndex) {
-    return { reading: saved, stepTicks };
-  }
-  return {
-    reading: { ...getInitialShape(composition, check, stepTicks), source: 'user', layerIndex },
-    stepTicks,
-  };
+  const saved = listReadings(composition.sections).findLast(
+    (reading) => reading.layerIndex === layerIndex && reading.shape?.source === 'user',
+  );
+  const reading = saved?.shape
+    ? { ...saved.shape, startTick: saved.startTick }
+    : getInitialShape(composition, check, stepTicks);
+  return { reading, stepTicks, saved };
 }

@@ -1,4 +1,5 @@
 import {
+  addTicks,
   findLongestTaalLength,
   formatDuration,
   formatMatras,
@@ -38,7 +39,7 @@ function isProportionate({ landing }: TihaiCheck, shiftTicks: Ticks): boolean {
 }
 
 function proposeStart({ check, reading }: CheckedTihai, shiftTicks: Ticks): Proposal {
-  const startTick = reading.startTick + shiftTicks;
+  const startTick = addTicks(reading.startTick, shiftTicks);
   return {
     title: `Start on ${describePosition(locateTick(check.timeline, startTick))}`,
     detail: `${formatDuration(Math.abs(shiftTicks))} ${shiftTicks < 0 ? 'earlier' : 'later'}, same notes`,
@@ -78,15 +79,15 @@ function verifyProposal(
   proposal: Proposal,
   landingRule: LandingRule | null,
 ): Repair | null {
-  const result = rewriteTihai(tihai, proposal.changes);
+  const result = rewriteTihai(tihai, { ...proposal.changes, landingRule });
   if (!result.ok) return null;
-  const composition = { ...result.value.composition, landingRule };
+  const { composition } = result.value;
   const scope = 'startIndex' in tihai.check.scope ? result.value.range : tihai.check.scope;
   if (checkTihai(composition, scope)?.status !== 'pass') return null;
   return {
     title: proposal.title,
     detail: proposal.detail,
-    rewrite: { ...result.value, composition },
+    rewrite: result.value,
   };
 }
 
@@ -98,24 +99,25 @@ function findSmallestRepair(tihai: CheckedTihai, propose: ProposeRepair): Repair
     (_, index) => (index - searchRadius) * TICKS_PER_MATRA - landing.location.offsetTicks,
   )
     .filter(
-      (shiftTicks) => locateTick(timeline, landing.tick + shiftTicks).matraNumber === landingMatra,
+      (shiftTicks) =>
+        locateTick(timeline, addTicks(landing.tick, shiftTicks)).matraNumber === landingMatra,
     )
     .sort((left, right) => Math.abs(left) - Math.abs(right));
 
   for (const shiftTicks of shifts.slice(0, 2)) {
     const proposal = propose(tihai, shiftTicks);
-    const repair = proposal && verifyProposal(tihai, proposal, tihai.composition.landingRule);
+    const repair = proposal && verifyProposal(tihai, proposal, tihai.check.landingRule);
     if (repair) return repair;
   }
   return null;
 }
 
-/** At most one verified repair of each kind for a miss, lossless ones first. */
+/** At most one verified repair of each kind for a miss. */
 export function listRepairs(tihai: CheckedTihai): Repair[] {
   if (tihai.check.status !== 'miss') return [];
-  return [proposeStart, proposeGap, proposePhrase]
-    .flatMap((propose) => findSmallestRepair(tihai, propose) ?? [])
-    .sort((left, right) => left.rewrite.droppedStrokeCount - right.rewrite.droppedStrokeCount);
+  return [proposeStart, proposeGap, proposePhrase].flatMap(
+    (propose) => findSmallestRepair(tihai, propose) ?? [],
+  );
 }
 
 /** For a pass by phrase end: the move that puts the last stroke on the landing matra. */

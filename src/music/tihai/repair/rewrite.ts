@@ -2,18 +2,21 @@
 import { getItemAt } from '../../../utils/arrays';
 import { createFailure, createSuccess, type Result } from '../../../utils/result';
 import {
+  addTicks,
   convertToGridRange,
-  convertToGridTick,
+  getLaterTick,
+  getMatraIndex,
+  getPartAt,
   listOnsets,
-  listStrokes,
   measureSpans,
   readSpans,
   sliceSpans,
   TICKS_PER_MATRA,
   type Composition,
   type LandingRule,
+  type PerformedRange,
+  type PerformedTick,
   type Span,
-  type TickRange,
   type Ticks,
 } from '../../model';
 import { REST, SUSTAIN } from '../../units';
@@ -35,19 +38,17 @@ export interface CheckedTihai {
 
 export interface Rewrite extends WrittenTihai {
   readonly shape: TihaiShape;
-  /** Strokes cut from the tihai or overwritten beside it. Callers confirm when this is not 0. */
-  readonly droppedStrokeCount: number;
 }
 
 export function readFirstPhrase({ check, reading }: CheckedTihai): Span[] {
   return readSpans(check.timeline, check.scope.layerIndex, getItemAt(listPhraseRanges(reading), 0));
 }
 
-/** The timeline ticks that the tihai occupies, including a landing stroke after it. */
-export function getOccupiedRange(reading: TihaiReading): TickRange {
+/** The ticks that the tihai occupies, including a landing stroke after it. */
+export function getOccupiedRange(reading: TihaiReading): PerformedRange {
   return {
     startTick: reading.startTick,
-    endTick: Math.max(getTihaiEndTick(reading), reading.lastStroke.endTick),
+    endTick: getLaterTick(getTihaiEndTick(reading), reading.lastStroke.endTick),
   };
 }
 
@@ -85,13 +86,13 @@ function resizePhrase(phrase: readonly Span[], phraseTicks: Ticks, rule: Landing
 
 /** Each repeat and gap is read separately, so deliberate variations survive. */
 function reshapeSpans({ check, reading }: CheckedTihai, shape: TihaiShape): Span[] {
-  const readRange = (startTick: Ticks, endTick: Ticks) =>
+  const readRange = (startTick: PerformedTick, endTick: PerformedTick) =>
     readSpans(check.timeline, check.scope.layerIndex, { startTick, endTick });
 
   const body = listPhraseRanges(reading).flatMap(({ startTick, endTick }, repeatIndex) => [
     ...resizePhrase(readRange(startTick, endTick), shape.phraseTicks, check.landing.rule),
     ...(repeatIndex < 2
-      ? resizeGap(readRange(endTick, endTick + reading.gapTicks), shape.gapTicks)
+      ? resizeGap(readRange(endTick, addTicks(endTick, reading.gapTicks)), shape.gapTicks)
       : []),
   ]);
   const suffix = readRange(getTihaiEndTick(reading), getOccupiedRange(reading).endTick);
@@ -99,50 +100,32 @@ function reshapeSpans({ check, reading }: CheckedTihai, shape: TihaiShape): Span
   return isPaddingOnly ? body : [...body, ...suffix];
 }
 
-function countDroppedStrokes(
-  { check, reading }: CheckedTihai,
-  startTick: Ticks,
-  spans: readonly Span[],
-): number {
-  const { timeline, scope } = check;
-  const oldRange = getOccupiedRange(reading);
-  const overwritten = listStrokes(timeline, scope.layerIndex, {
-    startTick,
-    endTick: startTick + measureSpans(spans),
-  }).filter(({ tick }) => tick < oldRange.startTick || tick >= oldRange.endTick);
-  return (
-    listStrokes(timeline, scope.layerIndex, oldRange).length -
-    listOnsets(spans).length +
-    overwritten.length
-  );
-}
-
-/** `changes.startTick` is in timeline ticks. The landing rule is not changed. */
-export function rewriteTihai(tihai: CheckedTihai, changes: Partial<TihaiShape>): Result<Rewrite> {
+/** Changing the gap of a tihai that passes by phrase end holds it to that rule. */
+export function rewriteTihai(
+  tihai: CheckedTihai,
+  changes: Partial<TihaiShape & { landingRule: LandingRule | null }>,
+): Result<Rewrite> {
   const { composition, check, reading } = tihai;
   const { startTick, phraseTicks, gapTicks } = { ...reading, ...changes };
   if (gapTicks < 0) return createFailure('The gap cannot be less than 0.');
 
   const shape = { startTick, phraseTicks, gapTicks };
   const spans = reshapeSpans(tihai, shape);
+  const occupiedRange = convertToGridRange(check.timeline, getOccupiedRange(reading));
+  const holdsPhraseEnd = gapTicks !== reading.gapTicks && check.landing.rule === 'phraseEnd';
   const written = writeTihai(
     composition,
     spans,
     {
-      ...shape,
-      source: reading.source === 'user' ? 'user' : 'builder',
+      partIndex: getPartAt(composition.sections, getMatraIndex(occupiedRange.startTick)).partIndex,
       layerIndex: check.scope.layerIndex,
-      startTick:
-        convertToGridTick(check.timeline, reading.startTick) + startTick - reading.startTick,
+      startTick: addTicks(occupiedRange.startTick, startTick - reading.startTick),
+      shape: { source: reading.source === 'user' ? 'user' : 'builder', phraseTicks, gapTicks },
+      landingRule: changes.landingRule ?? (holdsPhraseEnd ? 'phraseEnd' : check.landingRule),
     },
-    convertToGridRange(check.timeline, getOccupiedRange(reading)),
+    occupiedRange,
   );
-  if (!written.ok) return written;
-  return createSuccess({
-    ...written.value,
-    shape,
-    droppedStrokeCount: countDroppedStrokes(tihai, startTick, spans),
-  });
+  return written.ok ? createSuccess({ ...written.value, shape }) : written;
 }
 
 interface SteppedRewrite {

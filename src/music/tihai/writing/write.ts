@@ -1,52 +1,56 @@
 import { wrapIndex } from '../../../utils/numbers';
 import { createFailure, createSuccess, type Result } from '../../../utils/result';
-import { clearTickRange, writeSpans } from '../../edits';
+import { clearTickRange, getStartMatra, saveReading, writeSpans } from '../../edits';
 import {
+  addTicks,
   convertToMatraInterval,
-  getCell,
-  locateMatra,
+  getPartCell,
   measureSpans,
   TICKS_PER_MATRA,
   type Composition,
+  type GridRange,
   type MatraRange,
-  type SavedReading,
+  type PartLayer,
+  type PlacedReading,
   type Span,
-  type TickRange,
 } from '../../model';
 import { SUSTAIN } from '../../units';
 
 export interface WrittenTihai {
   readonly composition: Composition;
-  readonly range: MatraRange;
+  readonly range: MatraRange & PartLayer;
 }
 
-/** Clears `replacedRange` (grid ticks), writes `spans` at the reading's start and saves the reading. */
+interface TihaiTarget
+  extends PartLayer, Pick<PlacedReading, 'startTick' | 'shape' | 'landingRule'> {}
+
+/** Clears `replacedRange`, writes `spans` at the target's start and saves their reading. */
 export function writeTihai(
   composition: Composition,
   spans: readonly Span[],
-  savedReading: SavedReading,
-  replacedRange: TickRange | null,
+  target: TihaiTarget,
+  replacedRange: GridRange | null,
 ): Result<WrittenTihai> {
-  const { layerIndex, startTick } = savedReading;
+  const { partIndex, layerIndex, startTick, shape, landingRule } = target;
   if (startTick < 0) return createFailure('The tihai cannot start before the first matra.');
   const cleared = replacedRange
-    ? clearTickRange(composition, layerIndex, replacedRange)
+    ? clearTickRange(composition, target, replacedRange)
     : createSuccess(composition);
   if (!cleared.ok) return cleared;
 
-  const endTick = startTick + measureSpans(spans);
-  const range = { layerIndex, ...convertToMatraInterval({ startTick, endTick }) };
+  const endTick = addTicks(startTick, measureSpans(spans));
+  const range = { partIndex, layerIndex, ...convertToMatraInterval({ startTick, endTick }) };
   // The last stroke fills its matra unless other notes share it.
-  const isLastMatraBlank = !getCell(cleared.value.sections, {
-    layerIndex,
+  const isLastMatraBlank = !getPartCell(cleared.value.sections, {
+    ...range,
     matraIndex: range.endIndex - 1,
   });
   const padding = {
     unit: SUSTAIN,
     ticks: isLastMatraBlank ? wrapIndex(-endTick, TICKS_PER_MATRA) : 0,
   };
-  const written = writeSpans(cleared.value, layerIndex, startTick, [...spans, padding]);
+  const written = writeSpans(cleared.value, target, startTick, [...spans, padding]);
   if (!written.ok) return written;
-  const startMatra = locateMatra(written.value.sections, range.startIndex).matraNumber;
-  return createSuccess({ composition: { ...written.value, startMatra, savedReading }, range });
+  const saved = saveReading(written.value, { layerIndex, startTick, endTick, shape, landingRule });
+  return createSuccess({ composition: { ...saved, startMatra: getStartMatra(saved) }, range });
 }

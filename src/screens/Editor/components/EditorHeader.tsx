@@ -1,15 +1,14 @@
 import { memo } from 'react';
-import { useStore } from 'zustand';
 import type { CommonSheetName } from '../../../components/editor/CommonSheet';
 import { Header } from '../../../components/ui/Header';
 import { IconButton } from '../../../components/ui/IconButton';
+import { useEditorState } from '../../../contexts/EditorContext';
 import { useOverlays } from '../../../contexts/OverlayContext';
 import { useRuntime } from '../../../contexts/RuntimeContext';
 import { getRaag, getTaal } from '../../../music/catalog';
-import type { Editor, EditorState } from '../../../services/editor/editorStore';
+import type { EditorState } from '../../../services/editor/editorState';
 
 interface EditorHeaderProps {
-  readonly editor: Editor;
   readonly onOpenSheet: (name: CommonSheetName) => void;
 }
 
@@ -17,11 +16,11 @@ function formatSubtitle({ composition: { raagId, taalId, tempoBpm } }: EditorSta
   return `${getRaag(raagId).name} · ${getTaal(taalId).name} · ${tempoBpm}`;
 }
 
-export const EditorHeader = memo(function EditorHeader({ editor, onOpenSheet }: EditorHeaderProps) {
+export const EditorHeader = memo(function EditorHeader({ onOpenSheet }: EditorHeaderProps) {
   const { writeQueue } = useRuntime();
   const { showToast } = useOverlays();
-  const title = useStore(editor.store, (state) => state.composition.title);
-  const subtitle = useStore(editor.store, formatSubtitle);
+  const title = useEditorState((state) => state.composition.title);
+  const subtitle = useEditorState(formatSubtitle);
 
   async function saveNow(): Promise<void> {
     if (await writeQueue.flush()) showToast('Saved');

@@ -1,71 +1,34 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import type { EditorSheetProps } from '../../../components/editor/types';
+import { useShallow } from 'zustand/react/shallow';
 import { ScriptControl } from '../../../components/fields/SettingControls';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Field } from '../../../components/ui/Field';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ListRow } from '../../../components/ui/ListRow';
-import { Sheet } from '../../../components/ui/Sheet';
+import { Sheet, type SheetProps } from '../../../components/ui/Sheet';
 import { Stepper } from '../../../components/ui/Stepper';
 import { layout } from '../../../constants/layout';
-import { buildRemovalConfirmation, useEditCommit } from '../../../hooks/useEditCommit';
-import type { EditorPlayback } from '../../../hooks/useEditorPlayback';
-import { addLayer, removeLayer } from '../../../music/edits';
-import {
-  countLayers,
-  findWrittenRange,
-  getLayerCells,
-  MAX_LAYER_COUNT,
-} from '../../../music/model';
+import { useEditor, useEditorState } from '../../../contexts/EditorContext';
+import { countLayers, getLayerCells, MAX_LAYER_COUNT } from '../../../music/model';
+import { appendLayer, deleteLayer } from '../../../services/editor/commands/layers';
+import { listMutedLayers } from '../../../services/editor/editorState';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../services/editor/editorStore';
 import { formatCount } from '../../../utils/numbers';
 
-export function LayersSheet({
-  editor,
-  playback,
-  onClose,
-}: EditorSheetProps & { readonly playback: EditorPlayback }) {
+export function LayersSheet({ onClose }: SheetProps) {
+  const editor = useEditor();
   const { composition, cursor, zoom } = useStore(editor.store);
-  const commitEdit = useEditCommit(editor);
   const layerCount = countLayers(composition.sections);
-  const { mutedLayers } = playback;
+  const mutedLayers = useEditorState(useShallow(listMutedLayers));
 
   const countWrittenMatras = (layerIndex: number) =>
     getLayerCells(composition.sections, layerIndex).filter(Boolean).length;
-  const listOtherMutedLayers = (layerIndex: number) =>
-    mutedLayers.filter((index) => index !== layerIndex);
 
   function selectLayer(layerIndex: number, matraIndex: number): void {
     editor.moveCursor({ layerIndex, matraIndex });
     onClose();
-  }
-
-  function toggleMute(layerIndex: number): void {
-    playback.updateOptions({
-      mutedLayers: mutedLayers.includes(layerIndex)
-        ? listOtherMutedLayers(layerIndex)
-        : [...mutedLayers, layerIndex],
-    });
-  }
-
-  function confirmRemoval(layerIndex: number): void {
-    const writtenCount = countWrittenMatras(layerIndex);
-    const renumberedMutes = listOtherMutedLayers(layerIndex).map((index) =>
-      index > layerIndex ? index - 1 : index,
-    );
-    commitEdit(removeLayer(composition, layerIndex), {
-      confirmation: buildRemovalConfirmation(`layer ${layerIndex + 1}`, writtenCount),
-      onApplied: () => playback.updateOptions({ mutedLayers: renumberedMutes }),
-    });
-  }
-
-  function appendLayer(): void {
-    const firstMatraIndex = findWrittenRange(composition.sections)?.startIndex ?? 0;
-    commitEdit(addLayer(composition), {
-      onApplied: () => selectLayer(layerCount, firstMatraIndex),
-    });
   }
 
   return (
@@ -89,19 +52,24 @@ export function LayersSheet({
             <IconButton
               icon={isMuted ? 'volume-mute-outline' : 'volume-medium-outline'}
               label={`${isMuted ? 'Unmute' : 'Mute'} ${name}`}
-              onPress={() => toggleMute(layerIndex)}
+              onPress={() => editor.toggleMute(layerIndex)}
             />
             <IconButton
               icon="trash-outline"
               label={`Remove ${name}`}
               disabled={layerCount === 1}
-              onPress={() => confirmRemoval(layerIndex)}
+              onPress={() => editor.dispatch(deleteLayer(layerIndex))}
             />
           </View>
         );
       })}
       {layerCount < MAX_LAYER_COUNT && (
-        <Button variant="secondary" icon="add" label="Add layer" onPress={appendLayer} />
+        <Button
+          variant="secondary"
+          icon="add"
+          label="Add layer"
+          onPress={() => editor.dispatch(appendLayer, onClose)}
+        />
       )}
       <Field label="View">
         <ScriptControl />

@@ -1,12 +1,11 @@
 import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { UnitLine } from '../../../components/notation/UnitLine';
 import { AppText } from '../../../components/ui/AppText';
 import { colors, spacing } from '../../../constants/theme';
+import { useEditorState } from '../../../contexts/EditorContext';
 import { getRaag } from '../../../music/catalog';
 import { createSwara, REST, type Unit } from '../../../music/units';
-import type { Editor } from '../../../services/editor/editorStore';
 
 /** The raag's aroha, avaroha, pakad, vadi and samvadi, each under its label. */
 export function RaagFacts({ raagId }: { readonly raagId: string }) {
@@ -26,8 +25,8 @@ export function RaagFacts({ raagId }: { readonly raagId: string }) {
   ));
 }
 
-export const RaagStrip = memo(function RaagStrip({ editor }: { readonly editor: Editor }) {
-  const raagId = useStore(editor.store, (state) => state.composition.raagId);
+export const RaagStrip = memo(function RaagStrip() {
+  const raagId = useEditorState((state) => state.composition.raagId);
   return (
     <ScrollView
       horizontal

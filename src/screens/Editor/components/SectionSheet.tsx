@@ -1,76 +1,53 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import type { EditorSheetProps } from '../../../components/editor/types';
 import { TaalField } from '../../../components/fields/PickerFields';
 import { PickerSheet } from '../../../components/fields/PickerSheet';
 import { Button } from '../../../components/ui/Button';
 import { Chip } from '../../../components/ui/Chip';
 import { ListRow } from '../../../components/ui/ListRow';
 import { ScrollRow } from '../../../components/ui/ScrollRow';
-import { Sheet } from '../../../components/ui/Sheet';
+import { Sheet, type SheetProps } from '../../../components/ui/Sheet';
 import { Stepper } from '../../../components/ui/Stepper';
 import { TextField } from '../../../components/ui/TextField';
 import { layout } from '../../../constants/layout';
-import { buildRemovalConfirmation, useEditCommit } from '../../../hooks/useEditCommit';
-import { useTaalChange } from '../../../hooks/useTaalChange';
+import { useEditor } from '../../../contexts/EditorContext';
+import { MAX_AVARTAN_COUNT, MAX_SECTION_NAME_LENGTH } from '../../../music/model';
 import {
-  duplicateSection,
-  isolateAvartan,
-  listWrittenOffsets,
-  removeSection,
+  changeAvartanCount,
+  changeTaal,
+  copySection,
+  deleteSection,
+  moveSection,
   renameSection,
-  setAvartanCount,
-  swapSections,
-} from '../../../music/edits';
-import { locateMatra, MAX_AVARTAN_COUNT, MAX_SECTION_NAME_LENGTH } from '../../../music/model';
+} from '../../../services/editor/commands/sections';
+import { locateCursor } from '../../../services/editor/editorState';
 import { getItemAt } from '../../../utils/arrays';
 
 const USUAL_NAMES = ['Sthayi', 'Manjha', 'Antara', 'Tihai'];
 
 /** Options for the section that holds the cursor. */
-export function SectionSheet({ editor, onClose }: EditorSheetProps) {
-  const { composition, cursor } = useStore(editor.store);
-  const commitEdit = useEditCommit(editor);
-  const changeTaal = useTaalChange(editor, onClose);
+export function SectionSheet({ onClose }: SheetProps) {
+  const editor = useEditor();
+  const state = useStore(editor.store);
+
   const [taalScope, setTaalScope] = useState<'section' | 'avartan' | null>(null);
-  const { sections } = composition;
-  const { sectionIndex, taal, ...location } = locateMatra(sections, cursor.matraIndex);
+  const { sections } = state.composition;
+  const { sectionIndex, taal, ...location } = locateCursor(state);
   const section = getItemAt(sections, sectionIndex);
   const avartanNumber = Math.min(location.avartanNumber, section.avartans);
 
-  const changeName = (name: string) =>
-    editor.applyEdit(renameSection(composition, sectionIndex, name), {
-      mergeKey: `sectionName:${sectionIndex}`,
-    });
-
-  const buildConfirmation = (startOffset: number, subject: string) =>
-    buildRemovalConfirmation(subject, listWrittenOffsets(section, startOffset).length);
-
-  function changeAvartanCount(avartans: number): void {
-    commitEdit(setAvartanCount(composition, sectionIndex, avartans), {
-      confirmation: buildConfirmation(avartans * taal.matras, 'the last avartan'),
-      // A cursor in the removed avartan would otherwise move this sheet to the next section.
-      onApplied: () => editor.moveCursorToSection(sectionIndex),
-    });
-  }
-
-  function moveSection(targetIndex: number): void {
-    commitEdit(swapSections(composition, Math.min(sectionIndex, targetIndex)), {
-      onApplied: () => editor.moveCursorToSection(targetIndex),
-    });
-  }
+  const changeName = (name: string) => editor.dispatch(renameSection(sectionIndex, name));
 
   if (taalScope) {
-    const target =
-      taalScope === 'avartan'
-        ? isolateAvartan(composition, sectionIndex, avartanNumber - 1)
-        : { composition, sectionIndex };
+    const avartanIndex = taalScope === 'avartan' ? avartanNumber - 1 : undefined;
     return (
       <PickerSheet
         field="taalId"
         selectedId={taal.id}
-        onSelect={(taalId) => changeTaal(target, taalId)}
+        onSelect={(taalId) =>
+          editor.dispatch(changeTaal({ sectionIndex, avartanIndex, taalId }), onClose)
+        }
         onClose={() => setTaalScope(null)}
       />
     );
@@ -112,7 +89,7 @@ export function SectionSheet({ editor, onClose }: EditorSheetProps) {
         value={section.avartans}
         minimum={1}
         maximum={MAX_AVARTAN_COUNT}
-        onChange={changeAvartanCount}
+        onChange={(avartans) => editor.dispatch(changeAvartanCount(sectionIndex, avartans))}
       />
       {sections.length > 1 && (
         <View style={layout.stretchRow}>
@@ -120,16 +97,16 @@ export function SectionSheet({ editor, onClose }: EditorSheetProps) {
             variant="outline"
             icon="arrow-up"
             label="Move up"
-            disabled={sectionIndex === 0}
-            onPress={() => moveSection(sectionIndex - 1)}
+            disabled={!moveSection(sectionIndex, -1)(state).ok}
+            onPress={() => editor.dispatch(moveSection(sectionIndex, -1))}
             style={layout.fill}
           />
           <Button
             variant="outline"
             icon="arrow-down"
             label="Move down"
-            disabled={sectionIndex === sections.length - 1}
-            onPress={() => moveSection(sectionIndex + 1)}
+            disabled={!moveSection(sectionIndex, 1)(state).ok}
+            onPress={() => editor.dispatch(moveSection(sectionIndex, 1))}
             style={layout.fill}
           />
         </View>
@@ -139,9 +116,7 @@ export function SectionSheet({ editor, onClose }: EditorSheetProps) {
           variant="outline"
           icon="copy-outline"
           label="Duplicate"
-          onPress={() =>
-            commitEdit(duplicateSection(composition, sectionIndex), { onApplied: onClose })
-          }
+          onPress={() => editor.dispatch(copySection(sectionIndex), onClose)}
           style={layout.fill}
         />
         <Button
@@ -150,12 +125,7 @@ export function SectionSheet({ editor, onClose }: EditorSheetProps) {
           label="Remove"
           aria-label="Remove section"
           disabled={sections.length === 1}
-          onPress={() =>
-            commitEdit(removeSection(composition, sectionIndex), {
-              confirmation: buildConfirmation(0, 'this section'),
-              onApplied: onClose,
-            })
-          }
+          onPress={() => editor.dispatch(deleteSection(sectionIndex), onClose)}
           style={layout.fill}
         />
       </View>

@@ -1,29 +1,20 @@
-import type { EditorSheetProps } from '../../../components/editor/types';
 import { usePicker } from '../../../components/fields/usePicker';
 import { Button } from '../../../components/ui/Button';
-import { Sheet } from '../../../components/ui/Sheet';
-import { useEditCommit } from '../../../hooks/useEditCommit';
-import { hasPaltaEdits } from '../../../music/palta';
-import { createSuccess } from '../../../utils/result';
+import { Sheet, type SheetProps } from '../../../components/ui/Sheet';
+import { useEditor } from '../../../contexts/EditorContext';
+import { replacePalta } from '../../../services/editor/commands/palta';
 import { usePaltaDraft } from '../usePaltaDraft';
 import { PaltaFields } from './PaltaFields';
 
-export function PatternSheet({ editor, onClose }: EditorSheetProps) {
+export function PatternSheet({ onClose }: SheetProps) {
+  const editor = useEditor();
   const composition = editor.getComposition();
-  const commitEdit = useEditCommit(editor);
   const draft = usePaltaDraft(composition);
   const picker = usePicker(draft, draft.update);
 
   function regeneratePalta(): void {
     if (!draft.palta.ok) return;
-    commitEdit(createSuccess(draft.palta.value.composition), {
-      confirmation: hasPaltaEdits(composition) && {
-        title: 'Replace your edits?',
-        message: 'Generating again rewrites every step of this palta.',
-        label: 'Replace',
-      },
-      onApplied: onClose,
-    });
+    editor.dispatch(replacePalta(draft.palta.value.composition), onClose);
   }
 
   return (

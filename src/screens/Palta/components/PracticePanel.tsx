@@ -5,12 +5,12 @@ import { InlineField } from '../../../components/ui/Field';
 import { Notice } from '../../../components/ui/Notice';
 import { Stepper } from '../../../components/ui/Stepper';
 import { Toggle } from '../../../components/ui/Toggle';
+import type { PracticePlan } from '../../../music/model';
 import {
   createResumePlan,
   findPlanProblem,
   MAX_LOOP_COUNT,
   MAX_STEP_BPM,
-  type PracticePlan,
 } from '../../../music/palta';
 import type { PracticeSession } from '../../../services/library/sessions';
 

@@ -5,7 +5,7 @@ import { Field } from '../../../components/ui/Field';
 import { StatTile } from '../../../components/ui/StatTile';
 import { layout } from '../../../constants/layout';
 import { colors } from '../../../constants/theme';
-import type { PracticePlan } from '../../../music/palta';
+import type { PracticePlan } from '../../../music/model';
 import { formatElapsed } from '../../../services/dates';
 import type { GuidedPractice } from '../useGuidedPractice';
 import { usePracticeHistory } from '../usePracticeHistory';

@@ -1,16 +1,13 @@
-import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { NotationGrid } from '../../../components/editor/grid/NotationGrid';
+import { FollowingNotation } from '../../../components/notation/FollowingNotation';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { StatTile } from '../../../components/ui/StatTile';
 import { layout } from '../../../constants/layout';
-import type { Playhead } from '../../../hooks/usePlayback';
 import { getTaal } from '../../../music/catalog';
-import type { Composition } from '../../../music/model';
-import { getPracticeGuidance, type PracticePlan } from '../../../music/palta';
+import type { Composition, PracticePlan } from '../../../music/model';
+import { getPracticeGuidance } from '../../../music/palta';
 import { formatElapsed } from '../../../services/dates';
-import { createEditor } from '../../../services/editor/editorStore';
 import { clampNumber } from '../../../utils/numbers';
 import { styles } from '../styles/PracticeScreen.styles';
 import type { GuidedPractice } from '../useGuidedPractice';
@@ -23,17 +20,6 @@ interface SessionViewProps {
   readonly practice: GuidedPractice;
 }
 
-const ReadOnlyGrid = memo(function ReadOnlyGrid({
-  composition,
-  playhead,
-}: {
-  readonly composition: Composition;
-  readonly playhead: Playhead;
-}) {
-  const [editor] = useState(() => createEditor(composition));
-  return <NotationGrid editor={editor} playhead={playhead} isReadOnly />;
-});
-
 export function SessionView({ composition, plan, practice }: SessionViewProps) {
   const { tempos, stepIndex, playhead } = practice;
   const ringSize = clampNumber(useWindowDimensions().height - 500, 168, 256);
@@ -43,7 +29,7 @@ export function SessionView({ composition, plan, practice }: SessionViewProps) {
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.session}>
         <View style={styles.notation}>
           <View style={StyleSheet.absoluteFill}>
-            <ReadOnlyGrid composition={composition} playhead={playhead} />
+            <FollowingNotation composition={composition} playhead={playhead} />
           </View>
         </View>
         <View style={[layout.footer, styles.progress]}>

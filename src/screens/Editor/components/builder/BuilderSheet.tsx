@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import type { EditorSheetProps } from '../../../../components/editor/types';
 import { MatraStepper } from '../../../../components/fields/MatraStepper';
 import { NotationPreview } from '../../../../components/notation/NotationPreview';
 import { AppText } from '../../../../components/ui/AppText';
@@ -10,7 +9,7 @@ import { Disclosure } from '../../../../components/ui/Disclosure';
 import { Field, InlineField } from '../../../../components/ui/Field';
 import { Notice } from '../../../../components/ui/Notice';
 import { SegmentedControl } from '../../../../components/ui/SegmentedControl';
-import { Sheet } from '../../../../components/ui/Sheet';
+import { Sheet, type SheetProps } from '../../../../components/ui/Sheet';
 import { layout } from '../../../../constants/layout';
 import { usePlayback } from '../../../../hooks/usePlayback';
 import { findLongestTaalLength, locateGridTick, type Span } from '../../../../music/model';
@@ -27,7 +26,7 @@ import { PlacementChoices } from './PlacementChoices';
 import { FineStartControls, PlacementControls } from './PlacementControls';
 import { useBuilder } from './useBuilder';
 
-export function BuilderSheet({ editor, onClose }: EditorSheetProps) {
+export function BuilderSheet({ onClose }: SheetProps) {
   const {
     draft,
     target,
@@ -38,7 +37,7 @@ export function BuilderSheet({ editor, onClose }: EditorSheetProps) {
     updatePlacement,
     updateNotes,
     writeToGrid,
-  } = useBuilder(editor, onClose);
+  } = useBuilder(onClose);
   const playback = usePlayback();
   const { phrase, chakradar, gapStyle } = draft.material;
   const [editedPart, setEditedPart] = useState<PhrasePart | null>(
@@ -87,6 +86,7 @@ export function BuilderSheet({ editor, onClose }: EditorSheetProps) {
         />
         <Button
           label="Write to grid"
+          testID="builder-write"
           isProminent
           onPress={() => writeToGrid(tihai)}
           style={layout.fill}
@@ -98,7 +98,6 @@ export function BuilderSheet({ editor, onClose }: EditorSheetProps) {
   if (editedPart) {
     return (
       <PhraseSheet
-        editor={editor}
         part={editedPart}
         initialPhrase={parts[editedPart]}
         onDone={(spans) => finishPart(editedPart, spans)}

@@ -8,6 +8,7 @@ import {
   formatDuration,
   measureSpans,
   TICKS_PER_MATRA,
+  type GridTick,
   type Span,
   type Ticks,
 } from '../../../../music/model';
@@ -23,7 +24,7 @@ import {
 
 interface PhraseFitsProps {
   readonly target: LandingTarget;
-  readonly startTick: Ticks;
+  readonly startTick: GridTick;
   readonly phrase: readonly Span[];
   readonly onSelectGap: (gapTicks: Ticks) => void;
 }

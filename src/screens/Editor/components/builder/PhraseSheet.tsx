@@ -8,9 +8,14 @@ import { Button } from '../../../../components/ui/Button';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { Sheet } from '../../../../components/ui/Sheet';
 import { layout } from '../../../../constants/layout';
+import { EditorContext, useEditor } from '../../../../contexts/EditorContext';
+import { useOverlays } from '../../../../contexts/OverlayContext';
 import type { Span } from '../../../../music/model';
-import type { Editor } from '../../../../services/editor/editorStore';
-import { createPhraseEditor, readPhrase } from '../../../../services/editor/phraseEditor';
+import {
+  clearPhrase,
+  createPhraseEditor,
+  readPhrase,
+} from '../../../../services/editor/phraseEditor';
 import { PhraseSummary } from './PhraseCard';
 
 export const PHRASE_PARTS = {
@@ -21,7 +26,6 @@ export const PHRASE_PARTS = {
 export type PhrasePart = keyof typeof PHRASE_PARTS;
 
 interface PhraseSheetProps {
-  readonly editor: Editor;
   readonly part: PhrasePart;
   readonly initialPhrase: readonly Span[];
   /** Receives `initialPhrase` itself if nothing was edited. */
@@ -30,22 +34,23 @@ interface PhraseSheetProps {
   readonly onCancel: () => void;
 }
 
-export function PhraseSheet({ editor, part, initialPhrase, onDone, onCancel }: PhraseSheetProps) {
+export function PhraseSheet({ part, initialPhrase, onDone, onCancel }: PhraseSheetProps) {
+  const editor = useEditor();
   const { composition, keypadKind } = editor.store.getState();
-  const [phraseEditor] = useState(() => createPhraseEditor(composition, initialPhrase, keypadKind));
+  const { showDialog } = useOverlays();
+  const [phraseEditor] = useState(() =>
+    createPhraseEditor(composition, initialPhrase, keypadKind, showDialog),
+  );
   const [sheetName, setSheetName] = useState<KeypadSheetName | null>(null);
   const state = useStore(phraseEditor.store);
   const phrase = state.undoStack.length > 0 ? readPhrase(state) : initialPhrase;
   const isMissing = part === 'phrase' && phrase.length === 0;
 
-  function clearPhrase(): void {
-    const blank = createPhraseEditor(composition, [], keypadKind).store.getState();
-    phraseEditor.applyEdit(blank.composition, { cursor: blank.cursor });
-  }
-
   if (sheetName) {
     return (
-      <CommonSheet name={sheetName} editor={phraseEditor} onClose={() => setSheetName(null)} />
+      <EditorContext value={phraseEditor}>
+        <CommonSheet name={sheetName} onClose={() => setSheetName(null)} />
+      </EditorContext>
     );
   }
   return (
@@ -68,11 +73,13 @@ export function PhraseSheet({ editor, part, initialPhrase, onDone, onCancel }: P
             variant="bare"
             icon="trash-outline"
             label={`Clear ${part}`}
-            onPress={clearPhrase}
+            onPress={() => phraseEditor.dispatch(clearPhrase)}
           />
         )}
       </View>
-      <CellEditor editor={phraseEditor} onOpenSheet={setSheetName} />
+      <EditorContext value={phraseEditor}>
+        <CellEditor onOpenSheet={setSheetName} />
+      </EditorContext>
     </Sheet>
   );
 }

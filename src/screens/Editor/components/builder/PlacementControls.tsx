@@ -1,7 +1,9 @@
 import { Stepper } from '../../../../components/ui/Stepper';
 import {
+  addTicks,
   formatDuration,
   formatMatras,
+  getMatraTick,
   locateGridTick,
   TICKS_PER_MATRA,
   type Section,
@@ -40,7 +42,7 @@ export function PlacementControls({
         value={placement.startTick}
         valueText={capitalizeWord(describePosition(locateGridTick(sections, placement.startTick)))}
         step={TICKS_PER_MATRA}
-        onChange={(startTick) => onChange({ startTick })}
+        onChange={(value) => onChange({ startTick: addTicks(getMatraTick(0), value) })}
       />
       {renderGap('Gap', 'gapTicks')}
       {hasOuterGap && renderGap('Outer gap', 'outerGapTicks')}
@@ -69,7 +71,7 @@ export function FineStartControls({
         }
         step={cycleTicks}
         minimum={startTick % cycleTicks}
-        onChange={(tick) => onChange({ startTick: tick })}
+        onChange={(tick) => onChange({ startTick: addTicks(getMatraTick(0), tick) })}
       />
       <Stepper
         label="Fraction"
@@ -77,7 +79,7 @@ export function FineStartControls({
         valueText={offsetTicks > 0 ? `+ ${formatMatras(offsetTicks)}` : 'None'}
         step={stepTicks}
         maximum={TICKS_PER_MATRA - stepTicks}
-        onChange={(ticks) => onChange({ startTick: startTick - offsetTicks + ticks })}
+        onChange={(ticks) => onChange({ startTick: addTicks(startTick, ticks - offsetTicks) })}
       />
     </>
   );

@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
-import { useOverlays, type DialogAction } from '../../../../contexts/OverlayContext';
+import { useEditor } from '../../../../contexts/EditorContext';
 import { useRuntime } from '../../../../contexts/RuntimeContext';
-import { countOverwrittenCells } from '../../../../music/edits';
-import { getLayerCells, TICKS_PER_MATRA } from '../../../../music/model';
+import { getMatraTick } from '../../../../music/model';
 import {
   buildTihai,
   createBuilderDraft,
@@ -13,12 +12,12 @@ import {
   type Placement,
   type TihaiMaterial,
 } from '../../../../music/tihai';
-import type { Editor } from '../../../../services/editor/editorStore';
-import { formatCount } from '../../../../utils/numbers';
+import { writeBuiltTihai } from '../../../../services/editor/commands/builder';
 
 /** The builder's draft, its placements and its preview. Nothing changes until `writeToGrid`. */
-export function useBuilder(editor: Editor, onWritten: () => void) {
-  const { showDialog } = useOverlays();
+export function useBuilder(onWritten: () => void) {
+  const editor = useEditor();
+
   const { playHaptic } = useRuntime().services;
   const [{ composition, cursor, selection }] = useState(editor.store.getState);
   const [draft, setDraft] = useState(() =>
@@ -29,7 +28,7 @@ export function useBuilder(editor: Editor, onWritten: () => void) {
     const draftTarget = getDraftTarget(composition, draft);
     const options = listPlacements(draft.material, draftTarget, draft.minStartTick);
     const atCursor = {
-      startTick: cursor.matraIndex * TICKS_PER_MATRA,
+      startTick: getMatraTick(cursor.matraIndex),
       gapTicks: 0,
       outerGapTicks: 0,
     };
@@ -64,32 +63,10 @@ export function useBuilder(editor: Editor, onWritten: () => void) {
     setDraft({ ...nextDraft, placement: landing ?? chosen });
   }
 
-  function applyTihai({ composition: written, range, check }: BuiltTihai): void {
-    editor.applyEdit(written);
-    // With music after it, the checker finds the new tihai only while it is selected.
-    const isMidPiece = getLayerCells(written.sections, range.layerIndex)
-      .slice(range.endIndex)
-      .some(Boolean);
-    if (isMidPiece) editor.selectRange(range);
-    else editor.moveCursor({ layerIndex: range.layerIndex, matraIndex: range.endIndex });
-    if (check?.status === 'pass') playHaptic('success');
-    onWritten();
-  }
-
   function writeToGrid(tihai: BuiltTihai): void {
-    const overwrittenCount = countOverwrittenCells(composition, tihai.composition);
-    if (overwrittenCount === 0) return applyTihai(tihai);
-    const actions: DialogAction[] = [
-      { label: 'Replace', isDestructive: true, onPress: () => applyTihai(tihai) },
-    ];
-    const alongside = buildTihai(composition, { ...draft, sourceRange: null }, placement);
-    if (alongside.ok && countOverwrittenCells(composition, alongside.value.composition) === 0) {
-      actions.push({ label: 'Keep both', onPress: () => applyTihai(alongside.value) });
-    }
-    showDialog({
-      title: 'Replace notes?',
-      message: `This tihai replaces ${formatCount(overwrittenCount, 'written matra')}.`,
-      actions,
+    editor.dispatch(writeBuiltTihai(draft, placement), () => {
+      if (tihai.check?.status === 'pass') playHaptic('success');
+      onWritten();
     });
   }
 

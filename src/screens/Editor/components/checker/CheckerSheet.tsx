@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import type { EditorSheetProps } from '../../../../components/editor/types';
 import { AppText } from '../../../../components/ui/AppText';
 import { Button } from '../../../../components/ui/Button';
 import { EmptyState } from '../../../../components/ui/EmptyState';
-import { Sheet } from '../../../../components/ui/Sheet';
+import { Sheet, type SheetProps } from '../../../../components/ui/Sheet';
+import { useEditor } from '../../../../contexts/EditorContext';
 import { useRuntime } from '../../../../contexts/RuntimeContext';
 import type { UnitAddress } from '../../../../music/model';
 import { checkEditorTihai } from '../../../../services/editor/editorStore';
@@ -16,10 +16,10 @@ import { TihaiVerdict } from './TihaiVerdict';
 import { TihaiWarnings } from './TihaiWarnings';
 
 export function CheckerSheet({
-  editor,
   onClose,
   onOpenBuilder,
-}: EditorSheetProps & { readonly onOpenBuilder: () => void }) {
+}: SheetProps & { readonly onOpenBuilder: () => void }) {
+  const editor = useEditor();
   const { playHaptic } = useRuntime().services;
   const state = useStore(editor.store);
   const { composition } = state;
@@ -27,13 +27,10 @@ export function CheckerSheet({
   const check = checkEditorTihai(state);
   const passingRule = check?.status === 'pass' ? check.landing.rule : null;
 
-  // The first pass that this sheet shows fixes the composition's landing rule.
   useEffect(() => {
     if (!passingRule) return;
     playHaptic('success');
-    const current = editor.getComposition();
-    if (!current.landingRule) editor.amendComposition({ ...current, landingRule: passingRule });
-  }, [editor, passingRule, playHaptic]);
+  }, [passingRule, playHaptic]);
 
   function jumpTo(address: UnitAddress): void {
     editor.moveCursor(address);
@@ -55,7 +52,7 @@ export function CheckerSheet({
       isFullHeight={check !== null}
       onClose={onClose}
     >
-      {!isTihai && <RaagReport editor={editor} composition={composition} onJump={jumpTo} />}
+      {!isTihai && <RaagReport composition={composition} onJump={jumpTo} />}
       {isTihai && !check && (
         <EmptyState
           icon="musical-notes-outline"
@@ -71,11 +68,11 @@ export function CheckerSheet({
           <TihaiVerdict check={check} />
           <TihaiWarnings check={check} onJump={jumpTo} />
           {check.reading ? (
-            <TihaiControls editor={editor} tihai={{ composition, check, reading: check.reading }} />
+            <TihaiControls tihai={{ composition, check, reading: check.reading }} />
           ) : (
             builderButton
           )}
-          <ReadingControls editor={editor} composition={composition} check={check} />
+          <ReadingControls composition={composition} check={check} />
           <Glossary />
         </>
       )}

@@ -8,9 +8,8 @@ import { Notice } from '../../../../components/ui/Notice';
 import { PagedItems } from '../../../../components/ui/PagedItems';
 import { layout } from '../../../../constants/layout';
 import { spacing } from '../../../../constants/theme';
-import { useEditCommit } from '../../../../hooks/useEditCommit';
+import { useEditor } from '../../../../contexts/EditorContext';
 import { getRaag } from '../../../../music/catalog';
-import { replaceUnit } from '../../../../music/edits';
 import {
   listDirectionHints,
   listNearestSwaras,
@@ -25,13 +24,12 @@ import {
   type UnitAddress,
 } from '../../../../music/model';
 import { describeSwara } from '../../../../music/units';
-import type { Editor } from '../../../../services/editor/editorStore';
+import { replaceSwara } from '../../../../services/editor/commands/keys';
 import { getVerdict } from '../../../../services/library/summary';
 import { capitalizeWord } from '../../../../utils/strings';
 import { RaagFacts } from '../RaagReference';
 
 interface RaagReportProps {
-  readonly editor: Editor;
   readonly composition: Composition;
   readonly onJump: (address: UnitAddress) => void;
 }
@@ -48,8 +46,8 @@ function describeAddress(
   return `${getSectionTitle(composition, sectionIndex)}, avartan ${avartanNumber}, matra ${matraNumber}${layer}`;
 }
 
-export function RaagReport({ editor, composition, onJump }: RaagReportProps) {
-  const commitEdit = useEditCommit(editor);
+export function RaagReport({ composition, onJump }: RaagReportProps) {
+  const editor = useEditor();
   const raag = getRaag(composition.raagId);
   const verdict = getVerdict(composition, null);
   const hints = listDirectionHints(composition);
@@ -72,7 +70,7 @@ export function RaagReport({ editor, composition, onJump }: RaagReportProps) {
             key={nearest.value}
             variant="secondary"
             label={`Use ${describeSwara(nearest)}`}
-            onPress={() => commitEdit(replaceUnit(composition, address, nearest))}
+            onPress={() => editor.dispatch(replaceSwara(address, nearest))}
           />
         ))}
       </View>

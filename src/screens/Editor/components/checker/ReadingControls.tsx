@@ -3,9 +3,12 @@ import { Button } from '../../../../components/ui/Button';
 import { Disclosure } from '../../../../components/ui/Disclosure';
 import { Notice } from '../../../../components/ui/Notice';
 import { Stepper } from '../../../../components/ui/Stepper';
+import { useEditor } from '../../../../contexts/EditorContext';
 import {
+  addTicks,
   countMatras,
   formatDuration,
+  getMatraTick,
   locateGridTick,
   TICKS_PER_MATRA,
   type Composition,
@@ -13,29 +16,25 @@ import {
 import {
   formatPosition,
   getOverrideDraft,
+  type ReadingDraft,
   type TihaiCheck,
-  type TihaiShape,
 } from '../../../../music/tihai';
-import type { Editor } from '../../../../services/editor/editorStore';
+import { clearReading, setUserReading } from '../../../../services/editor/commands/checker';
 
 interface ReadingControlsProps {
-  readonly editor: Editor;
   readonly composition: Composition;
   readonly check: TihaiCheck;
 }
 
 /** Overrides the start, P and G that the checker reads, without changing a note. */
-export function ReadingControls({ editor, composition, check }: ReadingControlsProps) {
-  const { reading, stepTicks } = getOverrideDraft(composition, check);
-  const isOverridden = reading === composition.savedReading;
+export function ReadingControls({ composition, check }: ReadingControlsProps) {
+  const editor = useEditor();
+  const { reading, stepTicks, saved } = getOverrideDraft(composition, check);
+  const isOverridden = saved !== undefined;
   const startText = `Matra ${formatPosition(locateGridTick(composition.sections, reading.startTick))}`;
 
-  function saveReading(changes: Partial<TihaiShape>): void {
-    editor.applyEdit(
-      { ...composition, savedReading: { ...reading, ...changes } },
-      { mergeKey: 'savedReading' },
-    );
-  }
+  const changeReading = (changes: Partial<ReadingDraft>) =>
+    editor.dispatch(setUserReading(check.scope.layerIndex, { ...reading, ...changes }));
 
   return (
     <Disclosure title={`Read as: ${isOverridden ? 'set by you' : 'automatic'}`}>
@@ -48,7 +47,7 @@ export function ReadingControls({ editor, composition, check }: ReadingControlsP
         valueText={startText}
         step={stepTicks}
         maximum={countMatras(composition.sections) * TICKS_PER_MATRA}
-        onChange={(startTick) => saveReading({ startTick })}
+        onChange={(value) => changeReading({ startTick: addTicks(getMatraTick(0), value) })}
       />
       <Stepper
         label="P"
@@ -56,14 +55,14 @@ export function ReadingControls({ editor, composition, check }: ReadingControlsP
         valueText={formatDuration(reading.phraseTicks)}
         step={stepTicks}
         minimum={stepTicks}
-        onChange={(phraseTicks) => saveReading({ phraseTicks })}
+        onChange={(phraseTicks) => changeReading({ phraseTicks })}
       />
       <Stepper
         label="G"
         value={reading.gapTicks}
         valueText={formatDuration(reading.gapTicks)}
         step={stepTicks}
-        onChange={(gapTicks) => saveReading({ gapTicks })}
+        onChange={(gapTicks) => changeReading({ gapTicks })}
       />
       {isOverridden && check.reading?.source !== 'user' && (
         <Notice
@@ -75,7 +74,7 @@ export function ReadingControls({ editor, composition, check }: ReadingControlsP
         <Button
           variant="outline"
           label="Read automatically"
-          onPress={() => editor.applyEdit({ ...composition, savedReading: null })}
+          onPress={() => editor.dispatch(clearReading(saved))}
         />
       )}
     </Disclosure>

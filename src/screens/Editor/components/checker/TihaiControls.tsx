@@ -5,8 +5,8 @@ import { ListRow } from '../../../../components/ui/ListRow';
 import { Notice } from '../../../../components/ui/Notice';
 import { SegmentedControl } from '../../../../components/ui/SegmentedControl';
 import { Stepper } from '../../../../components/ui/Stepper';
+import { useEditor } from '../../../../contexts/EditorContext';
 import { useOverlays } from '../../../../contexts/OverlayContext';
-import { useEditCommit } from '../../../../hooks/useEditCommit';
 import {
   findLongestTaalLength,
   formatDuration,
@@ -22,56 +22,39 @@ import {
   listRepairs,
   stepTihai,
   type CheckedTihai,
-  type Rewrite,
+  type TihaiShape,
 } from '../../../../music/tihai';
-import type { Editor } from '../../../../services/editor/editorStore';
-import { formatCount } from '../../../../utils/numbers';
-import { createSuccess } from '../../../../utils/result';
+import { applyRewrite, holdLandingRule } from '../../../../services/editor/commands/checker';
+import { changeLandingMatra } from '../../../../services/editor/commands/details';
 import { capitalizeWord } from '../../../../utils/strings';
 
 const RULE_LABELS = { lastStroke: 'Last stroke', phraseEnd: 'Phrase end' };
 
 /** The repairs and the controls that rewrite the tihai or change how it is judged. */
-export function TihaiControls({
-  editor,
-  tihai,
-}: {
-  readonly editor: Editor;
-  readonly tihai: CheckedTihai;
-}) {
+export function TihaiControls({ tihai }: { readonly tihai: CheckedTihai }) {
+  const editor = useEditor();
   const { showDialog } = useOverlays();
-  const commitEdit = useEditCommit(editor);
   const { composition, check, reading } = tihai;
   const { passingAlternative } = check;
   const lastStrokeMove = findLastStrokeMove(tihai);
   const repairs = lastStrokeMove ? [lastStrokeMove] : listRepairs(tihai);
 
   const formatters = {
-    gapTicks: formatDuration,
-    startTick: (tick: Ticks) => capitalizeWord(describePosition(locateTick(check.timeline, tick))),
+    gapTicks: (shape: TihaiShape) => formatDuration(shape.gapTicks),
+    startTick: (shape: TihaiShape) =>
+      capitalizeWord(describePosition(locateTick(check.timeline, shape.startTick))),
   };
   const changeRule = (landingRule: LandingRule) =>
-    editor.applyEdit({ ...composition, landingRule });
-
-  function applyRewrite(rewrite: Rewrite): void {
-    commitEdit(createSuccess(rewrite.composition), {
-      confirmation: rewrite.droppedStrokeCount > 0 && {
-        title: `Remove ${formatCount(rewrite.droppedStrokeCount, 'stroke')}?`,
-        message: 'The rewritten tihai has no room for everything that is written here.',
-        label: 'Rewrite',
-      },
-      onApplied: () => editor.selectRange('startIndex' in check.scope ? rewrite.range : null),
-    });
-  }
+    editor.dispatch(holdLandingRule(tihai, landingRule));
 
   function stepField(field: keyof typeof formatters, value: Ticks): void {
     const { requested, nearest } = stepTihai(tihai, field, value > reading[field] ? 1 : -1);
-    if (requested.ok) return applyRewrite(requested.value);
+    if (requested.ok) return editor.dispatch(applyRewrite(requested.value));
     const actions = nearest
       ? [
           {
-            label: `Nearest that fits: ${formatters[field](nearest.shape[field])}`,
-            onPress: () => applyRewrite(nearest),
+            label: `Nearest that fits: ${formatters[field](nearest.shape)}`,
+            onPress: () => editor.dispatch(applyRewrite(nearest)),
           },
         ]
       : [];
@@ -82,7 +65,7 @@ export function TihaiControls({
     <Stepper
       label={label}
       value={reading[field]}
-      valueText={formatters[field](reading[field])}
+      valueText={formatters[field](reading)}
       onChange={(value) => stepField(field, value)}
     />
   );
@@ -110,7 +93,7 @@ export function TihaiControls({
                   variant="secondary"
                   label="Apply"
                   aria-label={`Apply: ${title}`}
-                  onPress={() => applyRewrite(rewrite)}
+                  onPress={() => editor.dispatch(applyRewrite(rewrite))}
                 />
               }
             />
@@ -131,7 +114,7 @@ export function TihaiControls({
         label="Lands on"
         value={composition.landingMatra}
         maximum={findLongestTaalLength(composition.sections)}
-        onChange={(landingMatra) => editor.applyEdit({ ...composition, landingMatra })}
+        onChange={(landingMatra) => editor.dispatch(changeLandingMatra(landingMatra))}
       />
     </>
   );

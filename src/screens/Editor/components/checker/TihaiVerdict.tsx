@@ -11,7 +11,7 @@ import {
   getCycleFraction,
   locateTick,
   TICKS_PER_MATRA,
-  type Ticks,
+  type PerformedTick,
 } from '../../../../music/model';
 import {
   describeLanding,
@@ -27,7 +27,7 @@ function LandingRing({ check: { landing, reading, status } }: { readonly check: 
   const isNarrow = useIsNarrow();
   const { taal } = landing.location;
   // Turns are counted back from the landing, in the taal where it falls.
-  const convertToTurn = (tick: Ticks) =>
+  const convertToTurn = (tick: PerformedTick) =>
     getCycleFraction(landing.location) +
     Math.min(0, tick - landing.tick) / (taal.matras * TICKS_PER_MATRA);
   const arcs = (reading ? listPhraseRanges(reading) : []).map(({ startTick, endTick }) => ({

@@ -6,7 +6,8 @@ import {
   type NativeSyntheticEvent,
   type ScrollView,
 } from 'react-native';
-import { clampNumber } from '../../../utils/numbers';
+import type { PlacedRow } from '../../music/notation';
+import { clampNumber } from '../../utils/numbers';
 
 // Rows are mounted in bands of this height, so scrolling renders once a band and not once a frame.
 const BAND_HEIGHT = 160;
@@ -42,8 +43,9 @@ export function useGridScroll() {
     scrollViewRef,
     viewportHeight,
     contentHeight,
-    mountedTop: bandIndex * BAND_HEIGHT - overscan,
-    mountedBottom: bandIndex * BAND_HEIGHT + viewportHeight + overscan,
+    isRowMounted: ({ row, top }: PlacedRow) =>
+      top + row.height > bandIndex * BAND_HEIGHT - overscan &&
+      top < bandIndex * BAND_HEIGHT + viewportHeight + overscan,
     getOffset: () => offsetRef.current,
     scrollTo,
     revealRange,
