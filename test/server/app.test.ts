@@ -27,7 +27,7 @@ test('a valid request gets three candidates with the documented fields', async (
 });
 
 test.each([
-  [400, 'Unknown raag “jog”', { ...REQUEST, raagId: 'jog' }],
+  [400, 'Unknown raag “megaranji”', { ...REQUEST, raagId: 'megaranji' }],
   [400, 'title', { ...REQUEST, title: 'Gat ending' }],
   [400, 'hint', { ...REQUEST, hint: 'a'.repeat(201) }],
   [400, 'type', { ...REQUEST, type: 'palta' }],

@@ -1,5 +1,5 @@
 export { getRaag, isRaagId, RAAGS, type Raag } from './raag';
-export { buildSearchKey, createSearchMatcher, foldSpelling } from './search';
+export { buildSearchKey, buildTextSearchKey, createSearchMatcher, foldSpelling } from './search';
 export {
   findKhaliMatra,
   getAccent,

@@ -17,23 +17,31 @@ export interface Raag {
   /** The aroha without its zigzags. Null when a straight run does not represent the raag. */
   readonly ladderUp: readonly SwaraUnit[] | null;
   readonly ladderDown: readonly SwaraUnit[] | null;
+  /** Sa with the raag's nyasa swaras, or with its vadi and samvadi where those are not known. */
+  readonly restingSwaras: ReadonlySet<Swara>;
+  /** Only passed through: never held, on sam, or at either end of a phrase. */
+  readonly weakSwaras: ReadonlySet<Swara>;
   /** The union of the aroha and the avaroha. */
   readonly swaras: ReadonlySet<Swara>;
 }
 
+function parseSwaraSet(text: string): Set<Swara> {
+  return new Set(parseSwaras(text).map((swara) => swara.value));
+}
+
 function parseRaag(record: (typeof raagRecords)[number]): Raag {
-  const aroha = parseSwaras(record.aroha);
-  const avaroha = parseSwaras(record.avaroha);
   return {
     ...record,
-    aroha,
-    avaroha,
+    aroha: parseSwaras(record.aroha),
+    avaroha: parseSwaras(record.avaroha),
     vadi: getItemAt(parseSwaras(record.vadi), 0).value,
     samvadi: getItemAt(parseSwaras(record.samvadi), 0).value,
     pakad: record.pakad.map(parseSwaras),
     ladderUp: record.ladderUp === null ? null : parseSwaras(record.ladderUp),
     ladderDown: record.ladderDown === null ? null : parseSwaras(record.ladderDown),
-    swaras: new Set([...aroha, ...avaroha].map((swara) => swara.value)),
+    restingSwaras: parseSwaraSet(`S ${record.nyasa ?? `${record.vadi} ${record.samvadi}`}`),
+    weakSwaras: parseSwaraSet(record.weak ?? ''),
+    swaras: parseSwaraSet(`${record.aroha} ${record.avaroha}`),
   };
 }
 

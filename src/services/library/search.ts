@@ -1,7 +1,7 @@
 import {
   buildSearchKey,
+  buildTextSearchKey,
   createSearchMatcher,
-  foldSpelling,
   RAAGS,
   TAALS,
 } from '../../music/catalog';
@@ -17,7 +17,7 @@ function getSearchKey(summary: CompositionSummary): string {
   const { title, raagId, taalId } = summary;
   const key =
     searchKeyCache.get(summary) ??
-    [foldSpelling(title), CATALOG_KEYS.get(raagId), CATALOG_KEYS.get(taalId)].join('|');
+    [buildTextSearchKey(title), CATALOG_KEYS.get(raagId), CATALOG_KEYS.get(taalId)].join('|');
   searchKeyCache.set(summary, key);
   return key;
 }
