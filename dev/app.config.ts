@@ -1,6 +1,6 @@
 import rootConfig from '../app.json';
 
-const { name, slug, version, scheme, userInterfaceStyle, backgroundColor, extra } = rootConfig.expo;
+const { name, slug, version, scheme, userInterfaceStyle, backgroundColor } = rootConfig.expo;
 
 // Native settings are omitted: a development build is compiled from the root config.
 export default {
@@ -10,7 +10,6 @@ export default {
   scheme,
   userInterfaceStyle,
   backgroundColor,
-  extra,
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single', favicon: '../assets/icon.png' },
 };

@@ -8,6 +8,7 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { LoadingState } from './components/ui/EmptyState';
 import { ICON_FONT_ASSETS } from './components/ui/Icon';
 import { OverlayProvider } from './components/ui/OverlayProvider';
+import { TapShieldProvider } from './components/ui/TapShieldProvider';
 import { FONT_ASSETS } from './constants/fonts';
 import { colors } from './constants/theme';
 import { RuntimeContext } from './contexts/RuntimeContext';
@@ -39,9 +40,11 @@ export function App({ services }: { readonly services: AppServices }) {
       <SafeAreaProvider>
         <StatusBar style="light" />
         <RuntimeContext value={runtime}>
-          <ErrorBoundary runtime={runtime}>
-            <OverlayProvider>{isReady ? <RootNavigator /> : <LoadingState />}</OverlayProvider>
-          </ErrorBoundary>
+          <TapShieldProvider>
+            <ErrorBoundary runtime={runtime}>
+              <OverlayProvider>{isReady ? <RootNavigator /> : <LoadingState />}</OverlayProvider>
+            </ErrorBoundary>
+          </TapShieldProvider>
         </RuntimeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

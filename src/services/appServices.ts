@@ -71,7 +71,7 @@ export interface CrashSink {
 
 export interface AppServices {
   readonly appVersion: string;
-  readonly fileFormatVersion: number;
+
   readonly storage: KeyValueStore;
   readonly createId: () => string;
   readonly playHaptic: (effect: HapticEffect) => void;

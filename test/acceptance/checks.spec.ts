@@ -1,4 +1,4 @@
-import { writeCompositionFile } from '../../src/services/storage/compositionFile';
+import { encodeComposition, FORMAT_VERSION } from '../../src/services/storage/compositionFormat';
 import type { AppDriver } from '../support/appDriver';
 import { buildComposition } from '../support/compositions';
 import { GAT_ENDING, PALTA, THREE_AGAINST_FOUR } from '../support/pieces';
@@ -99,7 +99,9 @@ test('check 8: an exported file imports as a new piece with the same cells', asy
 
 test('check 9: a newer file is refused', async ({ app }) => {
   await app.launch();
-  await app.importFile(writeCompositionFile(GAT_ENDING, 2));
+  await app.importFile(
+    JSON.stringify({ ...encodeComposition(GAT_ENDING), version: FORMAT_VERSION + 1 }),
+  );
   await expect(app.getText('Made with a newer version')).toBeVisible();
   expect(await app.readStoredRows('comp:')).toEqual([]);
 });

@@ -64,7 +64,7 @@ export function createFakeServices(overrides: Partial<AppServices> = {}): AppSer
   const observeNothing = () => () => {};
   return {
     appVersion: '1.0.0',
-    fileFormatVersion: 2,
+
     storage: createMemoryStorage(),
     createId: randomUUID,
     playHaptic: jest.fn(),

@@ -23,6 +23,7 @@ export function EditorToolbar({ playback, children }: EditorToolbarProps) {
         variant="bare"
         icon="arrow-undo-outline"
         label="Undo"
+        isRepeatable
         disabled={!canUndo}
         onPress={editor.undo}
       />
@@ -30,6 +31,7 @@ export function EditorToolbar({ playback, children }: EditorToolbarProps) {
         variant="bare"
         icon="arrow-redo-outline"
         label="Redo"
+        isRepeatable
         disabled={!canRedo}
         onPress={editor.redo}
       />

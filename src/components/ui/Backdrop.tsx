@@ -2,11 +2,13 @@ import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { layout } from '../../constants/layout';
 import { colors, TRANSITION_MS } from '../../constants/theme';
+import { useTapShieldOnMount } from '../../contexts/TapShieldContext';
 import { useHardwareBack } from './useHardwareBack';
 
 /** Dims the screen behind an overlay. A tap or Android's back button dismisses it. */
 export function Backdrop({ onDismiss }: { readonly onDismiss: () => void }) {
   useHardwareBack(onDismiss);
+  useTapShieldOnMount();
   return (
     <Animated.View
       entering={FadeIn.duration(TRANSITION_MS)}

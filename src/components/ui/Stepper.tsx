@@ -29,6 +29,7 @@ export function Stepper({
     <InlineField label={label}>
       <View style={styles.controls}>
         <IconButton
+          isRepeatable
           icon="remove"
           label={`Decrease ${label}`}
           disabled={value <= minimum}
@@ -38,6 +39,7 @@ export function Stepper({
           {valueText ?? value}
         </AppText>
         <IconButton
+          isRepeatable
           icon="add"
           label={`Increase ${label}`}
           disabled={value >= maximum}

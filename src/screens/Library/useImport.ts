@@ -14,7 +14,7 @@ export function useImport(): () => Promise<void> {
 
   async function readFile(openFile: FileSource) {
     const file = await openFile();
-    return file && readCompositionFile(file, services.fileFormatVersion);
+    return file && readCompositionFile(file);
   }
 
   async function importFile(openFile: FileSource): Promise<void> {

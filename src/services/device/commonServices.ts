@@ -8,9 +8,7 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import { z } from 'zod';
 import type { AppServices, BooleanObserver, HapticEffect, Unsubscribe } from '../appServices';
 
-const appConfig = z
-  .object({ version: z.string(), extra: z.object({ fileFormatVersion: z.int() }) })
-  .parse(Constants.expoConfig);
+const appConfig = z.object({ version: z.string() }).parse(Constants.expoConfig);
 
 const HAPTIC_CALLS: Readonly<Record<HapticEffect, () => Promise<void>>> = {
   light: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
@@ -38,7 +36,7 @@ const observeOnline: BooleanObserver = (listener) => {
 
 export const commonServices = {
   appVersion: appConfig.version,
-  fileFormatVersion: appConfig.extra.fileFormatVersion,
+
   storage: AsyncStorage,
   createId: randomUUID,
   playHaptic: (effect) => void HAPTIC_CALLS[effect]().catch(ignoreRejection),

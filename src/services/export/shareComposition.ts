@@ -15,14 +15,11 @@ export function shareAsText({ files }: AppServices, composition: Composition): P
   );
 }
 
-export function shareAsFile(
-  { files, fileFormatVersion }: AppServices,
-  composition: Composition,
-): Promise<void> {
+export function shareAsFile({ files }: AppServices, composition: Composition): Promise<void> {
   return files.shareText(
     buildFileName(composition.title, 'json'),
     'application/json',
-    writeCompositionFile(composition, fileFormatVersion),
+    writeCompositionFile(composition),
   );
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Composition } from '../../music/model';
 import { createFailure, type Result } from '../../utils/result';
 import type { IncomingFile } from '../appServices';
-import { encodeComposition } from './compositionFormat';
+import { encodeComposition, FORMAT_VERSION } from './compositionFormat';
 import { parseJson } from './json';
 import { decodeVersionedComposition } from './migrations';
 
@@ -10,15 +10,12 @@ const MAX_FILE_BYTE_LENGTH = 2 * 1024 * 1024;
 
 const versionSchema = z.object({ version: z.int().min(1) });
 
-export function writeCompositionFile(composition: Composition, formatVersion: number): string {
-  return `${JSON.stringify({ version: formatVersion, ...encodeComposition(composition) })}\n`;
+export function writeCompositionFile(composition: Composition): string {
+  return `${JSON.stringify({ version: FORMAT_VERSION, ...encodeComposition(composition) })}\n`;
 }
 
 /** Checks the size, then the version, then the fields. Rejects if `file` cannot be read. */
-export async function readCompositionFile(
-  file: IncomingFile,
-  formatVersion: number,
-): Promise<Result<Composition>> {
+export async function readCompositionFile(file: IncomingFile): Promise<Result<Composition>> {
   if (file.byteLength > MAX_FILE_BYTE_LENGTH) {
     return createFailure('This file is over 2 MB, more than any composition.');
   }
@@ -34,6 +31,6 @@ export async function readCompositionFile(
   if (!header.success) {
     return createFailure('This is not an Aamad composition: it has no format version.');
   }
-  if (header.data.version > formatVersion) return createFailure('Made with a newer version');
+
   return decodeVersionedComposition(json, header.data.version);
 }

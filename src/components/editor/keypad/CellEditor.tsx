@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { layout } from '../../../constants/layout';
 import { colors, spacing, TOUCH_TARGET } from '../../../constants/theme';
 import { useEditor, useEditorState } from '../../../contexts/EditorContext';
+import { useTapShieldOnMount } from '../../../contexts/TapShieldContext';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { getAccent } from '../../../music/catalog';
 import { DIVISIONS, getCellRange } from '../../../music/model';
@@ -61,6 +62,7 @@ export const CellEditor = memo(function CellEditor({
 }: CellEditorProps) {
   const editor = useEditor();
 
+  useTapShieldOnMount();
   const isNarrow = useIsNarrow();
   const division = useEditorState(getCursorDivision);
   const allowsBols = useEditorState((state) => state.composition.type === 'tihai');

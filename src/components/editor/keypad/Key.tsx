@@ -38,6 +38,7 @@ export function UnitKey({ unit, isOutsideRaag, onPress }: UnitKeyProps) {
     <Key
       aria-label={isOutsideRaag ? `${describeUnit(unit)}, outside raag` : describeUnit(unit)}
       testID={`key-${isSoundUnit(unit) ? unit.value : unit.kind}`}
+      isRepeatable
       onPress={() => onPress(unit)}
       style={isOutsideRaag && styles.dimmed}
     >

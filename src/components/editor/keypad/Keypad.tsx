@@ -58,6 +58,7 @@ export const Keypad = memo(function Keypad({ kind, onOpenSheet }: KeypadProps) {
         />
         <ActionKey
           label="Delete note"
+          isRepeatable
           icon="backspace-outline"
           onPress={() => editor.dispatch(deleteUnit)}
         />

@@ -39,6 +39,7 @@ export function OctaveKeys({
   return (['mandra', 'taar'] as const).map((toggled) => (
     <ActionKey
       key={toggled}
+      isRepeatable
       label={capitalizeWord(toggled)}
       isOn={octave === toggled}
       onPress={() => onChange(octave === toggled ? 'madhya' : toggled)}
