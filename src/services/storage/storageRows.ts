@@ -1,6 +1,43 @@
+import type { z } from 'zod';
 import type { KeyValueStore } from '../appServices';
 import { FORMAT_VERSION } from './compositionFormat';
 import { parseJson } from './json';
+
+const READ_ATTEMPT_COUNT = 3;
+
+/**
+ * "damaged" was read but is invalid. "unreadable" means that storage failed: the row may be
+ * healthy, so it must not be overwritten or treated as missing.
+ */
+export type RowResult<Value> =
+  | { readonly status: 'found'; readonly value: Value }
+  | { readonly status: 'missing' }
+  | { readonly status: 'damaged'; readonly text: string }
+  | { readonly status: 'unreadable' };
+
+/** Calls `read` up to READ_ATTEMPT_COUNT times, and rejects with its last error. */
+async function retryRead<Value>(read: () => Promise<Value>): Promise<Value> {
+  for (let attemptNumber = 1; ; attemptNumber++) {
+    try {
+      return await read();
+    } catch (error) {
+      if (attemptNumber === READ_ATTEMPT_COUNT) throw error;
+    }
+  }
+}
+
+/** Reads one JSON row and validates it with `schema`. Never rejects. */
+export async function loadRow<Value>(
+  storage: KeyValueStore,
+  key: string,
+  schema: z.ZodType<Value>,
+): Promise<RowResult<Value>> {
+  const text = await retryRead(() => storage.getItem(key)).catch(() => undefined);
+  if (text === undefined) return { status: 'unreadable' };
+  if (text === null) return { status: 'missing' };
+  const parsed = schema.safeParse(parseJson(text));
+  return parsed.success ? { status: 'found', value: parsed.data } : { status: 'damaged', text };
+}
 
 /** Resolves to undefined when the row is missing, unreadable or not JSON. */
 export async function readRow(storage: KeyValueStore, key: string): Promise<unknown> {
