@@ -3,7 +3,7 @@ import { sumNumbers } from '../../utils/numbers';
 import { capitalizeWord, collapseWhitespace } from '../../utils/strings';
 import { getRaag, getTaal, type Taal } from '../catalog';
 import { containsBol, type Cell, type Composition, type Section } from '../model';
-import { packEvenly } from '../notation';
+import { packEvenly, type Script } from '../notation';
 import { formatToken, type Unit } from '../units';
 
 export const NOTATION_KINDS = ['swara', 'bol'] as const;
@@ -70,7 +70,7 @@ function formatSection(section: Section, kind: NotationKind): string[] {
 }
 
 /** Plain-text notation that `readNotation` reads back. */
-export function writeNotation(composition: Composition): string {
+export function writeNotation(composition: Composition, _script: Script = 'latin'): string {
   const kind = getNotationKind(composition.sections);
   const noteLines = composition.notes.split('\n').map(collapseWhitespace).filter(Boolean);
   return [
