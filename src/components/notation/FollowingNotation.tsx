@@ -49,7 +49,7 @@ export const FollowingNotation = memo(function FollowingNotation({
           rows={layout.rows.filter(scroll.isRowMounted)}
           options={layout.options}
           raag={getRaag(composition.raagId)}
-          marks={null}
+          tihaiMarks={[]}
         >
           <PlayheadBox layout={layout} playhead={playhead} onMatraChange={revealMatra} />
         </NotationRows>

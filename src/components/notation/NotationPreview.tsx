@@ -4,7 +4,7 @@ import { colors } from '../../constants/theme';
 import type { Playhead } from '../../hooks/usePlayback';
 import { getRaag, getTaal } from '../../music/catalog';
 import { findWrittenRange, type Composition, type MatraInterval } from '../../music/model';
-import { getTihaiMarks, type TihaiCheck } from '../../music/tihai';
+import { getTihaiMarks, type TihaiCheck, type TihaiMarks } from '../../music/tihai';
 import { formatCount } from '../../utils/numbers';
 import { AppText } from '../ui/AppText';
 import { NotationRows } from './NotationRows';
@@ -19,6 +19,7 @@ interface NotationPreviewProps {
   readonly range?: MatraInterval;
   readonly maxMatraCount?: number;
   readonly check?: TihaiCheck | null;
+  readonly tihaiMarks?: readonly TihaiMarks[];
   readonly playhead?: Playhead;
 }
 
@@ -26,6 +27,7 @@ function PreviewRows({
   composition,
   range,
   check = null,
+  tihaiMarks = [getTihaiMarks(check) ?? []].flat(),
   playhead,
   width,
 }: NotationPreviewProps & { readonly width: number }) {
@@ -52,7 +54,7 @@ function PreviewRows({
         rows={layout.rows}
         options={layout.options}
         raag={getRaag(raagId)}
-        marks={getTihaiMarks(check)}
+        tihaiMarks={tihaiMarks}
       >
         {playhead && <PlayheadBox layout={layout} playhead={playhead} />}
       </NotationRows>

@@ -17,7 +17,7 @@ interface NotationRowsProps {
   readonly rows: readonly PlacedRow[];
   readonly options: LayoutOptions;
   readonly raag: Raag;
-  readonly marks: TihaiMarks | null;
+  readonly tihaiMarks: readonly TihaiMarks[];
   readonly onPressCell?: (address: CellAddress) => void;
   /** Drawn above the phrase bands and below the notes. */
   readonly children?: ReactNode;
@@ -34,21 +34,23 @@ export function NotationRows({
   rows,
   options,
   raag,
-  marks,
+  tihaiMarks,
   onPressCell,
   children,
 }: NotationRowsProps) {
   return (
     <>
-      {marks?.phraseRanges.map((range, index) => (
-        <RangeBoxes
-          key={index}
-          rows={rows}
-          layerIndex={marks.layerIndex}
-          range={range}
-          style={PHRASE_STYLES[index]}
-        />
-      ))}
+      {tihaiMarks.flatMap((marks, tihaiIndex) =>
+        marks.phraseRanges.map((range, index) => (
+          <RangeBoxes
+            key={`${tihaiIndex}-${index}`}
+            rows={rows}
+            layerIndex={marks.layerIndex}
+            range={range}
+            style={PHRASE_STYLES[index]}
+          />
+        )),
+      )}
       {children}
       {rows.map(({ row, top }) => (
         <NotationRow
@@ -58,7 +60,7 @@ export function NotationRows({
           options={options}
           raag={raag}
           // Rows without marks get null, so a new verdict does not redraw them.
-          marks={marks && hasMarkedCell(row, marks) ? marks : null}
+          marks={tihaiMarks.find((marks) => hasMarkedCell(row, marks)) ?? null}
           onPressCell={onPressCell}
         />
       ))}

@@ -32,7 +32,7 @@ import type { LongPressDrag } from './useLongPressDrag';
 export interface GridProps {
   readonly playhead: Playhead;
   readonly marks?: TihaiMarks | null;
-
+  readonly tihaiMarks?: readonly TihaiMarks[];
   /** Shows the section headings and the buttons that extend the piece. */
   readonly onPressSection?: (sectionIndex: number) => void;
 }
@@ -93,7 +93,7 @@ export function GridContent(props: GridContentProps) {
         rows={rows}
         options={layout.options}
         raag={getRaag(composition.raagId)}
-        marks={marks}
+        tihaiMarks={props.tihaiMarks ?? (marks ? [marks] : [])}
         onPressCell={pressCell}
       >
         <PlayheadBox layout={layout} playhead={playhead} onMatraChange={revealMatra} />
