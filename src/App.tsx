@@ -12,7 +12,7 @@ import { TapShieldProvider } from './components/ui/TapShieldProvider';
 import { FONT_ASSETS } from './constants/fonts';
 import { colors } from './constants/theme';
 import { RuntimeContext } from './contexts/RuntimeContext';
-import { useAppInactive } from './hooks/useAppInactive';
+import { useAppBackground, useAppInactive } from './hooks/useAppLifecycle';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppServices } from './services/appServices';
 import { createRuntime } from './services/runtime';
@@ -30,10 +30,8 @@ export function App({ services }: { readonly services: AppServices }) {
     );
   }, [runtime]);
 
-  useAppInactive(() => {
-    void runtime.writeQueue.flush();
-    runtime.player.stop();
-  });
+  useAppInactive(runtime.writeQueue.flush);
+  useAppBackground(runtime.player.stop);
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -1,5 +1,5 @@
 import { SAMPLE_RATE } from '../../src/music/sound';
-import type { AudioOutput } from '../../src/services/appServices';
+import type { AudioOutput } from '../../src/services/playback/audioOutput';
 
 const INT16_RANGE = 32_768;
 const START_DELAY_SAMPLES = 512;

@@ -13,13 +13,16 @@ function readAsBase64(blob: Blob): Promise<string> {
   });
 }
 
+async function downloadText(fileName: string, mimeType: string, text: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  URL.revokeObjectURL(href);
+}
+
 /** Downloads and prints in place of the phone's share sheet. */
 export const browserFiles: FileExchange = {
-  async shareText(fileName, mimeType, text) {
-    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-    Object.assign(document.createElement('a'), { href, download: fileName }).click();
-    URL.revokeObjectURL(href);
-  },
+  shareText: downloadText,
+  shareMessage: (fileName, text) => downloadText(fileName, 'text/plain', text),
 
   async sharePdf(fileName, html) {
     document.getElementById(PRINT_FRAME_ID)?.remove();

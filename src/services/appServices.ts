@@ -1,5 +1,6 @@
 // The platform interfaces that an entry point passes to the app.
 import type { SuggestionRequest } from '../music/suggestion';
+import type { AudioOutput } from './playback/audioOutput';
 
 export type Unsubscribe = () => void;
 
@@ -12,24 +13,6 @@ export interface KeyValueStore {
 }
 
 export type HapticEffect = 'light' | 'medium' | 'success';
-
-/** A gapless queue of mono chunks at SAMPLE_RATE. The first chunk starts playback. */
-export interface AudioStream {
-  enqueue(samples: Int16Array): void;
-  /** Read from the audio clock. */
-  getPositionSeconds(): number;
-  close(): void;
-}
-
-export interface AudioStreamListener {
-  /** The system paused playback, for example for a call. */
-  onInterrupted(): void;
-  onError(): void;
-}
-
-export interface AudioOutput {
-  openStream(listener: AudioStreamListener): Promise<AudioStream>;
-}
 
 /** Calls `listener` with the current value, then on each change. */
 export type BooleanObserver = (listener: (value: boolean) => void) => Unsubscribe;
@@ -45,6 +28,8 @@ export interface FileExchange {
     mimeType: 'text/plain' | 'application/json',
     text: string,
   ): Promise<void>;
+  /** Shares `text` as a chat message, or as the text file `fileName` when it is too long for one. */
+  shareMessage(fileName: string, text: string): Promise<void>;
   sharePdf(fileName: string, html: string): Promise<void>;
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<IncomingFile | null>;
@@ -71,7 +56,6 @@ export interface CrashSink {
 
 export interface AppServices {
   readonly appVersion: string;
-
   readonly storage: KeyValueStore;
   readonly createId: () => string;
   readonly playHaptic: (effect: HapticEffect) => void;

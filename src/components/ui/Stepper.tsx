@@ -3,6 +3,7 @@ import { clampNumber } from '../../utils/numbers';
 import { AppText } from './AppText';
 import { InlineField } from './Field';
 import { IconButton } from './IconButton';
+import { LiveRegion } from './LiveRegion';
 
 interface StepperProps {
   readonly label: string;
@@ -19,7 +20,7 @@ export function Stepper({
   label,
   value,
   onChange,
-  valueText,
+  valueText = String(value),
   step = 1,
   minimum = 0,
   maximum = Infinity,
@@ -35,9 +36,11 @@ export function Stepper({
           disabled={value <= minimum}
           onPress={() => changeBy(-step)}
         />
-        <AppText variant="strong" isCentered aria-live="polite" style={styles.value}>
-          {valueText ?? value}
-        </AppText>
+        <LiveRegion message={valueText} style={styles.value}>
+          <AppText variant="strong" isCentered>
+            {valueText}
+          </AppText>
+        </LiveRegion>
         <IconButton
           isRepeatable
           icon="add"

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useAppInactive } from '../../hooks/useAppInactive';
+import { useAppInactive } from '../../hooks/useAppLifecycle';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useSetting } from '../../hooks/useSetting';
 import type { PracticePlan } from '../../music/model';

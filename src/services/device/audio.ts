@@ -3,7 +3,7 @@ import { createAudioPlaylist, setAudioModeAsync, type AudioPlaylist } from 'expo
 import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 import { encodeWav, SAMPLE_RATE } from '../../music/sound';
-import type { AudioOutput, AudioStream, AudioStreamListener } from '../appServices';
+import type { AudioOutput, AudioStream, AudioStreamListener } from '../playback/audioOutput';
 import { getCacheDirectory } from './cacheDirectory';
 
 // A player can report itself paused for an instant between items.

@@ -3,10 +3,13 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 import type { FileExchange, IncomingFile } from '../appServices';
 import { PAGE_HEIGHT, PAGE_WIDTH } from '../export/pdfStyles';
 import { getCacheDirectory } from './cacheDirectory';
+
+// Telegram's limit, the lowest among the common chat apps.
+const MAX_MESSAGE_LENGTH = 4096;
 
 const UNIFORM_TYPE_IDENTIFIERS = {
   'text/plain': 'public.plain-text',
@@ -25,6 +28,12 @@ function shareFile(file: File, mimeType: keyof typeof UNIFORM_TYPE_IDENTIFIERS):
   return shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] });
 }
 
+const shareText: FileExchange['shareText'] = async (fileName, mimeType, text) => {
+  const file = createExportFile(fileName);
+  file.write(text);
+  await shareFile(file, mimeType);
+};
+
 function openFile(uri: string): IncomingFile {
   const file = new File(uri);
   return { byteLength: file.size, readText: () => file.text() };
@@ -34,10 +43,11 @@ function openFile(uri: string): IncomingFile {
 let isInitialUrlConsumed = false;
 
 export const deviceFiles: FileExchange = {
-  async shareText(fileName, mimeType, text) {
-    const file = createExportFile(fileName);
-    file.write(text);
-    await shareFile(file, mimeType);
+  shareText,
+
+  async shareMessage(fileName, text) {
+    if (text.length > MAX_MESSAGE_LENGTH) await shareText(fileName, 'text/plain', text);
+    else await Share.share({ message: text });
   },
 
   async sharePdf(fileName, html) {

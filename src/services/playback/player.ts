@@ -9,7 +9,8 @@ import {
   type SampleBank,
   type Tonic,
 } from '../../music/sound';
-import type { AppServices, AudioStream, Unsubscribe } from '../appServices';
+import type { AppServices, Unsubscribe } from '../appServices';
+import type { AudioStream } from './audioOutput';
 
 export type PlaybackOutcome = 'finished' | 'stopped' | 'failed';
 
