@@ -8,3 +8,4 @@ export {
   type DirectionHint,
   type RaagFinding,
 } from './raagCheck';
+export { getScaleDegree, stepSwara } from './steps';

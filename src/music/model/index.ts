@@ -58,6 +58,7 @@ export {
 } from './limits';
 export {
   getPart,
+  getPartAim,
   getPartAt,
   getPartCell,
   getPartTitle,

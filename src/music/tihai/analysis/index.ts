@@ -28,3 +28,22 @@ export {
   formatVerdictHeadline,
   formatVerdictLabel,
 } from './verdict';
+export { getAimMatra, getMukhdaMatra } from './aim';
+export {
+  analyzeComposition,
+  checkRange,
+  describeSum,
+  describeVariation,
+  findTihaiAt,
+  readTihaiSpans,
+} from './composition';
+export {
+  CHECKER_VERSION,
+  type CompositionAnalysis,
+  type PartAnalysis,
+  type Tihai,
+  type TihaiForm,
+  type TihaiVariation,
+  type Verdict,
+  type VerdictTone,
+} from './tihai';
