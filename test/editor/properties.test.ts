@@ -6,6 +6,12 @@ import { changeStartMatra } from '../../src/services/editor/commands/details';
 import { deleteUnit, enterUnit, setDivision } from '../../src/services/editor/commands/keys';
 import { appendLayer, deleteLayer } from '../../src/services/editor/commands/layers';
 import {
+  addKanSwara,
+  insertNote,
+  removeNote,
+  toggleOrnament,
+} from '../../src/services/editor/commands/noteTools';
+import {
   addAvartan,
   addPart,
   changeAvartanCount,
@@ -64,7 +70,8 @@ const anyRangeCommand = fc
 const anyNoteCommand = fc.oneof(
   anySwara.map(enterUnit),
   anyDivision.map(setDivision),
-  fc.constant(deleteUnit),
+  fc.constantFrom(deleteUnit, insertNote, removeNote, toggleOrnament('meend')),
+  anySwara.map(addKanSwara),
   anyRangeCommand,
   fc
     .array(anyCell, { minLength: 1, maxLength: 20 })

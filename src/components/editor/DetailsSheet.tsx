@@ -20,7 +20,8 @@ export function DetailsSheet({ onClose }: SheetProps) {
   const editor = useEditor();
   const composition = useEditorState((state) => state.composition);
   const [initialTitle] = useState(composition.title);
-  const [titleText, setTitleText] = useState(composition.title);
+  // Null until the user types, so that the field follows an automatic title.
+  const [titleText, setTitleText] = useState<string | null>(null);
 
   const updateDetails = (changes: Partial<Details>) => editor.dispatch(changeDetails(changes));
 
@@ -38,7 +39,7 @@ export function DetailsSheet({ onClose }: SheetProps) {
             label="Title"
             placeholder={initialTitle}
             maxLength={MAX_TITLE_LENGTH}
-            value={titleText}
+            value={titleText ?? composition.title}
             onChangeText={changeTitle}
           />
         </Field>

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { colors } from '../../constants/theme';
+import { useSetting } from '../../hooks/useSetting';
 import {
   buildSearchKey,
   createSearchMatcher,
@@ -19,10 +20,14 @@ import { describeVibhags, RaagScale } from './descriptions';
 const CATALOGS = {
   raagId: {
     noun: 'raag',
+    recentKey: 'recentRaagIds',
     items: [...RAAGS].sort((left, right) => (left.name < right.name ? -1 : 1)),
   },
-  taalId: { noun: 'taal', items: TAALS },
-};
+  taalId: { noun: 'taal', recentKey: 'recentTaalIds', items: TAALS },
+} as const;
+
+const MAX_RECENT_COUNT = 5;
+const FIRST_PAINT_ROW_COUNT = 9;
 
 export type PickerField = keyof typeof CATALOGS;
 
@@ -33,7 +38,12 @@ interface PickerSheetProps extends SheetProps {
   readonly onSelect: (id: string) => void;
 }
 
-function ItemDetails({ item }: { readonly item: Raag | Taal }) {
+function sortRecentFirst(items: readonly (Raag | Taal)[], recentIds: readonly string[]) {
+  const recentItems = recentIds.flatMap((id) => items.filter((item) => item.id === id));
+  return [...new Set([...recentItems, ...items])];
+}
+
+const ItemDetails = memo(function ItemDetails({ item }: { readonly item: Raag | Taal }) {
   if ('aroha' in item) return <RaagScale raag={item} />;
   return (
     <>
@@ -41,15 +51,21 @@ function ItemDetails({ item }: { readonly item: Raag | Taal }) {
       <UnitLine groups={item.theka} fontSize={12} color={colors.quietText} />
     </>
   );
-}
+});
 
 export function PickerSheet({ field, selectedId, onSelect, onClose }: PickerSheetProps) {
   const [query, setQuery] = useState('');
-  const { noun, items } = CATALOGS[field];
+  const { noun, recentKey, items } = CATALOGS[field];
+  const [recentIds, setRecentIds] = useSetting(recentKey);
+  // The rows below the fold render after the sheet has opened.
+  const maxRowCount = useDeferredValue(items.length, FIRST_PAINT_ROW_COUNT);
   const matchesQuery = createSearchMatcher(query);
-  const matches = items.filter((item) => matchesQuery(buildSearchKey(item)));
+  const matches = sortRecentFirst(items, recentIds).filter((item) =>
+    matchesQuery(buildSearchKey(item)),
+  );
 
   function selectItem(id: string): void {
+    setRecentIds([...new Set([id, ...recentIds])].slice(0, MAX_RECENT_COUNT));
     onClose();
     onSelect(id);
   }
@@ -71,7 +87,7 @@ export function PickerSheet({ field, selectedId, onSelect, onClose }: PickerShee
         />
       }
     >
-      {matches.map((item) => (
+      {matches.slice(0, maxRowCount).map((item) => (
         <ListRow
           key={item.id}
           title={item.name}

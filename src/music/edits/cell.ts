@@ -10,7 +10,7 @@ export function deleteCellUnit(units: readonly Unit[], unitIndex: number): Cell 
 }
 
 /** Returns null when some onset is between two units of `division`. */
-export function resampleUnits(units: readonly Unit[], division: Division): Unit[] | null {
+export function resampleUnits(units: readonly Unit[], division: number): Unit[] | null {
   const resampled = repeatItem<Unit>(SUSTAIN, division);
   for (const [index, unit] of units.entries()) {
     const continuesRest = unit.kind === 'rest' && units[index - 1]?.kind === 'rest';

@@ -5,6 +5,7 @@ export { addLayer, padLayers, removeLayer } from './layers';
 export { addPartAfter, duplicateSection, setPartAim, swapParts } from './parts';
 export { changeSpeed, insertMatras, shiftOctave, transformRange, type Speed } from './range';
 export { removeReadings, saveReading } from './readings';
+export { insertUnitAt, removeUnitAt } from './reflow';
 export {
   changeSectionTaal,
   isolateAvartan,

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../../constants/layout';
-import { colors, radii, TOUCH_TARGET } from '../../../constants/theme';
+import { colors, radii } from '../../../constants/theme';
 import { useRuntime } from '../../../contexts/RuntimeContext';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { useIsShort } from '../../../hooks/useIsShort';
 import { describeUnit } from '../../../music/notation';
 import { isSoundUnit, type Unit } from '../../../music/units';
 import { UnitGlyph } from '../../notation/UnitLine';
@@ -13,6 +14,11 @@ import { Touchable, type TouchableProps } from '../../ui/Touchable';
 
 export const KEY_GAP = 4.5;
 export const KEY_HEIGHT = 46;
+const SHORT_KEY_HEIGHT = 36;
+
+export function useKeyHeight(): number {
+  return useIsShort() ? SHORT_KEY_HEIGHT : KEY_HEIGHT;
+}
 
 interface KeyProps extends TouchableProps {
   readonly onPress: () => void;
@@ -20,23 +26,34 @@ interface KeyProps extends TouchableProps {
 
 function Key({ onPress, style, ...props }: KeyProps) {
   const { playHaptic } = useRuntime().services;
+  const height = useKeyHeight();
   function pressKey(): void {
     playHaptic('light');
     onPress();
   }
-  return <Touchable {...props} onPress={pressKey} style={[layout.center, styles.key, style]} />;
+  return (
+    <Touchable
+      {...props}
+      onPress={pressKey}
+      style={[layout.center, styles.key, { height }, style]}
+    />
+  );
 }
 
 interface UnitKeyProps {
   readonly unit: Unit;
   readonly isOutsideRaag?: boolean;
+  /** Small text in the corner, which separates keys that print alike. */
+  readonly hint?: string;
   readonly onPress: (unit: Unit) => void;
 }
 
-export function UnitKey({ unit, isOutsideRaag, onPress }: UnitKeyProps) {
+export function UnitKey({ unit, isOutsideRaag, hint, onPress }: UnitKeyProps) {
   return (
     <Key
-      aria-label={isOutsideRaag ? `${describeUnit(unit)}, outside raag` : describeUnit(unit)}
+      aria-label={[describeUnit(unit), hint, isOutsideRaag && 'outside raag']
+        .filter(Boolean)
+        .join(', ')}
       testID={`key-${isSoundUnit(unit) ? unit.value : unit.kind}`}
       isRepeatable
       onPress={() => onPress(unit)}
@@ -47,6 +64,16 @@ export function UnitKey({ unit, isOutsideRaag, onPress }: UnitKeyProps) {
         fontSize={unit.kind === 'bol' ? 15 : 18}
         color={isOutsideRaag ? colors.quietText : colors.text}
       />
+      {hint !== undefined && (
+        <AppText
+          variant="caption"
+          color={colors.secondaryText}
+          maxFontSizeMultiplier={1}
+          style={styles.hint}
+        >
+          {hint}
+        </AppText>
+      )}
     </Key>
   );
 }
@@ -59,7 +86,7 @@ interface ActionKeyProps extends KeyProps {
   readonly isOn?: boolean;
 }
 
-export function ActionKey({ label, icon, isOn, ...props }: ActionKeyProps) {
+export function ActionKey({ label, icon, isOn, style, ...props }: ActionKeyProps) {
   const isNarrow = useIsNarrow();
   const color = isOn ? colors.onAccent : colors.secondaryText;
   const toggleProps = isOn === undefined ? {} : ({ role: 'switch', 'aria-checked': isOn } as const);
@@ -68,7 +95,7 @@ export function ActionKey({ label, icon, isOn, ...props }: ActionKeyProps) {
       aria-label={label}
       {...toggleProps}
       {...props}
-      style={isOn ? styles.toggledOn : styles.action}
+      style={[isOn ? styles.toggledOn : styles.action, style]}
     >
       {icon ? (
         <Icon name={icon} color={color} />
@@ -77,7 +104,7 @@ export function ActionKey({ label, icon, isOn, ...props }: ActionKeyProps) {
           variant="control"
           color={color}
           numberOfLines={1}
-          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.15}
           style={isNarrow && styles.narrowLabel}
         >
           {label}
@@ -100,11 +127,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: KEY_GAP },
   key: {
     flex: 1,
-    minWidth: TOUCH_TARGET,
-    height: KEY_HEIGHT,
+
     borderRadius: radii.key,
     backgroundColor: colors.key,
   },
+  hint: { position: 'absolute', top: 0, right: 4, fontSize: 11 },
   dimmed: { backgroundColor: colors.dimKey },
   action: { backgroundColor: colors.accentFill },
   toggledOn: { backgroundColor: colors.accent },

@@ -3,6 +3,7 @@ import { useEditor, useEditorState } from '../../../contexts/EditorContext';
 import type { NotationKind } from '../../../music/text';
 import { REST, SUSTAIN, type Unit } from '../../../music/units';
 import { deleteUnit, enterUnit } from '../../../services/editor/commands/keys';
+import { addKanSwara } from '../../../services/editor/commands/noteTools';
 import { BolKeys } from './BolKeys';
 import { ActionKey, KeyRow, KeyRows, UnitKey } from './Key';
 import { OctaveKeys, SwaraKeys } from './SwaraKeys';
@@ -14,14 +15,19 @@ interface KeypadProps {
   readonly onOpenSheet: (name: KeypadSheetName) => void;
 }
 
-/** Memoised, and subscribed only to the raag, so that a key press does not redraw the keys. */
+/** Memoised, and not subscribed to the notes, so that a key press does not redraw the keys. */
 export const Keypad = memo(function Keypad({ kind, onOpenSheet }: KeypadProps) {
   const editor = useEditor();
 
   const raagId = useEditorState((state) => state.composition.raagId);
   const octave = useEditorState((state) => state.octave);
   const isSecondPage = useEditorState((state) => state.isSecondBolPage);
-  const pressUnit = (unit: Unit) => editor.dispatch(enterUnit(unit));
+  const isToolRowOpen = useEditorState((state) => state.isToolRowOpen);
+
+  function pressUnit(unit: Unit): void {
+    const isGraceSwara = editor.store.getState().isKanPending && unit.kind === 'swara';
+    editor.dispatch(isGraceSwara ? addKanSwara(unit) : enterUnit(unit));
+  }
 
   return (
     <KeyRows>
@@ -50,6 +56,13 @@ export const Keypad = memo(function Keypad({ kind, onOpenSheet }: KeypadProps) {
         )}
         <UnitKey unit={SUSTAIN} onPress={pressUnit} />
         <UnitKey unit={REST} onPress={pressUnit} />
+        <ActionKey
+          label="Ornaments and note tools"
+          icon="create-outline"
+          testID="tools-toggle"
+          isOn={isToolRowOpen}
+          onPress={() => editor.updateView({ isToolRowOpen: !isToolRowOpen, isKanPending: false })}
+        />
         <ActionKey
           label="Type or paste notation"
           icon="clipboard-outline"

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { getRaag } from '../../../music/catalog';
 import { isOutsideRaag } from '../../../music/melody';
 import { createSwara, SWARAS, type Octave, type Unit } from '../../../music/units';
@@ -42,7 +43,10 @@ export function OctaveKeys({
       isRepeatable
       label={capitalizeWord(toggled)}
       isOn={octave === toggled}
+      style={styles[toggled]}
       onPress={() => onChange(octave === toggled ? 'madhya' : toggled)}
     />
   ));
 }
+
+const styles = StyleSheet.create({ mandra: { flex: 1.35 }, taar: { flex: 1.05 } });

@@ -24,7 +24,7 @@ import {
 import { locateCursor } from '../../../services/editor/editorState';
 import { getItemAt } from '../../../utils/arrays';
 
-const USUAL_NAMES = ['Sthayi', 'Manjha', 'Antara', 'Tihai'];
+const USUAL_NAMES = ['Sthayi', 'Antara', 'Gat', 'Taan 1', 'Manjha', 'Tihai'];
 
 /** Options for the section that holds the cursor. */
 export function SectionSheet({ onClose }: SheetProps) {
@@ -60,7 +60,7 @@ export function SectionSheet({ onClose }: SheetProps) {
     >
       <TextField
         label="Section name"
-        placeholder="Name (optional)"
+        placeholder={sectionIndex > 0 ? 'No name: continues the part above' : 'Name (optional)'}
         maxLength={MAX_SECTION_NAME_LENGTH}
         value={section.name}
         onChangeText={changeName}

@@ -1,6 +1,6 @@
 // The commands of the details sheet.
 import { getStartIndex, moveStart, setPartAim } from '../../../music/edits';
-import { listParts, type Composition } from '../../../music/model';
+import { getDefaultTitle, listParts, type Composition } from '../../../music/model';
 import { createSuccess, mapResult } from '../../../utils/result';
 import type { Command } from '../command';
 
@@ -9,12 +9,18 @@ export type Details = Pick<
   'title' | 'notes' | 'raagId' | 'laya' | 'tempoBpm' | 'baseOctave'
 >;
 
+/** A title that the user has not changed follows the raag. */
 export function changeDetails(changes: Partial<Details>): Command {
-  return ({ composition }) =>
-    createSuccess({
-      composition: { ...composition, ...changes },
+  return ({ composition }) => {
+    const hasDefaultTitle = composition.title === getDefaultTitle(composition);
+    const title = hasDefaultTitle
+      ? getDefaultTitle({ ...composition, ...changes })
+      : composition.title;
+    return createSuccess({
+      composition: { ...composition, title, ...changes },
       mergeKey: Object.keys(changes).join(),
     });
+  };
 }
 
 export function changeStartMatra(startMatra: number): Command {
