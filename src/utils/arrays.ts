@@ -37,3 +37,16 @@ export function subtractItems<Item>(
 export function replaceItem<Item>(items: readonly Item[], index: number, item: Item): Item[] {
   return items.map((existing, existingIndex) => (existingIndex === index ? item : existing));
 }
+
+/** Splits into consecutive groups. The first item, and each that `startsGroup`, begins one. */
+export function splitItems<Item>(
+  items: readonly Item[],
+  startsGroup: (item: Item, previous: Item) => boolean,
+): Item[][] {
+  const groups: Item[][] = [];
+  items.forEach((item, index) => {
+    if (index === 0 || startsGroup(item, getItemAt(items, index - 1))) groups.push([]);
+    getItemAt(groups, -1).push(item);
+  });
+  return groups;
+}
