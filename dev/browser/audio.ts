@@ -1,5 +1,6 @@
 import { SAMPLE_RATE } from '../../src/music/sound';
 import type { AudioOutput } from '../../src/services/playback/audioOutput';
+import { clampNumber } from '../../src/utils/numbers';
 
 const INT16_RANGE = 32_768;
 const START_DELAY_SAMPLES = 512;
@@ -12,8 +13,12 @@ export const browserAudio: AudioOutput = {
     await context.resume();
     const output = new GainNode(context, { gain: 1 / INT16_RANGE });
     output.connect(context.destination);
-    let firstSample: number | null = null;
-    let queuedSampleCount = 0;
+    const startSamplesBySource = new Map<AudioBufferSourceNode, number>();
+    /** The context's sample at which the stream's first sample falls. An underrun moves it later. */
+    let originSample = 0;
+    let queuedSamples = 0;
+
+    const getContextSample = () => Math.ceil(context.currentTime * SAMPLE_RATE);
 
     return {
       enqueue(samples) {
@@ -21,12 +26,22 @@ export const browserAudio: AudioOutput = {
         buffer.getChannelData(0).set(samples);
         const source = new AudioBufferSourceNode(context, { buffer });
         source.connect(output);
-        firstSample ??= Math.ceil(context.currentTime * SAMPLE_RATE) + START_DELAY_SAMPLES;
-        source.start((firstSample + queuedSampleCount) / SAMPLE_RATE);
-        queuedSampleCount += samples.length;
+        source.onended = () => startSamplesBySource.delete(source);
+        const earliestSample = getContextSample() + START_DELAY_SAMPLES;
+        originSample = Math.max(originSample, earliestSample - queuedSamples);
+        source.start((originSample + queuedSamples) / SAMPLE_RATE);
+        startSamplesBySource.set(source, queuedSamples);
+        queuedSamples += samples.length;
       },
-      getPositionSeconds: () =>
-        firstSample === null ? 0 : Math.max(0, context.currentTime - firstSample / SAMPLE_RATE),
+      // Each buffer is scheduled as it is queued.
+      play() {},
+      discardFrom(startSample) {
+        for (const [source, sourceStartSample] of startSamplesBySource) {
+          if (sourceStartSample >= startSample) source.stop();
+        }
+        queuedSamples = startSample;
+      },
+      countPlayedSamples: () => clampNumber(getContextSample() - originSample, 0, queuedSamples),
       close: () => output.disconnect(),
     };
   },

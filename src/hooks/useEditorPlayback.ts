@@ -1,65 +1,59 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { useEditor } from '../contexts/EditorContext';
-import { listMutedLayers } from '../services/editor/editorState';
+import type { MatraInterval } from '../music/model';
+import type { EditorState } from '../services/editor/editorState';
+import {
+  buildPlayRequest,
+  DEFAULT_TRANSPORT_OPTIONS,
+  type TransportOptions,
+} from '../services/playback/transport';
 import { usePlayback } from './usePlayback';
 
-interface TransportOptions {
-  readonly isLooping: boolean;
+/** Play shows the panel until the sound ends. Opening or touching it keeps it open. */
+type PanelMode = 'closed' | 'whilePlaying' | 'open';
 
-  /** Null plays the selection, or else the whole piece. */
-  readonly entryMatraIndex: number | null;
+/** Whether the user tapped or selected in the grid. An edit also moves the cursor. */
+function isGridTouch(state: EditorState, previous: EditorState): boolean {
+  return state.cursor !== previous.cursor && state.composition === previous.composition;
 }
 
-/** Plays the editor's composition with its loop, mute and start options. */
+/** Plays the editor's composition. The sound follows every edit and option while it plays. */
 export function useEditorPlayback() {
   const editor = useEditor();
-  const playback = usePlayback();
-  const [options, setOptions] = useState<TransportOptions>({
-    isLooping: false,
+  const { isPlaying, playhead, playLive, stop } = usePlayback();
+  const [optionsStore] = useState(() => createStore(() => DEFAULT_TRANSPORT_OPTIONS));
+  const options = useStore(optionsStore);
+  const [panelMode, setPanelMode] = useState<PanelMode>('closed');
 
-    entryMatraIndex: null,
-  });
-
-  function start(changes: Partial<TransportOptions> = {}): void {
-    const nextOptions = { ...options, ...changes };
-    const { isLooping, entryMatraIndex } = nextOptions;
-    const { composition, selection } = editor.store.getState();
-    const position =
-      entryMatraIndex === null ? { range: selection ?? undefined } : { entryMatraIndex };
-    setOptions(nextOptions);
-    void playback.play({
-      composition,
-      mutedLayers: listMutedLayers(editor.store.getState()),
-      passCount: isLooping ? Infinity : 1,
-      ...position,
+  useEffect(() => {
+    if (panelMode === 'closed') return;
+    return editor.store.subscribe((state, previous) => {
+      if (isGridTouch(state, previous)) setPanelMode('closed');
     });
-  }
+  }, [editor, panelMode]);
 
-  /** Restarts the sound if it is playing, so that the change is heard. */
-  function updateOptions(changes: Partial<TransportOptions>): void {
-    if (playback.isPlaying) start(changes);
-    else setOptions({ ...options, ...changes });
+  function startPlayback(range: MatraInterval | null, entryMatraIndex?: number): void {
+    optionsStore.setState({ range });
+    const isAccepted = playLive(() => ({
+      ...buildPlayRequest(editor.store.getState(), optionsStore.getState()),
+      entryMatraIndex,
+    }));
+    // A refused request leaves the earlier one playing, with its own range.
+    if (!isAccepted) optionsStore.setState({ range: options.range });
+    if (panelMode === 'closed') setPanelMode('whilePlaying');
   }
-
-  const applyMutes = useEffectEvent(() => {
-    if (playback.isPlaying) start();
-  });
-  useEffect(
-    () =>
-      editor.store.subscribe((state, previous) => {
-        if (state.mutedLayerIds !== previous.mutedLayerIds) applyMutes();
-      }),
-    [editor],
-  );
 
   return {
-    ...options,
-    isPlaying: playback.isPlaying,
-    playhead: playback.playhead,
-    updateOptions,
-    restart: () => start(),
-    togglePlayback: () => (playback.isPlaying ? playback.stop() : start({ entryMatraIndex: null })),
-    playFromCursor: () => start({ entryMatraIndex: editor.store.getState().cursor.matraIndex }),
+    isPlaying,
+    playhead,
+    options,
+    updateOptions: (changes: Partial<TransportOptions>) => optionsStore.setState(changes),
+    togglePlayback: () => (isPlaying ? stop() : startPlayback(editor.store.getState().selection)),
+    playFromCursor: () => startPlayback(null, editor.store.getState().cursor.matraIndex),
+    isPanelOpen: panelMode === 'open' || (panelMode === 'whilePlaying' && isPlaying),
+    openPanel: () => setPanelMode('open'),
+    closePanel: () => setPanelMode('closed'),
   };
 }
 

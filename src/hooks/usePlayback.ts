@@ -1,10 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useId } from 'react';
+import { useCallback, useEffect, useEffectEvent, useId } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { useOverlays } from '../contexts/OverlayContext';
 import { useRuntime } from '../contexts/RuntimeContext';
-import { planPerformance, type PlayRequest } from '../music/sound';
+import type { PlayRequest, Progress } from '../music/sound';
+import type { PlaybackOutcome } from '../services/playback/pump';
 
 /** The fractional matraIndex that is sounding, or null. Updating it does not render React. */
 export type Playhead = SharedValue<number | null>;
@@ -12,8 +13,16 @@ export type Playhead = SharedValue<number | null>;
 /** The accompaniment defaults to the user's settings. */
 type Request = Omit<PlayRequest, 'accompaniment'> & Partial<PlayRequest>;
 
-/** One component's handle on the shared player. Its sound stops when it leaves the screen. */
-export function usePlayback() {
+const OUTCOME_MESSAGES: Partial<Record<PlaybackOutcome, string>> = {
+  empty: 'There are no notes to play here',
+  failed: 'Couldn’t play the sound, try again',
+};
+
+/**
+ * One component's handle on the shared player. Its sound stops when it leaves the screen.
+ * `onProgress` is called on every frame while it plays.
+ */
+export function usePlayback(onProgress?: (progress: Progress) => void) {
   const { player, settings, services } = useRuntime();
   const { showToast } = useOverlays();
   const ownerId = useId();
@@ -26,11 +35,17 @@ export function usePlayback() {
 
   useFocusEffect(useCallback(() => stop, [stop]));
 
+  const reportProgress = useEffectEvent(() => {
+    const progress = player.estimateProgress();
+    playhead.set(progress?.position ?? null);
+    if (progress) onProgress?.(progress);
+  });
+
   useEffect(() => {
     if (!isPlaying) return;
-    let frameId = requestAnimationFrame(function updatePlayhead() {
-      playhead.set(player.getPosition());
-      frameId = requestAnimationFrame(updatePlayhead);
+    let frameId = requestAnimationFrame(function handleFrame() {
+      frameId = requestAnimationFrame(handleFrame);
+      reportProgress();
     });
     const stopObserving = services.observeMuted((isMuted) => {
       if (isMuted) showToast('Sound is off');
@@ -40,15 +55,25 @@ export function usePlayback() {
       stopObserving();
       playhead.set(null);
     };
-  }, [isPlaying, player, playhead, services, showToast]);
+  }, [isPlaying, playhead, services, showToast]);
 
-  async function play(request: Request): Promise<void> {
-    const { accompaniment, tonic } = settings.store.getState();
-    const performance = planPerformance({ accompaniment, ...request });
-    if (!performance) return showToast('There are no notes to play here');
-    const outcome = await player.play(ownerId, performance, tonic);
-    if (outcome === 'failed') showToast('Couldn’t play the sound, try again');
+  function reportOutcome(outcome: PlaybackOutcome): void {
+    const message = OUTCOME_MESSAGES[outcome];
+    if (message) showToast(message);
   }
 
-  return { isPlaying, playhead, play, stop };
+  /** The sound follows `getRequest` and the settings. Returns false if there is nothing to play. */
+  function playLive(getRequest: () => Request): boolean {
+    function getSoundRequest() {
+      const { accompaniment, tonic } = settings.store.getState();
+      return { accompaniment, tonic, ...getRequest() };
+    }
+    const isAccepted = player.play(ownerId, getSoundRequest, reportOutcome);
+    if (!isAccepted) reportOutcome('empty');
+    return isAccepted;
+  }
+
+  const play = (request: Request) => playLive(() => request);
+
+  return { isPlaying, playhead, play, playLive, stop };
 }

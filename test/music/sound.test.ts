@@ -1,8 +1,8 @@
+import { TAALS } from '../../src/music/catalog';
 import {
   countSamples,
-  createSampleBank,
   encodeWav,
-  getPlayheadPosition,
+  getProgress,
   planPerformance,
   renderSamples,
   SAMPLE_RATE,
@@ -10,29 +10,11 @@ import {
 import { listBolSounds } from '../../src/music/sound/tabla';
 import { BUNDLED_BOLS } from '../../src/music/units';
 import { buildComposition, buildSections } from '../support/compositions';
+import { BANK, NO_ACCOMPANIMENT, planText, renderSeconds } from '../support/performances';
 import { SURMALIKA } from '../support/pieces';
 import { findPeak, findPeakFrequency, measureMaxDifference } from '../support/signal';
 
-const NONE = { theka: false, metronome: false, drone: false, countIn: false };
 const ALL = { theka: true, metronome: true, drone: true, countIn: true };
-const BANK = createSampleBank('A');
-
-function planText(text, { accompaniment = NONE, request = {}, ...overrides } = {}) {
-  return planPerformance({
-    composition: buildComposition(text, { tempoBpm: 60, ...overrides }),
-    accompaniment,
-    ...request,
-  });
-}
-
-function renderSeconds(performance, startSeconds, seconds) {
-  return renderSamples(
-    performance,
-    BANK,
-    Math.round(startSeconds * SAMPLE_RATE),
-    Math.round(seconds * SAMPLE_RATE),
-  );
-}
 
 describe.each([30, 120, 400])('at %i BPM', (tempoBpm) => {
   test.each([',S,', ',Ti,'])('onsets of %s are within 1 ms over 32 avartans', (cell) => {
@@ -85,7 +67,7 @@ test('a compound bol sounds as its strokes', () => {
   expect(
     measureMaxDifference(
       renderSeconds(planText('Tirakita'), 0, 1),
-      renderSeconds(planText('TiRaKiTa'), 0, 1),
+      renderSeconds(planText('TiRaKiṬa'), 0, 1),
     ),
   ).toBe(0);
 });
@@ -106,9 +88,9 @@ test('chunks join into the same samples as one render, across loop passes', () =
     accompaniment: ALL,
     taalId: 'dadra',
     tempoBpm: 133,
-    request: { passCount: 3 },
+    request: { isLooping: true },
   });
-  const whole = renderSamples(performance, BANK, 0, countSamples(performance));
+  const whole = renderSeconds(performance, 0, 10);
   for (let start = 0; start + 7001 < whole.length; start += 7001) {
     expect(
       measureMaxDifference(renderSamples(performance, BANK, start, 7001), whole.subarray(start)),
@@ -118,7 +100,7 @@ test('chunks join into the same samples as one render, across loop passes', () =
 
 test('a loop join sounds the same as the notes written out twice', () => {
   const options = { taalId: 'dadra', accompaniment: { ...ALL, countIn: false } };
-  const looped = planText('S R G m P D', { ...options, request: { passCount: Infinity } });
+  const looped = planText('S R G m P D', { ...options, request: { isLooping: true } });
   expect(
     measureMaxDifference(
       renderSeconds(looped, 5, 2),
@@ -130,13 +112,13 @@ test('a loop join sounds the same as the notes written out twice', () => {
 test('a looped selection repeats after a whole avartan', () => {
   const performance = planText('S R G m P D', {
     taalId: 'dadra',
-    request: { passCount: Infinity, range: { startIndex: 2, endIndex: 4 } },
+    request: { isLooping: true, range: { startIndex: 2, endIndex: 4 } },
   });
-  expect(getPlayheadPosition(performance, 6.5)).toBeCloseTo(2.5);
+  expect(getProgress(performance, 6.5 * SAMPLE_RATE).position).toBeCloseTo(2.5);
 });
 
 test('starting mid-piece keeps the theka in its place', () => {
-  const options = { taalId: 'keherwa', accompaniment: { ...NONE, theka: true } };
+  const options = { taalId: 'keherwa', accompaniment: { ...NO_ACCOMPANIMENT, theka: true } };
   const fromMatraSix = planText(', '.repeat(8), { ...options, request: { entryMatraIndex: 5 } });
   expect(
     measureMaxDifference(
@@ -147,7 +129,7 @@ test('starting mid-piece keeps the theka in its place', () => {
 });
 
 test('the theka changes with the taal', () => {
-  const accompaniment = { ...NONE, theka: true };
+  const accompaniment = { ...NO_ACCOMPANIMENT, theka: true };
   const sections = [...buildSections(',', 'dadra'), ...buildSections(', , ,', 'rupak')];
   const rupakAlone = planText(', , ,', { accompaniment, taalId: 'rupak' });
   expect(
@@ -158,23 +140,68 @@ test('the theka changes with the taal', () => {
   ).toBe(0);
 });
 
+test.each(TAALS)(
+  'the theka of $id is struck on exactly its own matras',
+  ({ id, matras, theka }) => {
+    const performance = planText(', '.repeat(matras), {
+      taalId: id,
+      tempoBpm: 30,
+      accompaniment: { ...NO_ACCOMPANIMENT, theka: true },
+    });
+    const isStruck = (_, index) => findPeak(renderSeconds(performance, 2 * index, 0.02)) > 2000;
+    expect(theka.map(isStruck)).toEqual(theka.map(([unit]) => unit.kind === 'bol'));
+  },
+);
+
+test('a looped part keeps its own theka where the next part is in another taal', () => {
+  const options = { accompaniment: { ...NO_ACCOMPANIMENT, theka: true }, taalId: 'dadra' };
+  const sections = [...buildSections('~ ~ ~ ,', 'dadra'), ...buildSections('S', 'rupak', 'Next')];
+  const part = planText('', { ...options, sections, request: { isLooping: true, partIndex: 0 } });
+  const alone = planText('~ ~ ~ ,', { ...options, request: { isLooping: true } });
+  expect(measureMaxDifference(renderSeconds(part, 3, 3), renderSeconds(alone, 3, 3))).toBe(0);
+});
+
+test('five against seven has each onset within 1 ms', () => {
+  const samples = renderSeconds(planText(['Ti'.repeat(5), 'Ka'.repeat(7)], { tempoBpm: 30 }), 0, 2);
+  const onsetsMs = [];
+  samples.forEach((sample, index) => {
+    const timeMs = (1000 * index) / SAMPLE_RATE;
+    if (Math.abs(sample) > 1500 && !(timeMs - onsetsMs.at(-1) < 50)) onsetsMs.push(timeMs);
+  });
+  const thirtyFifths = [0, 5, 7, 10, 14, 15, 20, 21, 25, 28, 30];
+  expect(onsetsMs).toHaveLength(thirtyFifths.length);
+  thirtyFifths.forEach((count, index) => {
+    expect(Math.abs(onsetsMs[index] - (2000 * count) / 35)).toBeLessThan(1);
+  });
+});
+
+test('ta stays an open stroke after ti', () => {
+  const renderSecondStroke = (text) => renderSeconds(planText(text), 1, 0.5);
+  expect(measureMaxDifference(renderSecondStroke('Ti Ta'), renderSecondStroke(', Ta'))).toBe(0);
+});
+
 test('the metronome differs on sam, tali, khali and other matras', () => {
-  const performance = planText(', '.repeat(16), { accompaniment: { ...NONE, metronome: true } });
+  const performance = planText(', '.repeat(16), {
+    accompaniment: { ...NO_ACCOMPANIMENT, metronome: true },
+  });
   expect(
     new Set([0, 4, 8, 1].map((seconds) => findPeak(renderSeconds(performance, seconds, 0.1)))).size,
   ).toBe(4);
 });
 
 test('the playhead skips the blanks between sthayi and antara', () => {
-  expect(
-    getPlayheadPosition(planPerformance({ composition: SURMALIKA, accompaniment: NONE }), 16.25),
-  ).toBeCloseTo(56.5);
+  const performance = planPerformance({ composition: SURMALIKA, accompaniment: NO_ACCOMPANIMENT });
+  expect(getProgress(performance, 16.25 * SAMPLE_RATE).position).toBeCloseTo(56.5);
 });
 
 test.each([
   ['dha', ['na', 'ge']],
   ['dhin', ['tin', 'ge']],
   ['ghen', ['ge']],
+  ['ta', ['na']],
+  ['ṭa', ['ti']],
+  ['dhee', ['tin', 'ge']],
+  ['tig', ['ti', 'ka']],
 ])('%s is struck as %j', (bol, expected) => {
   expect(listBolSounds(bol)).toEqual(expected);
 });

@@ -5,6 +5,7 @@ import { Dock } from '../ui/Dock';
 import { CellEditor } from './keypad/CellEditor';
 import type { KeypadSheetName } from './keypad/Keypad';
 import { PastePanel } from './PastePanel';
+import { ClosePanelTab, KeypadTabs } from './PlaybackTabs';
 import { SelectionPanel } from './SelectionPanel';
 import { TransportPanel } from './TransportPanel';
 
@@ -20,14 +21,16 @@ export function EditorDock({ playback, onOpenSheet, children }: EditorDockProps)
   const editor = useEditor();
   const selection = useEditorState((state) => state.selection);
   const isKeypadOpen = useEditorState((state) => state.isKeypadOpen);
-
   const isPastePanelOpen = useEditorState((state) => state.isPastePanelOpen);
 
-  if (playback.isPlaying) {
+  if (playback.isPanelOpen) {
     return (
-      <Dock>
-        <TransportPanel playback={playback} />
-      </Dock>
+      <>
+        <ClosePanelTab playback={playback} />
+        <Dock collapse={{ label: 'Hide playback options', onPress: playback.closePanel }}>
+          <TransportPanel playback={playback} />
+        </Dock>
+      </>
     );
   }
   if (selection) {
@@ -46,10 +49,16 @@ export function EditorDock({ playback, onOpenSheet, children }: EditorDockProps)
   }
   if (!isKeypadOpen) return children;
   return (
-    <Dock
-      collapse={{ label: 'Hide keypad', onPress: () => editor.updateView({ isKeypadOpen: false }) }}
-    >
-      <CellEditor onOpenSheet={onOpenSheet} showsPosition />
-    </Dock>
+    <>
+      <KeypadTabs playback={playback} />
+      <Dock
+        collapse={{
+          label: 'Hide keypad',
+          onPress: () => editor.updateView({ isKeypadOpen: false }),
+        }}
+      >
+        <CellEditor onOpenSheet={onOpenSheet} showsPosition />
+      </Dock>
+    </>
   );
 }

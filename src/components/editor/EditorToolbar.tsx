@@ -42,6 +42,7 @@ export function EditorToolbar({ playback, children }: EditorToolbarProps) {
         label={playback.isPlaying ? 'Stop' : 'Play'}
         testID="play"
         onPress={playback.togglePlayback}
+        onLongPress={playback.openPanel}
       />
     </View>
   );

@@ -28,7 +28,7 @@ export function ScriptControl() {
   );
 }
 
-export function TonicStepper({ onChanged }: { readonly onChanged?: () => void }) {
+export function TonicStepper() {
   const [tonic, setTonic] = useSetting('tonic');
   return (
     <Stepper
@@ -36,30 +36,29 @@ export function TonicStepper({ onChanged }: { readonly onChanged?: () => void })
       value={TONICS.indexOf(tonic)}
       valueText={tonic}
       maximum={TONICS.length - 1}
-      onChange={(index) => {
-        setTonic(getItemAt(TONICS, index));
-        onChanged?.();
-      }}
+      onChange={(index) => setTonic(getItemAt(TONICS, index))}
     />
   );
 }
 
-export function AccompanimentChips({ onChanged }: { readonly onChanged?: () => void }) {
+/** One chip for each part of the accompaniment, for the caller to lay out. */
+export function AccompanimentSwitches() {
   const [accompaniment, setAccompaniment] = useSetting('accompaniment');
+  return ACCOMPANIMENT_PARTS.map(({ part, label }) => (
+    <Chip
+      key={part}
+      role="switch"
+      label={label}
+      isSelected={accompaniment[part]}
+      onPress={() => setAccompaniment({ ...accompaniment, [part]: !accompaniment[part] })}
+    />
+  ));
+}
+
+export function AccompanimentChips() {
   return (
     <View style={[layout.wrapRow, styles.chips]}>
-      {ACCOMPANIMENT_PARTS.map(({ part, label }) => (
-        <Chip
-          key={part}
-          role="switch"
-          label={label}
-          isSelected={accompaniment[part]}
-          onPress={() => {
-            setAccompaniment({ ...accompaniment, [part]: !accompaniment[part] });
-            onChanged?.();
-          }}
-        />
-      ))}
+      <AccompanimentSwitches />
     </View>
   );
 }

@@ -15,11 +15,13 @@ import {
   type Ticks,
   type Timeline,
 } from '../model';
+import type { SwaraUnit } from '../units';
 import {
   convertStreamTick,
   convertTickToSample,
   getPass,
   getPassIndex,
+  locateBeat,
   type Pass,
   type Performance,
 } from './performance';
@@ -31,6 +33,8 @@ export interface SoundEvent {
   readonly endSample: number;
   /** The sound decays freely after `endSample` instead of being stopped. */
   readonly ringsOut: boolean;
+  /** The swara that this one glides into. It is the next event, and has no attack. */
+  readonly meendTarget: SwaraUnit | null;
 }
 
 interface Click {
@@ -63,6 +67,20 @@ function getUnitKindAt(timeline: Timeline, layerIndex: number, tick: PerformedTi
   return cell?.[Math.floor((offsetTicks * cell.length) / TICKS_PER_MATRA)]?.kind;
 }
 
+/** A meend reaches only a swara that follows it without a silence, within the notes played. */
+function findMeendTarget(
+  { timeline, noteRange }: Performance,
+  layerIndex: number,
+  { unit, endTick }: Stroke,
+): SwaraUnit | null {
+  if (unit.kind !== 'swara' || !unit.meend || endTick >= noteRange.endTick) return null;
+  const [next] = listStrokes(timeline, layerIndex, {
+    startTick: endTick,
+    endTick: addTicks(endTick, 1),
+  });
+  return next?.unit.kind === 'swara' ? next.unit : null;
+}
+
 export function listLayerEvents(
   performance: Performance,
   layerIndex: number,
@@ -74,30 +92,33 @@ export function listLayerEvents(
       convertStreamTick(pass, streamRange.startTick),
       addTicks(noteRange.endTick, -1),
     );
+    const originTick = findSustainOrigin(timeline, layerIndex, firstTick);
     const strokes = listStrokes(timeline, layerIndex, {
       startTick: getLaterTick(
         getLaterTick(pass.startTick, noteRange.startTick),
-        findSustainOrigin(timeline, layerIndex, firstTick),
+        // The stroke before the first sounding one may glide into it.
+        findSustainOrigin(timeline, layerIndex, addTicks(originTick, -1)),
       ),
       endTick: getEarlierTick(noteRange.endTick, convertStreamTick(pass, streamRange.endTick)),
     });
-    return strokes.map(({ unit, tick, endTick }) => ({
-      unit,
-      startSample: convertTickToSample(performance, tick + pass.streamOffset),
+    return strokes.map((stroke) => ({
+      unit: stroke.unit,
+      startSample: convertTickToSample(performance, stroke.tick + pass.streamOffset),
       endSample: convertTickToSample(
         performance,
-        Math.min(endTick, noteRange.endTick) + pass.streamOffset,
+        Math.min(stroke.endTick, noteRange.endTick) + pass.streamOffset,
       ),
-      ringsOut: pass.isLast && endTick >= noteRange.endTick,
+      ringsOut: !performance.isLooping && stroke.endTick >= noteRange.endTick,
+      meendTarget: findMeendTarget(performance, layerIndex, stroke),
     }));
   });
 }
 
 /** The matras that start in `streamRange`. Music that ends just before sam is given that sam too. */
 function listBeats(performance: Performance, streamRange: TickRange<Ticks>) {
-  const { timeline } = performance;
   return listPasses(performance, streamRange).flatMap((pass) => {
-    const hasClosingSam = pass.isLast && locateTick(timeline, pass.endTick).matraNumber === 1;
+    const hasClosingSam =
+      !performance.isLooping && locateBeat(performance, pass.endTick).matraNumber === 1;
     const startTick = getLaterTick(pass.startTick, convertStreamTick(pass, streamRange.startTick));
     const endTick = Math.min(
       pass.endTick + Number(hasClosingSam),
@@ -109,8 +130,7 @@ function listBeats(performance: Performance, streamRange: TickRange<Ticks>) {
       tick < endTick;
       tick = addTicks(tick, TICKS_PER_MATRA)
     ) {
-      const { taal, matraNumber } = locateTick(timeline, tick);
-      beats.push({ taal, matraNumber, streamTick: tick + pass.streamOffset });
+      beats.push({ ...locateBeat(performance, tick), streamTick: tick + pass.streamOffset });
     }
     return beats;
   });
@@ -130,6 +150,7 @@ export function listThekaEvents(
         startSample: getUnitSample(unitIndex),
         endSample: getUnitSample(unitIndex + 1),
         ringsOut: true,
+        meendTarget: null,
       };
     }),
   );
@@ -137,7 +158,7 @@ export function listThekaEvents(
 
 /** The count-in is the matras before the entry, with their own accents. */
 export function listClicks(performance: Performance, streamRange: TickRange<Ticks>): Click[] {
-  const { taal, matraNumber } = locateTick(performance.timeline, performance.entryTick);
+  const { taal, matraNumber } = locateBeat(performance, performance.entryTick);
   const countInMatras = performance.countInTicks / TICKS_PER_MATRA;
   const countInBeats = Array.from({ length: countInMatras }, (_, index) => ({
     taal,

@@ -1,15 +1,14 @@
 // A performance is a count-in followed by passes over a range of the timeline.
-// Stream ticks count from the start of the sound, including the count-in.
+// Stream ticks count from the start of the performance, including the count-in.
 import { getItemAt } from '../../utils/arrays';
-import { clampNumber } from '../../utils/numbers';
+import { wrapIndex } from '../../utils/numbers';
+import type { Taal } from '../catalog';
 import {
   addTicks,
   buildTimeline,
   convertMatraRange,
-  convertToGridTick,
   convertToTimelineTick,
   countLayers,
-  findWrittenRange,
   FIRST_PERFORMED_TICK,
   getEarlierTick,
   getLaterTick,
@@ -23,6 +22,7 @@ import {
   type Ticks,
   type Timeline,
 } from '../model';
+import { arrangeScope, type Scope } from './arrangement';
 import { convertSecondsToSamples, SAMPLE_RATE } from './samples';
 
 interface Accompaniment {
@@ -32,29 +32,27 @@ interface Accompaniment {
   readonly countIn: boolean;
 }
 
-export interface PlayRequest {
+export interface PlayRequest extends Scope {
   readonly composition: Composition;
   readonly accompaniment: Accompaniment;
-  /** Defaults to the written matras. All layers play. */
-  readonly range?: MatraInterval;
   /** Where the first pass begins. */
   readonly entryMatraIndex?: number;
-  /** Infinity loops until stopped. Defaults to 1. */
-  readonly passCount?: number;
+  /** Repeats until stopped. */
+  readonly isLooping?: boolean;
   readonly mutedLayers?: readonly number[];
 }
 
-export interface Performance {
-  readonly composition: Composition;
-  readonly accompaniment: Accompaniment;
+export interface Performance extends PlayRequest {
   readonly timeline: Timeline;
   readonly audibleLayers: readonly number[];
+  /** The matras of the parts that are played. */
+  readonly partsRange: MatraInterval;
   /** The performed ticks whose notes sound. */
   readonly noteRange: PerformedRange;
   /** `noteRange` extended to whole cycles, so that a loop stays in taal. */
   readonly passRange: PerformedRange;
+  /** May precede `passRange`, in which case the accompaniment leads into it. */
   readonly entryTick: PerformedTick;
-  readonly passCount: number;
   readonly countInTicks: Ticks;
   readonly samplesPerTick: number;
 }
@@ -63,7 +61,11 @@ export interface Performance {
 export interface Pass extends PerformedRange {
   /** Added to a performed tick to give its stream tick. */
   readonly streamOffset: Ticks;
-  readonly isLast: boolean;
+}
+
+interface Beat {
+  readonly taal: Taal;
+  readonly matraNumber: number;
 }
 
 export const RING_OUT_SAMPLES = convertSecondsToSamples(1.1);
@@ -92,17 +94,11 @@ function extendToWholeCycles(timeline: Timeline, range: PerformedRange): Perform
 
 /** Returns null when there is nothing to play. */
 export function planPerformance(request: PlayRequest): Performance | null {
-  const {
-    composition,
-    accompaniment,
-    entryMatraIndex = 0,
-    passCount = 1,
-    mutedLayers = [],
-  } = request;
-  const range = request.range ?? findWrittenRange(composition.sections);
-  if (!range) return null;
-  const timeline = buildTimeline(composition.sections);
-  const noteRange = convertMatraRange(timeline, range);
+  const { composition, entryMatraIndex = 0, isLooping = false, mutedLayers = [] } = request;
+  const arrangement = arrangeScope(composition.sections, request, isLooping);
+  if (!arrangement) return null;
+  const timeline = buildTimeline(arrangement.sections);
+  const noteRange = convertMatraRange(timeline, arrangement.range);
   const entryTick = getLaterTick(
     noteRange.startTick,
     convertToTimelineTick(timeline, getMatraTick(entryMatraIndex)),
@@ -112,30 +108,27 @@ export function planPerformance(request: PlayRequest): Performance | null {
   const lastVibhagLength = getItemAt(locateTick(timeline, entryTick).taal.vibhags, -1);
   const countInMatras = lastVibhagLength === 3 ? 3 : 4;
   return {
-    composition,
-    accompaniment,
+    ...request,
     timeline,
     audibleLayers: [...Array(countLayers(composition.sections)).keys()].filter(
       (index) => !mutedLayers.includes(index),
     ),
+    partsRange: arrangement.partsRange,
     noteRange,
     passRange: extendToWholeCycles(timeline, noteRange),
     entryTick,
-    passCount,
-    countInTicks: accompaniment.countIn ? countInMatras * TICKS_PER_MATRA : 0,
+    countInTicks: request.accompaniment.countIn ? countInMatras * TICKS_PER_MATRA : 0,
     samplesPerTick: (60 * SAMPLE_RATE) / (composition.tempoBpm * TICKS_PER_MATRA),
   };
 }
 
 export function getPass(performance: Performance, passIndex: number): Pass {
   const { passRange, noteRange, entryTick } = performance;
-  const isLast = passIndex === performance.passCount - 1;
   return {
     startTick: passIndex === 0 ? entryTick : passRange.startTick,
-    endTick: isLast ? noteRange.endTick : passRange.endTick,
+    endTick: performance.isLooping ? passRange.endTick : noteRange.endTick,
     streamOffset:
       performance.countInTicks - entryTick + passIndex * (passRange.endTick - passRange.startTick),
-    isLast,
   };
 }
 
@@ -143,14 +136,27 @@ export function convertStreamTick(pass: Pass, streamTick: Ticks): PerformedTick 
   return addTicks(FIRST_PERFORMED_TICK, streamTick - pass.streamOffset);
 }
 
-export function getPassIndex(performance: Performance, streamTick: number): number {
+export function getPassIndex(performance: Performance, streamTick: Ticks): number {
+  if (!performance.isLooping) return 0;
   const { startTick, endTick } = performance.passRange;
   const elapsedTicks = streamTick - getPass(performance, 0).streamOffset - startTick;
-  return clampNumber(
-    Math.floor(elapsedTicks / (endTick - startTick)),
-    0,
-    performance.passCount - 1,
+  return Math.max(0, Math.floor(elapsedTicks / (endTick - startTick)));
+}
+
+/** During the count-in and the ring-out, the result is outside the pass. */
+export function getPerformedTick(performance: Performance, streamTick: Ticks): PerformedTick {
+  return convertStreamTick(getPass(performance, getPassIndex(performance, streamTick)), streamTick);
+}
+
+/** Outside the notes their own taal continues, whatever the neighbouring section's is. */
+export function locateBeat({ timeline, noteRange }: Performance, tick: PerformedTick): Beat {
+  const nearestTick = getEarlierTick(
+    getLaterTick(tick, noteRange.startTick),
+    addTicks(noteRange.endTick, -TICKS_PER_MATRA),
   );
+  const { taal, matraNumber } = locateTick(timeline, nearestTick);
+  const matraOffset = Math.floor((tick - nearestTick) / TICKS_PER_MATRA);
+  return { taal, matraNumber: wrapIndex(matraNumber - 1 + matraOffset, taal.matras) + 1 };
 }
 
 /** Each onset is rounded from its absolute tick, so timing does not drift. */
@@ -158,19 +164,9 @@ export function convertTickToSample(performance: Performance, streamTick: Ticks)
   return Math.round(streamTick * performance.samplesPerTick);
 }
 
-/** Includes the ring-out. Infinity for an endless loop. */
+/** Includes the ring-out. Infinity for a loop. */
 export function countSamples(performance: Performance): number {
-  const lastPass = getPass(performance, performance.passCount - 1);
-  return (
-    convertTickToSample(performance, lastPass.endTick + lastPass.streamOffset) + RING_OUT_SAMPLES
-  );
-}
-
-/** The fractional matraIndex that sounds at `seconds`, or null during the count-in. */
-export function getPlayheadPosition(performance: Performance, seconds: number): number | null {
-  const streamTick = (seconds * SAMPLE_RATE) / performance.samplesPerTick;
-  if (streamTick < performance.countInTicks) return null;
-  const pass = getPass(performance, getPassIndex(performance, streamTick));
-  const tick = getEarlierTick(convertStreamTick(pass, streamTick), addTicks(pass.endTick, -1));
-  return convertToGridTick(performance.timeline, tick) / TICKS_PER_MATRA;
+  if (performance.isLooping) return Infinity;
+  const { endTick, streamOffset } = getPass(performance, 0);
+  return convertTickToSample(performance, endTick + streamOffset) + RING_OUT_SAMPLES;
 }

@@ -1,6 +1,9 @@
 // Sustained tones as seamless loops, so a note of any length is mixed by copying.
 import { normalizePeak, SAMPLE_RATE } from './samples';
 
+export const MAIN_REED_LEVEL = 0.86;
+
+/** A power of two, so that an index wraps with a bit mask. */
 const CYCLE_LENGTH = 4096;
 const MAX_PARTIAL_HZ = 0.45 * SAMPLE_RATE;
 const HARMONIUM_PARTIALS = [1, 0.55, 0.46, 0.24, 0.2, 0.11, 0.08, 0.04];
@@ -24,6 +27,11 @@ function getCycle(partials: readonly number[], frequencyHz: number): Float32Arra
   });
   cycleCache.set(amplitudes.join(), normalizePeak(cycle, 1));
   return cycle;
+}
+
+/** One cycle of the main reed, for a note whose pitch moves no higher than `frequencyHz`. */
+export function getHarmoniumCycle(frequencyHz: number): Float32Array {
+  return getCycle(HARMONIUM_PARTIALS, frequencyHz);
 }
 
 interface Reed {
@@ -53,8 +61,8 @@ function synthesizeLoop(
 export function synthesizeHarmonium(frequencyHz: number): Float32Array {
   const cycleCount = Math.round(frequencyHz * 0.4);
   return synthesizeLoop(Math.round((cycleCount * SAMPLE_RATE) / frequencyHz), HARMONIUM_PARTIALS, [
-    { cycleCount, level: 0.86 },
-    { cycleCount: 2 * cycleCount + 1, level: 0.14 },
+    { cycleCount, level: MAIN_REED_LEVEL },
+    { cycleCount: 2 * cycleCount + 1, level: 1 - MAIN_REED_LEVEL },
   ]);
 }
 

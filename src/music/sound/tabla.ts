@@ -1,4 +1,4 @@
-import { BUNDLED_BOLS } from '../units';
+import { BUNDLED_BOLS, formatBolInLatin, getBolStroke } from '../units';
 import { synthesizeStrike, type StrikeModel } from './percussion';
 
 export type Drum = 'dayan' | 'bayan';
@@ -67,6 +67,17 @@ const TABLA_SOUNDS = {
     noiseDecaySeconds: 0.005,
     level: 0.44,
   },
+  // A kathak count is clapped. The clap is the right hand's, so it damps the dayan.
+  clap: {
+    drum: 'dayan',
+    modes: [
+      [4.3, 1, 0.012],
+      [6.1, 0.7, 0.009],
+    ],
+    noiseLevel: 3.2,
+    noiseDecaySeconds: 0.02,
+    level: 0.55,
+  },
   // The upper modes carry the bass stroke on a phone speaker.
   ge: {
     drum: 'bayan',
@@ -114,14 +125,13 @@ function isTablaSound(name: string): name is TablaSound {
 }
 
 /** The sounds struck together for `bol`: dha is na with ge. */
-export function listBolSounds(bol: string, previousBol?: string): TablaSound[] {
-  // The ta of kita and tita is a closed stroke, whichever way it is spelled.
-  const isClosedTa =
-    bol === 'ṭa' || (bol === 'ta' && (previousBol === 'ki' || previousBol === 'ti'));
-  if (isClosedTa) return ['ti'];
-  const nearestBol = BUNDLED_BOLS.has(bol)
-    ? bol
-    : NEAREST_BOL_PATTERNS.find(([pattern]) => pattern.test(bol))?.[1];
+export function listBolSounds(bol: string): TablaSound[] {
+  // The ṭa of kiṭa is compared as ta, but is played as a closed stroke.
+  if (bol === 'ṭa') return ['ti'];
+  const stroke = getBolStroke(bol);
+  const nearestBol = BUNDLED_BOLS.has(stroke)
+    ? stroke
+    : NEAREST_BOL_PATTERNS.find(([pattern]) => pattern.test(formatBolInLatin(stroke)))?.[1];
   return BUNDLED_BOLS.get(nearestBol ?? 'ti')?.sounds.filter(isTablaSound) ?? [];
 }
 

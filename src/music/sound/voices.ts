@@ -1,15 +1,21 @@
 // Converts part of a performance into voices: source samples with a start, an end and a gain.
 import { getRaag } from '../catalog';
+import type { Composition } from '../model';
 import { createSwara, getPitch } from '../units';
 import { listClicks, listLayerEvents, listThekaEvents, type SoundEvent } from './events';
+import { buildContour, type ContourPoint } from './ornaments';
 import { countSamples, RING_OUT_SAMPLES, type Performance } from './performance';
+import { getHarmoniumCycle, MAIN_REED_LEVEL } from './reeds';
 import type { SampleBank } from './sampleBank';
-import { convertSecondsToSamples } from './samples';
+import { convertSecondsToSamples, SAMPLE_RATE } from './samples';
 import { getDrum, listBolSounds, type Drum } from './tabla';
+import { getTonicFrequency, transposeFrequency } from './tuning';
 
 export interface Voice {
   /** Looped when the voice is longer than it. */
   readonly source: Float32Array;
+  /** With a contour, `source` is one cycle, which is read at the contour's frequency. */
+  readonly contour?: readonly ContourPoint[];
   readonly startSample: number;
   endSample: number;
   readonly attackSamples: number;
@@ -54,9 +60,7 @@ function listDrumVoices(events: readonly SoundEvent[], bank: SampleBank, gain: n
     if (voice) voice.endSample = Math.min(voice.endSample, sample);
   };
   events.forEach(({ unit, startSample, endSample, ringsOut }, index) => {
-    const previous = events[index - 1];
-    const previousBol = previous?.endSample === startSample ? previous.unit.value : undefined;
-    for (const sound of unit.kind === 'bol' ? listBolSounds(unit.value, previousBol) : []) {
+    for (const sound of unit.kind === 'bol' ? listBolSounds(unit.value) : []) {
       const voice = createStruckVoice(bank.getTabla(sound), startSample, gain);
       dampVoice(ringing.get(getDrum(sound)), startSample);
       ringing.set(getDrum(sound), voice);
@@ -71,18 +75,29 @@ function listDrumVoices(events: readonly SoundEvent[], bank: SampleBank, gain: n
 function listToneVoices(
   events: readonly SoundEvent[],
   bank: SampleBank,
-  transposition: number,
+  { baseOctave, raagId }: Composition,
 ): Voice[] {
-  return events.flatMap(({ unit, startSample, endSample, ringsOut }) => {
+  const transposition = getPitch(createSwara('S', baseOctave));
+  const saHz = transposeFrequency(getTonicFrequency(bank.tonic), transposition);
+  return events.flatMap(({ unit, startSample, endSample, ringsOut, meendTarget }, index) => {
     if (unit.kind !== 'swara') return [];
-    return {
-      source: bank.getTone(getPitch(unit) + transposition),
+    const isMeendTarget = Boolean(events[index - 1]?.meendTarget);
+    const releaseSamples = ringsOut ? RING_OUT_SAMPLES : TONE_RELEASE_SAMPLES;
+    const envelope = {
       startSample,
       endSample: ringsOut ? endSample + RING_OUT_SAMPLES : endSample,
-      attackSamples: TONE_ATTACK_SAMPLES,
-      releaseSamples: ringsOut ? RING_OUT_SAMPLES : TONE_RELEASE_SAMPLES,
-      gain: GAINS.melody,
+      attackSamples: isMeendTarget ? 0 : TONE_ATTACK_SAMPLES,
+      releaseSamples: meendTarget ? 0 : releaseSamples,
     };
+    if (!unit.kan && !unit.khatka && !meendTarget && !isMeendTarget) {
+      const source = bank.getTone(getPitch(unit) + transposition);
+      return { ...envelope, source, gain: GAINS.melody };
+    }
+    const note = { swara: unit, sampleCount: endSample - startSample, meendTarget };
+    const contour = buildContour(note, getRaag(raagId), saHz);
+    const highestHz = SAMPLE_RATE * Math.max(...contour.map((point) => point.cyclesPerSample));
+    const source = getHarmoniumCycle(highestHz);
+    return { ...envelope, source, contour, gain: GAINS.melody * MAIN_REED_LEVEL };
   });
 }
 
@@ -113,11 +128,10 @@ export function listVoices(
     startTick: Math.floor((startSample - RING_OUT_SAMPLES) / samplesPerTick),
     endTick: Math.ceil((endSample + DRUM_RELEASE_SAMPLES) / samplesPerTick) + 1,
   };
-  const transposition = getPitch(createSwara('S', performance.composition.baseOctave));
   const layerVoices = performance.audibleLayers.flatMap((layerIndex) => {
     const events = listLayerEvents(performance, layerIndex, streamRange);
     return [
-      ...listToneVoices(events, bank, transposition),
+      ...listToneVoices(events, bank, performance.composition),
       ...listDrumVoices(events, bank, GAINS.tabla),
     ];
   });

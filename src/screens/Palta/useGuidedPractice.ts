@@ -21,15 +21,15 @@ export function useGuidedPractice({ id, composition }: LibraryRecord, plan: Prac
   const { play, stop, isPlaying, playhead } = usePlayback();
   const tempoBpm = getItemAt(session.tempos, state.stepIndex);
 
-  function playLoops(passCount: number): void {
+  function playLoops(isLooping: boolean): void {
     void play({
       composition: { ...composition, tempoBpm },
-      passCount,
+      isLooping,
       accompaniment: { ...accompaniment, metronome: plan.hasMetronome, countIn: true },
     });
   }
 
-  const playAttempt = useEffectEvent(() => playLoops(plan.loopCount));
+  const playAttempt = useEffectEvent(() => playLoops(true));
   useEffect(() => {
     if (state.isFinished) return;
     playAttempt();
@@ -70,7 +70,7 @@ export function useGuidedPractice({ id, composition }: LibraryRecord, plan: Prac
     repeatLoop,
     finish,
     stop,
-    playOnce: () => playLoops(1),
+    playOnce: () => playLoops(false),
   };
 }
 

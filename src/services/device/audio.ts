@@ -1,90 +1,79 @@
-// Streams WAV files through a playlist, which both platforms play without gaps as items are added.
-import { createAudioPlaylist, setAudioModeAsync, type AudioPlaylist } from 'expo-audio';
+// Streams chunks as WAV files through expo-audio playlists.
+import { setAudioModeAsync } from 'expo-audio';
 import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
-import { encodeWav, SAMPLE_RATE } from '../../music/sound';
+import { encodeWav } from '../../music/sound';
 import type { AudioOutput, AudioStream, AudioStreamListener } from '../playback/audioOutput';
+import { createTrackPlaylist, type Track, type TrackPlaylist } from './audioPlaylist';
 import { getCacheDirectory } from './cacheDirectory';
 
-// A player can report itself paused for an instant between items.
-const INTERRUPTION_CONFIRM_MS = 150;
-
-interface Chunk {
-  readonly file: File;
-  readonly startSeconds: number;
-}
-
-/** expo-audio has no interruption event: it only pauses the player. Returns a cleanup function. */
-function observePlaylist(playlist: AudioPlaylist, listener: AudioStreamListener): () => void {
-  let hasStarted = false;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const subscription = playlist.addListener('playlistStatusUpdate', (status) => {
-    // Android adds an `error` field that the status type does not declare.
-    if ('error' in status) return listener.onError();
-    hasStarted ||= status.playing;
-    if (status.playing || status.isBuffering) {
-      clearTimeout(timer);
-      timer = undefined;
-    } else if (hasStarted) {
-      timer ??= setTimeout(listener.onInterrupted, INTERRUPTION_CONFIRM_MS);
-    }
-  });
-  return () => {
-    clearTimeout(timer);
-    subscription.remove();
-  };
-}
+// iOS keeps its played tracks, so after about ten minutes a second playlist takes over.
+const MAX_TRACK_COUNT = 600;
 
 function createStream(listener: AudioStreamListener): AudioStream {
   const directory = getCacheDirectory('audio');
-  const chunksByIndex = new Map<number, Chunk>();
-  let playlist: AudioPlaylist | null = null;
-  let stopObserving: (() => void) | null = null;
-  let chunkCount = 0;
-  let queuedSeconds = 0;
-  let positionSeconds = 0;
+  const storedTracks = new Set<Track>();
+  /** The first is playing, and a second is loaded behind it. There is none during an underrun. */
+  let playlists: TrackPlaylist[] = [];
+  let queuedSamples = 0;
 
-  /** Played items stay in the playlist, because removing one makes iOS rebuild its queue. */
-  function deleteFilesBefore(endIndex: number): void {
-    for (const [index, { file }] of chunksByIndex) {
-      if (index >= endIndex) break;
+  function deleteFiles(isUnused: (track: Track) => boolean): void {
+    for (const track of [...storedTracks].filter(isUnused)) {
+      const file = new File(track.uri);
       if (file.exists) file.delete();
-      chunksByIndex.delete(index);
+      storedTracks.delete(track);
     }
+  }
+
+  function closePlaylistsFrom(startSample: number): void {
+    const closed = playlists.filter((playlist) => playlist.startSample >= startSample);
+    playlists = playlists.filter((playlist) => !closed.includes(playlist));
+    closed.forEach((playlist) => playlist.close());
+  }
+
+  function startNextPlaylist(): void {
+    const finished = playlists.shift();
+    try {
+      playlists[0]?.play();
+    } catch {
+      listener.onError();
+    }
+    finished?.close();
   }
 
   return {
     enqueue(samples) {
       const file = new File(directory, `${randomUUID()}.wav`);
+      const startSample = queuedSamples;
+      queuedSamples += samples.length;
+      const track = { uri: file.uri, startSample, endSample: queuedSamples };
+      // Recorded first, so that a file left incomplete by a full disk is deleted too.
+      storedTracks.add(track);
       file.write(encodeWav(samples));
-      chunksByIndex.set(chunkCount++, { file, startSeconds: queuedSeconds });
-      queuedSeconds += samples.length / SAMPLE_RATE;
-      if (playlist) {
-        playlist.add({ uri: file.uri });
-        deleteFilesBefore(playlist.currentIndex - 1);
-      } else {
-        playlist = createAudioPlaylist({ sources: [{ uri: file.uri }] });
-        stopObserving = observePlaylist(playlist, listener);
-        playlist.play();
-      }
+
+      const last = playlists.at(-1);
+      if (last && last.countTracks() < MAX_TRACK_COUNT) return last.addTrack(track);
+      playlists.push(createTrackPlaylist(track, { ...listener, onFinished: startNextPlaylist }));
     },
 
-    getPositionSeconds() {
-      if (!playlist) return 0;
-      const seconds =
-        (chunksByIndex.get(playlist.currentIndex)?.startSeconds ?? NaN) + playlist.currentTime;
-      // The comparison skips NaN from an unloaded item, and a track change between the two reads.
-      if (seconds > positionSeconds) positionSeconds = seconds;
-      return positionSeconds;
+    play: () => playlists[0]?.play(),
+
+    discardFrom(startSample) {
+      closePlaylistsFrom(startSample);
+      playlists.at(-1)?.discardFrom(startSample);
+      deleteFiles((track) => track.startSample >= startSample);
+      queuedSamples = startSample;
+    },
+
+    countPlayedSamples() {
+      const playedSamples = playlists[0]?.countPlayedSamples() ?? queuedSamples;
+      deleteFiles((track) => track.endSample < playedSamples);
+      return playedSamples;
     },
 
     close() {
-      stopObserving?.();
-      playlist?.pause();
-      // destroy() only unregisters the playlist; release() frees the native player.
-      playlist?.destroy();
-      playlist?.release();
-      deleteFilesBefore(chunkCount);
+      closePlaylistsFrom(0);
+      deleteFiles(() => true);
     },
   };
 }
@@ -93,7 +82,8 @@ export const deviceAudio: AudioOutput = {
   async openStream(listener) {
     await setAudioModeAsync({
       playsInSilentMode: true,
-      interruptionMode: 'doNotMix',
+      // A student practises along with a tanpura app.
+      interruptionMode: 'mixWithOthers',
       shouldPlayInBackground: false,
     });
     return createStream(listener);

@@ -1,8 +1,12 @@
-/** A gapless queue of mono chunks at SAMPLE_RATE. The first chunk starts playback. */
+/** A gapless queue of mono chunks at SAMPLE_RATE. Samples are counted from the first chunk's start. */
 export interface AudioStream {
   enqueue(samples: Int16Array): void;
-  /** Read from the audio clock. */
-  getPositionSeconds(): number;
+  /** Starts the queued chunks, or resumes after an underrun. Does nothing while they play. */
+  play(): void;
+  /** Removes the chunks that start at or after `startSample`. None of them may have begun. */
+  discardFrom(startSample: number): void;
+  /** Reads the audio clock, which stands still during an underrun. The call may block. */
+  countPlayedSamples(): number;
   close(): void;
 }
 

@@ -1,35 +1,31 @@
 import { createStore } from 'zustand/vanilla';
 import {
-  countSamples,
   createSampleBank,
-  getPlayheadPosition,
-  renderSamples,
-  SAMPLE_RATE,
-  type Performance,
+  planPerformance,
+  type Progress,
   type SampleBank,
   type Tonic,
 } from '../../music/sound';
 import type { AppServices, Unsubscribe } from '../appServices';
 import type { AudioStream } from './audioOutput';
-
-export type PlaybackOutcome = 'finished' | 'stopped' | 'failed';
-
-// A short first chunk starts the sound sooner; later chunks are longer to keep joins few.
-const FIRST_CHUNK_SAMPLES = SAMPLE_RATE;
-const CHUNK_SAMPLES = 2 * SAMPLE_RATE;
-const LOOKAHEAD_SAMPLES = 4 * SAMPLE_RATE;
-const PUMP_INTERVAL_MS = 100;
+import {
+  createPump,
+  PUMP_INTERVAL_MS,
+  type PlaybackOutcome,
+  type Pump,
+  type PumpSource,
+  type SoundRequest,
+} from './pump';
 
 interface Playback {
-  readonly performance: Performance;
-  readonly resolve: (outcome: PlaybackOutcome) => void;
+  readonly onEnd: (outcome: PlaybackOutcome) => void;
   readonly releaseWakeLock: Unsubscribe;
-  stream: AudioStream | null;
-  renderedSamples: number;
+  stream?: AudioStream;
+  pump?: Pump;
   timer?: ReturnType<typeof setTimeout>;
 }
 
-/** The app's only player. It renders a few seconds ahead of the audio clock. */
+/** The app's only player. */
 export function createPlayer({
   audio,
   acquireWakeLock,
@@ -38,74 +34,71 @@ export function createPlayer({
   let current: Playback | null = null;
   let cachedBank: SampleBank | null = null;
 
+  function getBank(tonic: Tonic): SampleBank {
+    if (cachedBank?.tonic !== tonic) cachedBank = createSampleBank(tonic);
+    return cachedBank;
+  }
+
   function endPlayback(playback: Playback, outcome: PlaybackOutcome): void {
     if (playback !== current) return;
     current = null;
     clearTimeout(playback.timer);
     playback.releaseWakeLock();
     store.setState({ ownerId: null });
-    playback.resolve(outcome);
+    playback.onEnd(outcome);
     playback.stream?.close();
   }
 
-  /** Silence is queued past the end, so the clock keeps running until the ring-out has finished. */
-  function pumpStream(playback: Playback, stream: AudioStream, bank: SampleBank): void {
+  function runPump(playback: Playback, pump: Pump): void {
     try {
-      const playedSamples = stream.getPositionSeconds() * SAMPLE_RATE;
-      if (playedSamples >= countSamples(playback.performance)) {
-        return endPlayback(playback, 'finished');
-      }
-      playback.timer = setTimeout(() => pumpStream(playback, stream, bank), PUMP_INTERVAL_MS);
-      if (playback.renderedSamples - playedSamples >= LOOKAHEAD_SAMPLES) return;
-      const sampleCount = playback.renderedSamples === 0 ? FIRST_CHUNK_SAMPLES : CHUNK_SAMPLES;
-      stream.enqueue(
-        renderSamples(playback.performance, bank, playback.renderedSamples, sampleCount),
-      );
-      playback.renderedSamples += sampleCount;
+      const outcome = pump.runStep();
+      if (outcome) endPlayback(playback, outcome);
+      else playback.timer = setTimeout(() => runPump(playback, pump), PUMP_INTERVAL_MS);
     } catch {
       endPlayback(playback, 'failed');
     }
   }
 
-  async function startStream(playback: Playback, bank: SampleBank): Promise<void> {
+  async function startStream(playback: Playback, source: PumpSource): Promise<void> {
     const stream = await audio.openStream({
       onInterrupted: () => endPlayback(playback, 'stopped'),
       onError: () => endPlayback(playback, 'failed'),
     });
     if (playback !== current) return stream.close();
     playback.stream = stream;
-    pumpStream(playback, stream, bank);
+    playback.pump = createPump(stream, source);
+    runPump(playback, playback.pump);
   }
 
   function stop(): void {
     if (current) endPlayback(current, 'stopped');
   }
 
-  /** Stops whatever is playing, then plays. Resolves when this playback ends. */
-  function play(ownerId: string, performance: Performance, tonic: Tonic): Promise<PlaybackOutcome> {
+  /**
+   * Replaces whatever is playing. `getRequest` is polled, and a changed request takes over in place.
+   * Returns false, and changes nothing, when there is nothing to play.
+   */
+  function play(
+    ownerId: string,
+    getRequest: () => SoundRequest,
+    onEnd: Playback['onEnd'],
+  ): boolean {
+    const request = getRequest();
+    const performance = planPerformance(request);
+    if (!performance) return false;
     stop();
-    const bank = cachedBank?.tonic === tonic ? cachedBank : createSampleBank(tonic);
-    cachedBank = bank;
-    return new Promise((resolve) => {
-      const playback: Playback = {
-        performance,
-        resolve,
-        releaseWakeLock: acquireWakeLock(),
-        stream: null,
-        renderedSamples: 0,
-      };
-      current = playback;
-      store.setState({ ownerId });
-      startStream(playback, bank).catch(() => endPlayback(playback, 'failed'));
-    });
+    const playback: Playback = { onEnd, releaseWakeLock: acquireWakeLock() };
+    current = playback;
+    store.setState({ ownerId });
+    startStream(playback, { request, performance, getRequest, getBank }).catch(() =>
+      endPlayback(playback, 'failed'),
+    );
+    return true;
   }
 
-  /** The fractional matraIndex that is sounding, if any. */
-  function getPosition(): number | null {
-    return current?.stream
-      ? getPlayheadPosition(current.performance, current.stream.getPositionSeconds())
-      : null;
+  function estimateProgress(): Progress | null {
+    return current?.pump?.estimateProgress() ?? null;
   }
 
-  return { store, play, stop, getPosition };
+  return { store, play, stop, estimateProgress };
 }
