@@ -17,8 +17,9 @@ import { noOpCrashSink } from './noOpCrashSink';
 const isBrowser = Platform.OS === 'web';
 if (isBrowser) enforceScrollLock();
 
-// The suggestion server runs on the computer that serves the bundle.
+// The suggestion server runs on the computer that serves the bundle. expo-dev-client sets hostUri.
 const serverHostname = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
+const serverUrl = serverHostname && `http://${serverHostname}:${DEFAULT_PORT}`;
 
 const services: AppServices = {
   ...commonServices,
@@ -26,9 +27,7 @@ const services: AppServices = {
   files: isBrowser ? browserFiles : deviceFiles,
   // Neither a browser nor Expo Go can read the volume.
   observeMuted: () => () => {},
-  suggestions: createSuggestionClient(
-    process.env.EXPO_PUBLIC_SUGGEST_URL ?? `http://${serverHostname}:${DEFAULT_PORT}`,
-  ),
+  suggestions: createSuggestionClient(process.env.EXPO_PUBLIC_SUGGEST_URL ?? serverUrl),
   crashSink: noOpCrashSink,
 };
 

@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,6 +18,8 @@ import { RootNavigator } from './navigation/RootNavigator';
 import type { AppServices } from './services/appServices';
 import { createRuntime } from './services/runtime';
 
+void SplashScreen.preventAutoHideAsync();
+
 export function App({ services }: { readonly services: AppServices }) {
   const [runtime] = useState(() => createRuntime(services));
   const [areSettingsLoaded, setAreSettingsLoaded] = useState(false);
@@ -29,6 +32,10 @@ export function App({ services }: { readonly services: AppServices }) {
       setAreSettingsLoaded(true),
     );
   }, [runtime]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
 
   useAppInactive(runtime.writeQueue.flush);
   useAppBackground(runtime.player.stop);
