@@ -2,19 +2,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { z } from 'zod';
-import type { AppServices, BooleanObserver, HapticEffect, Unsubscribe } from '../appServices';
+import type { AppServices, BooleanObserver, Unsubscribe } from '../appServices';
+import { HAPTIC_CALLS } from './haptics';
 
 const appConfig = z.object({ version: z.string() }).parse(Constants.expoConfig);
-
-const HAPTIC_CALLS: Readonly<Record<HapticEffect, () => Promise<void>>> = {
-  light: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
-  medium: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
-  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
-};
 
 /** For calls whose failure leaves the app fully usable. */
 function ignoreRejection(): void {}
@@ -36,7 +30,6 @@ const observeOnline: BooleanObserver = (listener) => {
 
 export const commonServices = {
   appVersion: appConfig.version,
-
   storage: AsyncStorage,
   createId: randomUUID,
   playHaptic: (effect) => void HAPTIC_CALLS[effect]().catch(ignoreRejection),

@@ -1,12 +1,12 @@
 import { Asset } from 'expo-asset';
-import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Linking, Share } from 'react-native';
-import type { FileExchange, IncomingFile } from '../appServices';
+import { Share } from 'react-native';
+import type { FileExchange } from '../appServices';
 import { PAGE_HEIGHT, PAGE_WIDTH } from '../export/pdfStyles';
 import { getCacheDirectory } from './cacheDirectory';
+import { observeOpenedFiles, pickFile } from './incomingFiles';
 
 // Telegram's limit, the lowest among the common chat apps.
 const MAX_MESSAGE_LENGTH = 4096;
@@ -34,16 +34,10 @@ const shareText: FileExchange['shareText'] = async (fileName, mimeType, text) =>
   await shareFile(file, mimeType);
 };
 
-function openFile(uri: string): IncomingFile {
-  const file = new File(uri);
-  return { byteLength: file.size, readText: () => file.text() };
-}
-
-// Linking returns the same initial URL for the whole launch, and it must be imported only once.
-let isInitialUrlConsumed = false;
-
 export const deviceFiles: FileExchange = {
   shareText,
+  pickFile,
+  observeOpenedFiles,
 
   async shareMessage(fileName, text) {
     if (text.length > MAX_MESSAGE_LENGTH) await shareText(fileName, 'text/plain', text);
@@ -51,26 +45,16 @@ export const deviceFiles: FileExchange = {
   },
 
   async sharePdf(fileName, html) {
-    const { uri } = await printToFileAsync({ html, width: PAGE_WIDTH, height: PAGE_HEIGHT });
+    const { uri } = await printToFileAsync({
+      html,
+      width: PAGE_WIDTH,
+      height: PAGE_HEIGHT,
+      // Android would otherwise scale the text by the system font size.
+      textZoom: 100,
+    });
     const file = createExportFile(fileName);
     await new File(uri).move(file);
     await shareFile(file, 'application/pdf');
-  },
-
-  async pickFile() {
-    // No type filter: chat apps often save .json files with a generic MIME type.
-    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
-    return assets?.[0] ? openFile(assets[0].uri) : null;
-  },
-
-  observeOpenedFiles(listener) {
-    const handleUrl = (url: string | null) => {
-      if (url && /^(file|content):/.test(url)) listener(() => openFile(url));
-    };
-    if (!isInitialUrlConsumed) void Linking.getInitialURL().then(handleUrl);
-    isInitialUrlConsumed = true;
-    const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
-    return () => subscription.remove();
   },
 
   async readAssetAsBase64(assetModule) {
