@@ -1,34 +1,71 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { Ref } from 'react';
+import {
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  Text,
+  type StyleProp,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import { fonts } from '../../constants/fonts';
 import { colors } from '../../constants/theme';
 import { containsDevanagari } from '../../utils/strings';
 
 export const MAX_FONT_SCALE = 1.6;
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
+  readonly ref?: Ref<Text>;
   readonly variant?: keyof typeof variants;
   readonly color?: string;
   readonly isCentered?: boolean;
 }
 
-export function AppText({ variant = 'body', color, isCentered, style, ...props }: AppTextProps) {
+function scaleTextStyle(style: StyleProp<TextStyle>, scale: number): TextStyle {
+  const { fontSize, lineHeight, ...rest } = StyleSheet.flatten(style);
+  return {
+    ...rest,
+    fontSize: fontSize && fontSize * scale,
+    lineHeight: lineHeight && lineHeight * scale,
+  };
+}
+
+export function AppText({
+  variant = 'body',
+  color,
+  isCentered,
+  style,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
+  ...props
+}: AppTextProps) {
   const isDevanagari = typeof props.children === 'string' && containsDevanagari(props.children);
+  const textStyle: StyleProp<TextStyle> = [
+    variants[variant],
+    color !== undefined && { color },
+    isCentered && { textAlign: 'center' },
+    // Devanagari needs a taller line for its vowel signs.
+    isDevanagari && {
+      fontFamily: fonts.devanagari,
+      lineHeight: 1.55 * variants[variant].fontSize,
+      letterSpacing: 0,
+    },
+    style,
+    // iOS shrinks the font but not the line, so text with a line height may never fit.
+    props.adjustsFontSizeToFit && { lineHeight: undefined },
+  ];
+
+  // Android applies maxFontSizeMultiplier to the font size but not to the line height.
+  const maxScale = maxFontSizeMultiplier ?? MAX_FONT_SCALE;
+  const isScaleFixed =
+    Platform.OS === 'android' && allowFontScaling && PixelRatio.getFontScale() > maxScale;
+
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[
-        variants[variant],
-        color !== undefined && { color },
-        isCentered && { textAlign: 'center' },
-        // Devanagari needs a taller line for its vowel signs.
-        isDevanagari && {
-          fontFamily: fonts.devanagari,
-          lineHeight: 1.55 * variants[variant].fontSize,
-          letterSpacing: 0,
-        },
-        style,
-      ]}
+      allowFontScaling={allowFontScaling && !isScaleFixed}
+      maxFontSizeMultiplier={maxScale}
+      style={isScaleFixed ? scaleTextStyle(textStyle, maxScale) : textStyle}
     />
   );
 }
@@ -50,6 +87,7 @@ const variants = StyleSheet.create({
     color: colors.text,
   },
   heading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 23, color: colors.text },
+  compactHeading: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 18, color: colors.text },
   button: { fontFamily: fonts.extraBold, fontSize: 17, lineHeight: 22, color: colors.text },
   strong: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 21, color: colors.text },
   control: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 17, color: colors.text },

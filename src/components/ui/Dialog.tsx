@@ -5,6 +5,7 @@ import type { DialogRequest } from '../../services/dialog';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
+import { OverlayTitle } from './OverlayTitle';
 
 export function Dialog({
   title,
@@ -26,9 +27,9 @@ export function Dialog({
         style={styles.card}
         contentContainerStyle={styles.content}
       >
-        <AppText role="heading" variant="title" isCentered>
+        <OverlayTitle key={title} isCentered>
           {title}
-        </AppText>
+        </OverlayTitle>
         <AppText isCentered style={styles.message}>
           {message}
         </AppText>

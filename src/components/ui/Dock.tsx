@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../constants/layout';
 import { spacing, TOUCH_TARGET } from '../../constants/theme';
+import { useIsShort } from '../../hooks/useIsShort';
 import { Grabber, GRABBER_HEIGHT } from './Grabber';
+import { Touchable } from './Touchable';
+
+// The compact header, the toolbar and one row of notation.
+const MIN_HEIGHT_ABOVE_DOCK = 184;
 
 interface DockProps {
   readonly children: ReactNode;
@@ -14,25 +19,23 @@ interface DockProps {
 
 /** A non-modal panel below the grid. It scrolls when the window is too short for it. */
 export function Dock({ children, footer, collapse }: DockProps) {
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.medium);
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const isShort = useIsShort();
+  const maxHeight = isShort ? windowHeight - insets.top - MIN_HEIGHT_ABOVE_DOCK : '64%';
+  const paddingBottom = Math.max(insets.bottom, isShort ? spacing.hair : spacing.medium);
   return (
     <View
-      style={[
-        layout.raisedPanel,
-        styles.dock,
-        { paddingBottom },
-        !collapse && styles.withoutGrabber,
-      ]}
+      style={[layout.raisedPanel, { maxHeight, paddingBottom }, !collapse && styles.withoutGrabber]}
     >
       {collapse && (
-        <Pressable
-          role="button"
+        <Touchable
           aria-label={collapse.label}
           style={styles.collapseTarget}
           onPress={collapse.onPress}
         >
           <Grabber />
-        </Pressable>
+        </Touchable>
       )}
       <ScrollView
         alwaysBounceVertical={false}
@@ -47,7 +50,6 @@ export function Dock({ children, footer, collapse }: DockProps) {
 }
 
 const styles = StyleSheet.create({
-  dock: { maxHeight: '64%' },
   // The target extends above the dock to reach its full height.
   collapseTarget: {
     alignSelf: 'center',

@@ -15,8 +15,8 @@ export function LiveRegion({ message, isAlert, ...props }: LiveRegionProps) {
   useEffect(() => {
     if (Platform.OS !== 'ios' || message === announcedMessage.current) return;
     announcedMessage.current = message;
-    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
-  }, [message]);
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: !isAlert });
+  }, [message, isAlert]);
 
   // `aria-live` does not prevent view flattening, which would discard it on Android.
   return (

@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { TONES, type Tone } from './Badge';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { LiveRegion } from './LiveRegion';
 
 interface NoticeProps {
   readonly tone?: Tone;
@@ -17,14 +18,11 @@ export function Notice({ tone = 'neutral', message, action }: NoticeProps) {
   return (
     <View style={[layout.row, styles.notice, { backgroundColor: fill }]}>
       <Icon name={icon} size={18} color={color} />
-      <AppText
-        role={tone === 'fail' ? 'alert' : undefined}
-        variant="detail"
-        color={color}
-        style={layout.fill}
-      >
-        {message}
-      </AppText>
+      <LiveRegion message={message} isAlert={tone === 'fail'} style={layout.fill}>
+        <AppText variant="detail" color={color}>
+          {message}
+        </AppText>
+      </LiveRegion>
       {action && <Button variant="outline" label={action.label} onPress={action.onPress} />}
     </View>
   );

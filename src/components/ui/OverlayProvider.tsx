@@ -39,7 +39,7 @@ export function OverlayProvider({ children }: { readonly children: ReactNode }) 
 
   return (
     <OverlayContext value={overlays}>
-      <View aria-hidden={dialog !== null} style={layout.fill}>
+      <View aria-hidden={dialog !== null} collapsable={false} style={layout.fill}>
         {children}
       </View>
       {dialog && <Dialog {...dialog} onClose={() => setDialog(null)} />}

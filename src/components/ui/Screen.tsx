@@ -18,10 +18,8 @@ interface ScreenProps {
 
 function SaveFailureNotice() {
   const { writeQueue } = useRuntime();
-  const hasFailure = useStore(writeQueue.store, (state) => state.hasFailure);
-  if (!hasFailure) return null;
   return (
-    <View style={layout.footer}>
+    <View style={[layout.footer, { marginTop: useSafeAreaInsets().top }]}>
       <Notice
         tone="fail"
         message="Couldn’t save. Free some space and keep the app open."
@@ -34,8 +32,9 @@ function SaveFailureNotice() {
 /** The frame of every screen: background, safe areas, keyboard avoidance and save errors. */
 export function Screen({ children, overlay, hasDock }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const hasSaveFailure = useStore(useRuntime().writeQueue.store, (state) => state.hasFailure);
   const safeArea = {
-    paddingTop: insets.top,
+    paddingTop: hasSaveFailure ? 0 : insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
     paddingBottom: hasDock ? 0 : insets.bottom,
@@ -48,9 +47,10 @@ export function Screen({ children, overlay, hasDock }: ScreenProps) {
     >
       {/* Android draws edge to edge, so it needs the padding behaviour as iOS does. */}
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        {/* Outside the overlay's container, so that no sheet covers it. */}
+        {hasSaveFailure && <SaveFailureNotice />}
         <View style={layout.fill}>
-          <View aria-hidden={Boolean(overlay)} style={[layout.fill, safeArea]}>
-            <SaveFailureNotice />
+          <View aria-hidden={Boolean(overlay)} collapsable={false} style={[layout.fill, safeArea]}>
             {children}
           </View>
           {overlay}

@@ -1,15 +1,20 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../constants/layout';
 import { colors, spacing, TRANSITION_MS } from '../../constants/theme';
-import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
+import { FormScrollView } from './FormScrollView';
 import { Grabber, GRABBER_HEIGHT } from './Grabber';
 import { IconButton } from './IconButton';
+import { OverlayTitle } from './OverlayTitle';
+import { MaxFieldHeightContext } from './TextField';
 
 const TOP_MARGIN = 24;
+// Below this, as in landscape with the keyboard up, a fixed title and footer leave no room for a field.
+const MIN_FRAMED_HEIGHT = 270;
+const TITLE_AND_FOOTER_HEIGHT = 132;
 const ANIMATION = { duration: TRANSITION_MS };
 
 export interface SheetProps {
@@ -51,7 +56,10 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   // The container shrinks when the keyboard opens, so it is measured.
   const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height);
-  const maxHeight = containerHeight - insets.top - TOP_MARGIN - GRABBER_HEIGHT;
+  const availableHeight = containerHeight - insets.top;
+  const isFramed = availableHeight >= MIN_FRAMED_HEIGHT;
+  const maxHeight = availableHeight - GRABBER_HEIGHT - (isFramed ? TOP_MARGIN : 0);
+  const maxFieldHeight = maxHeight - spacing.small - (isFramed ? TITLE_AND_FOOTER_HEIGHT : 0);
 
   return (
     <View
@@ -82,27 +90,27 @@ export function Sheet({
             style={[
               layout.column,
               styles.body,
-              { maxHeight, paddingBottom: insets.bottom },
+              { maxHeight, paddingBottom: isFramed ? insets.bottom : 0 },
               isFullHeight && { height: maxHeight },
             ]}
           >
             <View style={styles.fixedArea}>
-              <View style={layout.row}>
-                <AppText role="heading" variant="title" numberOfLines={2} style={layout.fill}>
+              <View style={[layout.row, !isFramed && styles.hidden]}>
+                <OverlayTitle numberOfLines={2} style={layout.fill}>
                   {title}
-                </AppText>
+                </OverlayTitle>
                 <IconButton icon="close" label="Close" onPress={onClose} />
               </View>
               {header}
             </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <FormScrollView
               style={!isFullHeight && layout.fitContent}
               contentContainerStyle={styles.content}
             >
-              {children}
-            </ScrollView>
-            {footer && <View style={[styles.fixedArea, styles.footer]}>{footer}</View>}
+              <MaxFieldHeightContext value={maxFieldHeight}>{children}</MaxFieldHeightContext>
+              {!isFramed && footer}
+            </FormScrollView>
+            {isFramed && footer && <View style={[styles.fixedArea, styles.footer]}>{footer}</View>}
           </View>
         </BottomSheetView>
       </BottomSheet>
@@ -112,6 +120,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   body: { backgroundColor: colors.surface },
+  hidden: { display: 'none' },
   fixedArea: {
     paddingHorizontal: spacing.notation,
     paddingBottom: spacing.small,

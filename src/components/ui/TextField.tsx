@@ -1,10 +1,18 @@
-import { useState } from 'react';
+import { createContext, use, useRef, useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { fonts } from '../../constants/fonts';
 import { layout } from '../../constants/layout';
 import { colors, radii, spacing } from '../../constants/theme';
 import { AppText, MAX_FONT_SCALE } from './AppText';
+import { FocusedFieldContext } from './FormScrollView';
 import { Icon, type IconName } from './Icon';
+import { LiveRegion } from './LiveRegion';
+
+const LINE_HEIGHT = 22;
+const MAX_ADDED_LINE_COUNT = 3;
+
+/** The height that a multiline field must not exceed, so that its caret stays above the keyboard. */
+export const MaxFieldHeightContext = createContext(Infinity);
 
 /** For text in which letter case and spelling carry meaning. */
 export const VERBATIM_INPUT_PROPS = {
@@ -19,12 +27,41 @@ interface TextFieldProps extends TextInputProps {
   readonly icon?: IconName;
   readonly suffix?: string;
   readonly error?: string | null;
+  /** How many lines a multiline field shows when it is empty. */
+  readonly minLineCount?: number;
+  readonly ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, icon, suffix, error, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  icon,
+  suffix,
+  error,
+  minLineCount = 3,
+  ...props
+}: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const frameRef = useRef<View>(null);
+  const setFocusedField = use(FocusedFieldContext);
+  const maxFieldHeight = use(MaxFieldHeightContext);
+
+  const measureLines = (lineCount: number) =>
+    Math.min(lineCount * LINE_HEIGHT + 2 * spacing.medium, maxFieldHeight);
+  const multilineStyle = props.multiline && [
+    styles.multiline,
+    {
+      minHeight: measureLines(minLineCount),
+      maxHeight: measureLines(minLineCount + MAX_ADDED_LINE_COUNT),
+    },
+  ];
+
+  function updateFocus(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    setFocusedField(hasFocus ? frameRef.current : null);
+  }
+
   return (
-    <View style={layout.stack}>
+    <View ref={frameRef} style={layout.stack}>
       <View
         style={[
           layout.row,
@@ -39,21 +76,24 @@ export function TextField({ label, icon, suffix, error, ...props }: TextFieldPro
           placeholderTextColor={colors.quietText}
           selectionColor={colors.accent}
           keyboardAppearance="dark"
+          disableFullscreenUI
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...props}
           // An input method can exceed maxLength while it composes text.
           onChangeText={(text) => props.onChangeText?.(text.slice(0, props.maxLength))}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          style={[styles.input, props.multiline && styles.multiline]}
+          onFocus={() => updateFocus(true)}
+          onBlur={() => updateFocus(false)}
+          style={[styles.input, multilineStyle]}
         />
         {suffix !== undefined && <AppText variant="caption">{suffix}</AppText>}
       </View>
-      {Boolean(error) && (
-        <AppText role="alert" variant="detail" color={colors.failText}>
-          {error}
-        </AppText>
-      )}
+      {error ? (
+        <LiveRegion isAlert message={error}>
+          <AppText variant="detail" color={colors.failText}>
+            {error}
+          </AppText>
+        </LiveRegion>
+      ) : null}
     </View>
   );
 }
@@ -79,8 +119,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: {
-    minHeight: 96,
-    maxHeight: 160,
     paddingVertical: spacing.medium,
     textAlignVertical: 'top',
   },

@@ -1,16 +1,13 @@
 import {
   Pressable,
+  StyleSheet,
   type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { SPRING } from '../../constants/theme';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useTapShield } from '../../contexts/TapShieldContext';
-
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const PRESSED_SCALE = 0.95;
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   readonly style?: StyleProp<ViewStyle>;
@@ -18,11 +15,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   readonly isRepeatable?: boolean;
 }
 
-/** The base of every control: a button that shrinks while pressed. */
+/**
+ * The base of every control: a button that shrinks while pressed, or dims under reduced motion.
+ * The style is not animated, because an animated value for each control slows every screen's mount.
+ */
 export function Touchable({ style, isRepeatable, onPress, ...props }: TouchableProps) {
   const shield = useTapShield();
-  const scale = useSharedValue(1);
-  const pressStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const pressedStyle = useReducedMotion() ? styles.dimmed : styles.shrunk;
 
   function handlePress(event: GestureResponderEvent): void {
     if (shield.coversLatestTouch()) return;
@@ -31,13 +30,19 @@ export function Touchable({ style, isRepeatable, onPress, ...props }: TouchableP
   }
 
   return (
-    <AnimatedPressable
+    <Pressable
       role="button"
+      // Android's click would sound over a key's note and over playback.
+      android_disableSound
       {...props}
       onPress={handlePress}
-      onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING))}
-      onPressOut={() => scale.set(withSpring(1, SPRING))}
-      style={[props.disabled && { opacity: 0.4 }, style, pressStyle]}
+      style={({ pressed }) => [props.disabled && styles.disabled, style, pressed && pressedStyle]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  disabled: { opacity: 0.4 },
+  dimmed: { opacity: 0.7 },
+  shrunk: { transform: [{ scale: 0.95 }] },
+});

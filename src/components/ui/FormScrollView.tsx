@@ -1,0 +1,37 @@
+import { createContext, useCallback, useRef, type RefObject } from 'react';
+import { ScrollView, type LayoutChangeEvent, type ScrollViewProps, type View } from 'react-native';
+import { spacing } from '../../constants/theme';
+
+/** A TextField reports its frame when it gains focus, and null when it loses it. */
+export const FocusedFieldContext = createContext<(field: View | null) => void>(() => {});
+
+/** A ScrollView that keeps its focused TextField in view when the keyboard reduces its height. */
+export function FormScrollView({ children, ...props }: Omit<ScrollViewProps, 'onLayout'>) {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const focusedField = useRef<View | null>(null);
+  const setFocusedField = useCallback((field: View | null) => {
+    focusedField.current = field;
+  }, []);
+
+  function revealFocusedField({ nativeEvent }: LayoutChangeEvent): void {
+    if (!contentRef.current) return;
+    focusedField.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const bottomAlignedOffset = top + height + spacing.small - nativeEvent.layout.height;
+      const y = Math.max(0, Math.min(top, bottomAlignedOffset));
+      scrollRef.current?.scrollTo({ y, animated: false });
+    });
+  }
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      ref={scrollRef}
+      innerViewRef={contentRef as RefObject<View>}
+      onLayout={revealFocusedField}
+    >
+      <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+    </ScrollView>
+  );
+}
