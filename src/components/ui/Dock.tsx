@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../constants/layout';
@@ -14,11 +14,13 @@ interface DockProps {
   readonly children: ReactNode;
   /** Fixed below the scrolling content. */
   readonly footer?: ReactNode;
+  /** For the keypad. If it overflows, its last rows, the keys, are the ones kept in view. */
   readonly collapse?: { readonly label: string; readonly onPress: () => void };
 }
 
 /** A non-modal panel below the grid. It scrolls when the window is too short for it. */
 export function Dock({ children, footer, collapse }: DockProps) {
+  const scrollRef = useRef<ScrollView>(null);
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const isShort = useIsShort();
@@ -38,6 +40,8 @@ export function Dock({ children, footer, collapse }: DockProps) {
         </Touchable>
       )}
       <ScrollView
+        ref={scrollRef}
+        onLayout={collapse && (() => scrollRef.current?.scrollToEnd({ animated: false }))}
         alwaysBounceVertical={false}
         style={layout.fitContent}
         contentContainerStyle={[layout.column, styles.content]}

@@ -1,12 +1,16 @@
-import { createContext, useCallback, useRef, type RefObject } from 'react';
-import { ScrollView, type LayoutChangeEvent, type ScrollViewProps, type View } from 'react-native';
+import { createContext, useCallback, useRef } from 'react';
+import { ScrollView, View, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
 import { spacing } from '../../constants/theme';
 
 /** A TextField reports its frame when it gains focus, and null when it loses it. */
 export const FocusedFieldContext = createContext<(field: View | null) => void>(() => {});
 
 /** A ScrollView that keeps its focused TextField in view when the keyboard reduces its height. */
-export function FormScrollView({ children, ...props }: Omit<ScrollViewProps, 'onLayout'>) {
+export function FormScrollView({
+  children,
+  contentContainerStyle,
+  ...props
+}: Omit<ScrollViewProps, 'onLayout'>) {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const focusedField = useRef<View | null>(null);
@@ -28,10 +32,11 @@ export function FormScrollView({ children, ...props }: Omit<ScrollViewProps, 'on
       keyboardShouldPersistTaps="handled"
       {...props}
       ref={scrollRef}
-      innerViewRef={contentRef as RefObject<View>}
       onLayout={revealFocusedField}
     >
-      <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+      <View ref={contentRef} collapsable={false} style={contentContainerStyle}>
+        <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+      </View>
     </ScrollView>
   );
 }

@@ -12,6 +12,8 @@ import { OverlayTitle } from './OverlayTitle';
 import { MaxFieldHeightContext } from './TextField';
 
 const TOP_MARGIN = 24;
+// Not 0, because BottomSheet ignores a position of 0 after its container resizes.
+const MIN_TOP_MARGIN = 2;
 // Below this, as in landscape with the keyboard up, a fixed title and footer leave no room for a field.
 const MIN_FRAMED_HEIGHT = 270;
 const TITLE_AND_FOOTER_HEIGHT = 132;
@@ -58,8 +60,8 @@ export function Sheet({
   const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height);
   const availableHeight = containerHeight - insets.top;
   const isFramed = availableHeight >= MIN_FRAMED_HEIGHT;
-  const maxHeight = availableHeight - GRABBER_HEIGHT - (isFramed ? TOP_MARGIN : 0);
-  const maxFieldHeight = maxHeight - spacing.small - (isFramed ? TITLE_AND_FOOTER_HEIGHT : 0);
+  const maxHeight = availableHeight - GRABBER_HEIGHT - (isFramed ? TOP_MARGIN : MIN_TOP_MARGIN);
+  const maxFieldHeight = maxHeight - spacing.card - (isFramed ? TITLE_AND_FOOTER_HEIGHT : 0);
 
   return (
     <View

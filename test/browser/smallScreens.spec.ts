@@ -1,0 +1,60 @@
+import type { AppDriver } from '../support/appDriver';
+import { expect, test } from '../support/browserTest';
+import { GAT_ENDING } from '../support/pieces';
+
+const SMALL_PHONE = { width: 320, height: 568 };
+const LANDSCAPE = { width: 844, height: 390 };
+const LANDSCAPE_ABOVE_KEYBOARD = { width: 844, height: 150 };
+const WHOLE = { ratio: 0.99 };
+
+async function openOnSmallPhone(app: AppDriver) {
+  await app.page.setViewportSize(SMALL_PHONE);
+  const session = await app.page.context().newCDPSession(app.page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+  await app.openComposition(GAT_ENDING);
+}
+
+test('a small phone with a notch shows every key and a full row of notation', async ({ app }) => {
+  await openOnSmallPhone(app);
+  await app.getCell(1).click();
+  for (const testId of ['key-S', 'key-rest', 'cell-0-1']) {
+    await expect(app.getById(testId)).toBeInViewport(WHOLE);
+  }
+});
+
+test('a small phone does not truncate the header', async ({ app }) => {
+  await openOnSmallPhone(app);
+  const overflows = await app
+    .getButton(/Edit details/)
+    .getByText(/\w/)
+    .evaluateAll((lines) => lines.map((line) => line.scrollHeight > line.clientHeight + 2));
+  expect(overflows).toEqual([false, false]);
+});
+
+test("in landscape, a sheet's focused field stays above the keyboard", async ({ app, page }) => {
+  await page.setViewportSize(LANDSCAPE);
+  await app.openComposition(GAT_ENDING);
+  await app.tapButton(/Edit details/);
+  const lastField = page.getByRole('dialog').getByRole('textbox').last();
+  await lastField.click();
+  await page.setViewportSize(LANDSCAPE_ABOVE_KEYBOARD);
+  await expect(app.getButton('Close')).toBeHidden();
+  await expect(lastField).toBeInViewport(WHOLE);
+  await expect(lastField).toBeFocused();
+});
+
+test('a save failure stays above a sheet', async ({ app, page }) => {
+  await app.createComposition();
+  await expect(app.getById('grid')).toBeVisible();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Storage is full', 'QuotaExceededError');
+    };
+  });
+  await app.pressKeys('S');
+  await app.tapButton('Save');
+  await app.tapButton(/Edit details/);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('Couldn’t save');
+  await app.getButton('Retry').click({ trial: true });
+});
