@@ -1,13 +1,13 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
-import { isToday } from 'date-fns/isToday';
-import { isYesterday } from 'date-fns/isYesterday';
+import { isSameYear } from 'date-fns/isSameYear';
 
-/** "Today", "Yesterday", "3 Jan" or "28 Dec 2025". */
-export function formatDay(isoDate: string): string {
-  if (isToday(isoDate)) return 'Today';
-  if (isYesterday(isoDate)) return 'Yesterday';
-  return format(isoDate, isThisYear(isoDate) ? 'd MMM' : 'd MMM yyyy');
+/** "Today", "Yesterday", "3 Jan" or "28 Dec 2025". `today` is any epoch time in the current day. */
+export function formatDay(isoDate: string, today = Date.now()): string {
+  const dayCount = differenceInCalendarDays(today, isoDate);
+  if (dayCount === 0) return 'Today';
+  if (dayCount === 1) return 'Yesterday';
+  return format(isoDate, isSameYear(isoDate, today) ? 'd MMM' : 'd MMM yyyy');
 }
 
 /** formatElapsed(102) is "1:42". */

@@ -1,15 +1,35 @@
+import { readFile } from 'node:fs/promises';
+import { writeCompositionFile } from '../../src/services/storage/compositionFile';
 import { buildStorageRows } from '../support/appDriver';
 import { GAT_ENDING, LATE_TIHAI, PALTA, SURMALIKA } from '../support/pieces';
 import { expect, test } from '../support/browserTest';
 
 const ROWS = buildStorageRows([GAT_ENDING, SURMALIKA, PALTA, LATE_TIHAI]);
+const DAMAGED_TEXT = '{"version":2,"title":"Evening class","sec';
 
-test('items show their raag, taal, verdict and last edit', async ({ app }) => {
+async function readDownload(page, startDownload: () => Promise<void>): Promise<string> {
+  const [download] = await Promise.all([page.waitForEvent('download'), startDownload()]);
+  return readFile(await download.path(), 'utf8');
+}
+
+/** Returns a function that makes writes succeed again. */
+async function failWrites(page) {
+  const originalSetItem = await page.evaluateHandle(() => Storage.prototype.setItem);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Storage is full');
+    };
+  });
+  return () =>
+    page.evaluate((setItem) => void (Storage.prototype.setItem = setItem), originalSetItem);
+}
+
+test('items show their raag, taal, opening notes, verdict and last edit', async ({ app }) => {
   await app.launch(ROWS);
   await expect(app.getById('library-item')).toHaveText([
-    /Tihai · Bhimpalasi · Teentaal.*Lands on samToday/,
+    /Tihai · Bhimpalasi · TeentaalnSgmPn.*Lands on samToday/,
     /In raagYesterday/,
-    /Palta/,
+    /Palta · Bilawal · DadraSRG/,
     /1 matra late/,
   ]);
 });
@@ -34,10 +54,57 @@ test('a swipe offers Duplicate', async ({ app }) => {
   await expect(app.getText('Gat ending copy')).toBeVisible();
 });
 
-test('a damaged record is reported and the rest are listed', async ({ app }) => {
-  await app.launch({ ...ROWS, 'comp:damaged': '{"tit' });
-  await expect(app.getText('1 damaged composition')).toBeVisible();
+test('a duplicate made far down the list is brought into view', async ({ app, page }) => {
+  await app.launch(buildStorageRows([...Array(8).fill(GAT_ENDING), PALTA]));
+  await app.getById('library-item').first().hover();
+  await page.mouse.wheel(0, 2000);
+  await app.tapButton('Options for Morning riyaz');
+  await app.tapButton('Duplicate');
+  await expect(app.getText('Morning riyaz copy')).toBeInViewport();
+});
+
+test('an import that the search would hide is brought into view', async ({ app }) => {
+  await app.launch(buildStorageRows([PALTA]));
+  await app.getTextbox('Search').fill('riyaz');
+  await app.importFile(writeCompositionFile(GAT_ENDING));
+  await expect(app.getText('Gat ending')).toBeInViewport();
+});
+
+test('an import that cannot be stored is not announced as added', async ({ app, page }) => {
+  await app.launch();
+  await failWrites(page);
+  await app.importFile(writeCompositionFile(GAT_ENDING));
+  await expect(app.getText('nothing was added')).toBeVisible();
+  await expect(app.getText('Added to your library')).toHaveCount(0);
+});
+
+test('"Today" becomes "Yesterday" while the list stays open', async ({ app, page }) => {
+  await page.clock.install();
+  await app.launch(buildStorageRows([GAT_ENDING]));
+  await expect(app.getById('library-item')).toContainText('Today');
+  await page.clock.fastForward('24:00:00');
+  await expect(app.getById('library-item')).toContainText('Yesterday');
+});
+
+test('a damaged record is named, shared as it is and deleted', async ({ app, page }) => {
+  await app.launch({ ...ROWS, 'comp:damaged': DAMAGED_TEXT });
+  await app.tapButton('Review');
+  expect(await readDownload(page, () => app.tapButton('Share Evening class'))).toBe(DAMAGED_TEXT);
+  await app.tapButton('Delete Evening class');
+  await app.tapButton('Delete');
+  await expect(app.getText('damaged composition')).toHaveCount(0);
   await expect(app.getById('library-item')).toHaveCount(4);
+});
+
+test('a backup restores the library on an empty device', async ({ app, page }) => {
+  await app.launch(ROWS);
+  const backupText = await readDownload(page, () => app.tapIds('settings-open', 'backup'));
+  await expect(app.getText('Last backup: Today')).toBeVisible();
+  await page.evaluate(() => localStorage.clear());
+  await page.reload();
+  await app.importFile(backupText);
+  await expect(app.getText('Added 4 compositions.')).toBeVisible();
+  await expect(app.getById('library-item')).toHaveText([/Gat/, /Sargam/, /riyaz/, /Late/]);
 });
 
 test('a new title is listed on going back', async ({ app }) => {
@@ -51,16 +118,11 @@ test('a new title is listed on going back', async ({ app }) => {
 
 test('a failed save is shown until a retry stores the edit', async ({ app, page }) => {
   await app.createComposition();
-  const originalSetItem = await page.evaluateHandle(() => Storage.prototype.setItem);
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new Error('Storage is full');
-    };
-  });
+  const restoreWrites = await failWrites(page);
   await app.pressKeys('P');
   await app.tapButton('Save');
   await expect(app.getText('Couldn’t save')).toBeVisible();
-  await page.evaluate((setItem) => void (Storage.prototype.setItem = setItem), originalSetItem);
+  await restoreWrites();
   await expect(app.getText('Couldn’t save')).toBeHidden();
   expect((await app.readStoredRows('comp:'))[0].sections[0].layers[0][0]).toBe('P');
 });

@@ -2,27 +2,33 @@ import { randomUUID } from 'node:crypto';
 import { parseSwaraCells } from '../../src/music/units';
 import type { AppServices } from '../../src/services/appServices';
 
-/** In-memory storage. Once `remainingWriteCount` reaches 0, every write fails. */
+/** In-memory storage. A call rejects when `shouldFail` returns true for its access and key. */
 export function createMemoryStorage(initialRows: Record<string, string> = {}) {
   const rows = new Map(Object.entries(initialRows));
   const storage = {
     rows,
-    remainingWriteCount: Infinity,
-    getAllKeys: async () => [...rows.keys()],
-    getItem: async (key: string) => rows.get(key) ?? null,
+    shouldFail: (access: 'read' | 'write', key: string) => false,
+    async getAllKeys() {
+      checkAccess('read', '*');
+      return [...rows.keys()];
+    },
+    async getItem(key: string) {
+      checkAccess('read', key);
+      return rows.get(key) ?? null;
+    },
     async setItem(key: string, value: string) {
-      consumeWrite();
+      checkAccess('write', key);
       rows.set(key, value);
     },
     async multiRemove(keys: readonly string[]) {
       for (const key of keys) {
-        consumeWrite();
+        checkAccess('write', key);
         rows.delete(key);
       }
     },
   };
-  function consumeWrite() {
-    if (storage.remainingWriteCount-- <= 0) throw new Error('Storage is full');
+  function checkAccess(access, key) {
+    if (storage.shouldFail(access, key)) throw new Error(`Failed to ${access} "${key}"`);
   }
   return storage;
 }

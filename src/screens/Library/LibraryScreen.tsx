@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/ui/AppText';
@@ -12,25 +13,40 @@ import type { Mode } from '../../music/model';
 import type { ScreenProps } from '../../navigation/routes';
 import type { CompositionSummary } from '../../services/library/summary';
 import { CompositionList } from './components/CompositionList';
-import { DamagedNotice } from './components/DamagedNotice';
+import { DamagedSheet } from './components/DamagedSheet';
 import { ItemMenuSheet } from './components/ItemMenuSheet';
+import { RestoreProgress } from './components/RestoreProgress';
+import { StorageNotices } from './components/StorageNotices';
 import { Welcome } from './components/Welcome';
 import { styles } from './styles/LibraryScreen.styles';
 import { useImport } from './useImport';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const { library } = useRuntime();
-  const { status, summaries, damagedIds } = useStore(library.store);
-  const pickAndImport = useImport();
+  const { status, summaries, damagedRecords, unreadableCount, hasUnverifiedRecords, addedId } =
+    useStore(library.store);
+  const { pickAndImport, restoreProgress } = useImport();
   const [menuSummary, setMenuSummary] = useState<CompositionSummary | null>(null);
+  const [isReviewingDamaged, setIsReviewingDamaged] = useState(false);
   const startComposition = (mode: Mode) => navigation.navigate('NewComposition', { mode });
 
+  // Only while this screen is shown, so that it never competes with the editor.
+  useFocusEffect(
+    useCallback(
+      () => (hasUnverifiedRecords ? library.startVerification() : undefined),
+      [hasUnverifiedRecords, library],
+    ),
+  );
+
+  const menuSheet = menuSummary && (
+    <ItemMenuSheet summary={menuSummary} onClose={() => setMenuSummary(null)} />
+  );
+  const damagedSheet = isReviewingDamaged && (
+    <DamagedSheet records={damagedRecords} onClose={() => setIsReviewingDamaged(false)} />
+  );
+
   return (
-    <Screen
-      overlay={
-        menuSummary && <ItemMenuSheet summary={menuSummary} onClose={() => setMenuSummary(null)} />
-      }
-    >
+    <Screen overlay={menuSheet ?? damagedSheet}>
       <View style={[layout.fill, layout.column]}>
         <View style={[layout.row, styles.header]}>
           <View style={layout.fill}>
@@ -48,10 +64,16 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
           <IconButton
             icon="settings-outline"
             label="Settings"
+            testID="settings-open"
             onPress={() => navigation.navigate('Settings')}
           />
         </View>
-        {damagedIds.length > 0 && <DamagedNotice damagedIds={damagedIds} />}
+        <RestoreProgress store={restoreProgress} />
+        <StorageNotices
+          damagedCount={damagedRecords.length}
+          unreadableCount={unreadableCount}
+          onReviewDamaged={() => setIsReviewingDamaged(true)}
+        />
         {status === 'loading' && <LoadingState />}
         {status === 'error' && (
           <EmptyState
@@ -67,7 +89,13 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
         )}
         {status === 'ready' && summaries.length > 0 && (
           <>
-            <CompositionList summaries={summaries} onOpenMenu={setMenuSummary} />
+            {/* A new key clears the search and scrolls to the top, where an added piece is. */}
+            <CompositionList
+              key={addedId}
+              addedId={addedId}
+              summaries={summaries}
+              onOpenMenu={setMenuSummary}
+            />
             <Button
               label="New"
               icon="add"

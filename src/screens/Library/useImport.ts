@@ -1,30 +1,65 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { createStore } from 'zustand/vanilla';
 import { useOverlays } from '../../contexts/OverlayContext';
 import { useRuntime } from '../../contexts/RuntimeContext';
+import type { Composition } from '../../music/model';
+import type { ScreenProps } from '../../navigation/routes';
 import type { IncomingFile } from '../../services/appServices';
-import { readCompositionFile } from '../../services/storage/compositionFile';
+import type { Backup } from '../../services/storage/backupFile';
+import { readImportFile } from '../../services/storage/importFile';
 import { createFailure } from '../../utils/result';
+import { describeRestore } from './describeRestore';
 
 type FileSource = () => IncomingFile | Promise<IncomingFile | null>;
 
-/** Imports files opened with the app, and returns a function that imports from the picker. */
-export function useImport(): () => Promise<void> {
-  const { services, library } = useRuntime();
-  const { showDialog, showToast } = useOverlays();
+const ADDED_MESSAGE = 'Added to your library';
 
-  async function readFile(openFile: FileSource) {
-    const file = await openFile();
-    return file && readCompositionFile(file);
+async function readFile(openFile: FileSource) {
+  const file = await openFile();
+  return file && readImportFile(file);
+}
+
+/** Imports the compositions and backups that are opened with the app or picked by `pickAndImport`. */
+export function useImport() {
+  const { services, library, restoreBackup } = useRuntime();
+  const { showDialog, showToast } = useOverlays();
+  const navigation = useNavigation<ScreenProps<'Library'>['navigation']>();
+  // A store, so that progress renders the bar and not the list. `percent` is null when idle.
+  const [restoreProgress] = useState(() => createStore(() => ({ percent: null as number | null })));
+
+  const showFailure = (message: string) => showDialog({ title: 'Couldn’t import', message });
+
+  async function addComposition(composition: Composition): Promise<void> {
+    await library.importComposition(composition);
+    if (navigation.isFocused()) return showToast(ADDED_MESSAGE);
+    // Leaving the open screen unasked could discard a draft.
+    showDialog({
+      title: ADDED_MESSAGE,
+      message: `“${composition.title}” is saved. Go to the library now?`,
+      actions: [{ label: 'Show it', onPress: () => navigation.popTo('Library') }],
+    });
+  }
+
+  async function restoreLibrary(backup: Backup): Promise<void> {
+    const setPercent = (percent: number | null) => restoreProgress.setState({ percent });
+    setPercent(0);
+    const report = await restoreBackup(backup, setPercent).finally(() => setPercent(null));
+    showDialog(describeRestore(report));
   }
 
   async function importFile(openFile: FileSource): Promise<void> {
     const result = await readFile(openFile).catch(() =>
-      createFailure('The file could not be read as text. Choose a .json composition file.'),
+      createFailure('The file could not be read. Choose a composition or a backup (.json).'),
     );
     if (!result) return;
-    if (!result.ok) return showDialog({ title: 'Couldn’t import', message: result.reason });
-    library.addComposition(result.value);
-    showToast('Added to your library');
+    if (!result.ok) return showFailure(result.reason);
+    try {
+      if (result.value.kind === 'backup') await restoreLibrary(result.value.backup);
+      else await addComposition(result.value.composition);
+    } catch {
+      showFailure('It couldn’t be saved, so nothing was added. Free some space and try again.');
+    }
   }
 
   const importOpenedFile = useEffectEvent(importFile);
@@ -33,5 +68,7 @@ export function useImport(): () => Promise<void> {
     [services],
   );
 
-  return () => importFile(services.files.pickFile);
+  return { pickAndImport: () => importFile(services.files.pickFile), restoreProgress };
 }
+
+export type RestoreProgressStore = ReturnType<typeof useImport>['restoreProgress'];

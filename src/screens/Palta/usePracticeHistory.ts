@@ -9,16 +9,13 @@ export function usePracticeHistory(compositionId: string): readonly PracticeSess
   const { library } = useRuntime();
   const { showToast } = useOverlays();
   const [sessions, setSessions] = useState<readonly PracticeSession[]>([]);
-  // Saving a session replaces the summary, which triggers a reload.
-  const summary = useStore(library.store, (state) =>
-    state.summaries.find(({ id }) => id === compositionId),
-  );
+  const sessionRevision = useStore(library.store, (state) => state.sessionRevision);
 
   useEffect(() => {
     library
       .listSessions(compositionId)
       .then(setSessions, () => showToast('Couldn’t read the practice history'));
-  }, [compositionId, library, showToast, summary]);
+  }, [compositionId, library, showToast, sessionRevision]);
 
   return sessions;
 }

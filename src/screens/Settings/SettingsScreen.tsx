@@ -16,7 +16,9 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { Toggle } from '../../components/ui/Toggle';
 import { layout } from '../../constants/layout';
+import { PRIVACY_PARAGRAPHS } from '../../constants/privacy';
 import { useRuntime } from '../../contexts/RuntimeContext';
+import { BackupControls } from './components/BackupControls';
 import { ScriptSample } from './components/ScriptSample';
 import { SettingsGroup } from './components/SettingsGroup';
 
@@ -60,6 +62,9 @@ export function SettingsScreen() {
           <ScriptControl />
           <ScriptSample />
         </SettingsGroup>
+        <SettingsGroup icon="archive-outline" title="Backup">
+          <BackupControls />
+        </SettingsGroup>
         <SettingsGroup icon="add-circle-outline" title="New compositions">
           <TaalField taalId={values.defaultTaalId} onPress={() => setIsPickingTaal(true)} />
           <LayaTempoFields
@@ -78,10 +83,6 @@ export function SettingsScreen() {
           <CustomBolsField />
         </SettingsGroup>
         <SettingsGroup icon="lock-closed-outline" title="Privacy">
-          <AppText>
-            Your library stays on this device. There are no accounts and no analytics, so export
-            what you want to keep elsewhere.
-          </AppText>
           {renderSwitchRow(
             'aiEnabled',
             'AI Mode',
@@ -93,6 +94,11 @@ export function SettingsScreen() {
               'Crash reports',
               'Sends where the app failed, never your music.',
             )}
+          {PRIVACY_PARAGRAPHS.map((paragraph) => (
+            <AppText key={paragraph} variant="detail">
+              {paragraph}
+            </AppText>
+          ))}
         </SettingsGroup>
         <AppText variant="caption" isCentered>
           Aamad {services.appVersion}

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import type { Composition } from '../../music/model';
 import type { KeyValueStore } from '../appServices';
-import { encodeComposition } from '../storage/compositionFormat';
-import { decodeVersionedComposition } from '../storage/migrations';
-import { readRow, writeRow } from '../storage/storageRows';
+import { encodeComposition, FORMAT_VERSION } from '../storage/compositionFormat';
+import { parseJson } from '../storage/json';
+import { decodeVersionedComposition, versionSchema } from '../storage/migrations';
+import { findStorageViolation } from '../storage/storageLimits';
+import { decodeRow, writeRow, type RowResult } from '../storage/storageRows';
 
 const RECORD_KEY_PREFIX = 'comp:';
 
@@ -14,8 +16,11 @@ export interface LibraryRecord {
   readonly composition: Composition;
 }
 
+/** Ids become parts of storage keys, which ":" separates. */
+export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
+
 const envelopeSchema = z.object({
-  version: z.int().min(1),
+  version: versionSchema,
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
 });
@@ -30,26 +35,32 @@ export function listRecordIds(keys: readonly string[]): string[] {
     .map((key) => key.slice(RECORD_KEY_PREFIX.length));
 }
 
-/** Returns null when the record is missing, unreadable or invalid. */
-export async function readRecord(
-  storage: KeyValueStore,
-  id: string,
-): Promise<LibraryRecord | null> {
-  const json = await readRow(storage, getRecordKey(id));
-  const envelope = envelopeSchema.safeParse(json);
-  if (!envelope.success) return null;
-  const composition = decodeVersionedComposition(json, envelope.data.version);
-  if (!composition.ok) return null;
-  const { createdAt, updatedAt } = envelope.data;
-  return { id, createdAt, updatedAt, composition: composition.value };
+export function encodeRecord({ composition, ...metadata }: LibraryRecord): object {
+  return { version: FORMAT_VERSION, ...metadata, ...encodeComposition(composition) };
 }
 
-export function writeRecord(
-  storage: KeyValueStore,
-  { composition, ...metadata }: LibraryRecord,
-): Promise<void> {
-  return writeRow(storage, getRecordKey(metadata.id), {
-    ...metadata,
-    ...encodeComposition(composition),
-  });
+/** Migrates an older version in memory. Returns undefined if `json` is invalid. */
+export function decodeRecord(json: unknown, id: string): LibraryRecord | undefined {
+  const envelope = envelopeSchema.safeParse(json).data;
+  if (!envelope) return undefined;
+  const { version, createdAt, updatedAt } = envelope;
+  const composition = decodeVersionedComposition(json, version);
+  return composition.ok ? { id, createdAt, updatedAt, composition: composition.value } : undefined;
+}
+
+/** Finds the title in a record's text, which need not be valid JSON. */
+export function findRecordTitle(text: string): string | undefined {
+  const title = parseJson(/"title":\s*("(?:[^"\\]|\\.){1,200}")/.exec(text)?.[1] ?? null);
+  return typeof title === 'string' ? title : undefined;
+}
+
+export function readRecord(storage: KeyValueStore, id: string): Promise<RowResult<LibraryRecord>> {
+  return decodeRow(storage, getRecordKey(id), (json) => decodeRecord(json, id));
+}
+
+/** Rejects without writing if the record could not be read back. */
+export async function writeRecord(storage: KeyValueStore, record: LibraryRecord): Promise<void> {
+  const violation = findStorageViolation(record.composition);
+  if (violation) throw new Error(`Record ${record.id} is invalid: ${violation.reason}`);
+  await writeRow(storage, getRecordKey(record.id), encodeRecord(record));
 }

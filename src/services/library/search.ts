@@ -2,27 +2,21 @@ import {
   buildSearchKey,
   buildTextSearchKey,
   createSearchMatcher,
-  RAAGS,
-  TAALS,
+  getRaag,
+  getTaal,
 } from '../../music/catalog';
 import type { CompositionType } from '../../music/model';
+import { memoizeByIdentity } from '../../utils/memoize';
 import type { CompositionSummary } from './summary';
 
 export type TypeFilter = CompositionType | 'all';
 
-const CATALOG_KEYS = new Map([...RAAGS, ...TAALS].map((item) => [item.id, buildSearchKey(item)]));
-const searchKeyCache = new WeakMap<CompositionSummary, string>();
+const getSearchKey = memoizeByIdentity(({ title, raagId, taalIds }: CompositionSummary) => {
+  const catalogItems = [getRaag(raagId), ...taalIds.map(getTaal)];
+  return buildTextSearchKey(title) + catalogItems.map(buildSearchKey).join('');
+});
 
-function getSearchKey(summary: CompositionSummary): string {
-  const { title, raagId, taalId } = summary;
-  const key =
-    searchKeyCache.get(summary) ??
-    [buildTextSearchKey(title), CATALOG_KEYS.get(raagId), CATALOG_KEYS.get(taalId)].join('|');
-  searchKeyCache.set(summary, key);
-  return key;
-}
-
-/** Matches each word of `query` against the title, the raag and the taal, in any usual spelling. */
+/** Matches each word of `query` against the title, the raag and every taal, in any usual spelling. */
 export function filterSummaries(
   summaries: readonly CompositionSummary[],
   query: string,

@@ -6,3 +6,7 @@ export function parseJson(text: string | null): unknown {
     return undefined;
   }
 }
+
+export function measureUtf8Bytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}

@@ -1,43 +1,71 @@
-import {
-  countLayers,
-  MAX_LAYER_COUNT,
-  MAX_NOTES_LENGTH,
-  MAX_SECTION_NAME_LENGTH,
-  MAX_TITLE_LENGTH,
-  type Composition,
-  type Section,
-} from '../../music/model';
+// These checks run on every key or save, so they are memoised on the objects that edits share.
+import { findBolViolation } from '../../music/edits';
+import type { Composition, Section } from '../../music/model';
+import { formatToken, type Unit } from '../../music/units';
 import { memoizeByIdentity } from '../../utils/memoize';
 import { sumNumbers } from '../../utils/numbers';
-import { createFailure, type Failure } from '../../utils/result';
-import { encodeSection } from './compositionFormat';
+import { createFailure, mapResult, type Failure } from '../../utils/result';
+import {
+  compositionFieldsSchema,
+  encodeComposition,
+  findStructureViolation,
+} from './compositionFormat';
+import { measureUtf8Bytes } from './json';
+import { decodeSection, encodeSection, sectionFieldsSchema } from './sectionFormat';
+import { mapUntilFailure, parseWithSchema } from './validation';
 
 // Android can write a row over 900 KB but may fail to read it back. The rest is for other fields.
 const MAX_SECTIONS_BYTE_LENGTH = 880_000;
 
-const measureSectionBytes = memoizeByIdentity(
-  (section: Section) => new TextEncoder().encode(JSON.stringify(encodeSection(section))).length,
+const BLANK_CELL_BYTE_LENGTH = '"",'.length;
+
+const measureTokenBytes = memoizeByIdentity((unit: Unit) => measureUtf8Bytes(formatToken(unit)));
+
+const measureCellBytes = memoizeByIdentity((units: readonly Unit[]) => {
+  const spaceCount = units.length - 1;
+  return BLANK_CELL_BYTE_LENGTH + spaceCount + sumNumbers(units.map(measureTokenBytes));
+});
+
+const measureLayerBytes = memoizeByIdentity((layer: Section['layers'][number]) =>
+  sumNumbers(layer.map((cell) => (cell ? measureCellBytes(cell) : BLANK_CELL_BYTE_LENGTH))),
 );
 
-function isTooLarge(sections: readonly Section[]): boolean {
-  return sumNumbers(sections.map(measureSectionBytes)) > MAX_SECTIONS_BYTE_LENGTH;
+/** Fails if a field other than the cells is invalid. */
+const measureSectionBytes = memoizeByIdentity((section: Section) => {
+  const fields = encodeSection({ ...section, layers: section.layers.map(() => []) });
+  return mapResult(
+    parseWithSchema(sectionFieldsSchema, fields),
+    () =>
+      measureUtf8Bytes(JSON.stringify(fields)) + sumNumbers(section.layers.map(measureLayerBytes)),
+  );
+});
+
+/** The limit of the stored format that `composition` exceeds, or null. */
+export function findLimitViolation(composition: Composition): Failure | null {
+  const fields = parseWithSchema(
+    compositionFieldsSchema,
+    encodeComposition({ ...composition, sections: [] }),
+  );
+  if (!fields.ok) return fields;
+  const byteLengths = mapUntilFailure(composition.sections, measureSectionBytes);
+  if (!byteLengths.ok) return byteLengths;
+  return sumNumbers(byteLengths.value) > MAX_SECTIONS_BYTE_LENGTH
+    ? createFailure('This piece would be too large to save. Split it into two compositions.')
+    : findStructureViolation(composition.sections);
 }
 
-/** Why `composition` could not be stored and read back, or null if it can. */
-export function findLimitViolation({ title, notes, sections }: Composition): Failure | null {
-  if (title.trim() === '' || title.length > MAX_TITLE_LENGTH) {
-    return createFailure(`A title has 1 to ${MAX_TITLE_LENGTH} characters.`);
-  }
-  if (notes.length > MAX_NOTES_LENGTH) {
-    return createFailure(`Notes hold up to ${MAX_NOTES_LENGTH} characters.`);
-  }
-  if (sections.some(({ name }) => name.length > MAX_SECTION_NAME_LENGTH)) {
-    return createFailure(`A section’s name holds up to ${MAX_SECTION_NAME_LENGTH} characters.`);
-  }
-  if (countLayers(sections) > MAX_LAYER_COUNT) {
-    return createFailure(`A composition holds up to ${MAX_LAYER_COUNT} layers.`);
-  }
-  return isTooLarge(sections)
-    ? createFailure('This piece would be too large to save. Continue it in a new composition.')
-    : null;
+const findCellViolation = memoizeByIdentity((section: Section) => {
+  const decoded = decodeSection(encodeSection(section), 0);
+  return decoded.ok ? null : decoded;
+});
+
+/** Why `composition` could not be read back, or null. Decodes each section that has changed. */
+export function findStorageViolation(composition: Composition): Failure | null {
+  const { sections } = composition;
+  const cells = sections.flatMap(({ layers }) => layers.flat());
+  return (
+    findLimitViolation(composition) ??
+    sections.map(findCellViolation).find(Boolean) ??
+    findBolViolation(composition, cells)
+  );
 }

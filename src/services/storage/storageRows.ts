@@ -26,17 +26,30 @@ async function retryRead<Value>(read: () => Promise<Value>): Promise<Value> {
   }
 }
 
-/** Reads one JSON row and validates it with `schema`. Never rejects. */
-export async function loadRow<Value>(
+export function listKeys(storage: KeyValueStore): Promise<readonly string[]> {
+  return retryRead(() => storage.getAllKeys());
+}
+
+/** Reads one JSON row. `decode` returns undefined for invalid JSON. Never rejects. */
+export async function decodeRow<Value>(
   storage: KeyValueStore,
   key: string,
-  schema: z.ZodType<Value>,
+  decode: (json: unknown) => Value | undefined,
 ): Promise<RowResult<Value>> {
   const text = await retryRead(() => storage.getItem(key)).catch(() => undefined);
   if (text === undefined) return { status: 'unreadable' };
   if (text === null) return { status: 'missing' };
-  const parsed = schema.safeParse(parseJson(text));
-  return parsed.success ? { status: 'found', value: parsed.data } : { status: 'damaged', text };
+  const value = decode(parseJson(text));
+  return value === undefined ? { status: 'damaged', text } : { status: 'found', value };
+}
+
+/** Reads one JSON row and validates it with `schema`. Never rejects. */
+export function loadRow<Value>(
+  storage: KeyValueStore,
+  key: string,
+  schema: z.ZodType<Value>,
+): Promise<RowResult<Value>> {
+  return decodeRow(storage, key, (json) => schema.safeParse(json).data);
 }
 
 /** Resolves to undefined when the row is missing, unreadable or not JSON. */

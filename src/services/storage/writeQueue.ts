@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
-const AUTOSAVE_DELAY_MS = 2000;
-const RETRY_DELAY_MS = 5000;
+/** Leaves time for the write itself, so that an edit is stored within 2 s. */
+const FLUSH_DELAY_MS = 1800;
 
 type Write = () => Promise<void>;
 
-/** Debounces writes by key, runs them one at a time, and retries those that fail. */
+/** Keeps the latest write for each key, runs them one at a time, and retries those that fail. */
 export function createWriteQueue() {
   const store = createStore(() => ({ hasFailure: false }));
   const pendingWrites = new Map<string, Write>();
@@ -19,14 +19,15 @@ export function createWriteQueue() {
     return result;
   }
 
-  function scheduleFlush(delayMs: number): void {
-    clearTimeout(timer);
-    timer = setTimeout(flush, delayMs);
+  /** A later edit does not postpone the flush, so continuous keying is still saved. */
+  function scheduleFlush(): void {
+    timer ??= setTimeout(flush, FLUSH_DELAY_MS);
   }
 
   /** Resolves to whether every pending write succeeded. */
   function flush(): Promise<boolean> {
     clearTimeout(timer);
+    timer = undefined;
     return runExclusively(async () => {
       let hasFailure = false;
       for (const [key, write] of [...pendingWrites]) {
@@ -38,7 +39,7 @@ export function createWriteQueue() {
           hasFailure = true;
         }
       }
-      if (hasFailure) scheduleFlush(RETRY_DELAY_MS);
+      if (hasFailure) scheduleFlush();
       store.setState({ hasFailure });
       return !hasFailure;
     });
@@ -46,7 +47,7 @@ export function createWriteQueue() {
 
   function enqueue(key: string, write: Write): void {
     pendingWrites.set(key, write);
-    scheduleFlush(AUTOSAVE_DELAY_MS);
+    scheduleFlush();
   }
 
   function writeNow(key: string, write: Write): void {

@@ -5,6 +5,7 @@ import { Chip } from '../../../components/ui/Chip';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ScrollRow } from '../../../components/ui/ScrollRow';
 import { TextField, VERBATIM_INPUT_PROPS } from '../../../components/ui/TextField';
+import { useToday } from '../../../hooks/useToday';
 import { COMPOSITION_TYPES } from '../../../music/model';
 import { filterSummaries, type TypeFilter } from '../../../services/library/search';
 import type { CompositionSummary } from '../../../services/library/summary';
@@ -16,10 +17,12 @@ const TYPE_FILTERS: readonly TypeFilter[] = ['all', ...COMPOSITION_TYPES];
 
 interface CompositionListProps {
   readonly summaries: readonly CompositionSummary[];
+  readonly addedId: string | null;
   readonly onOpenMenu: (summary: CompositionSummary) => void;
 }
 
-export function CompositionList({ summaries, onOpenMenu }: CompositionListProps) {
+export function CompositionList({ summaries, addedId, onOpenMenu }: CompositionListProps) {
+  const today = useToday();
   const [query, setQuery] = useState('');
   const [typeFilter, setTypeFilter] = useState<TypeFilter>('all');
   const deferredQuery = useDeferredValue(query);
@@ -56,7 +59,14 @@ export function CompositionList({ summaries, onOpenMenu }: CompositionListProps)
       <FlashList
         data={matches}
         keyExtractor={(summary) => summary.id}
-        renderItem={({ item }) => <LibraryItem summary={item} onOpenMenu={onOpenMenu} />}
+        renderItem={({ item }) => (
+          <LibraryItem
+            summary={item}
+            today={today}
+            isAdded={item.id === addedId}
+            onOpenMenu={onOpenMenu}
+          />
+        )}
         // Otherwise a new first item would be inserted above the viewport, out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

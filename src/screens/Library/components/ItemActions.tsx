@@ -3,6 +3,7 @@ import { Button } from '../../../components/ui/Button';
 import { useOverlays } from '../../../contexts/OverlayContext';
 import { useRuntime } from '../../../contexts/RuntimeContext';
 import type { CompositionSummary } from '../../../services/library/summary';
+import { useConfirmDelete } from '../useConfirmDelete';
 
 interface ItemActionsProps {
   readonly summary: CompositionSummary;
@@ -17,22 +18,17 @@ export function ItemActions({
   buttonStyle,
 }: ItemActionsProps) {
   const { library } = useRuntime();
-  const { showDialog, showToast } = useOverlays();
+  const { showToast } = useOverlays();
+  const confirmDelete = useConfirmDelete();
 
   function duplicateItem(): void {
     onClose();
-    void library.duplicateComposition(id);
+    library.duplicateComposition(id).catch(() => showToast('Couldn’t duplicate, try again'));
   }
 
-  function confirmDelete(): void {
+  function deleteItem(): void {
     onClose();
-    const deleteItem = () =>
-      library.deleteComposition(id).catch(() => showToast('Couldn’t delete, try again'));
-    showDialog({
-      title: 'Delete this composition?',
-      message: `“${title}”${type === 'palta' ? ' and its practice history' : ''} will be removed. This cannot be undone.`,
-      actions: [{ label: 'Delete', isDestructive: true, onPress: deleteItem }],
-    });
+    confirmDelete(id, `“${title}”${type === 'palta' ? ' and its practice history' : ''}`);
   }
 
   return (
@@ -48,7 +44,7 @@ export function ItemActions({
         label="Delete"
         icon="trash-outline"
         variant="destructive"
-        onPress={confirmDelete}
+        onPress={deleteItem}
         style={buttonStyle}
       />
     </>

@@ -8,20 +8,26 @@ import { colors, spacing } from '../../../constants/theme';
 import { describeSetup } from '../../../music/model';
 import { formatDay } from '../../../services/dates';
 import type { CompositionSummary } from '../../../services/library/summary';
+import { OpeningNotes } from './OpeningNotes';
 
-interface ItemSummaryProps {
+interface SummaryProps {
   readonly summary: CompositionSummary;
 }
 
-function Thumbnail({ summary: { type, landingTurn, verdict } }: ItemSummaryProps) {
+function Thumbnail({ summary: { type, landingTurn, verdict } }: SummaryProps) {
   if (type === 'surmalika') return <IconTile icon="musical-notes" color={colors.surmalika} />;
   if (type === 'palta') return <IconTile icon="repeat" color={colors.sam} />;
   if (landingTurn === null) return <IconTile icon="pencil" color={colors.accentText} />;
-  const landing = { turn: landingTurn, color: verdict.tone === 'pass' ? colors.sam : colors.fail };
+  const landing = { turn: landingTurn, color: verdict?.tone === 'fail' ? colors.fail : colors.sam };
   return <TaalRing size={50} arcs={createMarkArcs(landingTurn)} landing={landing} />;
 }
 
-export function ItemSummary({ summary }: ItemSummaryProps) {
+function StatusBadge({ summary: { bestBpm, verdict } }: SummaryProps) {
+  if (bestBpm === null) return verdict && <Badge {...verdict} />;
+  return <Badge tone="warning" icon="trending-up" label={`Best ${bestBpm} BPM`} />;
+}
+
+export function ItemSummary({ summary, today }: SummaryProps & { readonly today: number }) {
   return (
     <>
       <Thumbnail summary={summary} />
@@ -30,13 +36,12 @@ export function ItemSummary({ summary }: ItemSummaryProps) {
           {summary.title}
         </AppText>
         <AppText variant="detail">{describeSetup(summary)}</AppText>
+        {summary.opening.length > 0 && <OpeningNotes opening={summary.opening} />}
         <View style={[layout.wrapRow, styles.status]}>
-          {summary.bestBpm === null ? (
-            <Badge {...summary.verdict} />
-          ) : (
-            <Badge tone="warning" icon="trending-up" label={`Best ${summary.bestBpm} BPM`} />
-          )}
-          <AppText variant="caption">{formatDay(summary.updatedAt)}</AppText>
+          <StatusBadge summary={summary} />
+          <AppText variant="caption" style={styles.date}>
+            {formatDay(summary.updatedAt, today)}
+          </AppText>
         </View>
       </View>
     </>
@@ -45,5 +50,6 @@ export function ItemSummary({ summary }: ItemSummaryProps) {
 
 const styles = StyleSheet.create({
   title: { paddingRight: 28 },
-  status: { justifyContent: 'space-between', marginTop: spacing.small },
+  status: { marginTop: spacing.hair },
+  date: { marginLeft: 'auto' },
 });

@@ -7,6 +7,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Touchable } from '../../../components/ui/Touchable';
 import { layout } from '../../../constants/layout';
 import { colors, radii, spacing } from '../../../constants/theme';
+import { useRuntime } from '../../../contexts/RuntimeContext';
 import { getEditorRoute, type RouteParams } from '../../../navigation/routes';
 import type { CompositionSummary } from '../../../services/library/summary';
 import { ItemActions } from './ItemActions';
@@ -14,10 +15,19 @@ import { ItemSummary } from './ItemSummary';
 
 interface LibraryItemProps {
   readonly summary: CompositionSummary;
+  readonly today: number;
+  /** Highlights a piece that has just been duplicated or imported. */
+  readonly isAdded: boolean;
   readonly onOpenMenu: (summary: CompositionSummary) => void;
 }
 
-export const LibraryItem = memo(function LibraryItem({ summary, onOpenMenu }: LibraryItemProps) {
+export const LibraryItem = memo(function LibraryItem({
+  summary,
+  today,
+  isAdded,
+  onOpenMenu,
+}: LibraryItemProps) {
+  const { library } = useRuntime();
   const navigation = useNavigation<NavigationProp<RouteParams>>();
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The list reuses rows, so an open swipe must not carry over to another composition.
@@ -28,8 +38,11 @@ export const LibraryItem = memo(function LibraryItem({ summary, onOpenMenu }: Li
     return () => swipeable?.reset();
   }, [isSwiped]);
 
-  function openItem(): void {
-    if (!isSwiped) navigation.navigate(getEditorRoute(summary.type), { id: summary.id });
+  /** Reads the record first, so the editor needs no loading screen. */
+  async function openItem(): Promise<void> {
+    if (isSwiped) return;
+    await library.openRecord(summary.id);
+    navigation.navigate(getEditorRoute(summary.type), { id: summary.id });
   }
 
   return (
@@ -48,8 +61,12 @@ export const LibraryItem = memo(function LibraryItem({ summary, onOpenMenu }: Li
         </View>
       )}
     >
-      <Touchable testID="library-item" onPress={openItem} style={[layout.card, styles.card]}>
-        <ItemSummary summary={summary} />
+      <Touchable
+        testID="library-item"
+        onPress={openItem}
+        style={[layout.card, styles.card, isAdded && styles.added]}
+      >
+        <ItemSummary summary={summary} today={today} />
       </Touchable>
       <View style={styles.menu}>
         <IconButton
@@ -68,6 +85,7 @@ const styles = StyleSheet.create({
   // Opaque, so the actions do not show through the translucent card.
   cover: { borderRadius: radii.card, backgroundColor: colors.background },
   card: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 13 },
+  added: { borderColor: colors.accent, backgroundColor: colors.accentFill },
   menu: { position: 'absolute', top: 2, right: 4 },
   actions: { width: 188, paddingLeft: spacing.small },
   action: { flex: 1, flexDirection: 'column', paddingHorizontal: 0, borderRadius: radii.card },
