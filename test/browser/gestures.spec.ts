@@ -26,6 +26,31 @@ test('a drag held at the bottom edge scrolls and keeps selecting', async ({ app 
   await expect(app.getCell(96)).toBeInViewport();
 });
 
+for (const edge of ['top', 'bottom']) {
+  test(`a sideways drag along the ${edge} edge does not scroll`, async ({ app, page }) => {
+    await app.openComposition(buildComposition('S '.repeat(160)));
+    await app.getCell(20).hover();
+    await page.mouse.wheel(0, 250);
+    await expect(app.getCell(9)).not.toBeInViewport();
+    const grid = await app.getById('grid').boundingBox();
+    const y = edge === 'top' ? grid.y + 30 : grid.y + grid.height - 30;
+    await app.dragFingers(
+      [
+        [
+          { x: 40, y },
+          { x: 170, y },
+        ],
+      ],
+      {
+        beforeMove: () => expect(app.getText('1 matra selected')).toBeVisible(),
+        // Edge scrolling would pass two rows in this time.
+        beforeRelease: () => page.waitForTimeout(500),
+      },
+    );
+    await expect(app.getText(/^4 matras selected/)).toBeVisible();
+  });
+}
+
 test('a quick drag scrolls without selecting', async ({ app }) => {
   await app.openComposition(buildComposition('S '.repeat(96)));
   const start = await app.findCenter(app.getCell(28));

@@ -1,8 +1,7 @@
 import { buildFileName } from '../../src/services/export/fileName';
 import { buildPdfHtml } from '../../src/services/export/pdfDocument';
-import { wrapText } from '../../src/services/export/pdfText';
+import { wrapText } from '../../src/services/export/textWrap';
 import { buildComposition, buildSections } from '../support/compositions';
-import { GAT_ENDING, SURMALIKA } from '../support/pieces';
 
 const FONTS = { regular: 'AA==', semiBold: 'AQ==', devanagari: 'Ag==' };
 
@@ -28,24 +27,6 @@ test('markup in the title, notes and section names stays text', () => {
   );
   expect(html).not.toContain('<script>');
   expect(html.split('&lt;script&gt;')).toHaveLength(5);
-});
-
-test('a tihai is captioned with P, G and its landing', () => {
-  expect(buildPdfHtml(GAT_ENDING, 'latin', FONTS)).toContain(
-    'Damdar from sam · P 5 · G 1 · Lands on sam',
-  );
-});
-
-test('Devanagari names the raag, the taal and the sections', () => {
-  expect(buildPdfHtml(SURMALIKA, 'devanagari', FONTS)).toMatch(
-    /राग भीमपलासी · तीनताल.*स्थायी.*अंतरा/,
-  );
-});
-
-test('a long piece is numbered over several pages, with every note', () => {
-  const html = buildPdfHtml(buildComposition('G '.repeat(512), { type: 'palta' }), 'latin', FONTS);
-  expect(html.match(/>\d \/ \d</g)).toEqual(['>1 / 4<', '>2 / 4<', '>3 / 4<', '>4 / 4<']);
-  expect(html.match(/>G</g)).toHaveLength(512);
 });
 
 test('a word wider than the page is broken', () => {

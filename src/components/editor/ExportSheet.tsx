@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { PDF_FONT_ASSETS } from '../../constants/fonts';
 import { layout } from '../../constants/layout';
@@ -7,13 +7,14 @@ import { useOverlays } from '../../contexts/OverlayContext';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useSetting } from '../../hooks/useSetting';
 import { countLayers, describeSetup, type Composition } from '../../music/model';
-import { checkMainTihai } from '../../music/tihai';
+import { SCRIPTS } from '../../music/notation';
+import { analyzeComposition } from '../../music/tihai';
 import { shareAsFile, shareAsPdf, shareAsText } from '../../services/export/shareComposition';
-import { ScriptControl } from '../fields/SettingControls';
 import { NotationPreview } from '../notation/NotationPreview';
 import { AppText } from '../ui/AppText';
 import { Field } from '../ui/Field';
 import { ListRow } from '../ui/ListRow';
+import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet, type SheetProps } from '../ui/Sheet';
 
 const MAX_PREVIEW_CELL_COUNT = 24;
@@ -47,9 +48,9 @@ export function ExportSheet({
 }: SheetProps & { readonly composition: Composition }) {
   const { services } = useRuntime();
   const { showDialog } = useOverlays();
-  const [script] = useSetting('script');
+  const [appScript] = useSetting('script');
+  const [script, setScript] = useState(appScript);
   const [busyFormatId, setBusyFormatId] = useState<FormatId | null>(null);
-  const check = useMemo(() => checkMainTihai(composition), [composition]);
 
   async function shareFormat(formatId: FormatId): Promise<void> {
     // Android rejects a second share request while the first is open.
@@ -57,7 +58,7 @@ export function ExportSheet({
     setBusyFormatId(formatId);
     try {
       if (formatId === 'pdf') await shareAsPdf(services, composition, script, PDF_FONT_ASSETS);
-      else if (formatId === 'text') await shareAsText(services, composition);
+      else if (formatId === 'text') await shareAsText(services, composition, script);
       else await shareAsFile(services, composition);
     } catch {
       showDialog({
@@ -83,8 +84,13 @@ export function ExportSheet({
           onPress={() => shareFormat(id)}
         />
       ))}
-      <Field label="Preview">
-        <ScriptControl />
+      <Field label="Script of the PDF and text">
+        <SegmentedControl
+          label="Notation script"
+          options={SCRIPTS}
+          value={script}
+          onChange={setScript}
+        />
         <View style={layout.center}>
           <AppText variant="strong" isCentered>
             {composition.title}
@@ -93,7 +99,8 @@ export function ExportSheet({
         </View>
         <NotationPreview
           composition={composition}
-          check={check}
+          tihaiMarks={analyzeComposition(composition).marks}
+          script={script}
           maxMatraCount={MAX_PREVIEW_CELL_COUNT / countLayers(composition.sections)}
         />
       </Field>

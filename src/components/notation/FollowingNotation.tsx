@@ -29,7 +29,7 @@ export const FollowingNotation = memo(function FollowingNotation({
   function revealMatra(matraIndex: number): void {
     const placed = findRow(layout, matraIndex);
     if (!placed) return;
-    const next = findRow(layout, placed.row.endIndex) ?? placed;
+    const next = findRow(layout, placed.endIndex) ?? placed;
     scroll.revealRange(placed.top, next.top + next.row.height);
   }
 
@@ -47,9 +47,7 @@ export const FollowingNotation = memo(function FollowingNotation({
       <View style={{ height: layout.height }}>
         <NotationRows
           rows={layout.rows.filter(scroll.isRowMounted)}
-          options={layout.options}
           raag={getRaag(composition.raagId)}
-          tihaiMarks={[]}
         >
           <PlayheadBox layout={layout} playhead={playhead} onMatraChange={revealMatra} />
         </NotationRows>

@@ -1,61 +1,59 @@
 import { memo } from 'react';
-import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
+import { StyleSheet, Text, type ViewStyle } from 'react-native';
 import { fonts } from '../../constants/fonts';
-import { radii } from '../../constants/theme';
 import { getBaselineOffset, type Box, type PlacedGlyph } from '../../music/notation';
 import { containsDevanagari } from '../../utils/strings';
+
+const LINE_HEIGHT_RATIO = 1.6;
+/** Prevents wrapping when a platform rounds glyph advances up. */
+const WIDTH_TOLERANCE = 4;
 
 export function convertBoxToStyle({ x, y, width, height }: Box): ViewStyle {
   return { position: 'absolute', left: x, top: y, width, height };
 }
 
-interface GlyphProps {
-  readonly glyph: PlacedGlyph;
+// The props are flat, so memo skips every glyph that an edit did not move.
+export interface GlyphProps {
+  readonly text: string;
+  readonly left: number;
+  readonly top: number;
+  readonly width: number;
   readonly fontSize: number;
   readonly color: string;
 }
 
-/** The marks derive from the other fields, so they need no comparison. */
-function arePropsEqual(left: GlyphProps, right: GlyphProps): boolean {
-  const keys = ['unit', 'text', 'centerX', 'baselineY'] as const;
-  return (
-    left.fontSize === right.fontSize &&
-    left.color === right.color &&
-    keys.every((key) => left.glyph[key] === right.glyph[key])
-  );
+/** Positions `glyph` inside the view that occupies `parentBox`. */
+export function getGlyphProps(glyph: PlacedGlyph, parentBox: Box, color: string): GlyphProps {
+  const { text, fontSize } = glyph;
+  const baselineTop = (LINE_HEIGHT_RATIO / 2 + getBaselineOffset(text)) * fontSize;
+  return {
+    text,
+    left: glyph.box.x - WIDTH_TOLERANCE / 2 - parentBox.x,
+    top: glyph.baselineY - baselineTop - parentBox.y,
+    width: glyph.box.width + WIDTH_TOLERANCE,
+    fontSize,
+    color,
+  };
 }
 
 /** Text rather than SVG, because only the platform's text engine shapes Devanagari correctly. */
-export const Glyph = memo(function Glyph({ glyph, fontSize, color }: GlyphProps) {
-  const { text, centerX, baselineY, marks } = glyph;
-  const lineHeight = 1.6 * fontSize;
-  // The extra width prevents wrapping when a platform rounds glyph advances up.
-  const width = glyph.width + 4;
-  const position = {
-    left: centerX - width / 2,
-    top: baselineY - lineHeight / 2 - getBaselineOffset(text) * fontSize,
-    width,
-  };
-  const fontFamily = containsDevanagari(text) ? fonts.devanagari : fonts.semiBold;
+export const Glyph = memo(function Glyph({ text, ...style }: GlyphProps) {
   return (
-    <>
-      <Text
-        allowFontScaling={false}
-        style={[styles.text, position, { fontFamily, fontSize, lineHeight, color }]}
-      >
-        {text}
-      </Text>
-      {marks.map((mark, index) => (
-        <View
-          key={index}
-          style={[convertBoxToStyle(mark), styles.mark, { backgroundColor: color }]}
-        />
-      ))}
-    </>
+    <Text
+      allowFontScaling={false}
+      style={[
+        styles.text,
+        containsDevanagari(text) ? styles.devanagari : styles.latin,
+        { ...style, lineHeight: LINE_HEIGHT_RATIO * style.fontSize },
+      ]}
+    >
+      {text}
+    </Text>
   );
-}, arePropsEqual);
+});
 
 const styles = StyleSheet.create({
   text: { position: 'absolute', textAlign: 'center', includeFontPadding: false },
-  mark: { borderRadius: radii.round },
+  latin: { fontFamily: fonts.semiBold },
+  devanagari: { fontFamily: fonts.devanagari },
 });

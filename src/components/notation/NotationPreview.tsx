@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
 import type { Playhead } from '../../hooks/usePlayback';
 import { getRaag, getTaal } from '../../music/catalog';
-import { findWrittenRange, type Composition, type MatraInterval } from '../../music/model';
+import {
+  findWrittenRange,
+  listParts,
+  type Composition,
+  type MatraInterval,
+} from '../../music/model';
+import { getNoteRange, type Script } from '../../music/notation';
 import { getTihaiMarks, type TihaiCheck, type TihaiMarks } from '../../music/tihai';
 import { formatCount } from '../../utils/numbers';
 import { AppText } from '../ui/AppText';
@@ -20,6 +26,8 @@ interface NotationPreviewProps {
   readonly maxMatraCount?: number;
   readonly check?: TihaiCheck | null;
   readonly tihaiMarks?: readonly TihaiMarks[];
+  /** Defaults to the app's setting. */
+  readonly script?: Script;
   readonly playhead?: Playhead;
 }
 
@@ -28,12 +36,21 @@ function PreviewRows({
   range,
   check = null,
   tihaiMarks = [getTihaiMarks(check) ?? []].flat(),
+  script,
   playhead,
   width,
 }: NotationPreviewProps & { readonly width: number }) {
   const { sections, raagId } = composition;
   const headingHeight = sections.length > 1 ? HEADING_HEIGHT : 0;
-  const layout = useNotationLayout(sections, { ...range, width, headingHeight });
+  const parts = listParts(sections);
+  const shownRanges = parts.length > 1 ? parts.map(getNoteRange) : undefined;
+  const layout = useNotationLayout(sections, {
+    width,
+    headingHeight,
+    script,
+    window: range,
+    shownRanges,
+  });
   const headedRows = layout.rows.filter(
     ({ isSectionStart }) => isSectionStart && headingHeight > 0,
   );
@@ -47,15 +64,10 @@ function PreviewRows({
           maxFontSizeMultiplier={1.2}
           style={[styles.heading, { top: top - headingHeight }]}
         >
-          {sections[sectionIndex]?.name || row.taal.name}
+          {sections[sectionIndex]?.name || row.columns[0]?.matra.taal.name}
         </AppText>
       ))}
-      <NotationRows
-        rows={layout.rows}
-        options={layout.options}
-        raag={getRaag(raagId)}
-        tihaiMarks={tihaiMarks}
-      >
+      <NotationRows rows={layout.rows} raag={getRaag(raagId)} tihaiMarks={tihaiMarks}>
         {playhead && <PlayheadBox layout={layout} playhead={playhead} />}
       </NotationRows>
     </View>

@@ -1,132 +1,65 @@
+import isDeepEqual from 'fast-deep-equal';
 import { Fragment, memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { fonts } from '../../constants/fonts';
-import { colors } from '../../constants/theme';
+import { shallow } from 'zustand/shallow';
 import type { Raag } from '../../music/catalog';
 import type { CellAddress } from '../../music/model';
-import { formatMarker, type Column, type LayoutOptions, type Row } from '../../music/notation';
-import type { TihaiMarks } from '../../music/tihai';
+import type { Row } from '../../music/notation';
+import { ColumnLabels } from './ColumnLabels';
+import { getGlyphProps } from './Glyph';
 import { NotationCell } from './NotationCell';
-
-interface ColumnFrameProps extends Pick<Column, 'x' | 'width' | 'matraNumber' | 'marker'> {
-  readonly options: LayoutOptions;
-}
-
-/** A matra's dividing line, number and vibhag marker. */
-const ColumnFrame = memo(function ColumnFrame({
-  x,
-  width,
-  matraNumber,
-  marker,
-  options,
-}: ColumnFrameProps) {
-  const { scale, script } = options;
-  const markerFont =
-    script === 'latin'
-      ? { fontFamily: fonts.bold, fontSize: 12 * scale }
-      : { fontFamily: fonts.devanagari, fontSize: 15 * scale };
-  return (
-    <View
-      aria-hidden
-      style={[styles.column, marker !== null && styles.vibhagStart, { left: x, width }]}
-    >
-      <Text
-        allowFontScaling={false}
-        style={[styles.number, { fontSize: 10 * scale, lineHeight: 13 * scale }]}
-      >
-        {matraNumber}
-      </Text>
-      {marker !== null && (
-        <Text
-          allowFontScaling={false}
-          style={[
-            styles.marker,
-            matraNumber === 1 && styles.sam,
-            markerFont,
-            { lineHeight: 18 * scale },
-          ]}
-        >
-          {formatMarker(marker, script)}
-        </Text>
-      )}
-    </View>
-  );
-});
+import { listColumnCells, type RowMarks } from './rowContent';
+import { RowShapes } from './RowShapes';
 
 interface NotationRowProps {
   readonly row: Row;
-  readonly top: number;
-  readonly options: LayoutOptions;
+  /** The matra index of the first column. */
+  readonly startIndex: number;
   readonly raag: Raag;
-  readonly marks: TihaiMarks | null;
+  readonly marks: RowMarks;
   readonly onPressCell?: (address: CellAddress) => void;
 }
 
-export const NotationRow = memo(function NotationRow({
-  row,
-  top,
-  options,
-  raag,
-  marks,
-  onPressCell,
-}: NotationRowProps) {
+/** `marks` is compared by value, so a new verdict redraws only the rows whose marks it changes. */
+function arePropsEqual(left: NotationRowProps, right: NotationRowProps): boolean {
+  return isDeepEqual(left.marks, right.marks) && shallow(left, { ...right, marks: left.marks });
+}
+
+/** The contents of a row, relative to a parent that positions it. */
+export const NotationRow = memo(function NotationRow(props: NotationRowProps) {
+  const { row, startIndex, raag, marks, onPressCell } = props;
+  const columns = row.columns.map((column, columnIndex) => ({
+    ...column,
+    cells: listColumnCells(row, columnIndex, raag, marks),
+  }));
   return (
-    <View style={[styles.row, { top, height: row.height }]}>
-      {row.columns.map(({ x, width, matraIndex, matraNumber, marker, cells, previousBols }) => (
-        <Fragment key={matraIndex}>
-          <ColumnFrame
+    <>
+      <RowShapes row={row} cells={columns.flatMap((column) => column.cells)} />
+      {columns.map(({ x, width, matra, cells }, columnIndex) => (
+        <Fragment key={columnIndex}>
+          <ColumnLabels
             x={x}
             width={width}
-            matraNumber={matraNumber}
-            marker={marker}
-            options={options}
+            matraNumber={matra.matraNumber}
+            marker={matra.marker}
+            markerTop={row.cellsBottom}
+            script={row.style.script}
+            scale={row.style.scale}
+            hasOutsideSwara={cells.some((cell) => cell.hasOutsideSwara)}
+            differsFromRepeats={cells.some((cell) => cell.differsFromRepeats)}
           />
-          {cells.map((cell, layerIndex) => {
-            const layerMarks = marks?.layerIndex === layerIndex ? marks : null;
-            return (
-              <NotationCell
-                key={layerIndex}
-                cell={cell}
-                layerIndex={layerIndex}
-                matraIndex={matraIndex}
-                matraNumber={matraNumber}
-                x={x}
-                y={row.cellsTop + layerIndex * row.layerHeight}
-                width={width}
-                height={row.layerHeight}
-                previousBol={previousBols[layerIndex] ?? null}
-                isProportional={cells.length > 1}
-                taal={row.taal}
-                raag={raag}
-                cellStyle={options}
-                landingUnitIndex={
-                  layerMarks?.landingUnit?.matraIndex === matraIndex
-                    ? layerMarks.landingUnit.unitIndex
-                    : null
-                }
-                differsFromRepeats={layerMarks?.differingMatraIndices.includes(matraIndex) ?? false}
-                onPress={onPressCell}
-              />
-            );
-          })}
+          {cells.map(({ box, label, glyphs }, layerIndex) => (
+            <NotationCell
+              key={layerIndex}
+              layerIndex={layerIndex}
+              matraIndex={startIndex + columnIndex}
+              box={box}
+              label={label}
+              glyphs={glyphs.map(({ glyph, color }) => getGlyphProps(glyph, box, color))}
+              onPress={onPressCell}
+            />
+          ))}
         </Fragment>
       ))}
-    </View>
+    </>
   );
-});
-
-const styles = StyleSheet.create({
-  row: { position: 'absolute', left: 0, right: 0 },
-  column: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    justifyContent: 'space-between',
-    borderLeftWidth: 1,
-    borderLeftColor: colors.matraLine,
-  },
-  vibhagStart: { borderLeftColor: colors.vibhagLine },
-  number: { paddingLeft: 4, fontFamily: fonts.regular, color: colors.quietText },
-  marker: { textAlign: 'center', color: colors.secondaryText, includeFontPadding: false },
-  sam: { color: colors.sam },
-});
+}, arePropsEqual);

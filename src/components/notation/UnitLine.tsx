@@ -1,9 +1,17 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { colors } from '../../constants/theme';
 import { useSetting } from '../../hooks/useSetting';
-import { describeUnit, layOutGlyph } from '../../music/notation';
+import {
+  describeUnit,
+  layOutInline,
+  traceArc,
+  traceMark,
+  type InlineGroup,
+} from '../../music/notation';
 import type { Unit } from '../../music/units';
-import { Glyph } from './Glyph';
+import { getItemAt } from '../../utils/arrays';
+import { getGlyphProps, Glyph } from './Glyph';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -12,20 +20,42 @@ interface UnitStyle {
   readonly color?: string;
 }
 
-/** One unit with its marks, outside the grid. */
+function useInlineLayout(groups: readonly (readonly Unit[])[], fontSize: number): InlineGroup[] {
+  const [script] = useSetting('script');
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return layOutInline(groups, script, fontSize * fontScale);
+}
+
+function UnitGroup({ box, glyphs, arcs, color }: InlineGroup & { readonly color: string }) {
+  // A phone truncates an Svg's size to whole points, which would rescale its view box.
+  const [width, height] = [Math.ceil(box.width), Math.ceil(box.height)];
+  const paths = [...glyphs.flatMap((glyph) => glyph.marks).map(traceMark), ...arcs.map(traceArc)];
+  return (
+    <View style={{ width: box.width, height: box.height }}>
+      {paths.length > 0 && (
+        <Svg
+          aria-hidden
+          width={width}
+          height={height}
+          viewBox={`${box.x} ${box.y} ${width} ${height}`}
+        >
+          <Path d={paths.join('')} fill={color} />
+        </Svg>
+      )}
+      {glyphs.map((glyph, index) => (
+        <Glyph key={index} {...getGlyphProps(glyph, box, color)} />
+      ))}
+    </View>
+  );
+}
+
+/** One unit with its marks and ornaments, outside the grid. */
 export function UnitGlyph({
   unit,
   fontSize = 17,
   color = colors.text,
 }: UnitStyle & { readonly unit: Unit }) {
-  const [script] = useSetting('script');
-  const scaledSize = fontSize * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const { glyph, height } = layOutGlyph(unit, script, scaledSize);
-  return (
-    <View style={{ width: glyph.width, height }}>
-      <Glyph glyph={glyph} fontSize={scaledSize} color={color} />
-    </View>
-  );
+  return <UnitGroup {...getItemAt(useInlineLayout([[unit]], fontSize), 0)} color={color} />;
 }
 
 /** A wrapping line of units, such as an aroha or a theka. The units of a group stay together. */
@@ -34,19 +64,17 @@ export function UnitLine({
   fontSize = 13,
   color = colors.secondaryText,
 }: UnitStyle & { readonly groups: readonly (Unit | readonly Unit[])[] }) {
+  const unitGroups = groups.map((group) => [group].flat());
+  const placedGroups = useInlineLayout(unitGroups, fontSize);
   return (
     <View
       accessible
       role="img"
-      aria-label={groups.flat().map(describeUnit).join(', ')}
-      style={[styles.line, { columnGap: 0.4 * fontSize }]}
+      aria-label={unitGroups.flat().map(describeUnit).join(', ')}
+      style={styles.line}
     >
-      {groups.map((group, groupIndex) => (
-        <View key={groupIndex} style={styles.line}>
-          {[group].flat().map((unit, unitIndex) => (
-            <UnitGlyph key={unitIndex} unit={unit} fontSize={fontSize} color={color} />
-          ))}
-        </View>
+      {placedGroups.map((group, index) => (
+        <UnitGroup key={index} {...group} color={color} />
       ))}
     </View>
   );

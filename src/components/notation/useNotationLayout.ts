@@ -3,26 +3,35 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, TOUCH_TARGET } from '../../constants/theme';
 import { useSetting } from '../../hooks/useSetting';
-import type { MatraInterval, Section } from '../../music/model';
-import { layOutNotation, MIN_NOTATION_FONT_SIZE, type NotationLayout } from '../../music/notation';
+import type { Section } from '../../music/model';
+import {
+  layOutNotation,
+  MIN_NOTATION_FONT_SIZE,
+  type LayoutFilter,
+  type NotationLayout,
+  type Script,
+} from '../../music/notation';
 import { clampNumber } from '../../utils/numbers';
 
 const MAX_FONT_SCALE = 1.5;
 
-interface NotationFrame extends Partial<MatraInterval> {
+interface NotationFrame extends LayoutFilter {
   readonly width: number;
   readonly zoom?: number;
   readonly headingHeight: number;
+  /** Defaults to the app's setting. */
+  readonly script?: Script;
 }
 
-/** Lays out `sections` in the user's script, scaled by the zoom and the system text size. */
+/** Lays out `sections`, scaled by the zoom and the system text size. */
 export function useNotationLayout(
   sections: readonly Section[],
   frame: NotationFrame,
 ): NotationLayout {
-  const { width, headingHeight, zoom = 1, startIndex = 0, endIndex = Infinity } = frame;
-  const [script] = useSetting('script');
+  const [defaultScript] = useSetting('script');
+  const { width, headingHeight, zoom = 1, script = defaultScript, ...filter } = frame;
   const scale = zoom * clampNumber(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
+  // The layout caches its rows by the identity of these options.
   const options = useMemo(
     () => ({
       width,
@@ -31,11 +40,10 @@ export function useNotationLayout(
       headingHeight,
       minFontSize: MIN_NOTATION_FONT_SIZE * scale,
       minColumnWidth: TOUCH_TARGET * scale,
-      window: { startIndex, endIndex },
     }),
-    [width, script, scale, headingHeight, startIndex, endIndex],
+    [width, script, scale, headingHeight],
   );
-  return useMemo(() => layOutNotation(sections, options), [sections, options]);
+  return layOutNotation(sections, options, filter);
 }
 
 /** The width of notation that spans the screen, known before the first layout event. */

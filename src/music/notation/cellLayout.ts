@@ -1,36 +1,36 @@
+// Measures a cell, and fits its units into a column.
 import { chunkItems, getItemAt } from '../../utils/arrays';
 import { clampNumber, sumNumbers } from '../../utils/numbers';
-import { containsBol, type Cell } from '../model';
-import { isSoundUnit, type Unit } from '../units';
-import { formatGlyph, listGlyphMarks, measureText, type Box, type Script } from './glyphs';
+import type { Unit } from '../units';
+import { MEEND_CLEARANCE } from './arcs';
+import type { Script } from './glyphs';
+import { advancePastUnit, type HoldContext } from './holdContext';
+import {
+  getUnitSpacing,
+  KAN_RAISE,
+  MAX_SWARA_ASCENT,
+  measureKan,
+  measureNote,
+  measureUnit,
+  placeUnit,
+  type PlacedUnit,
+} from './unitLayout';
 
 export interface CellStyle {
   readonly script: Script;
   readonly scale: number;
+  /** Also the size of every kan. */
   readonly minFontSize: number;
+  readonly maxFontSize?: number;
 }
 
-export interface PlacedGlyph {
-  readonly unit: Unit;
-  readonly text: string;
-  readonly centerX: number;
-  readonly baselineY: number;
+interface CellFrame {
+  readonly x: number;
+  readonly y: number;
   readonly width: number;
-  readonly marks: readonly Box[];
-}
-
-/** Coordinates are relative to the cell. */
-export interface CellLayout {
-  readonly fontSize: number;
-  readonly glyphs: readonly PlacedGlyph[];
-  /** The box of the arc under a group of units. */
-  readonly arc: Box | null;
-}
-
-export interface CellSlot {
-  readonly units: readonly Unit[];
-  readonly width: number;
-  readonly previousBol: string | null;
+  /** Extra height above each line, for kan and meend. */
+  readonly headroom: number;
+  readonly context: HoldContext;
   /** Spaces the units by time, so that layers with different divisions line up. */
   readonly isProportional: boolean;
 }
@@ -40,129 +40,144 @@ export interface WidthRange {
   readonly preferredWidth: number;
 }
 
-const CELL_HEIGHT = 44;
-const WRAPPED_LINE_HEIGHT = 22;
-const CELL_PADDING = 8;
+/** At a given font size, the units are `emWidth * fontSize + kanWidth` wide. */
+interface UnitMetrics {
+  readonly emWidth: number;
+  readonly kanWidth: number;
+  readonly spacing: number;
+  readonly minFontSize: number;
+  readonly preferredFontSize: number;
+}
+
+export const SWARA_FONT_SIZE = 17;
+export const CELL_HEIGHT = 44;
+export const CELL_PADDING = 8;
+const LATIN_BOL_FONT_SIZE = 14;
+const WRAPPED_LINE_HEIGHT = 34;
 const BASELINE_Y = 25;
-const ARC_TOP = 31;
-const ARC_HEIGHT = 7;
-const SWARA_FONT_SIZE = 17;
-const BOL_FONT_SIZE = 14;
+const TOP_MARGIN = 3;
+/** A note stays at least this much larger than its kan. */
+const MIN_NOTE_TO_KAN_RATIO = 1.2;
+/** Absorbs rounding when a column is exactly as wide as its cell's minimum. */
+const FONT_SIZE_TOLERANCE = 0.001;
 
-function getPreferredFontSize(units: readonly Unit[], style: CellStyle): number {
-  const isLatinBol = style.script === 'latin' && containsBol(units);
-  return Math.max(style.minFontSize, (isLatinBol ? BOL_FONT_SIZE : SWARA_FONT_SIZE) * style.scale);
-}
-
-/** The width of each unit with its spacing, in em. */
-function measureUnits(units: readonly Unit[], script: Script): number[] {
-  const spacing = containsBol(units) || script === 'devanagari' ? 0.12 : 0.03;
-  return units.map((unit, index) => {
-    const previousBol = units[index - 1]?.value;
-    return measureText(formatGlyph(unit, script, previousBol)) + spacing;
-  });
-}
-
-export function measureCell(cell: Cell, style: CellStyle): WidthRange {
-  if (!cell) return { minWidth: 0, preferredWidth: 0 };
-  const emWidth = sumNumbers(measureUnits(cell, style.script));
-  const padding = CELL_PADDING * style.scale;
+function measureUnits(units: readonly Unit[], style: CellStyle): UnitMetrics {
+  const { script, scale, maxFontSize = Infinity } = style;
+  let noteEmWidth = 0;
+  let kanEmWidth = 0;
+  let hasBol = false;
+  for (const unit of units) {
+    noteEmWidth += measureNote(unit, script);
+    if (unit.kind === 'bol') hasBol = true;
+    else kanEmWidth += measureKan(unit, script);
+  }
+  const spacing = getUnitSpacing(script, hasBol);
+  const minFontSize = style.minFontSize * (kanEmWidth > 0 ? MIN_NOTE_TO_KAN_RATIO : 1);
+  const fullSize = scale * (hasBol && script === 'latin' ? LATIN_BOL_FONT_SIZE : SWARA_FONT_SIZE);
   return {
-    minWidth: emWidth * style.minFontSize + padding,
-    preferredWidth: emWidth * getPreferredFontSize(cell, style) + padding,
+    emWidth: noteEmWidth + spacing * units.length,
+    kanWidth: kanEmWidth * style.minFontSize,
+    spacing,
+    minFontSize,
+    preferredFontSize: Math.max(minFontSize, Math.min(fullSize, maxFontSize)),
   };
+}
+
+export function measureCell(units: readonly Unit[], style: CellStyle): WidthRange {
+  const { emWidth, kanWidth, minFontSize, preferredFontSize } = measureUnits(units, style);
+  const fixedWidth = kanWidth + CELL_PADDING * style.scale;
+  return {
+    minWidth: emWidth * minFontSize + fixedWidth,
+    preferredWidth: emWidth * preferredFontSize + fixedWidth,
+  };
+}
+
+/** The font size at which `units` are exactly `innerWidth` wide. */
+function fitFontSize(units: readonly Unit[], innerWidth: number, style: CellStyle): number {
+  const { emWidth, kanWidth } = measureUnits(units, style);
+  return (innerWidth - kanWidth) / emWidth;
+}
+
+/** The font size at which `units` fill one line of a column. */
+export function fitLineFontSize(units: readonly Unit[], width: number, style: CellStyle): number {
+  return fitFontSize(units, width - CELL_PADDING * style.scale, style);
+}
+
+/** The largest font size at which units in equal slots touch neither each other nor the edges. */
+function fitEqualSlotFontSize(units: readonly Unit[], slotWidth: number, style: CellStyle): number {
+  const neighbours = [units.slice(0, 1), ...units.map((_, index) => units.slice(index, index + 2))];
+  return Math.min(
+    ...neighbours.map((group) => fitFontSize(group, group.length * slotWidth, style)),
+  );
 }
 
 /** Splits a cell that is wider than a whole row into lines of equally many units. */
-function wrapUnits(unitWidths: readonly number[], width: number, style: CellStyle): number[][] {
-  // The tolerance absorbs rounding when `width` is exactly the cell's minimum.
-  const maxEmWidth = (width - CELL_PADDING * style.scale) / style.minFontSize + 0.001;
-  for (let lineLength = unitWidths.length; ; lineLength = Math.ceil(lineLength / 2)) {
-    const lines = chunkItems(unitWidths, lineLength);
-    if (lineLength === 1 || lines.every((line) => sumNumbers(line) <= maxEmWidth)) return lines;
+function wrapUnits(units: readonly Unit[], width: number, style: CellStyle): Unit[][] {
+  const minFontSize = measureUnits(units, style).minFontSize - FONT_SIZE_TOLERANCE;
+  const fitsColumn = (line: Unit[]) => fitLineFontSize(line, width, style) >= minFontSize;
+  for (let lineLength = units.length; ; lineLength = Math.ceil(lineLength / 2)) {
+    const lines = chunkItems(units, lineLength);
+    if (lineLength === 1 || lines.every(fitsColumn)) return lines;
   }
 }
 
-export function measureCellHeight(cell: Cell, width: number, style: CellStyle): number {
-  const lineCount = cell ? wrapUnits(measureUnits(cell, style.script), width, style).length : 1;
-  return (CELL_HEIGHT + (lineCount - 1) * WRAPPED_LINE_HEIGHT) * style.scale;
+export function countCellLines(units: readonly Unit[], width: number, style: CellStyle): number {
+  return wrapUnits(units, width, style).length;
 }
 
-/** The smallest equal slot, in em, in which no unit touches its neighbour or the cell's edge. */
-function measureEqualSlot(unitWidths: readonly number[]): number {
-  const neighbourSpacings = unitWidths.map(
-    (width, index) => (width + (unitWidths[index + 1] ?? width)) / 2,
-  );
-  return Math.max(getItemAt(unitWidths, 0), ...neighbourSpacings);
+/** The headroom that holds a meend over the tallest kan. */
+export function getOrnamentHeadroom({ scale, minFontSize }: CellStyle): number {
+  const kanTop = KAN_RAISE * SWARA_FONT_SIZE * scale + MAX_SWARA_ASCENT * minFontSize;
+  return Math.ceil(kanTop + (MEEND_CLEARANCE + TOP_MARGIN - BASELINE_Y) * scale);
 }
 
-function placeGlyph(
-  unit: Unit,
-  {
-    script,
-    fontSize,
-    previousBol,
-  }: { script: Script; fontSize: number; previousBol?: string | null },
-  { centerX, baselineY }: Pick<PlacedGlyph, 'centerX' | 'baselineY'>,
-): PlacedGlyph {
-  const text = formatGlyph(unit, script, previousBol);
-  const marks = listGlyphMarks(unit, script, fontSize).map((mark) => ({
-    ...mark,
-    x: mark.x + centerX,
-    y: mark.y + baselineY,
-  }));
-  return { unit, text, centerX, baselineY, width: measureText(text) * fontSize, marks };
+/** The distance between the baselines of a wrapped cell. */
+export function getLinePitch(headroom: number, { scale }: CellStyle): number {
+  return WRAPPED_LINE_HEIGHT * scale + headroom;
 }
 
-/** Lays out one unit in a box of its own, for keys and inline lines. */
-export function layOutGlyph(unit: Unit, script: Script, fontSize: number) {
-  const origin = {
-    centerX: (measureText(formatGlyph(unit, script)) * fontSize) / 2,
-    baselineY: 1.24 * fontSize,
-  };
-  return {
-    glyph: placeGlyph(unit, { script, fontSize }, origin),
-    height: 1.76 * fontSize,
-  };
-}
+/** Returns one array for each line of the cell, in the coordinates of `frame`. */
+export function layOutCell(
+  units: readonly Unit[],
+  frame: CellFrame,
+  style: CellStyle,
+): PlacedUnit[][] {
+  const { spacing, minFontSize, preferredFontSize } = measureUnits(units, style);
+  const innerWidth = frame.width - CELL_PADDING * style.scale;
+  const lines = wrapUnits(units, frame.width, style);
+  const equalSlotWidth = innerWidth / units.length;
+  const equalSlotFontSize =
+    frame.isProportional && lines.length === 1
+      ? fitEqualSlotFontSize(units, equalSlotWidth, style)
+      : 0;
+  const hasEqualSlots = equalSlotFontSize >= minFontSize;
+  const fittedFontSize = hasEqualSlots
+    ? equalSlotFontSize
+    : Math.min(...lines.map((line) => fitFontSize(line, innerWidth, style)));
+  const fontSize = clampNumber(fittedFontSize, minFontSize, preferredFontSize);
+  const unitStyle = { script: style.script, fontSize, kanFontSize: style.minFontSize };
 
-export function layOutCell(slot: CellSlot, style: CellStyle): CellLayout {
-  const { units, width } = slot;
-  const { script, scale, minFontSize } = style;
-  const innerWidth = width - CELL_PADDING * scale;
-  const unitWidths = measureUnits(units, script);
-  const lines = wrapUnits(unitWidths, width, style);
-  const proportionalEmWidth = measureEqualSlot(unitWidths) * units.length;
-  const isProportional = slot.isProportional && proportionalEmWidth * minFontSize <= innerWidth;
-  const emWidth = isProportional ? proportionalEmWidth : Math.max(...lines.map(sumNumbers));
-  const fontSize = clampNumber(
-    innerWidth / emWidth,
-    minFontSize,
-    getPreferredFontSize(units, style),
-  );
+  function listSlotWidths(line: readonly Unit[]): number[] {
+    if (hasEqualSlots) return line.map(() => equalSlotWidth);
+    const widths = line.map((unit) => measureUnit(unit, unitStyle));
+    const maxGap = (innerWidth - sumNumbers(widths)) / line.length;
+    // Where equal slots do not fit, filling the column is the nearest to spacing by time.
+    const gap = frame.isProportional ? maxGap : Math.min(maxGap, spacing * fontSize);
+    return widths.map((width) => width + gap);
+  }
 
-  const glyphs: PlacedGlyph[] = [];
-  let { previousBol } = slot;
-  lines.forEach((line, lineIndex) => {
-    const slotWidths = line.map((unitWidth) =>
-      isProportional ? innerWidth / line.length : unitWidth * fontSize,
-    );
-    const baselineY = (BASELINE_Y + lineIndex * WRAPPED_LINE_HEIGHT) * scale;
-    let x = (width - sumNumbers(slotWidths)) / 2;
-    for (const slotWidth of slotWidths) {
-      const unit = getItemAt(units, glyphs.length);
-
-      const origin = { centerX: x + slotWidth / 2, baselineY };
-      glyphs.push(placeGlyph(unit, { script, fontSize, previousBol }, origin));
-      if (isSoundUnit(unit)) previousBol = unit.kind === 'bol' ? unit.value : null;
+  let { context } = frame;
+  const firstBaselineY = frame.y + frame.headroom + BASELINE_Y * style.scale;
+  return lines.map((line, lineIndex) => {
+    const baselineY = firstBaselineY + lineIndex * getLinePitch(frame.headroom, style);
+    const slotWidths = listSlotWidths(line);
+    let x = frame.x + (frame.width - sumNumbers(slotWidths)) / 2;
+    return line.map((unit, index) => {
+      const slotWidth = getItemAt(slotWidths, index);
+      const placed = placeUnit(unit, context, { centerX: x + slotWidth / 2, baselineY }, unitStyle);
+      context = advancePastUnit(context, unit);
       x += slotWidth;
-    }
+      return placed;
+    });
   });
-
-  const arcWidth = isProportional
-    ? innerWidth
-    : Math.min(innerWidth, emWidth * fontSize + 4 * scale);
-  const arcY = (ARC_TOP + (lines.length - 1) * WRAPPED_LINE_HEIGHT) * scale;
-  const arc = { x: (width - arcWidth) / 2, y: arcY, width: arcWidth, height: ARC_HEIGHT * scale };
-  return { fontSize, glyphs, arc: units.length > 1 ? arc : null };
 }

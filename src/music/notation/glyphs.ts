@@ -19,11 +19,15 @@ const ADVANCE_WIDTHS: Readonly<Record<string, number>> = {
   '–': 0.62,
 };
 const UNKNOWN_ADVANCE_WIDTH = 1.3;
+/** Drawn inside the consonant before it, as in क्र, so it has no advance. */
+const SUBJOINED_RA = '्र';
 
 /** An upper bound on the width of `text`, in em. */
 export function measureText(text: string): number {
   let width = 0;
-  for (const character of text) width += ADVANCE_WIDTHS[character] ?? UNKNOWN_ADVANCE_WIDTH;
+  for (const character of text.replaceAll(SUBJOINED_RA, '')) {
+    width += ADVANCE_WIDTHS[character] ?? UNKNOWN_ADVANCE_WIDTH;
+  }
   return width;
 }
 
@@ -33,7 +37,7 @@ export function getBaselineOffset(text: string): number {
 }
 
 /** In Devanagari a sustain is an avagraha after a bol and a dash otherwise. */
-export function formatGlyph(unit: Unit, script: Script, previousBol?: string | null): string {
+export function formatGlyph(unit: Unit, script: Script, followsBol = false): string {
   const isDevanagari = script === 'devanagari';
   switch (unit.kind) {
     case 'swara':
@@ -43,36 +47,22 @@ export function formatGlyph(unit: Unit, script: Script, previousBol?: string | n
         ? formatBolInDevanagari(unit.value)
         : capitalizeWord(formatBolInLatin(unit.value));
     case 'sustain':
-      return isDevanagari && previousBol ? 'ऽ' : '–';
+      return isDevanagari && followsBol ? 'ऽ' : '–';
     case 'rest':
       return ',';
   }
 }
 
-export function formatMarker(marker: string, script: Script): string {
-  if (script === 'latin') return marker;
-  return marker === 'X' ? '×' : '०१२३४५६७८९'.charAt(Number(marker));
+/** Writes the digits of `text` in `script`. In Devanagari, 10 is "१०", and "1⅓" is "१ १/३". */
+export function formatDigits(text: string | number, script: Script): string {
+  if (script === 'latin') return String(text);
+  return String(text)
+    .replace(/(\d?)([⅓-⅞])/g, (_, whole: string, fraction: string) =>
+      `${whole} ${fraction.normalize('NFKD').replace('⁄', '/')}`.trimStart(),
+    )
+    .replace(/\d/g, (digit) => '०१२३४५६७८९'.charAt(Number(digit)));
 }
 
-/**
- * The octave dot, komal line and tivra stroke of `unit`, to be drawn as rounded boxes.
- * The origin is the glyph's centre on the baseline.
- */
-export function listGlyphMarks(unit: Unit, script: Script, fontSize: number): Box[] {
-  if (unit.kind !== 'swara') return [];
-  const variant = script === 'devanagari' ? SWARA_INFO[unit.value].variant : null;
-  const createMark = (centerY: number, width: number, height: number): Box => ({
-    x: (-width / 2) * fontSize,
-    y: (centerY - height / 2) * fontSize,
-    width: width * fontSize,
-    height: height * fontSize,
-  });
-  const createDot = (centerY: number) => createMark(centerY, 0.21, 0.21);
-
-  const marks: Box[] = [];
-  if (variant === 'komal') marks.push(createMark(0.16, 0.72, 0.08));
-  if (variant === 'tivra') marks.push(createMark(-0.85, 0.09, 0.32));
-  if (unit.octave === 'mandra') marks.push(createDot(variant === 'komal' ? 0.39 : 0.26));
-  if (unit.octave === 'taar') marks.push(createDot(variant ? -1.17 : -0.99));
-  return marks;
+export function formatMarker(marker: string, script: Script): string {
+  return marker === 'X' && script === 'devanagari' ? '×' : formatDigits(marker, script);
 }

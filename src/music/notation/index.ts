@@ -1,12 +1,15 @@
 export {
-  layOutCell,
-  layOutGlyph,
-  type CellSlot,
-  type CellStyle,
-  type PlacedGlyph,
-} from './cellLayout';
+  ALL_MATRAS,
+  getFoldState,
+  getNoteRange,
+  listShownRanges,
+  updateRetainedRanges,
+  type FoldInput,
+  type RetainedRanges,
+} from './folding';
 export { findCellAtPoint, findMatraBox, findRangeBox, findRow } from './geometry';
 export {
+  formatDigits,
   formatGlyph,
   formatMarker,
   getBaselineOffset,
@@ -15,14 +18,20 @@ export {
   type Box,
   type Script,
 } from './glyphs';
+export { layOutInline, type InlineGroup } from './inlineLayout';
 export {
   layOutNotation,
   MIN_NOTATION_FONT_SIZE,
-  type Column,
-  type LayoutOptions,
+  type LayoutFilter,
   type NotationLayout,
+  type PlacedPart,
   type PlacedRow,
-  type Row,
 } from './layout';
-export { packEvenly } from './rowBreaks';
+export { traceArc, traceMark } from './paths';
+export { layOutPrintedRows, type PrintStyle } from './printLayout';
+export { packEvenly, packGreedily } from './rowBreaks';
+export { engraveRow, type EngravedLayer } from './rowEngraving';
+export { getContextsAfter, listMatras, type Column, type Matra, type Row } from './rowLayout';
 export { describeCell, describeUnit } from './speech';
+export { listTints, selectMarksInInterval, type PhraseMarks, type Tint } from './tints';
+export type { PlacedGlyph } from './unitLayout';

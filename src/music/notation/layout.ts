@@ -1,219 +1,129 @@
-// Positions rows and columns. The screen and the PDF only draw the result.
+// Stacks the rows of a piece for the screen.
 import { getItemAt } from '../../utils/arrays';
-import { clampNumber } from '../../utils/numbers';
-import { getTaal, type Taal } from '../catalog';
-import type { Cell, MatraInterval, Section } from '../model';
-import { isSoundUnit } from '../units';
-import { measureCell, measureCellHeight, type CellStyle } from './cellLayout';
-import { breakRows, distributeWidths } from './rowBreaks';
+import { memoizeByIdentity } from '../../utils/memoize';
+import {
+  countLayers,
+  countSectionMatras,
+  listParts,
+  type MatraInterval,
+  type Part,
+  type Section,
+} from '../model';
+import { CELL_HEIGHT } from './cellLayout';
+import { ALL_MATRAS, doIntervalsOverlap } from './folding';
+import type { HoldContext } from './holdContext';
+import { getContextsAfter, type Row, type RowStyle } from './rowLayout';
+import { layOutSection, type SectionLayout } from './sectionLayout';
 
-export interface LayoutOptions extends CellStyle {
-  readonly width: number;
-  readonly minColumnWidth: number;
-  /** Shrinks the notes, down to `minFontSize`, if that fits an avartan in one row. */
-  readonly prefersSingleRow?: boolean;
+export interface LayoutOptions extends RowStyle {
   /** The space reserved above each section. */
   readonly headingHeight: number;
-  /** Lays out only from the vibhag of `startIndex` to `endIndex`. */
+}
+
+/** Which rows are laid out. By default, all. */
+export interface LayoutFilter {
+  /** Keeps the rows that overlap it, and cuts the last at `endIndex`. */
   readonly window?: MatraInterval;
+  /**
+   * For each part, the matras whose rows are shown, counted from the part's start.
+   * A range that passes the part's end also reserves a cell for its next sam.
+   */
+  readonly shownRanges?: readonly MatraInterval[];
 }
 
-export interface Column {
-  readonly matraIndex: number;
-  readonly matraNumber: number;
-  readonly marker: string | null;
-  readonly x: number;
-  readonly width: number;
-  /** One per layer. */
-  readonly cells: readonly Cell[];
-  /** Per layer, the last stroke before this matra if it is a bol. */
-  readonly previousBols: readonly (string | null)[];
-}
-
-export interface Row {
-  readonly taal: Taal;
-  readonly startIndex: number;
-  readonly endIndex: number;
-  readonly columns: readonly Column[];
-  /** The matra numbers are above `cellsTop` and the markers below `cellsBottom`. */
-  readonly cellsTop: number;
-  readonly cellsBottom: number;
-  readonly layerHeight: number;
-  readonly height: number;
-}
-
-export interface PlacedRow {
+export interface PlacedRow extends MatraInterval {
   readonly row: Row;
   readonly top: number;
   readonly sectionIndex: number;
+  /** The matra index of the section's sam, from which `Matra.offset` is counted. */
+  readonly sectionStartIndex: number;
   /** The section's heading is directly above such a row. */
   readonly isSectionStart: boolean;
 }
 
+export interface PlacedPart {
+  readonly part: Part;
+  readonly rows: readonly PlacedRow[];
+  readonly nextSamTop: number | null;
+}
+
 export interface NotationLayout {
-  readonly options: LayoutOptions;
+  readonly parts: readonly PlacedPart[];
   readonly rows: readonly PlacedRow[];
   readonly height: number;
 }
 
-interface Avartan {
-  readonly taal: Taal;
-  readonly startIndex: number;
-  readonly layers: readonly (readonly Cell[])[];
-  readonly previousBols: readonly (string | null)[];
-}
-
-interface AvartanLayout {
-  readonly avartan: Avartan;
-  readonly rows: readonly Row[];
-  readonly lastBols: readonly (string | null)[];
-}
-
 export const MIN_NOTATION_FONT_SIZE = 12;
-const NUMBER_STRIP_HEIGHT = 15;
-const MARKER_STRIP_HEIGHT = 18;
 const ROW_GAP = 7;
 
-function advanceBolContext(
-  previousBols: readonly (string | null)[],
-  cells: readonly Cell[],
-): (string | null)[] {
-  return cells.map((cell, layerIndex) => {
-    const lastStroke = cell?.findLast(isSoundUnit);
-    if (!lastStroke) return previousBols[layerIndex] ?? null;
-    return lastStroke.kind === 'bol' ? lastStroke.value : null;
-  });
+/** The latest layout of each section, by section index. */
+const getSectionCache = memoizeByIdentity<LayoutOptions, SectionLayout[]>(() => []);
+
+function truncateRow(row: Row, columnCount: number): Row {
+  return columnCount < row.columns.length
+    ? { ...row, columns: row.columns.slice(0, columnCount) }
+    : row;
 }
 
-function measureColumn(cells: readonly Cell[], options: LayoutOptions) {
-  const widths = cells.map((cell) => measureCell(cell, options));
-  const minWidth = Math.max(...widths.map((range) => range.minWidth));
-  const preferredWidth = Math.max(...widths.map((range) => range.preferredWidth));
-  const wrappedCells = minWidth > options.width ? cells : [null];
-  return {
-    minWidth: clampNumber(minWidth, options.minColumnWidth, options.width),
-    preferredWidth: clampNumber(preferredWidth, options.minColumnWidth, options.width),
-    layerHeight: Math.max(
-      ...wrappedCells.map((cell) => measureCellHeight(cell, options.width, options)),
-    ),
-  };
-}
-
-type MeasuredColumn = Omit<Column, 'x' | 'width'> & ReturnType<typeof measureColumn>;
-
-/** Returns no row when all of its columns are after the window. */
-function placeRow(taal: Taal, measured: readonly MeasuredColumn[], options: LayoutOptions): Row[] {
-  const widths = distributeWidths(measured, options.width);
-  const columns: Column[] = [];
-  let x = 0;
-  for (const { matraIndex, matraNumber, marker, cells, previousBols } of measured) {
-    if (options.window && matraIndex >= options.window.endIndex) break;
-    const width = getItemAt(widths, columns.length);
-    columns.push({ matraIndex, matraNumber, marker, cells, previousBols, x, width });
-    x += width;
-  }
-  const firstColumn = columns[0];
-  if (!firstColumn) return [];
-
-  const layerHeight = Math.max(...measured.map((column) => column.layerHeight));
-  const cellsTop = NUMBER_STRIP_HEIGHT * options.scale;
-  const cellsBottom = cellsTop + layerHeight * firstColumn.cells.length;
-  const height = cellsBottom + MARKER_STRIP_HEIGHT * options.scale;
-  const startIndex = firstColumn.matraIndex;
-  return [
-    {
-      taal,
-      startIndex,
-      endIndex: startIndex + columns.length,
-      columns,
-      cellsTop,
-      cellsBottom,
-      layerHeight,
-      height,
-    },
-  ];
-}
-
-function layOutAvartan(avartan: Avartan, options: LayoutOptions): AvartanLayout {
-  const { taal, startIndex, layers } = avartan;
-  const vibhags: MeasuredColumn[][] = [];
-  let { previousBols } = avartan;
-  taal.matraMarkers.forEach((marker, offset) => {
-    if (marker) vibhags.push([]);
-    const cells = layers.map((layer) => layer[offset] ?? null);
-    const column = {
-      matraIndex: startIndex + offset,
-      matraNumber: offset + 1,
-      marker,
-      cells,
-      previousBols,
-    };
-    getItemAt(vibhags, -1).push({ ...column, ...measureColumn(cells, options) });
-    previousBols = advanceBolContext(previousBols, cells);
-  });
-  const visibleVibhags = vibhags.filter(
-    (vibhag) => getItemAt(vibhag, -1).matraIndex >= (options.window?.startIndex ?? 0),
-  );
-  const rows = breakRows(visibleVibhags, options.width, options.prefersSingleRow).flatMap(
-    (columns) => placeRow(taal, columns, options),
-  );
-  return { avartan, rows, lastBols: previousBols };
-}
-
-function areAvartansEqual(left: Avartan, right: Avartan): boolean {
-  return (
-    left.taal === right.taal &&
-    left.layers.length === right.layers.length &&
-    left.layers.every((layer, layerIndex) => {
-      const otherLayer = getItemAt(right.layers, layerIndex);
-      return (
-        left.previousBols[layerIndex] === right.previousBols[layerIndex] &&
-        layer.every((cell, offset) => cell === otherLayer[offset])
-      );
-    })
-  );
-}
-
-// Memoised per options object, so an edit keeps the identity of every row outside its avartan.
-const avartanCaches = new WeakMap<LayoutOptions, Map<number, AvartanLayout>>();
-
-function getAvartanLayout(avartan: Avartan, options: LayoutOptions): AvartanLayout {
-  const cache = avartanCaches.get(options) ?? new Map<number, AvartanLayout>();
-  const cached = cache.get(avartan.startIndex);
-  if (cached && areAvartansEqual(cached.avartan, avartan)) return cached;
-  const layout = layOutAvartan(avartan, options);
-  avartanCaches.set(options, cache.set(avartan.startIndex, layout));
-  return layout;
-}
-
+/** While `options` keeps its identity, so does every row outside an edited avartan. */
 export function layOutNotation(
   sections: readonly Section[],
   options: LayoutOptions,
+  { window = ALL_MATRAS, shownRanges }: LayoutFilter = {},
 ): NotationLayout {
-  const window = options.window ?? { startIndex: 0, endIndex: Infinity };
-  const rows: PlacedRow[] = [];
+  const cache = getSectionCache(options);
+  let contexts: readonly HoldContext[] = getContextsAfter(undefined, countLayers(sections));
   let top = 0;
-  let startIndex = 0;
-  let previousBols: readonly (string | null)[] = [];
-  sections.forEach((section, sectionIndex) => {
-    const taal = getTaal(section.taalId);
-    for (
-      let avartanIndex = 0;
-      avartanIndex < section.avartans;
-      avartanIndex++, startIndex += taal.matras
-    ) {
-      if (startIndex + taal.matras <= window.startIndex || startIndex >= window.endIndex) continue;
-      const offset = avartanIndex * taal.matras;
-      const layers = section.layers.map((layer) => layer.slice(offset, offset + taal.matras));
-      const layout = getAvartanLayout({ taal, startIndex, layers, previousBols }, options);
-      for (const row of layout.rows) {
-        const isSectionStart = rows.at(-1)?.sectionIndex !== sectionIndex;
-        if (isSectionStart) top += options.headingHeight;
-        rows.push({ row, top, sectionIndex, isSectionStart });
-        top += row.height + ROW_GAP * options.scale;
-      }
-      previousBols = layout.lastBols;
+
+  function placeSection(sectionIndex: number, sectionStartIndex: number, shown: MatraInterval) {
+    const section = getItemAt(sections, sectionIndex);
+    const layout = layOutSection(section, contexts, options, cache[sectionIndex]);
+    cache[sectionIndex] = layout;
+    contexts = layout.lastContexts;
+
+    const rows: PlacedRow[] = [];
+    for (const wholeRow of layout.rows) {
+      const startIndex = sectionStartIndex + getItemAt(wholeRow.columns, 0).matra.offset;
+      if (startIndex >= shown.endIndex) break;
+      const row = truncateRow(wholeRow, window.endIndex - startIndex);
+      const endIndex = startIndex + row.columns.length;
+      if (endIndex <= shown.startIndex) continue;
+      const isSectionStart = rows.length === 0;
+      if (isSectionStart) top += options.headingHeight;
+      rows.push({
+        row,
+        top,
+        startIndex,
+        endIndex,
+        sectionIndex,
+        sectionStartIndex,
+        isSectionStart,
+      });
+      top += row.height + ROW_GAP * options.scale;
     }
-  });
-  return { options, rows, height: top };
+    return rows;
+  }
+
+  function placePart(part: Part): PlacedPart {
+    const matraCount = part.endIndex - part.startIndex;
+    const range = shownRanges?.[part.partIndex] ?? { startIndex: 0, endIndex: matraCount };
+    const shown = {
+      startIndex: Math.max(part.startIndex + range.startIndex, window.startIndex),
+      endIndex: Math.min(part.startIndex + range.endIndex, window.endIndex),
+    };
+    let endIndex = part.startIndex;
+    const rows = part.sections.flatMap((section, index) => {
+      const startIndex = endIndex;
+      endIndex += countSectionMatras(section);
+      const isShown = doIntervalsOverlap({ startIndex, endIndex }, shown);
+      return isShown ? placeSection(part.sectionIndex + index, startIndex, shown) : [];
+    });
+
+    const nextSamTop = range.endIndex > matraCount ? top : null;
+    if (nextSamTop !== null) top += CELL_HEIGHT + ROW_GAP;
+    return { part, rows, nextSamTop };
+  }
+
+  const parts = listParts(sections).map(placePart);
+  return { parts, rows: parts.flatMap((part) => part.rows), height: top };
 }

@@ -1,8 +1,8 @@
-import { getItemAt } from '../../utils/arrays';
+import { getItemAt, splitItems } from '../../utils/arrays';
 import { sumNumbers } from '../../utils/numbers';
 import type { WidthRange } from './cellLayout';
 
-function packGreedily<Item>(
+export function packGreedily<Item>(
   items: readonly Item[],
   measure: (item: Item) => number,
   maxWidth: number,
@@ -27,7 +27,9 @@ export function packEvenly<Item>(
   measure: (item: Item) => number,
   maxWidth: number,
 ): Item[][] {
-  const groupCount = packGreedily(items, measure, maxWidth).length;
+  const groups = packGreedily(items, measure, maxWidth);
+  const groupCount = groups.length;
+  if (groupCount === 1 || groupCount === items.length) return groups;
   let low = 0;
   let high = maxWidth;
   while (high - low > 1) {
@@ -38,20 +40,16 @@ export function packEvenly<Item>(
   return packGreedily(items, measure, high);
 }
 
-function sumWidths(columns: readonly WidthRange[], field: keyof WidthRange): number {
+export function sumWidths(columns: readonly WidthRange[], field: keyof WidthRange): number {
   return sumNumbers(columns.map((column) => column[field]));
 }
 
-/** Breaks an avartan into rows at vibhags, and inside a vibhag only if it cannot fit. */
-export function breakRows<Column extends WidthRange>(
-  vibhags: readonly Column[][],
+/** Breaks columns into rows at vibhags, and inside a vibhag only if it cannot fit. */
+export function breakRows<Column extends WidthRange & { readonly marker: string | null }>(
+  allColumns: readonly Column[],
   rowWidth: number,
-  prefersSingleRow = false,
 ): Column[][] {
-  if (prefersSingleRow && sumWidths(vibhags.flat(), 'minWidth') <= rowWidth) {
-    return [vibhags.flat()];
-  }
-  const blocks = vibhags
+  const blocks = splitItems(allColumns, (column) => column.marker !== null)
     .flatMap((vibhag) => packEvenly(vibhag, (column) => column.minWidth, rowWidth))
     .map((columns) => ({ columns, width: sumWidths(columns, 'preferredWidth') }));
   return packEvenly(blocks, (block) => block.width, rowWidth).map((row) =>

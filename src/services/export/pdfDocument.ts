@@ -1,117 +1,108 @@
 import escapeHtml from 'escape-html';
-import type { Composition } from '../../music/model';
-import { layOutNotation, MIN_NOTATION_FONT_SIZE, type Script } from '../../music/notation';
-import { checkMainTihai, getTihaiMarks, type TihaiCheck } from '../../music/tihai';
-import { getItemAt } from '../../utils/arrays';
-import { drawRow } from './pdfRow';
+import { getTaal } from '../../music/catalog';
+import { buildTimeline, type Composition } from '../../music/model';
+import { formatDigits, type Script } from '../../music/notation';
+import { analyzeComposition } from '../../music/tihai';
+import { listPrintedParts } from './passages';
+import {
+  createSpacer,
+  createSpanBlocks,
+  createTextBlocks,
+  paginateBlocks,
+  stackBlocks,
+  type Block,
+} from './pdfBlocks';
+import { listKeyEntries, listUsedUnits } from './pdfKey';
+import { createPartBlocks } from './pdfPart';
 import {
   buildStyleSheet,
   CONTENT_HEIGHT,
   CONTENT_WIDTH,
+  FULL_PRINT_SIZE,
+  MIN_PRINT_FONT_SIZE,
   PAGE_VIEW_BOX,
+  REDUCED_PRINT_SIZES,
   type PdfFonts,
+  type PrintSize,
 } from './pdfStyles';
-import {
-  formatSectionHeading,
-  formatSubtitle,
-  formatTihaiCaption,
-  NOTATION_KEYS,
-  wrapText,
-} from './pdfText';
+import { formatSubtitle, formatTitle, SEPARATOR } from './pdfText';
 import { drawBox, drawGroup, drawText } from './svg';
 
-/** Content that is never split across pages. */
-interface Block {
-  readonly height: number;
-  readonly shapes: readonly string[];
-}
+/** A longer piece is a book rather than a handout, and keeps the full size. */
+const MAX_REDUCIBLE_PAGE_COUNT = 4;
+const PAGE_NUMBER_WIDTH = 50;
 
-const NOTATION_SCALE = 0.8;
-const HEADING_HEIGHT = 30;
-const ROW_GAP = 10;
+const RULE: Block = {
+  height: 24,
+  draw: () => drawBox({ x: 0, y: 9, width: CONTENT_WIDTH, height: 0.8 }),
+};
 
-function createTextBlocks(text: string, fontSize: number, className: string): Block[] {
-  const x = className.includes('centered') ? CONTENT_WIDTH / 2 : 0;
-  const lines = text === '' ? [] : wrapText(text, CONTENT_WIDTH / fontSize);
-  return lines.map((line) => ({
-    height: 1.5 * fontSize,
-    shapes: [drawText(line, x, fontSize, fontSize, className)],
-  }));
-}
-
-function createHeaderBlocks(
-  composition: Composition,
-  check: TihaiCheck | null,
-  script: Script,
-): Block[] {
+function createHeaderBlocks(title: string, subtitle: string, notes: string): Block[] {
+  const noteLines = createTextBlocks({ text: notes.trim(), fontSize: 10.5, className: '' });
   return [
-    ...createTextBlocks(composition.title, 21, 'bold centered'),
-    ...createTextBlocks(formatSubtitle(composition, script), 12, 'centered'),
-    { height: 24, shapes: [drawBox({ x: 0, y: 10, width: CONTENT_WIDTH, height: 0.8 })] },
-    ...createTextBlocks(formatTihaiCaption(check), 11, 'bold'),
-    ...createTextBlocks(composition.notes.trim(), 11, ''),
-    { height: 6, shapes: [] },
+    ...createTextBlocks({ text: title, fontSize: 20, className: 'bold centered' }),
+    ...createTextBlocks({ text: subtitle, fontSize: 11, className: 'centered' }),
+    RULE,
+    ...(noteLines.length > 0 ? [...noteLines, createSpacer(10)] : []),
   ];
 }
 
-function createNotationBlocks(
-  { sections }: Composition,
-  check: TihaiCheck | null,
-  script: Script,
-): Block[] {
-  const options = {
-    script,
-    width: CONTENT_WIDTH,
-    scale: NOTATION_SCALE,
-    minFontSize: MIN_NOTATION_FONT_SIZE,
-    minColumnWidth: 24,
-    headingHeight: 0,
-    prefersSingleRow: true,
-  };
-  const marks = getTihaiMarks(check);
-  return layOutNotation(sections, options).rows.map(({ row, sectionIndex, isSectionStart }) => {
-    const heading = isSectionStart
-      ? formatSectionHeading(sections, getItemAt(sections, sectionIndex), sectionIndex, script)
-      : '';
-    const rowTop = heading ? HEADING_HEIGHT : 0;
-    return {
-      height: rowTop + row.height + ROW_GAP,
-      shapes: [
-        heading && drawText(heading, 0, 19, 13, 'bold'),
-        drawGroup(0, rowTop, drawRow(row, marks, options)),
-      ],
-    };
-  });
+function createRunningHead(title: string): Block {
+  return stackBlocks([
+    ...createTextBlocks({ text: title, fontSize: 10, className: 'quiet centered' }),
+    createSpacer(8),
+  ]);
 }
 
-function paginateBlocks(blocks: readonly Block[]): string[][] {
-  const pages: string[][] = [[]];
-  let y = 0;
-  for (const block of blocks) {
-    if (y + block.height > CONTENT_HEIGHT) {
-      pages.push([]);
-      y = 0;
-    }
-    getItemAt(pages, -1).push(drawGroup(0, y, block.shapes));
-    y += block.height;
+function createKeyBlock(entries: readonly string[]): Block {
+  const spans = entries.map((entry, index) => ({
+    text: index < entries.length - 1 ? entry + SEPARATOR : entry,
+    fontSize: MIN_PRINT_FONT_SIZE,
+    className: 'quiet',
+  }));
+  return stackBlocks(createSpanBlocks(spans, CONTENT_WIDTH - PAGE_NUMBER_WIDTH));
+}
+
+/** Uses a smaller size only where that saves a page. */
+function choosePages(paginate: (size: PrintSize) => Block[][]): Block[][] {
+  let pages = paginate(FULL_PRINT_SIZE);
+  for (const size of REDUCED_PRINT_SIZES) {
+    if (pages.length === 1 || pages.length > MAX_REDUCIBLE_PAGE_COUNT) break;
+    const reducedPages = paginate(size);
+    if (reducedPages.length < pages.length) pages = reducedPages;
   }
   return pages;
 }
 
+function drawPage(blocks: readonly Block[], key: Block, pageNumber: string): string {
+  const numberSpan = { text: pageNumber, fontSize: MIN_PRINT_FONT_SIZE, className: 'quiet right' };
+  const footer = drawGroup(0, CONTENT_HEIGHT, [
+    key.draw(),
+    drawText(numberSpan, CONTENT_WIDTH, MIN_PRINT_FONT_SIZE),
+  ]);
+  return `<svg viewBox="${PAGE_VIEW_BOX}">${stackBlocks(blocks).draw()}${footer}</svg>`;
+}
+
 /** A self-contained HTML document of A4 pages, for the platform to print as a PDF. */
 export function buildPdfHtml(composition: Composition, script: Script, fonts: PdfFonts): string {
-  const check = checkMainTihai(composition);
-  const pages = paginateBlocks([
-    ...createHeaderBlocks(composition, check, script),
-    ...createNotationBlocks(composition, check, script),
-  ]);
-  const body = pages.map((shapes, pageIndex) => {
-    const footer = drawGroup(0, CONTENT_HEIGHT + 24, [
-      drawText(NOTATION_KEYS[script], 0, 0, 7.5, 'quiet'),
-      drawText(`${pageIndex + 1} / ${pages.length}`, CONTENT_WIDTH, 0, 8, 'quiet right'),
-    ]);
-    return `<svg viewBox="${PAGE_VIEW_BOX}">${shapes.join('')}${footer}</svg>`;
+  const { sections, taalId, notes } = composition;
+  const units = listUsedUnits(sections);
+  const hasSwaras = units.some((unit) => unit.kind === 'swara');
+  const title = formatTitle(composition, hasSwaras, script);
+  const header = createHeaderBlocks(title, formatSubtitle(composition, hasSwaras, script), notes);
+  const parts = listPrintedParts(buildTimeline(sections), analyzeComposition(composition));
+  const impliedTaal = sections.every((section) => section.taalId === taalId)
+    ? getTaal(taalId)
+    : null;
+
+  const pages = choosePages((size) => {
+    const blocks = parts.flatMap((part) => createPartBlocks(part, { script, size, impliedTaal }));
+    return paginateBlocks([...header, ...blocks], createRunningHead(title));
   });
-  const head = `<meta charset="utf-8"><title>${escapeHtml(composition.title)}</title><style>${buildStyleSheet(fonts)}</style>`;
+  const key = createKeyBlock(listKeyEntries(units, script));
+  const body = pages.map((blocks, pageIndex) =>
+    drawPage(blocks, key, formatDigits(`${pageIndex + 1} / ${pages.length}`, script)),
+  );
+  const head = `<meta charset="utf-8"><title>${escapeHtml(title)}</title><style>${buildStyleSheet(fonts)}</style>`;
   return `<!doctype html><html><head>${head}</head><body>${body.join('')}</body></html>`;
 }

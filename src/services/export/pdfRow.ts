@@ -1,79 +1,71 @@
-import { TICKS_PER_MATRA } from '../../music/model';
 import {
-  findRangeBox,
+  engraveRow,
   formatMarker,
-  layOutCell,
-  type CellSlot,
+  listTints,
+  traceArc,
+  traceMark,
   type Column,
-  type LayoutOptions,
+  type EngravedLayer,
+  type PhraseMarks,
   type Row,
+  type Tint,
 } from '../../music/notation';
-import type { TihaiMarks } from '../../music/tihai';
-import { getItemAt } from '../../utils/arrays';
-import { drawArc, drawBox, drawGroup, drawText } from './svg';
+import { MIN_PRINT_FONT_SIZE } from './pdfStyles';
+import { drawBox, drawPaths, drawText } from './svg';
 
-function drawCell(slot: CellSlot, options: LayoutOptions): string[] {
-  const { fontSize, glyphs, arc } = layOutCell(slot, options);
+const BAR_WIDTH = 0.9;
+const MATRA_LINE_WIDTH = 0.6;
+const TINT_RULE_HEIGHT = 1.8;
+/** Separates the rules over neighbouring phrases, which look alike when printed in grey. */
+const TINT_RULE_GAP = 2;
+const MARKER_FONT_SIZES = { latin: 12.5, devanagari: 15 };
+const MARKER_BASELINE_Y = 14;
+
+function drawTint({ phraseIndex, ...box }: Tint): string {
+  const rule = { ...box, width: box.width - TINT_RULE_GAP, height: TINT_RULE_HEIGHT };
+  return drawBox(box, `phrase-${phraseIndex} tint`) + drawBox(rule, `phrase-${phraseIndex}`);
+}
+
+function drawBoundary(row: Row, { x, width, matra }: Column, columnIndex: number): string {
+  const { cellsTop, cellsBottom, style } = row;
+  if (matra.marker) {
+    const fontSize = Math.max(MIN_PRINT_FONT_SIZE, MARKER_FONT_SIZES[style.script] * style.scale);
+    const marker = {
+      text: formatMarker(matra.marker, style.script),
+      fontSize,
+      className: 'marker',
+    };
+    return (
+      drawBox({ x, y: cellsTop, width: BAR_WIDTH, height: row.height - cellsTop }) +
+      drawText(marker, x + width / 2, cellsBottom + MARKER_BASELINE_Y * style.scale)
+    );
+  }
+  if (columnIndex === 0) return '';
+  // A line helps to count blank matras and to read across layers. Otherwise it only divides a tint.
+  const isRuled = row.bands.length > 1 || row.columns.some((column) => !column.matra.cells[0]);
+  const y = cellsTop + TINT_RULE_HEIGHT;
+  const line = { x, y, width: MATRA_LINE_WIDTH, height: cellsBottom - y };
+  return drawBox(line, isRuled ? 'hairline' : 'paper');
+}
+
+function drawLayer({ cells, groupArcs, meendArcs }: EngravedLayer): string[] {
+  const glyphs = cells.flat().flatMap((unit) => unit.glyphs);
   return [
-    ...glyphs.map((glyph) =>
-      drawText(glyph.text, glyph.centerX, glyph.baselineY, fontSize, 'bold centered'),
+    ...glyphs.map(({ text, fontSize, centerX, baselineY }) =>
+      drawText({ text, fontSize, className: 'note' }, centerX, baselineY),
     ),
-    ...glyphs
-      .flatMap((glyph) => glyph.marks)
-      .map((mark) => drawBox(mark, '', Math.min(mark.width, mark.height) / 2)),
-    arc ? drawArc(arc) : '',
+    drawPaths(glyphs.flatMap((glyph) => glyph.marks).map(traceMark), 'marks'),
+    drawPaths(groupArcs.map(traceArc), 'arc'),
+    drawPaths(meendArcs.map(traceArc), 'meend'),
   ];
 }
 
-function drawColumn(row: Row, column: Column, options: LayoutOptions): string {
-  const { width, previousBols } = column;
-  const isProportional = column.cells.length > 1;
-  const cells = column.cells.map((units, layerIndex) => {
-    if (!units) return '';
-    const slot = { units, width, isProportional, previousBol: previousBols[layerIndex] ?? null };
-    return drawGroup(0, row.cellsTop + layerIndex * row.layerHeight, drawCell(slot, options));
-  });
-  const boundary = column.marker
-    ? [
-        drawBox({ x: 0, y: 0, width: 0.8, height: row.height }),
-        drawText(
-          formatMarker(column.marker, options.script),
-          column.width / 2,
-          row.height - 3,
-          10,
-          'centered',
-        ),
-      ]
-    : [
-        drawBox(
-          { x: 0, y: row.cellsTop, width: 0.4, height: row.cellsBottom - row.cellsTop },
-          'hairline',
-        ),
-      ];
-  return drawGroup(column.x, 0, [...boundary, ...cells]);
-}
-
-function drawPhraseBands(row: Row, marks: TihaiMarks): string[] {
-  return marks.phraseRanges.flatMap((range, phraseIndex) => {
-    const box = findRangeBox(row, marks.layerIndex, range);
-    if (!box) return [];
-    const className = `phrase-${phraseIndex}`;
-    const startsInRow = range.startTick >= row.startIndex * TICKS_PER_MATRA;
-    return [
-      drawBox(box, `${className} tint`),
-      drawBox({ ...box, height: 1.2 }, className),
-      startsInRow
-        ? drawText(`Phrase ${phraseIndex + 1}`, box.x + 3, row.cellsTop - 3, 7, `${className} bold`)
-        : '',
-    ];
-  });
-}
-
-export function drawRow(row: Row, marks: TihaiMarks | null, options: LayoutOptions): string[] {
-  const endsVibhag = row.taal.matraMarkers[getItemAt(row.columns, -1).matraNumber] !== null;
+/** Draws `row` in its own coordinates, without matra numbers. */
+export function drawRow(row: Row, allMarks: readonly PhraseMarks[]): string[] {
+  const layers = engraveRow(row);
   return [
-    ...(marks ? drawPhraseBands(row, marks) : []),
-    ...row.columns.map((column) => drawColumn(row, column, options)),
-    endsVibhag ? drawBox({ x: options.width, y: 0, width: 0.8, height: row.height }) : '',
+    ...allMarks.flatMap((marks) => listTints(layers, 0, marks)).map(drawTint),
+    ...row.columns.map((column, columnIndex) => drawBoundary(row, column, columnIndex)),
+    ...layers.flatMap(drawLayer),
   ];
 }

@@ -1,85 +1,95 @@
-// The words on the PDF, other than the notation.
-import { getRaag, getTaal } from '../../music/catalog';
-import type { Composition, Section } from '../../music/model';
-import { measureText, type Script } from '../../music/notation';
+// The words on the handout, other than the notation and its key.
+import { getRaag, getTaal, type Taal } from '../../music/catalog';
 import {
-  describeFormAndStart,
-  formatPhraseAndGap,
-  formatVerdictHeadline,
-  type TihaiCheck,
-} from '../../music/tihai';
+  formatMatras,
+  getDefaultTitle,
+  getMatraTick,
+  TICKS_PER_MATRA,
+  type Composition,
+} from '../../music/model';
+import { formatDigits, formatGlyph, type Matra, type Script } from '../../music/notation';
+import { getItemAt } from '../../utils/arrays';
 import { capitalizeWord } from '../../utils/strings';
+import type { Passage, PrintedTihai } from './passages';
+import { WORDINGS } from './pdfWording';
 
-const DEVANAGARI_TERMS = new Map([
-  ['vilambit', 'विलंबित'],
-  ['madhya', 'मध्य'],
-  ['drut', 'द्रुत'],
-  ['sthayi', 'स्थायी'],
-  ['antara', 'अंतरा'],
-  ['manjha', 'मांझा'],
-]);
+export const SEPARATOR = ' · ';
 
-export const NOTATION_KEYS: Readonly<Record<Script, string>> = {
-  latin:
-    'r g d n: komal · M: tivra · Dot below: mandra · Dot above: taar · Dash: hold · Comma: rest · X sam · 0 khali',
-  devanagari:
-    'Line below: komal · Stroke above: tivra · Dot below: mandra · Dot above: taar · Dash, ऽ: hold · Comma: rest · × sam · ० khali',
-};
+function joinPhrases(
+  phrases: readonly (string | false)[],
+  separator: string,
+  script: Script,
+): string {
+  return formatDigits(phrases.filter(Boolean).join(separator), script);
+}
 
-function formatTaalName(taalId: string, script: Script): string {
-  return getTaal(taalId)[script === 'latin' ? 'name' : 'devanagari'];
+/** A title that the user wrote is kept as it is, in either script. The default one names the raag. */
+export function formatTitle(composition: Composition, hasSwaras: boolean, script: Script): string {
+  if (composition.title !== getDefaultTitle(composition)) return composition.title;
+  const { getName, formatTerms } = WORDINGS[script];
+  const type = formatTerms(composition.type);
+  return hasSwaras ? `${getName(getRaag(composition.raagId))} ${type}` : capitalizeWord(type);
 }
 
 export function formatSubtitle(
-  { raagId, taalId, laya, tempoBpm }: Composition,
+  composition: Composition,
+  hasSwaras: boolean,
   script: Script,
 ): string {
-  const raag = getRaag(raagId);
-  const taalName = formatTaalName(taalId, script);
-  return script === 'latin'
-    ? `Raag ${raag.name} · ${taalName} · ${capitalizeWord(laya)} laya, ${tempoBpm} BPM`
-    : `राग ${raag.devanagari} · ${taalName} · ${DEVANAGARI_TERMS.get(laya)} लय, ${tempoBpm} BPM`;
+  const { raag, getName, describeTempo } = WORDINGS[script];
+  const phrases = [
+    hasSwaras && `${raag} ${getName(getRaag(composition.raagId))}`,
+    getName(getTaal(composition.taalId)),
+    describeTempo(composition),
+  ];
+  return joinPhrases(phrases, SEPARATOR, script);
 }
 
-/** Empty for a piece's only section when it is unnamed. The taal is named where taals differ. */
-export function formatSectionHeading(
-  sections: readonly Section[],
-  section: Section,
-  sectionIndex: number,
+/** "from matra 9", after any blanks before it, and after its taal unless that is `impliedTaal`. */
+export function describePassage(
+  passage: Passage,
+  impliedTaal: Taal | null,
   script: Script,
 ): string {
-  const translated =
-    script === 'devanagari' ? DEVANAGARI_TERMS.get(section.name.toLowerCase()) : undefined;
-  const name =
-    (translated ?? section.name) || (sections.length > 1 ? `Section ${sectionIndex + 1}` : '');
-  const hasTaalChange = sections.some(({ taalId }) => taalId !== section.taalId);
-  return hasTaalChange ? `${name} · ${formatTaalName(section.taalId, script)}` : name;
+  const { getName, describeBlanks, describeStart } = WORDINGS[script];
+  const { taal, matraNumber } = getItemAt(passage.matras, 0);
+  const phrases = [
+    taal !== impliedTaal && getName(taal),
+    passage.blankCountBefore > 0 && describeBlanks(passage.blankCountBefore),
+    describeStart({ matraNumber, offsetTicks: 0 }),
+  ];
+  return joinPhrases(phrases, SEPARATOR, script);
 }
 
-export function formatTihaiCaption(check: TihaiCheck | null): string {
-  if (!check?.reading) return '';
-  return [
-    describeFormAndStart(check, check.reading),
-    formatPhraseAndGap(check.reading),
-    formatVerdictHeadline(check),
-  ].join(' · ');
+/** "damdar, P 5, G 1", with the tihai's start if that is not the beginning of `firstMatra`. */
+export function describeTihai(tihai: PrintedTihai, firstMatra: Matra, script: Script): string {
+  const wording = WORDINGS[script];
+  const startsLater = tihai.range.startTick > getMatraTick(firstMatra.offset);
+  const form = wording.formatTerms(tihai.form);
+  const phrases = [
+    firstMatra.cells.length > 1 && `${wording.layer} ${tihai.layerIndex + 1}`,
+    startsLater ? `${form} ${wording.describeStart(tihai.start)}` : form,
+    tihai.variation !== null && wording.describeVariation(tihai.variation),
+    `${wording.phrase} ${formatMatras(tihai.phraseTicks)}`,
+    tihai.gapTicks > 0 && `${wording.gap} ${formatMatras(tihai.gapTicks)}`,
+  ];
+  return joinPhrases(phrases, ', ', script);
 }
 
-/** Breaks at spaces, and inside a word only when it is wider than a line. */
-export function wrapText(text: string, maxEmWidth: number): string[] {
-  return text.split(/\r?\n/).flatMap((paragraph) => {
-    const pieces = paragraph
-      .split(/(?<=\s)/)
-      .flatMap((word) => (measureText(word) > maxEmWidth ? [...word] : word));
-    const lines: string[] = [];
-    let line = '';
-    for (const piece of pieces) {
-      if (measureText(line + piece.trimEnd()) > maxEmWidth) {
-        lines.push(line);
-        line = '';
-      }
-      line += piece;
-    }
-    return [...lines, line];
-  });
+export function describeVerdict(tihai: PrintedTihai, script: Script): string {
+  return formatDigits(WORDINGS[script].describeVerdict(tihai), script);
+}
+
+/** "On sam: Dha at matra 17 of palla 1, …", or an empty string if there is no such stroke. */
+export function describeSamStrokes({ samStrokes }: PrintedTihai, script: Script): string {
+  if (samStrokes.length === 0) return '';
+  const { onSam, describeSamStroke } = WORDINGS[script];
+  const phrases = samStrokes.map(({ unit, pallaNumber, offsetTicks }) =>
+    describeSamStroke(
+      formatGlyph(unit, script),
+      pallaNumber,
+      formatMatras(offsetTicks + TICKS_PER_MATRA),
+    ),
+  );
+  return `${onSam}: ${joinPhrases(phrases, ', ', script)}`;
 }

@@ -7,11 +7,14 @@ import { buildFileName } from './fileName';
 import { buildPdfHtml } from './pdfDocument';
 import type { PdfFonts } from './pdfStyles';
 
-export function shareAsText({ files }: AppServices, composition: Composition): Promise<void> {
-  return files.shareText(
+export function shareAsText(
+  { files }: AppServices,
+  composition: Composition,
+  script: Script,
+): Promise<void> {
+  return files.shareMessage(
     buildFileName(composition.title, 'txt'),
-    'text/plain',
-    writeNotation(composition),
+    writeNotation(composition, script),
   );
 }
 

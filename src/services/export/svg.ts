@@ -1,38 +1,43 @@
 import escapeHtml from 'escape-html';
 import type { Box } from '../../music/notation';
 
+export interface TextSpan {
+  readonly text: string;
+  readonly fontSize: number;
+  readonly className: string;
+}
+
 function roundCoordinate(value: number): number {
   return Math.round(value * 10) / 10;
 }
 
-/** The only way that text enters the document, so all of it is escaped. */
-export function drawText(
-  text: string,
-  x: number,
-  y: number,
-  fontSize: number,
-  className = '',
-): string {
-  const position = `x="${roundCoordinate(x)}" y="${roundCoordinate(y)}"`;
-  return `<text ${position} font-size="${roundCoordinate(fontSize)}" class="${className}">${escapeHtml(text)}</text>`;
+function formatPosition(x: number, y: number): string {
+  return `x="${roundCoordinate(x)}" y="${roundCoordinate(y)}"`;
 }
 
-export function drawBox(box: Box, className = '', cornerRadius = 0): string {
-  const [x, y, width, height, radius] = [box.x, box.y, box.width, box.height, cornerRadius].map(
-    roundCoordinate,
-  );
-  return `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}" class="${className}"/>`;
+/** The only way that text enters a page, so all of it is escaped. */
+function formatTextElement(tagName: string, span: TextSpan, position = ''): string {
+  const style = `font-size="${roundCoordinate(span.fontSize)}" class="${span.className}"`;
+  return `<${tagName} ${position} ${style}>${escapeHtml(span.text)}</${tagName}>`;
 }
 
-export function drawArc({ x, y, width, height }: Box): string {
-  const [startX, startY, halfWidth, depth, fullWidth] = [
-    x,
-    y + height / 4,
-    width / 2,
-    1.5 * height,
-    width,
-  ].map(roundCoordinate);
-  return `<path d="M${startX} ${startY}q${halfWidth} ${depth} ${fullWidth} 0" class="arc"/>`;
+export function drawText(span: TextSpan, x: number, y: number): string {
+  return formatTextElement('text', span, formatPosition(x, y));
+}
+
+/** One line in several styles. */
+export function drawSpans(spans: readonly TextSpan[], x: number, y: number): string {
+  const content = spans.map((span) => formatTextElement('tspan', span)).join('');
+  return `<text ${formatPosition(x, y)}>${content}</text>`;
+}
+
+export function drawBox({ x, y, width, height }: Box, className = ''): string {
+  const size = `width="${roundCoordinate(width)}" height="${roundCoordinate(height)}"`;
+  return `<rect ${formatPosition(x, y)} ${size} class="${className}"/>`;
+}
+
+export function drawPaths(paths: readonly string[], className: string): string {
+  return paths.length > 0 ? `<path d="${paths.join('')}" class="${className}"/>` : '';
 }
 
 export function drawGroup(x: number, y: number, children: readonly string[]): string {

@@ -1,39 +1,33 @@
 import { useCallback, useEffect, useEffectEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { colors, radii, spacing } from '../../../constants/theme';
+import { View } from 'react-native';
+import { spacing } from '../../../constants/theme';
 import { useEditor, useEditorState } from '../../../contexts/EditorContext';
 import { useRuntime } from '../../../contexts/RuntimeContext';
 import type { Playhead } from '../../../hooks/usePlayback';
 import { getRaag } from '../../../music/catalog';
-import {
-  addTicks,
-  convertToTickRange,
-  getCellRange,
-  getMatraTick,
-  getSectionTitle,
-  TICKS_PER_MATRA,
-  type CellAddress,
-} from '../../../music/model';
-import { findRow } from '../../../music/notation';
+import { getCellRange, getSectionTitle, type CellAddress } from '../../../music/model';
+import { findRow, listShownRanges } from '../../../music/notation';
 import type { TihaiMarks } from '../../../music/tihai';
-import { isCursorPastPart } from '../../../services/editor/editorState';
 import { getItemAt } from '../../../utils/arrays';
 import { NotationRows } from '../../notation/NotationRows';
 import { PlayheadBox } from '../../notation/PlayheadBox';
-import { RangeBoxes } from '../../notation/RangeBoxes';
 import type { GridScroll } from '../../notation/useGridScroll';
 import { useFullNotationWidth, useNotationLayout } from '../../notation/useNotationLayout';
+import { CursorBoxes } from './CursorBoxes';
 import { GRID_FOOTER_HEIGHT } from './GridFooter';
+import { PartControls } from './PartControls';
 import { SECTION_HEADING_HEIGHT, SectionHeading } from './SectionHeading';
 import { useDragSelection } from './useDragSelection';
 import type { LongPressDrag } from './useLongPressDrag';
+import { useRowFolding } from './useRowFolding';
 
 export interface GridProps {
   readonly playhead: Playhead;
+  /** Whether the grid scrolls to the sounding matra. Defaults to true. */
+  readonly followsPlayhead?: boolean;
   readonly marks?: TihaiMarks | null;
   readonly tihaiMarks?: readonly TihaiMarks[];
-  /** Shows the section headings and the buttons that extend the piece. */
+  /** Shows the section headings and the buttons that extend the piece, and folds blank rows. */
   readonly onPressSection?: (sectionIndex: number) => void;
 }
 
@@ -44,23 +38,27 @@ interface GridContentProps extends GridProps {
 
 /** The rows near the viewport, with the cursor, the selection and the playhead. */
 export function GridContent(props: GridContentProps) {
+  const { playhead, followsPlayhead = true, onPressSection, scroll, drag } = props;
   const editor = useEditor();
-  const { playhead, marks = null, onPressSection, scroll, drag } = props;
-  const { composition, cursor, selection, zoom, isKeypadOpen } = useStore(editor.store);
+  const composition = useEditorState((state) => state.composition);
+  const cursor = useEditorState((state) => state.cursor);
+  const selection = useEditorState((state) => state.selection);
+  const zoom = useEditorState((state) => state.zoom);
+  const isKeypadOpen = useEditorState((state) => state.isKeypadOpen);
   const { playHaptic } = useRuntime().services;
-  const width = useFullNotationWidth();
+  const { retainedRanges, setPartFolded } = useRowFolding();
+
+  const { sections } = composition;
   const headingHeight = onPressSection ? SECTION_HEADING_HEIGHT : spacing.small;
-  const layout = useNotationLayout(composition.sections, { width, zoom, headingHeight });
+  const layout = useNotationLayout(sections, {
+    width: useFullNotationWidth(),
+    zoom,
+    headingHeight,
+    shownRanges: onPressSection && listShownRanges({ sections, cursor }, retainedRanges),
+  });
   const rows = layout.rows.filter(scroll.isRowMounted);
   const sectionStartRows = rows.filter(({ isSectionStart }) => isSectionStart);
-  const isPastPart = useEditorState(isCursorPastPart);
-  const highlight = selection ?? getCellRange(cursor);
-  const cursorTick = getMatraTick(cursor.matraIndex);
-  // Past the end of a part there is no cell yet, so the cursor is a caret after the last one.
-  const highlightRange =
-    isPastPart && !selection
-      ? { startTick: addTicks(cursorTick, -TICKS_PER_MATRA / 16), endTick: cursorTick }
-      : convertToTickRange(highlight);
+  const mountedParts = layout.parts.filter((part) => part.rows.some(scroll.isRowMounted));
 
   useDragSelection(layout, scroll, drag);
 
@@ -74,15 +72,19 @@ export function GridContent(props: GridContentProps) {
 
   function revealMatra(matraIndex: number): void {
     const placed = findRow(layout, matraIndex);
-    if (!placed) return scroll.revealRange(layout.height, layout.height + GRID_FOOTER_HEIGHT);
+    if (!placed) return;
     const { row, top } = placed;
     if (row.height <= scroll.viewportHeight) return scroll.revealRange(top, top + row.height);
-    const layerTop = top + row.cellsTop + cursor.layerIndex * row.layerHeight;
-    scroll.revealRange(layerTop, layerTop + row.layerHeight);
+    const band = getItemAt(row.bands, cursor.layerIndex);
+    scroll.revealRange(top + band.y, top + band.y + band.height);
   }
 
   const revealCursor = useEffectEvent(() => {
-    if (!drag.isDragging) revealMatra(cursor.matraIndex);
+    if (drag.isDragging) return;
+    const { part, nextSamTop } = getItemAt(layout.parts, cursor.partIndex);
+    if (cursor.matraIndex < part.endIndex) return revealMatra(cursor.matraIndex);
+    const top = nextSamTop ?? layout.height;
+    scroll.revealRange(top, top + GRID_FOOTER_HEIGHT);
   });
   // A native ScrollView clamps to its old content until it has resized, hence contentHeight.
   useEffect(() => revealCursor(), [cursor, scroll.viewportHeight, scroll.contentHeight]);
@@ -91,38 +93,48 @@ export function GridContent(props: GridContentProps) {
     <View style={{ height: layout.height }}>
       <NotationRows
         rows={rows}
-        options={layout.options}
         raag={getRaag(composition.raagId)}
-        tihaiMarks={props.tihaiMarks ?? (marks ? [marks] : [])}
+        tihaiMarks={props.tihaiMarks ?? (props.marks ? [props.marks] : [])}
         onPressCell={pressCell}
       >
-        <PlayheadBox layout={layout} playhead={playhead} onMatraChange={revealMatra} />
+        <PlayheadBox
+          layout={layout}
+          playhead={playhead}
+          onMatraChange={followsPlayhead ? revealMatra : undefined}
+        />
         {(selection !== null || isKeypadOpen) && (
-          <RangeBoxes
-            rows={rows}
-            layerIndex={highlight.layerIndex}
-            range={highlightRange}
-            style={[styles.cursor, selection && styles.selection]}
+          <CursorBoxes
+            // A cursor past its part's end has the matra index of the next part's sam.
+            rows={selection ? rows : getItemAt(layout.parts, cursor.partIndex).rows}
+            range={selection ?? getCellRange(cursor)}
+            isSelection={selection !== null}
           />
         )}
       </NotationRows>
-      {onPressSection &&
-        sectionStartRows.map(({ sectionIndex, top, row }) => (
-          <SectionHeading
-            key={sectionIndex}
-            sectionIndex={sectionIndex}
-            name={getSectionTitle(composition, sectionIndex)}
-            taalId={row.taal.id}
-            avartans={getItemAt(composition.sections, sectionIndex).avartans}
-            rowTop={top}
-            onPress={onPressSection}
-          />
-        ))}
+      {onPressSection && (
+        <>
+          {sectionStartRows.map(({ sectionIndex, top }) => (
+            <SectionHeading
+              key={sectionIndex}
+              sectionIndex={sectionIndex}
+              name={getSectionTitle(composition, sectionIndex)}
+              taalId={getItemAt(sections, sectionIndex).taalId}
+              avartans={getItemAt(sections, sectionIndex).avartans}
+              rowTop={top}
+              onPress={onPressSection}
+            />
+          ))}
+          {mountedParts.map((placed) => (
+            <PartControls
+              key={placed.part.partIndex}
+              {...placed}
+              composition={composition}
+              cursor={cursor}
+              onFoldChange={setPartFolded}
+            />
+          ))}
+        </>
+      )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  cursor: { borderRadius: radii.badge, borderWidth: 2, borderColor: colors.text },
-  selection: { backgroundColor: colors.selection },
-});

@@ -1,0 +1,71 @@
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { fonts } from '../../constants/fonts';
+import { colors } from '../../constants/theme';
+import { formatMarker, type Column, type Matra, type Script } from '../../music/notation';
+import { Icon } from '../ui/Icon';
+
+const FLAG_SIZE = 12;
+
+interface ColumnLabelsProps
+  extends Pick<Column, 'x' | 'width'>, Pick<Matra, 'matraNumber' | 'marker'> {
+  readonly markerTop: number;
+  readonly script: Script;
+  readonly scale: number;
+  readonly hasOutsideSwara: boolean;
+  readonly differsFromRepeats: boolean;
+}
+
+/** A matra's number, vibhag marker and warning flag. Its cells speak them to screen readers. */
+export const ColumnLabels = memo(function ColumnLabels(props: ColumnLabelsProps) {
+  const { x, width, matraNumber, marker, markerTop, script, scale, hasOutsideSwara } = props;
+  const markerFont =
+    script === 'latin'
+      ? { fontFamily: fonts.bold, fontSize: 12 * scale }
+      : { fontFamily: fonts.devanagari, fontSize: 15 * scale };
+  return (
+    <>
+      <Text
+        aria-hidden
+        allowFontScaling={false}
+        style={[styles.number, { left: x + 5, fontSize: 10 * scale, lineHeight: 13 * scale }]}
+      >
+        {matraNumber}
+      </Text>
+      {marker !== null && (
+        <Text
+          aria-hidden
+          allowFontScaling={false}
+          style={[
+            styles.marker,
+            matraNumber === 1 && styles.sam,
+            { ...markerFont, left: x, top: markerTop, width, lineHeight: 18 * scale },
+          ]}
+        >
+          {formatMarker(marker, script)}
+        </Text>
+      )}
+      {(hasOutsideSwara || props.differsFromRepeats) && (
+        <View style={[styles.flag, { left: x + width - (FLAG_SIZE + 2) * scale }]}>
+          <Icon
+            name={hasOutsideSwara ? 'alert-circle' : 'warning'}
+            size={FLAG_SIZE * scale}
+            color={hasOutsideSwara ? colors.fail : colors.sam}
+          />
+        </View>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  number: { position: 'absolute', top: 0, fontFamily: fonts.regular, color: colors.quietText },
+  marker: {
+    position: 'absolute',
+    textAlign: 'center',
+    color: colors.secondaryText,
+    includeFontPadding: false,
+  },
+  sam: { color: colors.sam },
+  flag: { position: 'absolute', top: 0 },
+});

@@ -1,0 +1,82 @@
+// The rows of one section on screen. They hold no position in the piece, so they survive edits elsewhere.
+import { getItemAt } from '../../utils/arrays';
+import { getTaal } from '../catalog';
+import type { Section } from '../model';
+import type { HoldContext } from './holdContext';
+import { breakRows, distributeWidths } from './rowBreaks';
+import {
+  createRow,
+  getContextsAfter,
+  listMatras,
+  measureMatra,
+  type Matra,
+  type Row,
+  type RowStyle,
+} from './rowLayout';
+
+interface AvartanLayout {
+  readonly matras: readonly Matra[];
+  readonly rows: readonly Row[];
+}
+
+export interface SectionLayout {
+  readonly section: Section;
+  readonly avartans: readonly AvartanLayout[];
+  readonly rows: readonly Row[];
+  readonly firstContexts: readonly HoldContext[];
+  readonly lastContexts: readonly HoldContext[];
+}
+
+function areContextsEqual(left: readonly HoldContext[], right: readonly HoldContext[]): boolean {
+  return left.length === right.length && left.every((context, index) => context === right[index]);
+}
+
+function isAvartanCurrent(
+  { matras }: AvartanLayout,
+  section: Section,
+  contexts: readonly HoldContext[],
+): boolean {
+  const first = getItemAt(matras, 0);
+  return (
+    first.taal.id === section.taalId &&
+    areContextsEqual(first.contexts, contexts) &&
+    section.layers.every((layer, layerIndex) =>
+      matras.every(({ offset, cells }) => cells[layerIndex] === layer[offset]),
+    )
+  );
+}
+
+function layOutAvartan(matras: readonly Matra[], style: RowStyle): AvartanLayout {
+  const measured = matras.map((matra) => measureMatra(matra, style));
+  const rows = breakRows(measured, style.width).map((rowMatras) =>
+    createRow(rowMatras, distributeWidths(rowMatras, style.width), style),
+  );
+  return { matras, rows };
+}
+
+/** Reuses each unchanged avartan of `previous`, which must have been laid out in the same `style`. */
+export function layOutSection(
+  section: Section,
+  firstContexts: readonly HoldContext[],
+  style: RowStyle,
+  previous?: SectionLayout,
+): SectionLayout {
+  if (previous?.section === section && areContextsEqual(previous.firstContexts, firstContexts)) {
+    return previous;
+  }
+
+  const matraCount = getTaal(section.taalId).matras;
+  let contexts = firstContexts;
+  const avartans = Array.from({ length: section.avartans }, (_, index) => {
+    const interval = { startIndex: index * matraCount, endIndex: (index + 1) * matraCount };
+    const cached = previous?.avartans[index];
+    const avartan =
+      cached && isAvartanCurrent(cached, section, contexts)
+        ? cached
+        : layOutAvartan(listMatras(section, interval, contexts), style);
+    contexts = getContextsAfter(avartan.matras.at(-1), contexts.length);
+    return avartan;
+  });
+  const rows = avartans.flatMap((avartan) => avartan.rows);
+  return { section, avartans, rows, firstContexts, lastContexts: contexts };
+}
