@@ -1,9 +1,12 @@
-import { serve } from '@hono/node-server';
 import { getConnInfo } from '@hono/node-server/conninfo';
 import { randomInt } from 'node:crypto';
+import type { AddressInfo } from 'node:net';
 import { z } from 'zod';
 import { createApp } from './app';
 import { DEFAULT_PORT, DEFAULT_REQUESTS_PER_MINUTE } from './defaults';
+import { createHttpServer } from './httpServer';
+
+const REQUEST_TIMEOUT_MS = 10_000;
 
 const environment = z
   .object({
@@ -21,6 +24,9 @@ const app = createApp({
   requestsPerMinute: environment.REQUESTS_PER_MINUTE,
 });
 
-serve({ fetch: app.fetch, hostname: environment.HOST, port: environment.PORT }, ({ port }) => {
+const { server, shutDown } = createHttpServer(app, REQUEST_TIMEOUT_MS);
+process.once('SIGTERM', shutDown).once('SIGINT', shutDown);
+server.listen(environment.PORT, environment.HOST, () => {
+  const { port } = server.address() as AddressInfo;
   console.log(`Aamad suggestion server is listening on port ${port}`);
 });

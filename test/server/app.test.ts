@@ -58,3 +58,24 @@ test('behind a proxy, each forwarded client has its own limit', async () => {
   }
   expect(statuses).toEqual([200, 200, 429]);
 });
+
+test.each([
+  ['2001:db8:1:2::1', '2001:0DB8:1:2:ffff:0:0:9', 429],
+  ['2001:db8::1', '2001:db8:0:1::1', 200],
+  ['192.0.2.1:5000', '192.0.2.1:5001', 429],
+  ['[2001:db8::1]:5000', '[2001:db8::2]:5001', 429],
+  ['::ffff:192.0.2.1', '192.0.2.1', 429],
+  ['::ffff:192.0.2.1', '::ffff:192.0.2.2', 200],
+])('when %s is at its limit, %s gets %i', async (firstAddress, secondAddress, expectedStatus) => {
+  const postRequest = createClient({ trustedProxyCount: 1, requestsPerMinute: 1 });
+  await postRequest(REQUEST, { 'X-Forwarded-For': firstAddress });
+  const response = await postRequest(REQUEST, { 'X-Forwarded-For': secondAddress });
+  expect(response.status).toBe(expectedStatus);
+});
+
+test('direct clients in one IPv6 /64 share a limit', async () => {
+  const addresses = ['2001:db8::1', '2001:db8::2'];
+  const postRequest = createClient({ getPeerAddress: () => addresses.pop(), requestsPerMinute: 1 });
+  await postRequest(REQUEST);
+  expect((await postRequest(REQUEST)).status).toBe(429);
+});
