@@ -6,62 +6,86 @@ export interface Preferences {
   length?: 'short' | 'long';
   cycleCount?: number;
   startMatra?: number;
+  /** Set in place of `startMatra` when the taal has no khali, so that it is reported as not met. */
+  startAccent?: 'khali';
   landingMatra?: number;
   gap?: 'bedam' | 'damdar';
   isChakradar?: boolean;
+  isStepping?: boolean;
   division?: Division;
   kind?: 'bol' | 'swara';
   direction?: 'rising' | 'falling';
   register?: 'low' | 'middle' | 'high';
   difficulty?: 'easy' | 'hard';
+  /** In any octave. A hint that names the octave sets `endingPitch` instead. */
   endingSwara?: Swara;
+  endingPitch?: number;
+  omittedSwaras?: readonly Swara[];
   phrase?: readonly Unit[];
 }
 
-/** The same properties, as measured on a finished candidate. */
+/**
+ * The same properties, as measured on music. A preference is met when its trait is identical,
+ * so a trait that meets `phrase` or `omittedSwaras` is the preference's own array.
+ */
 export type Traits = Preferences;
 
-/** How much a missed preference counts against a candidate. */
-const PREFERENCE_WEIGHTS: readonly (readonly [keyof Preferences, number])[] = [
-  ['phrase', 60],
-  ['kind', 40],
-  ['isChakradar', 30],
-  ['gap', 20],
-  ['division', 20],
-  ['startMatra', 20],
-  ['cycleCount', 15],
-  ['endingSwara', 15],
-  ['landingMatra', 0],
-  ['length', 10],
-  ['direction', 10],
-  ['register', 10],
-  ['difficulty', 8],
-];
-
-export function comparePreferences(preferences: Preferences, traits: Traits) {
-  return PREFERENCE_WEIGHTS.filter(([key]) => preferences[key] !== undefined).map(
-    ([key, weight]) => ({
-      key,
-      weight,
-      isMet: preferences[key] === traits[key],
-    }),
-  );
+export interface Rated {
+  readonly traits: Traits;
+  /** Lower is more musical. Does not include missed preferences. */
+  readonly cost: number;
 }
 
-function computeMismatchCost(preferences: Preferences, traits: Traits): number {
-  return comparePreferences(preferences, traits).reduce(
-    (cost, { weight, isMet }) => (isMet ? cost : cost + weight),
-    0,
-  );
+/** The cost of missing each preference. Each outweighs any difference in musical cost. */
+const MISS_COSTS: Record<keyof Preferences, number> = {
+  phrase: 600,
+  kind: 400,
+  omittedSwaras: 350,
+  isChakradar: 300,
+  isStepping: 250,
+  gap: 200,
+  division: 200,
+  startMatra: 200,
+  startAccent: 200,
+  cycleCount: 150,
+  endingSwara: 150,
+  endingPitch: 150,
+  landingMatra: 100,
+  length: 100,
+  direction: 100,
+  register: 100,
+  difficulty: 80,
+};
+
+export function listPreferenceKeys(preferences: Preferences): (keyof Preferences)[] {
+  const keys = Object.keys(MISS_COSTS) as (keyof Preferences)[];
+  return keys.filter((key) => preferences[key] !== undefined);
 }
 
 /** Best first, by musical cost plus missed preferences. */
-export function sortByCost<Item extends { traits: Traits; cost: number }>(
+export function sortByCost<Item extends Rated>(
   items: readonly Item[],
   preferences: Preferences,
+  getCost = (item: Item) => item.cost,
 ): Item[] {
+  const keys = listPreferenceKeys(preferences);
   return items
-    .map((item) => ({ item, totalCost: item.cost + computeMismatchCost(preferences, item.traits) }))
+    .map((item) => ({
+      item,
+      totalCost: keys.reduce(
+        (cost, key) => (item.traits[key] === preferences[key] ? cost : cost + MISS_COSTS[key]),
+        getCost(item),
+      ),
+    }))
     .sort((left, right) => left.totalCost - right.totalCost)
     .map(({ item }) => item);
+}
+
+/** The items that satisfy `predicate`, or all of them when none does. */
+export function preferItems<Item>(
+  items: readonly Item[],
+  predicate: (item: Item) => boolean,
+): readonly Item[] {
+  const preferred = items.filter(predicate);
+  return preferred.length > 0 ? preferred : items;
 }

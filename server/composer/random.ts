@@ -7,21 +7,22 @@ export function createRandom(seed: number) {
   const generator = mersenne(seed);
   const nextFloat = () => uniformFloat32(generator);
 
-  /** Returns -1 when every weight is 0. */
-  function pickWeightedIndex(weights: readonly number[]): number {
-    let threshold = nextFloat() * sumNumbers(weights);
-    for (const [index, weight] of weights.entries()) {
-      threshold -= weight;
-      if (threshold < 0) return index;
-    }
-    return -1;
-  }
-
   function pickItem<Item>(items: readonly Item[]): Item {
     return getItemAt(items, Math.floor(nextFloat() * items.length));
   }
 
-  return { nextFloat, pickWeightedIndex, pickItem };
+  /** Returns undefined when every weight is 0. */
+  function pickWeightedItem<Item>(items: readonly Item[], getWeight: (item: Item) => number) {
+    const weights = items.map(getWeight);
+    let threshold = nextFloat() * sumNumbers(weights);
+    for (let index = 0; index < items.length; index++) {
+      threshold -= weights[index] ?? 0;
+      if (threshold < 0) return items[index];
+    }
+    return undefined;
+  }
+
+  return { nextFloat, pickItem, pickWeightedItem };
 }
 
 export type Random = ReturnType<typeof createRandom>;

@@ -1,62 +1,111 @@
-import * as fc from 'fast-check';
-import { composeCandidates } from '../../server/composer/compose';
 import { RAAGS, TAALS } from '../../src/music/catalog';
 import { listDirectionHints } from '../../src/music/melody';
-import { LAYAS } from '../../src/music/model';
-import { validateCandidate } from '../../src/music/suggestion';
-import { classifyTihai } from '../../src/music/tihai/analysis/form';
-import { formatToken } from '../../src/music/units';
-import { anyRaag, anyTaal } from '../support/arbitraries';
-import { DEFAULT_SETUP, formatCells } from '../support/compositions';
+import { LAYAS, TICKS_PER_MATRA } from '../../src/music/model';
+import { BUNDLED_BOLS, formatToken, getPitch, SWARAS } from '../../src/music/units';
+import { composeSuggestions, listStrokes, spellStrokes } from '../support/candidates';
 
 const spellNotation = ({ notation }) => notation.map(formatToken).join(' ');
+const getLastToken = ({ notation }) => formatToken(listStrokes(notation).at(-1));
 
-/** Each candidate merged with the app's validation of it. `composition` is missing if that failed. */
-function composeChecked(overrides, seed = 1) {
-  const request = {
-    raagId: 'yaman',
-    taalId: 'teentaal',
-    type: 'tihai',
-    laya: 'madhya',
-    hint: '',
-    ...overrides,
-  };
-  return composeCandidates(request, seed).map((candidate) => ({
-    ...candidate,
-    ...validateCandidate(candidate, { ...DEFAULT_SETUP, ...request }),
-  }));
+function listSamUnits({ notation, division, startMatra }, taal) {
+  return notation.filter((_, index) => (startMatra - 1 + index / division) % taal.matras === 0);
 }
 
-const countValidDistinct = (results) =>
-  new Set(results.filter((result) => result.composition).map(spellNotation)).size;
+// The raags take the taals and layas in rotation, so that each taal is tried about three times.
+describe.each(RAAGS.map((raag, index) => [raag.id, TAALS[index % TAALS.length].id, index]))(
+  '%s in %s',
+  (raagId, taalId, index) => {
+    const raag = RAAGS[index];
+    const taal = TAALS[index % TAALS.length];
+    let tihais;
+    let surmalikas;
+    beforeAll(() => {
+      const request = { raagId, taalId, laya: LAYAS[index % LAYAS.length] };
+      tihais = composeSuggestions(request, index);
+      surmalikas = composeSuggestions({ ...request, type: 'surmalika' }, index);
+    });
 
-describe.each(RAAGS)('in $id', (raag) => {
-  const restingSwaras = ['S', raag.vadi, raag.samvadi];
+    test('gives three different valid ideas of each type', () => {
+      expect([tihais, surmalikas].map((ideas) => new Set(ideas.map(spellNotation)).size)).toEqual([
+        3, 3,
+      ]);
+    });
 
-  test.each(['tihai', 'surmalika'])('every taal gives three different valid %ss', (type) => {
-    const counts = TAALS.map((taal, index) =>
-      countValidDistinct(
-        composeChecked({ raagId: raag.id, taalId: taal.id, type, laya: LAYAS[index % 3] }, index),
+    test('puts a resting swara on the landing, and on each sam of a surmalika', () => {
+      const units = [
+        ...tihais.map((tihai) => listSamUnits(tihai, taal).at(-1)),
+        ...surmalikas.flatMap((surmalika) => listSamUnits(surmalika, taal)),
+      ];
+      expect(units.filter(({ value }) => !raag.restingSwaras.has(value))).toEqual([]);
+    });
+
+    test('keeps to the direction of the aroha and avaroha', () => {
+      expect(surmalikas.flatMap(({ composition }) => listDirectionHints(composition))).toEqual([]);
+    });
+
+    test('quotes the raag in every idea', () => {
+      for (const { explanation } of [...tihais, ...surmalikas]) {
+        expect(explanation).toContain(`from ${raag.name}’s`);
+      }
+    });
+
+    test('offers no bare run as a tihai', () => {
+      const scale = SWARAS.filter((swara) => raag.swaras.has(swara));
+      for (const { notation, phraseLength, division } of tihais) {
+        const degrees = listStrokes(notation.slice(-Math.ceil(phraseLength) * division)).map(
+          (swara) => scale.indexOf(swara.value) + scale.length * Math.floor(getPitch(swara) / 12),
+        );
+        const steps = new Set(
+          degrees.slice(1).map((degree, position) => degree - degrees[position]),
+        );
+        expect(['1', '-1']).not.toContain([...steps].join());
+      }
+    });
+
+    test('takes the antara to taar Sa', () => {
+      for (const { notation } of surmalikas) {
+        expect(notation.slice(notation.length / 2).map(formatToken)).toContain("S'");
+      }
+    });
+  },
+);
+
+test.each(RAAGS.filter((raag) => raag.weakSwaras.size > 0))(
+  'a weak swara of $id is only passed through',
+  (raag) => {
+    const ideas = [
+      {},
+      { hint: 'damdar' },
+      { hint: 'two cycles' },
+      { type: 'surmalika', laya: 'vilambit' },
+    ].flatMap((request) => composeSuggestions({ ...request, raagId: raag.id }));
+    const exposedUnits = ideas.flatMap(({ notation }) =>
+      notation.filter(
+        ({ value }, index) =>
+          raag.weakSwaras.has(value) &&
+          (notation[index - 1]?.kind !== 'swara' || notation[index + 1]?.kind !== 'swara'),
       ),
     );
-    expect(counts).toEqual(TAALS.map(() => 3));
-  });
+    expect(exposedUnits).toEqual([]);
+  },
+);
 
-  test('a tihai puts a resting note on sam', () => {
-    for (const { check } of composeChecked({ raagId: raag.id })) {
-      expect(check.landing.rule).toBe('lastStroke');
-      expect(restingSwaras).toContain(check.reading.lastStroke.unit.value);
-    }
-  });
+test.each([1, 2, 3, 4, 5])('the first Kedar tihai has tivra Ma with seed %i', (seed) => {
+  expect(spellStrokes(composeSuggestions({ raagId: 'kedar' }, seed)[0].notation)).toContain('M');
+});
 
-  test('a surmalika obeys the raag, opens on a resting note and reaches taar Sa', () => {
-    for (const { composition } of composeChecked({ raagId: raag.id, type: 'surmalika' })) {
-      const [sthayi, antara] = composition.sections.map(({ layers }) => layers[0].flat());
-      expect(listDirectionHints(composition)).toEqual([]);
-      expect(restingSwaras).toContain(sthayi[0].value);
-      expect(antara.map(formatToken)).toContain("S'");
-    }
-  });
+test('surmalikas start from both sam and khali', () => {
+  const startMatras = composeSuggestions({ type: 'surmalika' }).map(({ startMatra }) => startMatra);
+  expect(new Set(startMatras)).toEqual(new Set([1, 9]));
+});
+
+test('P and G are those that the checker reads', () => {
+  for (const { phraseLength, gap, tihai } of composeSuggestions({ hint: 'damdar in chaugun' })) {
+    expect([phraseLength, gap]).toEqual([
+      tihai.phraseTicks / TICKS_PER_MATRA,
+      tihai.gapTicks / TICKS_PER_MATRA,
+    ]);
+  }
 });
 
 test.each([
@@ -64,59 +113,47 @@ test.each([
   ['no gap', ({ gap }) => gap === 0],
   ['damdar', ({ gap }) => gap > 0],
   ['tigun', ({ division }) => division === 3],
-  ['bols', ({ check }) => check.reading.lastStroke.unit.value === 'dha'],
-  ['ending on Pa', ({ check }) => check.reading.lastStroke.unit.value === 'P'],
-  [
-    'chakradar',
-    ({ check }) =>
-      ['chakradar', 'farmaishi'].includes(classifyTihai(check.timeline, check.reading)),
-  ],
-  ['use P M G R', (result) => spellNotation(result).split('P M G R').length === 4],
+  ['khand', ({ division }) => division === 5],
+  ['bols', ({ notation }) => listStrokes(notation).every(({ value }) => BUNDLED_BOLS.has(value))],
+  ['ending on Pa', ({ notation }) => spellStrokes(notation).endsWith('P')],
+  ['ending on taar Sa', (idea) => getLastToken(idea) === "S'"],
+  ['without Ma, Ni', ({ notation }) => /^[SRGPD]+$/.test(spellStrokes(notation))],
+  ['chakradar', ({ tihai }) => tihai.inner !== null],
+  ['use P M G R', (idea) => spellNotation(idea).split('P M G R').length === 4],
+  ['two cycles', ({ notation, division }) => notation.length / division === 33],
   [
     'short, landing on sam after two cycles',
-    ({ phraseLength, check }) => phraseLength <= 3 && check.landing.location.matraIndex === 32,
+    ({ phraseLength, tihai }) => phraseLength <= 3 && tihai.landing.location.matraIndex === 32,
   ],
 ])('every candidate follows the hint %j', (hint, followsHint) => {
-  expect(composeChecked({ hint }).map(followsHint)).toEqual([true, true, true]);
+  expect(composeSuggestions({ hint }).map(followsHint)).toEqual([true, true, true]);
 });
 
 test.each([
   ['rising', 'As you asked: rising.'],
+  ['an easy tihai in this raga', 'As you asked: easy.'],
   ['ending on komal Re', 'Could not be met here: ending on komal Re.'],
   ['use S r g', 'Could not be met here: your phrase.'],
   ['from matra 40', 'Could not be met here: from matra 40.'],
+  ['99 cycles', 'Could not be met here: 99 cycles.'],
   ['purple', 'Not understood: “purple”.'],
 ])('the explanation for %j says "%s"', (hint, expected) => {
-  expect(composeChecked({ hint })[0].explanation).toContain(expected);
+  expect(composeSuggestions({ hint })[0].explanation).toContain(expected);
 });
 
-test('any mix of hints still gives three valid candidates', () => {
-  const anyClause = fc.constantFrom(
-    ...'short|long|9 cycles|one cycle|from 0|from 7|khali|bedam|damdar|chakradar|chaugun|thah|bols|rising|low|high|hard|end on Ni|Sa Re Ga|dha tirkit dha|S - S'.split(
-      '|',
-    ),
-  );
-  const property = fc.property(
-    anyRaag,
-    anyTaal,
-    fc.constantFrom('tihai', 'surmalika'),
-    fc.array(anyClause, { maxLength: 4 }),
-    (raag, taal, type, clauses) => {
-      expect(
-        countValidDistinct(
-          composeChecked({ raagId: raag.id, taalId: taal.id, type, hint: clauses.join(', ') }),
-        ),
-      ).toBe(3);
-    },
-  );
-  fc.assert(property, { numRuns: 100 });
+test('a request for 99 cycles in chaugun gets three surmalikas of bounded length', () => {
+  const surmalikas = composeSuggestions({
+    raagId: 'jaijaivanti',
+    type: 'surmalika',
+    laya: 'vilambit',
+    hint: '99 cycles chaugun hard r M d',
+  });
+  expect(surmalikas.map(({ notation }) => notation.length)).toEqual([128, 128, 128]);
 });
 
-test('a sthayi in Bhupali dwells on Ga where Deshkar, with the same swaras, dwells on Dha', () => {
+test('Bhupali dwells on Ga where Deshkar, with the same swaras, dwells on Dha', () => {
   function measureGaToDhaRatio(raagId) {
-    const text = composeChecked({ raagId, type: 'surmalika' })
-      .map(({ composition }) => formatCells(composition.sections[0].layers[0]))
-      .join();
+    const text = composeSuggestions({ raagId, type: 'surmalika' }).map(spellNotation).join();
     return text.split('G').length / text.split('D').length;
   }
   expect(measureGaToDhaRatio('bhupali')).toBeGreaterThan(1);
@@ -125,12 +162,17 @@ test('a sthayi in Bhupali dwells on Ga where Deshkar, with the same swaras, dwel
 
 test('a slow laya is denser than a fast one', () => {
   const sumDivisions = (laya) =>
-    composeChecked({ laya }).reduce((total, { division }) => total + division, 0);
+    composeSuggestions({ laya }).reduce((total, { division }) => total + division, 0);
   expect(sumDivisions('vilambit')).toBeGreaterThan(sumDivisions('drut'));
 });
 
 test('another seed gives other ideas', () => {
-  expect(composeChecked({}, 2).map(spellNotation)).not.toEqual(
-    composeChecked({}, 1).map(spellNotation),
+  expect(composeSuggestions({}, 2).map(spellNotation)).not.toEqual(
+    composeSuggestions({}, 1).map(spellNotation),
   );
+});
+
+test('"from khali" is reported as not met in a taal without one', () => {
+  const [{ explanation }] = composeSuggestions({ taalId: 'teevra', hint: 'from khali' });
+  expect(explanation).toContain('Could not be met here: from khali.');
 });

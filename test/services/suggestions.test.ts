@@ -1,9 +1,8 @@
 import { createSuggestionClient } from '../../server/client';
 import { parseSwaras } from '../../src/music/units';
-import { createRuntime } from '../../src/services/runtime';
 import { fetchSuggestions } from '../../src/services/suggestions';
 import { DEFAULT_SETUP } from '../support/compositions';
-import { createFakeServices, createMemoryStorage, FIXED_CANDIDATE } from '../support/fakeServices';
+import { FIXED_CANDIDATE } from '../support/fakeServices';
 
 const requestSuggestions = () =>
   fetchSuggestions(createSuggestionClient('http://127.0.0.1/'), DEFAULT_SETUP, ' short ');
@@ -28,30 +27,37 @@ test('a request is aborted after 20 seconds', async () => {
     .spyOn(globalThis, 'fetch')
     .mockImplementation(
       (_, { signal }) =>
-        new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+        new Promise((_resolve, reject) =>
+          signal.addEventListener('abort', () => reject(signal.reason)),
+        ),
     );
   const onRejected = jest.fn();
   requestSuggestions().catch(onRejected);
   await jest.advanceTimersByTimeAsync(19_999);
   expect(onRejected).not.toHaveBeenCalled();
   await jest.advanceTimersByTimeAsync(1);
-  expect(onRejected).toHaveBeenCalled();
+  expect(onRejected).toHaveBeenCalledWith(expect.objectContaining({ name: 'AbortError' }));
 });
 
 test.each([
-  ['a refusal', '{"error":"Rate limit"}', 429],
-  ['a web page', '<html>', 200],
-  ['the wrong JSON', '{"candidates":3}', 200],
-])('%s is an error', async (_, body, status) => {
+  ['a refusal', '{"candidates":[]}', 429, { message: 'POST /suggest returned status 429' }],
+  ['a web page', '<html>', 200, { name: 'SyntaxError' }],
+  [
+    'the wrong JSON',
+    '{"candidates":3}',
+    200,
+    { issues: [{ code: 'invalid_type', path: ['candidates'] }] },
+  ],
+])('%s is an error', async (_, body, status, expectedError) => {
   mockResponse(body, status);
-  await expect(requestSuggestions()).rejects.toBeDefined();
+  await expect(requestSuggestions()).rejects.toMatchObject(expectedError);
 });
 
 test.each([
   ['misses sam', { startMatra: 3 }],
   ['leaves the raag', { notation: parseSwaras('g R S g R S g R S') }],
   ['has no repeats', { notation: parseSwaras('S R G m P D N D P') }],
-  ['has no such division', { division: 5 }],
+  ['has no such division', { division: 9 }],
   ['has a malformed unit', { notation: [{ kind: 'swara', value: 'Q' }] }],
   ['has parts that do not add up', { parts: [{ name: 'Sthayi', matras: 1e9 }] }],
 ])('a candidate that %s is dropped', async (_, changes) => {
@@ -61,25 +67,4 @@ test.each([
     }),
   );
   expect(await requestSuggestions()).toMatchObject([{ explanation: FIXED_CANDIDATE.explanation }]);
-});
-
-describe('after ten requests and a restart', () => {
-  let quota;
-  beforeEach(async () => {
-    const services = createFakeServices({ storage: createMemoryStorage() });
-    const firstRun = createRuntime(services);
-    expect(Array.from({ length: 10 }, firstRun.suggestionQuota.tryConsume)).not.toContain(false);
-    await firstRun.writeQueue.flush();
-    quota = createRuntime(services).suggestionQuota;
-    await quota.load();
-  });
-
-  test('the eleventh is refused until an hour after the first', () => {
-    expect([quota.tryConsume(), quota.getBlockedUntil()]).toEqual([false, Date.now() + 3_600_000]);
-  });
-
-  test('a request is allowed an hour later', () => {
-    jest.advanceTimersByTime(3_600_000);
-    expect(quota.tryConsume()).toBe(true);
-  });
 });

@@ -6,3 +6,4 @@ export {
   type SuggestionRequest,
 } from './protocol';
 export { checkCandidate, validateCandidate, type Suggestion } from './validate';
+export { describeStartMatra, getSuggestionTitle } from './wording';

@@ -11,7 +11,7 @@ import {
   type CompositionSetup,
   type Section,
 } from '../model';
-import { checkTihai, type TihaiCheck } from '../tihai';
+import { analyzeComposition, type Tihai } from '../tihai';
 import { isSoundUnit } from '../units';
 import { candidateSchema, type Candidate } from './protocol';
 
@@ -19,7 +19,7 @@ export interface Suggestion {
   readonly composition: Composition;
   readonly explanation: string;
   /** Null for a surmalika. */
-  readonly check: TihaiCheck | null;
+  readonly tihai: Tihai | null;
 }
 
 /** Each part becomes a section that starts on the matra where the previous part ended. */
@@ -49,18 +49,18 @@ function convertToComposition(candidate: Candidate, setup: CompositionSetup): Co
   return result.ok ? result.value : null;
 }
 
-/** Runs the raag check and, for a tihai, the tihai checker. Returns null if either fails. */
+/** Runs the editor's own analysis. Returns null unless the piece is in the raag and green. */
 export function checkCandidate(candidate: Candidate, setup: CompositionSetup): Suggestion | null {
   const composition = candidate.notation.some(isSoundUnit)
     ? convertToComposition(candidate, setup)
     : null;
   if (!composition || listOutsideRaag(composition).length > 0) return null;
+  const { verdict, tihais } = analyzeComposition(composition);
+  if (verdict.tone === 'warning' || verdict.tone === 'fail') return null;
   const { explanation } = candidate;
-  if (setup.type !== 'tihai') return { composition, explanation, check: null };
-
-  const check = checkTihai(composition);
-  if (check?.status !== 'pass' || check.reading?.differences.length !== 0) return null;
-  return { composition, explanation, check };
+  if (setup.type !== 'tihai') return { composition, explanation, tihai: null };
+  const tihai = tihais.at(-1);
+  return tihai && tihais.length === 1 ? { composition, explanation, tihai } : null;
 }
 
 /** Validates an untrusted candidate from the network. */

@@ -12,6 +12,7 @@ import { layout } from '../../constants/layout';
 import { colors, spacing } from '../../constants/theme';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { describeSetup, type Composition } from '../../music/model';
+import { getSuggestionTitle } from '../../music/suggestion';
 import type { ScreenProps } from '../../navigation/routes';
 import { MAX_REQUESTS_PER_HOUR } from '../../services/suggestionQuota';
 import { HintField } from './components/HintField';
@@ -29,15 +30,24 @@ export function SuggestScreen({ navigation, route }: ScreenProps<'Suggest'>) {
   const [setup, setSetup] = useState(route.params.setup);
   const [hint, setHint] = useState('');
   const [isSetupOpen, setIsSetupOpen] = useState(false);
-  const { isOnline, status, suggestions, blockedUntil, requestSuggestions, discardSuggestion } =
-    useSuggestions();
+  const {
+    isOnline,
+    isLoading,
+    problem,
+    suggestions,
+    blockedUntil,
+    requestSuggestions,
+    setDiscarded,
+  } = useSuggestions(setup);
 
   function submitRequest(): void {
     Keyboard.dismiss();
-    void requestSuggestions(setup, hint);
+    void requestSuggestions(hint);
   }
 
   function openInEditor(composition: Composition): void {
+    // The screen still takes presses while the editor slides in.
+    if (!navigation.isFocused()) return;
     navigation.navigate('Editor', {
       id: library.addComposition({ ...composition, mode: 'expert' }),
     });
@@ -72,28 +82,39 @@ export function SuggestScreen({ navigation, route }: ScreenProps<'Suggest'>) {
           icon={isOnline ? 'sparkles' : 'cloud-offline-outline'}
           label={isOnline ? 'Suggest' : 'Suggestions need a connection'}
           isProminent
-          isBusy={status === 'loading'}
+          isBusy={isLoading}
           disabled={!isOnline || blockedUntil !== null}
           onPress={submitRequest}
         />
         {blockedUntil !== null && <Notice tone="warning" message={describeQuota(blockedUntil)} />}
-        {status === 'error' && <Notice tone="fail" message="Couldn't get suggestions, try again" />}
-        {status === 'noneValid' && (
+        {problem === 'error' && (
+          <Notice tone="fail" message="Couldn't get suggestions, try again" />
+        )}
+        {problem === 'noneValid' && (
           <Notice tone="warning" message="No valid suggestions; try another hint" />
         )}
-        {suggestions.map((suggestion) => (
-          <SuggestionCard
-            key={suggestion.key}
-            suggestion={suggestion}
-            onUse={() => openInEditor(suggestion.composition)}
-            onDiscard={() => discardSuggestion(suggestion.key)}
-          />
-        ))}
+        {suggestions.map((suggestion) =>
+          suggestion.isDiscarded ? (
+            <Notice
+              key={suggestion.key}
+              message={`Discarded: ${getSuggestionTitle(suggestion)}`}
+              action={{ label: 'Undo', onPress: () => setDiscarded(suggestion.key, false) }}
+            />
+          ) : (
+            <SuggestionCard
+              key={suggestion.key}
+              suggestion={suggestion}
+              setup={setup}
+              onUse={openInEditor}
+              onDiscard={() => setDiscarded(suggestion.key, true)}
+            />
+          ),
+        )}
         {suggestions.length === 0 && (
           <EmptyState
             icon="sparkles"
             color={colors.aiText}
-            title={status === 'loading' ? 'Composing…' : 'Three ideas at a time'}
+            title={isLoading ? 'Composing…' : 'Three ideas at a time'}
             message="Each is checked before you see it. Only the raag, taal, type, laya and your hint are sent."
           />
         )}

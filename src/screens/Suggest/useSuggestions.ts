@@ -3,19 +3,31 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import type { Suggestion } from '../../music/suggestion';
 import { fetchSuggestions, type SuggestionSetup } from '../../services/suggestions';
 
-type RequestStatus = 'idle' | 'loading' | 'error' | 'noneValid';
-
 interface ListedSuggestion extends Suggestion {
   readonly key: string;
+  readonly isDiscarded: boolean;
 }
 
-/** Requests suggestions within the hourly quota. Results are held in memory only. */
-export function useSuggestions() {
+interface Answer {
+  readonly suggestions: readonly ListedSuggestion[];
+  /** Why the latest request brought nothing. The suggestions before it stay. */
+  readonly problem: 'error' | 'noneValid' | null;
+}
+
+const NO_ANSWER: Answer = { suggestions: [], problem: null };
+
+/**
+ * Requests suggestions within the hourly quota. Each answer is kept in memory under the type,
+ * raag and taal that it was requested for, and is shown only with those.
+ */
+export function useSuggestions(setup: SuggestionSetup) {
   const { services, suggestionQuota } = useRuntime();
   const [isOnline, setIsOnline] = useState(true);
-  const [status, setStatus] = useState<RequestStatus>('idle');
-  const [suggestions, setSuggestions] = useState<readonly ListedSuggestion[]>([]);
+  const [isLoading, setIsLoading] = useState(false);
+  const [answers, setAnswers] = useState<Readonly<Record<string, Answer>>>({});
   const [blockedUntil, setBlockedUntil] = useState(suggestionQuota.getBlockedUntil);
+  const answerKey = [setup.type, setup.raagId, setup.taalId].join();
+  const { suggestions, problem } = answers[answerKey] ?? NO_ANSWER;
 
   useEffect(() => services.observeOnline(setIsOnline), [services]);
 
@@ -26,22 +38,46 @@ export function useSuggestions() {
     return () => clearInterval(timer);
   }, [blockedUntil, suggestionQuota]);
 
-  async function requestSuggestions(setup: SuggestionSetup, hint: string): Promise<void> {
-    const isAllowed = suggestionQuota.tryConsume();
-    setBlockedUntil(suggestionQuota.getBlockedUntil());
-    if (!isAllowed) return;
-    setStatus('loading');
-    try {
-      const valid = await fetchSuggestions(services.suggestions, setup, hint);
-      setSuggestions(valid.map((suggestion) => ({ ...suggestion, key: services.createId() })));
-      setStatus(valid.length > 0 ? 'idle' : 'noneValid');
-    } catch {
-      setStatus('error');
-    }
+  function updateAnswer(changes: Partial<Answer>): void {
+    setAnswers((current) => ({
+      ...current,
+      [answerKey]: { ...(current[answerKey] ?? NO_ANSWER), ...changes },
+    }));
   }
 
-  const discardSuggestion = (key: string) =>
-    setSuggestions(suggestions.filter((suggestion) => suggestion.key !== key));
+  async function requestSuggestions(hint: string): Promise<void> {
+    setIsLoading(true);
+    updateAnswer({ problem: null });
+    try {
+      const valid = await suggestionQuota.runRequest(() =>
+        fetchSuggestions(services.suggestions, setup, hint),
+      );
+      const listed = valid.map((item) => ({
+        ...item,
+        key: services.createId(),
+        isDiscarded: false,
+      }));
+      updateAnswer(listed.length > 0 ? { suggestions: listed } : { problem: 'noneValid' });
+    } catch {
+      updateAnswer({ problem: 'error' });
+    }
+    setIsLoading(false);
+    setBlockedUntil(suggestionQuota.getBlockedUntil());
+  }
 
-  return { isOnline, status, suggestions, blockedUntil, requestSuggestions, discardSuggestion };
+  function setDiscarded(key: string, isDiscarded: boolean): void {
+    updateAnswer({
+      suggestions: suggestions.map((item) => (item.key === key ? { ...item, isDiscarded } : item)),
+    });
+  }
+
+  return {
+    isOnline,
+    isLoading,
+    problem,
+    suggestions,
+    blockedUntil,
+    requestSuggestions,
+    setDiscarded,
+  };
 }

@@ -6,7 +6,18 @@ import { layout } from '../../../constants/layout';
 import { MAX_HINT_LENGTH } from '../../../music/suggestion';
 
 const QUICK_HINTS = {
-  tihai: ['from khali', 'no gap', 'two cycles', 'bols', 'short', 'rising', 'chakradar', 'tigun'],
+  tihai: [
+    'from khali',
+    'no gap',
+    'two cycles',
+    'bols',
+    'short',
+    'rising',
+    'stepping',
+    'chakradar',
+    'tigun',
+    'khand',
+  ],
   surmalika: ['from khali', 'short', 'long', 'easy', 'dugun', 'low'],
 };
 

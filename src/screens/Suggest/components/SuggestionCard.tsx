@@ -1,42 +1,71 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NotationPreview } from '../../../components/notation/NotationPreview';
 import { AppText } from '../../../components/ui/AppText';
-import { PassBadge } from '../../../components/ui/Badge';
+import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
 import { layout } from '../../../constants/layout';
-import { spacing } from '../../../constants/theme';
+import { colors, spacing } from '../../../constants/theme';
 import { usePlayback } from '../../../hooks/usePlayback';
 import { getRaag } from '../../../music/catalog';
-import type { Suggestion } from '../../../music/suggestion';
-import { describeFormAndStart, describeMatra, formatPhraseAndGap } from '../../../music/tihai';
+import { MAX_MATRA_COUNT, type Composition, type CompositionSetup } from '../../../music/model';
+import { getSuggestionTitle, type Suggestion } from '../../../music/suggestion';
+import {
+  analyzeComposition,
+  describeSum,
+  formatPhraseAndGap,
+  type Tihai,
+} from '../../../music/tihai';
+
+// Each letter of the hint renders the screen.
+const MemoizedPreview = memo(NotationPreview);
 
 interface SuggestionCardProps {
   readonly suggestion: Suggestion;
-  readonly onUse: () => void;
+  /** Its laya, tempo and octave may have changed since the request. */
+  readonly setup: CompositionSetup;
+  readonly onUse: (composition: Composition) => void;
   readonly onDiscard: () => void;
 }
 
-export function SuggestionCard({ suggestion, onUse, onDiscard }: SuggestionCardProps) {
-  const { composition, check, explanation } = suggestion;
+function TihaiSum({ tihai }: { readonly tihai: Tihai }) {
+  const { equation, remark } = describeSum(tihai);
+  return (
+    <AppText variant="detail">
+      <AppText variant="control" color={colors.pass}>
+        {tihai.verdict.label}
+      </AppText>
+      &ensp;{equation + remark}
+    </AppText>
+  );
+}
+
+export function SuggestionCard({ suggestion, setup, onUse, onDiscard }: SuggestionCardProps) {
+  const { tihai, explanation } = suggestion;
+  const composition = { ...suggestion.composition, ...setup };
   const { isPlaying, playhead, play, stop } = usePlayback();
   return (
     <View testID="suggestion" style={[layout.card, layout.stack, styles.card]}>
       <View style={layout.row}>
         <View style={layout.fill}>
           <AppText role="heading" variant="strong">
-            {check?.reading
-              ? describeFormAndStart(check, check.reading)
-              : `Surmalika from ${describeMatra(composition.startMatra)}`}
+            {getSuggestionTitle(suggestion)}
           </AppText>
           <AppText variant="caption">
-            {check?.reading
-              ? formatPhraseAndGap(check.reading)
+            {tihai
+              ? formatPhraseAndGap(tihai)
               : `Every swara is in ${getRaag(composition.raagId).name}`}
           </AppText>
         </View>
-        <PassBadge hasPassed />
+        <Badge tone="pass" label="Pass" />
       </View>
-      <NotationPreview composition={composition} check={check} playhead={playhead} />
+      <MemoizedPreview
+        composition={suggestion.composition}
+        tihaiMarks={analyzeComposition(suggestion.composition).marks}
+        maxMatraCount={MAX_MATRA_COUNT}
+        playhead={playhead}
+      />
+      {tihai && <TihaiSum tihai={tihai} />}
       <AppText variant="detail">
         <AppText variant="control">Why</AppText>&ensp;{explanation}
       </AppText>
@@ -48,7 +77,7 @@ export function SuggestionCard({ suggestion, onUse, onDiscard }: SuggestionCardP
           onPress={() => (isPlaying ? stop() : play({ composition }))}
           style={styles.action}
         />
-        <Button label="Use" onPress={onUse} style={styles.action} />
+        <Button label="Use" onPress={() => onUse(composition)} style={styles.action} />
         <Button variant="outline" label="Discard" onPress={onDiscard} style={styles.action} />
       </View>
     </View>

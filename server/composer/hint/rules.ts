@@ -1,6 +1,7 @@
-import { findKhaliMatra, type Raag, type Taal } from '../../src/music/catalog';
-import { readSwaraWord } from '../../src/music/text';
-import type { Preferences } from './preferences';
+import { findKhaliMatra, type Raag, type Taal } from '../../../src/music/catalog';
+import { getPitch, PRIMARY_BOLS } from '../../../src/music/units';
+import type { Preferences } from '../preferences';
+import { listNamedSwaras, readSwaraName, SWARA } from './swaraNames';
 
 export interface HintContext {
   readonly raag: Raag;
@@ -8,7 +9,11 @@ export interface HintContext {
 }
 
 /** Returns null when the words cannot apply in this raag or taal. */
-type ReadMatch = (groups: readonly string[], context: HintContext) => Preferences | null;
+type ReadMatch = (
+  groups: readonly string[],
+  context: HintContext,
+  earlier: Preferences,
+) => Preferences | null;
 
 interface HintRule {
   readonly pattern: RegExp;
@@ -35,11 +40,14 @@ const NUMBER_WORDS = [
   'fifteen',
   'sixteen',
 ];
+const LETTER = '[\\w\\u00c0-\\u097f]';
 const NUMBER = `(\\d+|${NUMBER_WORDS.join('|')})`;
-const SWARA = '(vadi|samvadi|sa|re|ga|ma|pa|dha|ni|[srgmpdn])';
+// "Ma Ni" or "Ma, Pa and Ni". It stops before a phrase, as in "without Ma, S R G".
+const SWARA_LIST = `(${SWARA}(?: ${SWARA}){0,6}(?:(?:,? (?:and|n?or|&) |[,/] ?)${SWARA}){0,6})(?! ${SWARA}| (?:${PRIMARY_BOLS.join('|')})\\b)`;
 const START = '(?:(?:start|begin|enter)\\w*(?: (?:on|at|from))?|from)(?: the)?';
 const ENDING = '(?:end|land|finish|rest|resolv|clos)\\w*(?: (?:on|at|with|in|to))?(?: the)?';
-const NEGATION = "(?:no|not|nothing|without|avoid|don't(?: use| want)?)(?: too| very| any)?";
+export const NEGATION =
+  "(?:no|not|nothing|never|without|except|avoid(?:ing)?|skip(?:ping)?|omit(?:ting)?|leav(?:e|ing) out|don'?t)(?: use| using| want)?(?: too| so| that| very| any| the| a)?(?: notes?)?";
 
 function parseNumber(word = ''): number {
   return (
@@ -48,26 +56,22 @@ function parseNumber(word = ''): number {
   );
 }
 
-const readEndingSwara: ReadMatch = ([octave, variant = '', name = ''], { raag }) => {
-  const register = octave
-    ? ({ register: /mandra|low/i.test(octave) ? 'low' : 'high' } as const)
-    : {};
-  if (/vadi/i.test(name)) {
-    return { ...register, endingSwara: /sam/i.test(name) ? raag.samvadi : raag.vadi };
-  }
-  const marks: Record<string, string> = { komal: '(k)', tivra: '(t)', teevra: '(t)' };
-  const word = /shud/i.test(variant)
-    ? name.charAt(0).toUpperCase().replace('M', 'm')
-    : name + (marks[variant.toLowerCase()] ?? '');
-  const units = readSwaraWord(word, raag);
-  return units.ok && units.value[0]?.kind === 'swara'
-    ? { ...register, endingSwara: units.value[0].value }
-    : null;
+const readEnding: ReadMatch = ([madhya, name = ''], { raag }) => {
+  if (/vadi/i.test(name)) return { endingSwara: /sam/i.test(name) ? raag.samvadi : raag.vadi };
+  const swara = readSwaraName(name, raag);
+  if (!swara) return null;
+  const hasOctave = madhya !== undefined || swara.octave !== 'madhya';
+  return hasOctave ? { endingPitch: getPitch(swara) } : { endingSwara: swara.value };
+};
+
+const readOmission: ReadMatch = (groups, { raag }, { omittedSwaras = [] }) => {
+  const named = listNamedSwaras(groups.join(' '), raag);
+  return named.length > 0 ? { omittedSwaras: [...new Set([...omittedSwaras, ...named])] } : null;
 };
 
 const readKhaliStart: ReadMatch = (_, { taal }) => {
   const startMatra = taal.markers[0] === '0' ? 1 : findKhaliMatra(taal);
-  return startMatra === null ? null : { startMatra };
+  return startMatra === null ? { startAccent: 'khali' } : { startMatra };
 };
 
 /** The pattern matches whole words. Its first group is an optional negation. */
@@ -77,10 +81,7 @@ function defineRule(
   opposite?: Preferences,
 ): HintRule {
   return {
-    pattern: new RegExp(
-      `(?<![\\p{L}\\p{M}\\d])(${NEGATION} )?(?:${source})(?![\\p{L}\\p{M}\\d])`,
-      'giu',
-    ),
+    pattern: new RegExp(`(?<!${LETTER})(${NEGATION} )?(?:${source})(?!${LETTER})`, 'gi'),
     read: typeof meaning === 'function' ? meaning : () => meaning,
     opposite,
   };
@@ -97,11 +98,16 @@ export const HINT_RULES: readonly HintRule[] = [
   defineRule(`${ENDING} (?:matra |beat )?(\\d+)(?:st|nd|rd|th)?`, ([matra]) => ({
     landingMatra: parseNumber(matra),
   })),
-  defineRule(
-    `${ENDING} (?:(taar|upper|high|mandra|lower|low) )?(?:(komal|te+vra|tivra|shudd?ha?) )?${SWARA}`,
-    readEndingSwara,
-  ),
-  defineRule(`${START} (?:s[au]m|first)|s[au]m (?:to s[au]m|se)`, { startMatra: 1 }),
+  // Several swaras after "ending with" are a phrase.
+  defineRule(`${ENDING}(?= ${SWARA} ${SWARA})`, {}),
+  defineRule(`${ENDING} (madhya |middle )?(vadi|samvadi|${SWARA})`, readEnding),
+  defineRule(`${NEGATION} ${SWARA_LIST}|${SWARA_LIST} (?:ke bina|varjit|varjya)`, readOmission),
+  defineRule('(?:a |one )?step (higher|lower)(?: each time)?', ([direction = '']) => ({
+    isStepping: true,
+    direction: /higher/i.test(direction) ? 'rising' : 'falling',
+  })),
+  defineRule('step(?:s|ping|ped|wise)?', { isStepping: true }, { isStepping: false }),
+  defineRule(`${START} (?:s[au]m|first)|s[au]m (?:to s[au]m|se)|सम से`, { startMatra: 1 }),
   defineRule(`(?:${START} )?(?:kha+li|खाली)`, readKhaliStart),
   defineRule(
     `(?:${START} )?(?:matra|beat) ${NUMBER}|${START} (\\d+)(?:st|nd|rd|th)?|(\\d+)(?:st|nd|rd|th) (?:matra|beat)`,
@@ -114,6 +120,10 @@ export const HINT_RULES: readonly HintRule[] = [
   defineRule('d(?:u|oo)gu?na?|double(?: speed)?|दुगुन', { division: 2 }),
   defineRule('t(?:i|ee)gu?na?|triplets?|triple(?: speed)?|tish?ra|तिगुन', { division: 3 }),
   defineRule('ch(?:au|ou|ow|o)gu?na?|quadruple(?: speed)?|चौगुन', { division: 4 }),
+  defineRule('khanda?|quintuplets?|fives|खंड', { division: 5 }),
+  defineRule('chh?[ae]h?gun|sextuplets?', { division: 6 }),
+  defineRule('mish?ra|septuplets?|sevens|मिश्र', { division: 7 }),
+  defineRule('a+thgun', { division: 8 }),
   defineRule('bols?|tabla|pakhawaj|kathak|drums?|बोल', { kind: 'bol' }, { kind: 'swara' }),
   defineRule(
     's[wv]ara?s?|sargam|melod(?:y|ic)|vocal|sing(?:ing)?|स्वर',

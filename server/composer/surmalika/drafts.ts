@@ -1,0 +1,89 @@
+import { describeSwara, getPitch, type Unit } from '../../../src/music/units';
+import { getItemAt } from '../../../src/utils/arrays';
+import { wrapIndex } from '../../../src/utils/numbers';
+import { collectDrafts, type ComposerContext, type Draft } from '../draft';
+import {
+  classifyRegister,
+  describeRole,
+  listSwaras,
+  measureMelody,
+  spellSwaras,
+} from '../melody/facts';
+import { describeSignature, findSignature } from '../melody/signatures';
+import { describeEntry } from '../wording';
+import { listLineBeats, listStartMatras, selectFrame, type Frame } from './frames';
+import type { Part } from './lines';
+import { composeAntara, composeSthayi } from './parts';
+
+interface Surmalika {
+  readonly frame: Frame;
+  readonly startMatra: number;
+  readonly sthayi: Part;
+  readonly antara: Part;
+}
+
+function describeOpening({ raag, model, preferences }: ComposerContext, sthayi: readonly Unit[]) {
+  if (preferences.phrase) return ' with your phrase';
+  const signature = findSignature(model.signatures, listSwaras(sthayi));
+  return signature ? ` and quotes ${describeSignature(raag, signature)}` : '';
+}
+
+function getFirstSamUnit(
+  { taal }: ComposerContext,
+  { frame, startMatra, sthayi }: Surmalika,
+): Unit {
+  return getItemAt(sthayi.units, wrapIndex(1 - startMatra, taal.matras) * frame.division);
+}
+
+function explainSurmalika(context: ComposerContext, surmalika: Surmalika): string {
+  const { raag, taal } = context;
+  const { frame, startMatra, sthayi, antara } = surmalika;
+  const samUnit = getFirstSamUnit(context, surmalika);
+  const swaras = listSwaras(antara.units);
+  const peak = swaras.reduce((top, swara) => (getPitch(swara) > getPitch(top) ? swara : top));
+  return [
+    `The sthayi ${describeEntry(taal, startMatra, frame.division)}${describeOpening(context, sthayi.units)}.`,
+    ...(samUnit.kind === 'swara'
+      ? [`It puts ${describeRole(raag, samUnit)} on the first sam.`]
+      : []),
+    `The antara reaches ${describeSwara(peak)} and closes on ${describeSwara(getItemAt(swaras, -1))}.`,
+  ].join(' ');
+}
+
+function createDraft(context: ComposerContext, surmalika: Surmalika): Draft {
+  const { frame, startMatra, sthayi, antara } = surmalika;
+  const notation = [...sthayi.units, ...antara.units];
+  const sthayiSwaras = listSwaras(sthayi.units);
+  const hasVadiOnSam = getFirstSamUnit(context, surmalika).value === context.raag.vadi;
+  return {
+    traits: {
+      ...frame.traits,
+      ...measureMelody(notation, context.preferences),
+      startMatra,
+      register: classifyRegister(sthayiSwaras),
+    },
+    cost: (sthayi.cost + antara.cost) / frame.lineCount + (hasVadiOnSam ? 0 : 0.7),
+    similarityKeys: [`start:${startMatra}`, `opening:${spellSwaras(sthayiSwaras.slice(0, 3))}`],
+    writeCandidate: () => ({
+      notation,
+      parts: ['Sthayi', 'Antara'].map((name) => ({ name, matras: frame.matraCount })),
+      division: frame.division,
+      startMatra,
+      phraseLength: Math.round(frame.matraCount / frame.lineCount),
+      gap: 0,
+      explanation: explainSurmalika(context, surmalika),
+    }),
+  };
+}
+
+export function draftSurmalikas(context: ComposerContext): Draft[] {
+  const frame = selectFrame(context);
+  const startMatras = listStartMatras(context);
+  return collectDrafts(context, (attemptIndex) => {
+    const startMatra = getItemAt(startMatras, attemptIndex % startMatras.length);
+    const lines = listLineBeats(context.taal, frame, startMatra);
+    const sthayi = composeSthayi(context, lines);
+    const antara = sthayi && composeAntara(context, lines);
+    return sthayi && antara && createDraft(context, { frame, startMatra, sthayi, antara });
+  });
+}
