@@ -12,3 +12,18 @@ export function memoizeByIdentity<Key extends object, Value>(
     return entry.value;
   };
 }
+
+/** Like `memoizeByIdentity`, and computes again when any of a key's `dependencies` changes. */
+export function createDependencyCache<Value>() {
+  const cache = new WeakMap<object, { dependencies: readonly unknown[]; value: Value }>();
+  return (key: object, dependencies: readonly unknown[], compute: () => Value): Value => {
+    const entry = cache.get(key);
+    const isCurrent =
+      entry?.dependencies.length === dependencies.length &&
+      entry.dependencies.every((dependency, index) => dependency === dependencies[index]);
+    if (isCurrent) return entry.value;
+    const value = compute();
+    cache.set(key, { dependencies, value });
+    return value;
+  };
+}

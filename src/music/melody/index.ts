@@ -1,4 +1,5 @@
 export {
+  countOutsideRaag,
   getMoveKey,
   isOutsideRaag,
   listDirectionHints,
@@ -6,6 +7,6 @@ export {
   listNearestSwaras,
   listOutsideRaag,
   type DirectionHint,
-  type RaagFinding,
+  type OutsideRaagFinding,
 } from './raagCheck';
-export { getScaleDegree, stepSwara } from './steps';
+export { getScaleDegree, listScales, stepSwara } from './steps';

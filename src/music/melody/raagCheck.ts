@@ -1,12 +1,25 @@
 import { getItemAt } from '../../utils/arrays';
-import { wrapIndex } from '../../utils/numbers';
+import { createDependencyCache } from '../../utils/memoize';
+import { sumNumbers, wrapIndex } from '../../utils/numbers';
 import { getRaag, type Raag } from '../catalog';
-import { countLayers, getLayerCells, type Composition, type UnitAddress } from '../model';
+import {
+  countLayers,
+  countSectionMatras,
+  getLayerCells,
+  type Composition,
+  type Section,
+  type UnitAddress,
+} from '../model';
 import { findSwaraAtPitch, getPitch, SWARAS, type SwaraUnit, type Unit } from '../units';
 
-export interface RaagFinding {
+interface RaagFinding {
   readonly address: UnitAddress;
   readonly swara: SwaraUnit;
+}
+
+export interface OutsideRaagFinding extends RaagFinding {
+  /** Set when `swara` is one of the grace swaras of the note at `address`. */
+  readonly kanIndex: number | null;
 }
 
 export interface DirectionHint extends RaagFinding {
@@ -18,19 +31,46 @@ export function isOutsideRaag(raag: Raag, unit: Unit): boolean {
   return unit.kind === 'swara' && !raag.swaras.has(unit.value);
 }
 
-/** Swaras that are in neither the aroha nor the avaroha, by layer and then by position. */
-export function listOutsideRaag({ raagId, sections }: Composition): RaagFinding[] {
-  const raag = getRaag(raagId);
-  const findings: RaagFinding[] = [];
-  for (let layerIndex = 0; layerIndex < countLayers(sections); layerIndex++) {
-    getLayerCells(sections, layerIndex).forEach((cell, matraIndex) => {
-      cell?.forEach((unit, unitIndex) => {
-        if (unit.kind !== 'swara' || !isOutsideRaag(raag, unit)) return;
-        findings.push({ address: { layerIndex, matraIndex, unitIndex }, swara: unit });
+const getCachedFindings = createDependencyCache<readonly OutsideRaagFinding[]>();
+
+/** Each `matraIndex` counts from the start of the section. */
+function listSectionFindings(raag: Raag, section: Section): readonly OutsideRaagFinding[] {
+  return getCachedFindings(section, [raag], () => {
+    const findings: OutsideRaagFinding[] = [];
+    section.layers.forEach((cells, layerIndex) => {
+      cells.forEach((cell, matraIndex) => {
+        cell?.forEach((unit, unitIndex) => {
+          if (unit.kind !== 'swara') return;
+          const addIfOutside = (swara: SwaraUnit, kanIndex: number | null) => {
+            if (!isOutsideRaag(raag, swara)) return;
+            findings.push({ address: { layerIndex, matraIndex, unitIndex }, swara, kanIndex });
+          };
+          unit.kan?.forEach(addIfOutside);
+          addIfOutside(unit, null);
+        });
       });
     });
-  }
-  return findings;
+    return findings;
+  });
+}
+
+/** Swaras and kans that are in neither the aroha nor the avaroha, by section, layer and position. */
+export function listOutsideRaag({ raagId, sections }: Composition): OutsideRaagFinding[] {
+  let endIndex = 0;
+  return sections.flatMap((section) => {
+    const startIndex = endIndex;
+    endIndex += countSectionMatras(section);
+    return listSectionFindings(getRaag(raagId), section).map((finding) => ({
+      ...finding,
+      address: { ...finding.address, matraIndex: startIndex + finding.address.matraIndex },
+    }));
+  });
+}
+
+export function countOutsideRaag({ raagId, sections }: Composition): number {
+  return sumNumbers(
+    sections.map((section) => listSectionFindings(getRaag(raagId), section).length),
+  );
 }
 
 /** Identifies a melodic move independently of its octave. */

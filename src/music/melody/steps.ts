@@ -1,33 +1,62 @@
-// A step is a move to the next swara that the raag uses, in either its aroha or its avaroha.
+// A step is a move to the next letter that the raag uses. Komal and shuddha Ni share one step.
 import { getItemAt } from '../../utils/arrays';
 import { memoizeByIdentity } from '../../utils/memoize';
 import { wrapIndex } from '../../utils/numbers';
 import type { Raag } from '../catalog';
-import { SWARAS, transposeSwara, type SwaraUnit } from '../units';
+import { SWARA_INFO, SWARAS, transposeSwara, type Swara, type SwaraUnit } from '../units';
 
-const listScalePitches = memoizeByIdentity((raag: Raag) =>
-  SWARAS.flatMap((swara, pitch) => (raag.swaras.has(swara) ? pitch : [])),
-);
+/** The swaras of each step of one octave, from Sa upwards. */
+export type Scale = readonly (readonly Swara[])[];
 
-/** Steps from madhya Sa. A pitch outside the raag counts as the raag's swara below it. */
-export function getScaleDegree(raag: Raag, pitch: number): number {
-  const scalePitches = listScalePitches(raag);
-  const pitchClass = wrapIndex(pitch, SWARAS.length);
-  return (
-    Math.floor(pitch / SWARAS.length) * scalePitches.length +
-    scalePitches.findLastIndex((scalePitch) => scalePitch <= pitchClass)
+function groupByLetter(swaras: ReadonlySet<Swara>): Scale {
+  const letters = new Set(
+    SWARAS.filter((swara) => swaras.has(swara)).map((swara) => SWARA_INFO[swara].syllable),
   );
+  return [...letters].map((letter) =>
+    SWARAS.filter((swara) => SWARA_INFO[swara].syllable === letter),
+  );
+}
+
+/** By letter, and also by swara where `swaras` has both forms of a letter. */
+function listSetScales(swaras: ReadonlySet<Swara>): Scale[] {
+  const byLetter = groupByLetter(swaras);
+  const bySwara = SWARAS.filter((swara) => swaras.has(swara)).map((swara) => [swara]);
+  return bySwara.length === byLetter.length ? [byLetter] : [byLetter, bySwara];
+}
+
+/** Every way in which steps are counted in `raag`. The first is the one that `stepSwara` uses. */
+export const listScales = memoizeByIdentity((raag: Raag): readonly Scale[] => {
+  const ladders = [raag.ladderUp ?? raag.aroha, raag.ladderDown ?? raag.avaroha];
+  const scales = [
+    ...listSetScales(raag.swaras),
+    ...ladders.flatMap((ladder) => listSetScales(new Set(ladder.map(({ value }) => value)))),
+    groupByLetter(new Set(SWARAS)),
+  ];
+  return [...new Map(scales.map((scale) => [scale.join(' '), scale])).values()];
+});
+
+/** Steps from madhya Sa to `pitch`; NaN if `scale` has no step for it. */
+export function getScaleDegree(scale: Scale, pitch: number): number {
+  const swara = getItemAt(SWARAS, wrapIndex(pitch, SWARAS.length));
+  const stepIndex = scale.findIndex((step) => step.includes(swara));
+  return stepIndex < 0 ? NaN : Math.floor(pitch / SWARAS.length) * scale.length + stepIndex;
+}
+
+function stepPitch(raag: Raag, pitch: number, stepCount: number): number {
+  const scale = getItemAt(listScales(raag), 0);
+  const degree = getScaleDegree(scale, pitch) + stepCount;
+  // A letter that the raag omits counts as the one below it.
+  if (Number.isNaN(degree)) return stepPitch(raag, pitch - 1, stepCount);
+  const forms = getItemAt(scale, wrapIndex(degree, scale.length)).filter((swara) =>
+    raag.swaras.has(swara),
+  );
+  const line = stepCount > 0 ? raag.aroha : raag.avaroha;
+  const swara = line.find(({ value }) => forms.includes(value))?.value ?? getItemAt(forms, 0);
+  return Math.floor(degree / scale.length) * SWARAS.length + SWARAS.indexOf(swara);
 }
 
 /** Moves `swara` and its kan by `stepCount` steps. Returns null if any leaves the three octaves. */
 export function stepSwara(raag: Raag, swara: SwaraUnit, stepCount: number): SwaraUnit | null {
-  const scalePitches = listScalePitches(raag);
-  return transposeSwara(swara, (pitch) => {
-    if (stepCount === 0) return pitch;
-    const degree = getScaleDegree(raag, pitch) + stepCount;
-    return (
-      Math.floor(degree / scalePitches.length) * SWARAS.length +
-      getItemAt(scalePitches, wrapIndex(degree, scalePitches.length))
-    );
-  });
+  if (stepCount === 0) return swara;
+  return transposeSwara(swara, (pitch) => stepPitch(raag, pitch, stepCount));
 }

@@ -1,120 +1,114 @@
+import { getItemAt } from '../../../utils/arrays';
 import { memoizeByIdentity } from '../../../utils/memoize';
 import {
-  addTicks,
-  convertToGridRange,
-  countLayers,
-  formatMatras,
+  convertToTickRange,
   getMatraTick,
-  getPartAim,
+  getPart,
   getPartAt,
   listParts,
-  locateTick,
-  readSpans,
   type Composition,
   type MatraRange,
   type PartAddress,
-  type PerformedRange,
-  type Span,
 } from '../../model';
-import { getAimMatra } from './aim';
-import { checkTihai } from './check';
-import { classifyTihai, findInnerTihai } from './form';
-import { getTihaiMarks } from './marks';
-import { getTihaiEndTick, listPhraseRanges, measureTihai } from './reading';
-import type { CompositionAnalysis, Tihai, TihaiVariation } from './tihai';
-import { formatVerdictLabel } from './verdict';
+import { findEntryMatra, getMukhdaMatra } from './aim';
+import { judgeReading } from './judge';
+import { readLayerRange } from './layer';
+import { analyzePart, getPartSetting } from './part';
+import { convertToClockRange, createPartClock } from './partClock';
+import { getOverallVerdict } from './summary';
+import type { CompositionAnalysis, PartAnalysis, Tihai, Verdict } from './tihai';
 
-/** The tihai in `range`, read without the notes around it; null if there is none. */
-export function checkRange(composition: Composition, range: MatraRange): Tihai | null {
-  const part = getPartAt(composition.sections, range.startIndex);
-  const aimMatra = getAimMatra(composition, part.partIndex);
-  const check = checkTihai({ ...composition, landingMatra: aimMatra }, range);
-  const marks = getTihaiMarks(check);
-  if (!check?.reading || !marks) return null;
-  const { reading, timeline } = check;
-  const inner = findInnerTihai(reading);
-  return {
-    partIndex: part.partIndex,
-    layerIndex: range.layerIndex,
-    verdict: { tone: check.status === 'pass' ? 'pass' : 'fail', label: formatVerdictLabel(check) },
-    range: convertToGridRange(timeline, { ...reading, endTick: reading.lastStroke.endTick }),
-    marks,
-    start: locateTick(timeline, reading.startTick),
-    landing: check.landing,
-    aim: getPartAim(composition, part),
-    aimMatra,
-    phraseTicks: reading.phraseTicks,
-    gapTicks: reading.gapTicks,
-    source: reading.source,
-    form: classifyTihai(timeline, reading),
-    variation: null,
-    inner: inner && { ...inner, offsetTicks: inner.startTick - reading.startTick },
-    doRepeatsAgree: reading.differences.length === 0,
-    hasAddedLanding: reading.lastStroke.tick >= getTihaiEndTick(reading),
-    meetsMukhda: false,
-    check,
-  };
+const PALTA_PART: PartAnalysis = { tihais: [], verdict: null, taalCheck: null, isComplete: true };
+
+function opensWithGat(
+  { type, sections }: Composition,
+  firstPart: PartAnalysis | undefined,
+): boolean {
+  if (type === 'surmalika') return true;
+  return firstPart?.tihais.length === 0 && findEntryMatra(getPart(sections, 0)) !== null;
 }
 
+/** Every tihai and verdict of a piece. After an edit, only the parts that it touched are read again. */
 export const analyzeComposition = memoizeByIdentity(
   (composition: Composition): CompositionAnalysis => {
-    const parts = listParts(composition.sections).map((part) => {
-      const tihais = Array.from({ length: countLayers(composition.sections) }, (_, layerIndex) =>
-        composition.type === 'tihai' ? checkRange(composition, { ...part, layerIndex }) : null,
-      ).filter((tihai) => tihai !== null);
-      return { tihais, verdict: tihais[0]?.verdict ?? null };
-    });
-    const tihais = parts.flatMap((part) => part.tihais);
+    const allParts = listParts(composition.sections);
+    const mukhdaMatra = getMukhdaMatra(composition);
+    const parts: PartAnalysis[] = [];
+    const tihais: Tihai[] = [];
+    let hasGat = opensWithGat(composition, undefined);
+    let runOns: readonly Tihai[] = [];
+    for (const part of allParts) {
+      const nextPart = allParts[part.partIndex + 1];
+      const analysis: PartAnalysis =
+        composition.type === 'palta'
+          ? PALTA_PART
+          : analyzePart(composition, part, { mukhdaMatra, hasGat, nextPart, runOns });
+      if (part.partIndex === 0) hasGat = opensWithGat(composition, analysis);
+      runOns = analysis.tihais.filter(({ range }) => range.endTick > getMatraTick(part.endIndex));
+      parts.push(analysis);
+      tihais.push(...analysis.tihais);
+    }
     return {
       parts,
       tihais,
       marks: tihais.map(({ marks }) => marks),
-      verdict: tihais[0]?.verdict ?? { tone: 'neutral', label: 'No tihai yet' },
+      verdict: getOverallVerdict(composition, parts, tihais),
     };
   },
 );
 
-/** The tihai of the address's part that is at or nearest to it. */
+/** The last tihai in `range`, read without the notes around it; null if there is none. */
+export function checkRange(composition: Composition, range: MatraRange): Tihai | null {
+  const { sections, type } = composition;
+  if (type === 'palta') return null;
+  const { layerIndex } = range;
+  const part = getPartAt(sections, range.startIndex);
+  const laterParts = listParts(sections).filter(
+    ({ startIndex }) => startIndex >= part.endIndex && startIndex < range.endIndex,
+  );
+  const clock = createPartClock(
+    part,
+    laterParts.flatMap((later) => later.sections),
+  );
+  const firstPart = part.partIndex > 0 ? analyzeComposition(composition).parts[0] : undefined;
+  const setting = getPartSetting(composition, part, {
+    mukhdaMatra: getMukhdaMatra(composition),
+    hasGat: opensWithGat(composition, firstPart),
+  });
+  // Selecting notes asks about them, so a surmalika's caution about chance repeats does not apply.
+  const { readings, fallback } = readLayerRange(
+    { ...setting, type: 'tihai', layerIndex, timeline: clock.timeline },
+    convertToClockRange(clock, convertToTickRange(range)),
+  );
+  const reading = readings.at(-1) ?? fallback;
+  return reading && judgeReading({ ...setting, layerIndex, clock }, reading);
+}
+
+/** The tihai of the address's part that is at or before it, from its own layer if that has one. */
 export function findTihaiAt(composition: Composition, address: PartAddress): Tihai | null {
-  const tihais = analyzeComposition(composition).parts[address.partIndex]?.tihais ?? [];
-  const tick = getMatraTick(address.matraIndex);
-  return tihais.findLast(({ range }) => range.startTick <= tick) ?? tihais[0] ?? null;
+  const { tihais } = getItemAt(analyzeComposition(composition).parts, address.partIndex);
+  const inLayer = tihais.filter(({ layerIndex }) => layerIndex === address.layerIndex);
+  const candidates = inLayer.length > 0 ? inLayer : tihais;
+  return (
+    candidates.findLast(({ start }) => start.matraIndex <= address.matraIndex) ??
+    candidates[0] ??
+    null
+  );
 }
 
-/** The three phrases, the two gaps, and whatever follows up to the end of an added landing stroke. */
-export function readTihaiSpans({ check, layerIndex, gapTicks }: Tihai): {
-  phrases: Span[][];
-  gaps: Span[][];
-  ending: Span[];
-} {
-  const { reading, timeline } = check;
-  if (!reading) return { phrases: [], gaps: [], ending: [] };
-  const readRange = (range: PerformedRange) => readSpans(timeline, layerIndex, range);
-  const ranges = listPhraseRanges(reading);
-  return {
-    phrases: ranges.map(readRange),
-    gaps: ranges
-      .slice(0, 2)
-      .map(({ endTick }) => readRange({ startTick: endTick, endTick: addTicks(endTick, gapTicks) })),
-    ending: readRange({ startTick: getTihaiEndTick(reading), endTick: reading.lastStroke.endTick }),
-  };
-}
-
-/** "3 × 5 + 2 × 1 = 17" and ": 16 matras, then the stroke on sam". Joined, they are one sentence. */
-export function describeSum({ phraseTicks, gapTicks }: Tihai): { equation: string; remark: string } {
-  const total = formatMatras(measureTihai(phraseTicks, gapTicks));
-  return {
-    equation: `3 × ${formatMatras(phraseTicks)} + 2 × ${formatMatras(gapTicks)} = ${total}`,
-    remark: '',
-  };
-}
-
-/** "a step lower each time" or "gopuchha: 5, 4, 3". */
-export function describeVariation(variation: TihaiVariation): string {
-  if ('phraseLengths' in variation) {
-    return `${variation.kind}: ${variation.phraseLengths.map(formatMatras).join(', ')}`;
+/** The verdict for where the user is: the selection if there is one, or else the cursor's part. */
+export function getVerdictAt(
+  composition: Composition,
+  cursor: PartAddress,
+  selection: MatraRange | null,
+): Verdict {
+  const analysis = analyzeComposition(composition);
+  const tihai = selection ? checkRange(composition, selection) : findTihaiAt(composition, cursor);
+  if (composition.type !== 'tihai' && !(selection && tihai)) {
+    return getOverallVerdict(composition, [getItemAt(analysis.parts, cursor.partIndex)], []);
   }
-  const stepCount = Math.abs(variation.count);
-  const steps = stepCount === 1 ? 'a step' : `${stepCount} steps`;
-  return `${variation.kind === 'octave' ? 'an octave' : steps} ${variation.count > 0 ? 'higher' : 'lower'} each time`;
+  if (tihai) return tihai.verdict;
+  return analysis.tihais.length > 0
+    ? { tone: 'neutral', label: 'No tihai here' }
+    : analysis.verdict;
 }

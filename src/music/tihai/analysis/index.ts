@@ -1,49 +1,28 @@
-export {
-  checkMainTihai,
-  checkTihai,
-  isDeliberateTihai,
-  MAX_CHECKED_STROKE_COUNT,
-  type TihaiCheck,
-} from './check';
-export { findInnerTihai } from './form';
-export { getTihaiMarks, type TihaiMarks } from './marks';
-export {
-  getTihaiEndTick,
-  listPhraseRanges,
-  measureTihai,
-  type RepeatDifference,
-  type TihaiReading,
-  type TihaiShape,
-} from './reading';
-export {
-  describeDifference,
-  describeFormAndStart,
-  describeLanding,
-  describeMatra,
-  describePosition,
-  describeRepeats,
-  formatPhraseAndGap,
-  formatPosition,
-  formatTihaiSum,
-  formatVerdictHeadline,
-  formatVerdictLabel,
-} from './verdict';
+export { measureTihai, type TihaiVariation } from '../detection';
 export { getAimMatra, getMukhdaMatra } from './aim';
-export {
-  analyzeComposition,
-  checkRange,
-  describeSum,
-  describeVariation,
-  findTihaiAt,
-  readTihaiSpans,
-} from './composition';
+export { analyzeComposition, checkRange, findTihaiAt, getVerdictAt } from './composition';
+export { listFindings } from './findings';
+export { lineUpRepeats, type LineupCell } from './lineup';
+export { readTihaiSpans } from './spans';
 export {
   CHECKER_VERSION,
   type CompositionAnalysis,
   type PartAnalysis,
   type Tihai,
   type TihaiForm,
-  type TihaiVariation,
+  type TihaiMarks,
   type Verdict,
   type VerdictTone,
 } from './tihai';
+export {
+  describeAim,
+  describeMatra,
+  describePosition,
+  describeSum,
+  describeTihai,
+  describeVariation,
+  formatHeadline,
+  formatPhraseAndGap,
+  formatPosition,
+} from './verdictText';
+export * from './legacy';

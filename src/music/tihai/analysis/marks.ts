@@ -1,47 +1,61 @@
 import { wrapIndex } from '../../../utils/numbers';
 import {
   addTicks,
-  convertToGridRange,
   getEarlierTick,
   getLaterTick,
-  locateTick,
   TICKS_PER_MATRA,
-  type GridRange,
-  type UnitAddress,
+  type PerformedTick,
 } from '../../model';
-import type { TihaiCheck } from './check';
-import { getTihaiEndTick, listPhraseRanges } from './reading';
+import {
+  getClosingStroke,
+  hasUnequalGaps,
+  listGapRanges,
+  measureRange,
+  type Slip,
+  type TihaiReading,
+} from '../detection';
+import { findUnitAt, locateClockTick, placeRange, type PartClock } from './partClock';
+import type { TihaiMarks } from './tihai';
 
-/** What the grid and the PDF highlight for a tihai.  */
-export interface TihaiMarks {
-  readonly layerIndex: number;
-  readonly phraseRanges: readonly GridRange[];
-  /** Set when the last stroke is on the landing matra. */
-  readonly landingUnit: UnitAddress | null;
-  readonly differingMatraIndices: readonly number[];
+/** The onset of the stroke that is wrong, or where the missing one belongs. */
+export function getSlipTick({ actual }: Slip): PerformedTick {
+  return actual.strokes[0]?.tick ?? actual.startTick;
 }
 
-export function getTihaiMarks(check: TihaiCheck | null): TihaiMarks | null {
-  if (!check?.reading) return null;
-  const { reading, timeline } = check;
-  const { layerIndex } = check.scope;
-  const { matraIndex, unitIndex } = reading.lastStroke;
-  const hasLandingStroke = check.status === 'pass' && check.landing.rule === 'lastStroke';
-  // A last stroke that is held to the end of its matra is drawn there, so its band covers it.
-  const phraseEndTick = getTihaiEndTick(reading);
-  const matraEndTick = addTicks(phraseEndTick, wrapIndex(-phraseEndTick, TICKS_PER_MATRA));
-  const finalEndTick = getEarlierTick(
-    getLaterTick(reading.lastStroke.endTick, phraseEndTick),
-    matraEndTick,
+/** Where the longer gap outlasts the shorter; null if they are equal. */
+export function findGapExcessTick(reading: TihaiReading): PerformedTick | null {
+  if (!hasUnequalGaps(reading)) return null;
+  const [shorter, longer] = listGapRanges(reading).sort(
+    (left, right) => measureRange(left) - measureRange(right),
   );
+  return addTicks(longer.startTick, measureRange(shorter));
+}
+
+export function getMarks(
+  clock: PartClock,
+  layerIndex: number,
+  reading: TihaiReading,
+  hasLandingStroke: boolean,
+): TihaiMarks {
+  // A closing stroke that is held to the end of its matra is drawn there, so its band covers it.
+  const { endTick } = reading.phrases[2];
+  const finalEndTick = getEarlierTick(
+    getLaterTick(getClosingStroke(reading).endTick, endTick),
+    addTicks(endTick, wrapIndex(-endTick, TICKS_PER_MATRA)),
+  );
+  const differingTicks = [...reading.slips.map(getSlipTick), findGapExcessTick(reading)];
   return {
     layerIndex,
-    phraseRanges: listPhraseRanges(reading).map((range, index) =>
-      convertToGridRange(timeline, index === 2 ? { ...range, endTick: finalEndTick } : range),
+    phraseRanges: reading.phrases.map((phrase, repeatIndex) =>
+      placeRange(clock, repeatIndex === 2 ? { ...phrase, endTick: finalEndTick } : phrase),
     ),
-    landingUnit: hasLandingStroke ? { layerIndex, matraIndex, unitIndex } : null,
+    landingUnit: hasLandingStroke ? findUnitAt(clock, layerIndex, reading.lastStroke.tick) : null,
     differingMatraIndices: [
-      ...new Set(reading.differences.map(({ tick }) => locateTick(timeline, tick).matraIndex)),
+      ...new Set(
+        differingTicks.flatMap((tick) =>
+          tick === null ? [] : locateClockTick(clock, tick).matraIndex,
+        ),
+      ),
     ],
   };
 }

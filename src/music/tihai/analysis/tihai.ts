@@ -1,15 +1,15 @@
-// The results that every view shares. All positions are on the composition's grid.
+// The results that every view shares. Positions are on the composition's grid unless noted.
 import type {
   Aim,
   GridRange,
   LandingRule,
   PartLayer,
-  SavedShape,
   TickLocation,
   Ticks,
+  UnitAddress,
 } from '../../model';
-import type { TihaiCheck } from './check';
-import type { TihaiMarks } from './marks';
+import type { InnerTihai, TihaiReading, TihaiVariation } from '../detection';
+import type { PartClock } from './partClock';
 
 /** Raise this whenever a verdict can change for the same notes, so that stored verdicts are redone. */
 export const CHECKER_VERSION = 2;
@@ -22,20 +22,18 @@ export interface Verdict {
   readonly label: string;
 }
 
+/** The main finding about a tihai, which decides its tone and label. */
+export type TihaiStatus =
+  | 'lands'
+  | 'meetsMukhda'
+  | 'noLandingStroke'
+  | 'repeatsDiffer'
+  | 'extraRepeat'
+  | 'misses'
+  | 'unequalGaps'
+  | 'phraseTooShort';
+
 export type TihaiForm = 'bedam' | 'damdar' | 'chakradar' | 'farmaishi' | 'kamali';
-
-/** How each repeat differs from the one before. A negative count moves down. */
-export type TihaiVariation =
-  | { readonly kind: 'step' | 'octave'; readonly count: number }
-  | { readonly kind: 'gopuchha' | 'srotovaha'; readonly phraseLengths: readonly Ticks[] };
-
-/** The tihai that ends each phrase of a chakradar. */
-export interface InnerTihai {
-  /** From the start of the outer phrase. */
-  readonly offsetTicks: Ticks;
-  readonly phraseTicks: Ticks;
-  readonly gapTicks: Ticks;
-}
 
 export interface Landing {
   readonly rule: LandingRule;
@@ -44,19 +42,34 @@ export interface Landing {
   readonly missTicks: Ticks;
 }
 
+/** What the grid and the PDF highlight for a tihai. */
+export interface TihaiMarks {
+  readonly layerIndex: number;
+  readonly phraseRanges: readonly GridRange[];
+  /** Set when the last stroke is on the aimed matra. */
+  readonly landingUnit: UnitAddress | null;
+  readonly differingMatraIndices: readonly number[];
+}
+
 export interface Tihai extends PartLayer {
+  readonly status: TihaiStatus;
   readonly verdict: Verdict;
   /** From the first stroke to the end of the last, which may be an added landing stroke. */
   readonly range: GridRange;
   readonly marks: TihaiMarks;
   readonly start: TickLocation;
   readonly landing: Landing;
+  /** The one way that the tihai is held to. While null, either passes. */
+  readonly heldRule: LandingRule | null;
   readonly aim: Aim;
   /** The matra number that `aim` stands for. */
   readonly aimMatra: number;
+  /** Whether the mukhda takes over on the aimed matra, so that no stroke is needed there. */
+  readonly aimsAtMukhda: boolean;
+  readonly raagId: string;
   readonly phraseTicks: Ticks;
   readonly gapTicks: Ticks;
-  readonly source: SavedShape['source'] | 'automatic';
+  readonly source: TihaiReading['source'];
   readonly form: TihaiForm;
   readonly variation: TihaiVariation | null;
   readonly inner: InnerTihai | null;
@@ -65,14 +78,24 @@ export interface Tihai extends PartLayer {
   readonly hasAddedLanding: boolean;
   /** The third phrase ends where the mukhda takes over. */
   readonly meetsMukhda: boolean;
-  readonly check: TihaiCheck;
+  /** For analysis and repair only. Its ticks are on `clock`. */
+  readonly reading: TihaiReading;
+  readonly clock: PartClock;
+}
+
+/** Whether a part of a surmalika is whole in its taal. */
+export interface TaalCheck extends Verdict {
+  readonly description: string;
 }
 
 export interface PartAnalysis {
-  /** By layer, then by start. */
+  /** By layer, then by time. */
   readonly tihais: readonly Tihai[];
   /** The part's badge; null when it has none. */
   readonly verdict: Verdict | null;
+  readonly taalCheck: TaalCheck | null;
+  /** False when a layer is so long or repetitive that only its end was read. */
+  readonly isComplete: boolean;
 }
 
 export interface CompositionAnalysis {

@@ -15,7 +15,7 @@ import {
   listNearestSwaras,
   listOutsideRaag,
   type DirectionHint,
-  type RaagFinding,
+  type OutsideRaagFinding,
 } from '../../../../music/melody';
 import {
   getSectionTitle,
@@ -57,7 +57,7 @@ export function RaagReport({ composition, onJump }: RaagReportProps) {
     neutral: `Swaras you write are checked against ${raag.name}.`,
   };
 
-  const renderFinding = ({ address, swara }: RaagFinding) => (
+  const renderFinding = ({ address, swara }: OutsideRaagFinding) => (
     <ListRow
       testID="outside-raag"
       title={`${capitalizeWord(describeSwara(swara))} is outside raag`}

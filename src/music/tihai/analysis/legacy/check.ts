@@ -1,4 +1,4 @@
-import { wrapIndex } from '../../../utils/numbers';
+import { wrapIndex } from '../../../../utils/numbers';
 import {
   addTicks,
   buildTimeline,
@@ -20,7 +20,7 @@ import {
   type TickLocation,
   type Ticks,
   type Timeline,
-} from '../../model';
+} from '../../../model';
 import { getTihaiEndTick, readTihai, type TihaiReading } from './reading';
 
 export const MAX_CHECKED_STROKE_COUNT = 2048;

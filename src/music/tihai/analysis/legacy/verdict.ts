@@ -1,13 +1,13 @@
 // User-facing wording for a tihai check.
-import { capitalizeWord } from '../../../utils/strings';
+import { capitalizeWord } from '../../../../utils/strings';
 import {
   formatDuration,
   formatMatras,
   locateTick,
   TICKS_PER_MATRA,
   type TickLocation,
-} from '../../model';
-import { describeUnit } from '../../notation';
+} from '../../../model';
+import { describeUnit } from '../../../notation';
 import type { TihaiCheck } from './check';
 import { classifyTihai } from './form';
 import { measureTihai, type RepeatDifference, type TihaiReading } from './reading';

@@ -1,4 +1,4 @@
-import { getItemAt } from '../../../utils/arrays';
+import { getItemAt } from '../../../../utils/arrays';
 import {
   addTicks,
   type PerformedRange,
@@ -6,7 +6,7 @@ import {
   type SavedShape,
   type Stroke,
   type Ticks,
-} from '../../model';
+} from '../../../model';
 import { areStrokesAlike, findRepeats, findStrokeIndex } from './repeats';
 
 /** Start, P and G. */

@@ -1,13 +1,13 @@
 // Finds three repeats at the end of a stroke list by comparing onsets, independently of cells.
-import { getItemAt } from '../../../utils/arrays';
+import { getItemAt } from '../../../../utils/arrays';
 import {
   addTicks,
   FIRST_PERFORMED_TICK,
   type PerformedTick,
   type Stroke,
   type Ticks,
-} from '../../model';
-import { areUnitsEqual, getBolStroke } from '../../units';
+} from '../../../model';
+import { areUnitsEqual, getBolStroke } from '../../../units';
 
 export interface Repeats {
   readonly startTick: PerformedTick;

@@ -1,0 +1,126 @@
+// User-facing wording for a tihai's verdict.
+import { capitalizeWord } from '../../../utils/strings';
+import {
+  formatDuration,
+  formatMatras,
+  TICKS_PER_MATRA,
+  type TickLocation,
+  type Ticks,
+} from '../../model';
+import { hasUnequalGaps, measureTihai, type TihaiVariation } from '../detection';
+import type { Tihai } from './tihai';
+
+type Position = Pick<TickLocation, 'matraNumber' | 'offsetTicks'>;
+
+/** The matra number with its fraction: "9" or "9.5". */
+export function formatPosition({ matraNumber, offsetTicks }: Position): string {
+  return formatMatras(matraNumber * TICKS_PER_MATRA + offsetTicks);
+}
+
+/** "sam" or "matra 9.5". */
+export function describePosition(location: Position): string {
+  const position = formatPosition(location);
+  return position === '1' ? 'sam' : `matra ${position}`;
+}
+
+export function describeMatra(matraNumber: number): string {
+  return describePosition({ matraNumber, offsetTicks: 0 });
+}
+
+/** "sam", "matra 9" or "the mukhda". */
+export function describeAim({ aim }: Pick<Tihai, 'aim'>): string {
+  return aim === 'mukhda' ? 'the mukhda' : describeMatra(aim);
+}
+
+/** "P 5 · G 0.5". */
+export function formatPhraseAndGap(shape: Pick<Tihai, 'phraseTicks' | 'gapTicks'>): string {
+  return `P ${formatMatras(shape.phraseTicks)} · G ${formatMatras(shape.gapTicks)}`;
+}
+
+/** The short verdict for a badge: "Lands on sam" or "1 matra late". */
+export function formatStatus(tihai: Pick<Tihai, 'status' | 'landing' | 'aim' | 'reading'>): string {
+  const { missTicks } = tihai.landing;
+  switch (tihai.status) {
+    case 'lands':
+      return `Lands on ${describeAim(tihai)}`;
+    case 'meetsMukhda':
+      return 'Meets the mukhda';
+    case 'noLandingStroke':
+      return `Ends at ${describeAim(tihai)}`;
+    case 'repeatsDiffer':
+      return 'Repeats differ';
+    case 'extraRepeat':
+      return `Played ${tihai.reading.repeatCount} times`;
+    case 'misses':
+      return `${formatDuration(Math.abs(missTicks))} ${missTicks > 0 ? 'late' : 'early'}`;
+    case 'unequalGaps':
+      return 'Gaps differ';
+    case 'phraseTooShort':
+      return 'Phrase too short';
+  }
+}
+
+/** The checker's headline, which is about the landing unless the tihai fails for another reason. */
+export function formatHeadline(tihai: Tihai): string {
+  const { status, landing, marks, meetsMukhda } = tihai;
+  if (status === 'unequalGaps') return 'The gaps differ';
+  if (status === 'phraseTooShort') return tihai.verdict.label;
+  if (status === 'misses') {
+    const side = landing.missTicks > 0 ? 'past' : 'before';
+    return `${formatDuration(Math.abs(landing.missTicks))} ${side} ${describeAim(tihai)}`;
+  }
+  const strokelessStatus = meetsMukhda ? 'meetsMukhda' : 'noLandingStroke';
+  return formatStatus({ ...tihai, status: marks.landingUnit ? 'lands' : strokelessStatus });
+}
+
+/** "a step lower each time" or "gopuchha: 5, 4, 3". */
+export function describeVariation(variation: TihaiVariation): string {
+  if ('phraseLengths' in variation) {
+    return `${variation.kind}: ${variation.phraseLengths.map(formatMatras).join(', ')}`;
+  }
+  const stepCount = Math.abs(variation.count);
+  const steps = stepCount === 1 ? 'a step' : `${stepCount} steps`;
+  const direction = variation.count > 0 ? 'higher' : 'lower';
+  return `${variation.kind === 'octave' ? 'an octave' : steps} ${direction} each time`;
+}
+
+/** The sentences under the headline: where a miss falls, and the form of repeats that agree. */
+export function describeTihai(tihai: Tihai): string {
+  const { status, landing, variation, form } = tihai;
+  if (status === 'phraseTooShort') return 'A phrase must last at least one matra (P ≥ 1).';
+  const position = describePosition(landing.location);
+  const ending =
+    landing.rule === 'lastStroke'
+      ? `The tihai ends on ${position}.`
+      : `Held to its phrase end, which is at ${position}.`;
+  const repeats = variation ? describeVariation(variation) : 'and all three repeats match';
+  const isYati = variation && 'phraseLengths' in variation;
+  const kind = capitalizeWord(isYati ? `${repeats}.` : `${form}, ${repeats}.`);
+  return [status === 'misses' && ending, tihai.doRepeatsAgree && status !== 'extraRepeat' && kind]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function describeSurplus({ reading }: Tihai, surplusTicks: Ticks): string {
+  const amount = formatMatras(Math.abs(surplusTicks));
+  if (hasUnequalGaps(reading) && reading.slips.length === 0) {
+    return `, ${surplusTicks > 0 ? 'plus' : 'less'} ${amount} in the second gap`;
+  }
+  return surplusTicks > 0 ? `, plus the extra ${amount}` : `, less the missing ${amount}`;
+}
+
+/** "3 × 5 + 2 × 1 = 17" and ": 16 matras, then the stroke on sam". Joined, they are one sentence. */
+export function describeSum(tihai: Tihai): { equation: string; remark: string } {
+  const { phraseTicks, gapTicks, reading, landing } = tihai;
+  const totalTicks = measureTihai(phraseTicks, gapTicks);
+  const equation = `3 × ${formatMatras(phraseTicks)} + 2 × ${formatMatras(gapTicks)} = ${formatMatras(totalTicks)}`;
+  const { startTick } = reading.phrases[0];
+  const surplusTicks = reading.phrases[2].endTick - startTick - totalTicks;
+  if (surplusTicks !== 0) return { equation, remark: describeSurplus(tihai, surplusTicks) };
+  const position = describePosition(landing.location);
+  const remark =
+    landing.rule === 'phraseEnd'
+      ? `: it ends at ${position}`
+      : `: ${formatDuration(reading.lastStroke.tick - startTick)}, then the stroke on ${position}`;
+  return { equation, remark };
+}

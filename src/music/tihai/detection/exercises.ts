@@ -1,0 +1,153 @@
+// Music that repeats without being a tihai: a theka, a plain scale and a palta.
+import { getItemAt } from '../../../utils/arrays';
+import { memoizeByIdentity } from '../../../utils/memoize';
+import { clampNumber, wrapIndex } from '../../../utils/numbers';
+import type { Taal } from '../../catalog';
+import {
+  buildTimeline,
+  createBlankSection,
+  listStrokes,
+  MAX_SEED_LENGTH,
+  TICKS_PER_MATRA,
+  type Stroke,
+} from '../../model';
+import { getBolStroke, TAAR_SA_PITCH } from '../../units';
+import { getEndIndex, type TihaiReading } from './reading';
+import { measureInterval, type StrokeSequence } from './sequence';
+
+/** Inclusive stroke indices. */
+interface Run {
+  readonly firstIndex: number;
+  readonly lastIndex: number;
+}
+
+const THEKA_SPEEDS = [1, 2, 4];
+
+// Gharanas differ in a few bols of a theka.
+const MAX_THEKA_MISMATCH_SHARE = 0.2;
+
+const MIN_PALTA_GROUP_COUNT = 4;
+
+const getThekaStrokes = memoizeByIdentity((taal: Taal): ReadonlyMap<number, string> => {
+  const section = { ...createBlankSection(taal.id, 1, 1), layers: [taal.theka] };
+  const strokes = listStrokes(buildTimeline([section]), 0);
+  return new Map(strokes.map(({ tick, unit }) => [tick, getBolStroke(unit.value)]));
+});
+
+/** Whether the repeats lie in at least one whole cycle of the taal's theka, from any matra. */
+export function isTheka(
+  { strokes }: StrokeSequence,
+  { phrases }: TihaiReading,
+  taal: Taal,
+): boolean {
+  const theka = getThekaStrokes(taal);
+  const { firstIndex } = phrases[0];
+  const firstStroke = getItemAt(strokes, firstIndex);
+  if (firstStroke.unit.kind !== 'bol' || strokes.length < theka.size) return false;
+  const endIndex = getEndIndex(phrases[2]);
+  const repeats = strokes.slice(firstIndex, endIndex);
+  const cycles = [firstIndex, endIndex - theka.size].map((index) => {
+    const startIndex = clampNumber(index, 0, strokes.length - theka.size);
+    return strokes.slice(startIndex, startIndex + theka.size);
+  });
+
+  function matchesTheka(played: readonly Stroke[], speed: number, thekaTick: number): boolean {
+    let allowedMismatchCount = played.length * MAX_THEKA_MISMATCH_SHARE;
+    return played.every(({ tick, unit }) => {
+      const position = thekaTick + (tick - firstStroke.tick) * speed;
+      const expected = theka.get(wrapIndex(position, taal.matras * TICKS_PER_MATRA));
+      return expected === getBolStroke(unit.value) || --allowedMismatchCount >= 0;
+    });
+  }
+
+  /** A cycle with silences in it matches stroke by stroke, but takes longer than an avartan. */
+  const fitsAvartan = (cycle: readonly Stroke[], speed: number) =>
+    (getItemAt(cycle, -1).tick - getItemAt(cycle, 0).tick) * speed < taal.matras * TICKS_PER_MATRA;
+
+  return THEKA_SPEEDS.some((speed) =>
+    [...theka.keys()].some(
+      (thekaTick) =>
+        cycles.some(
+          (cycle) => fitsAvartan(cycle, speed) && matchesTheka(cycle, speed, thekaTick),
+        ) && matchesTheka(repeats, speed, thekaTick),
+    ),
+  );
+}
+
+/** The run around `index` in which each group of `groupSize` is the one before, moved equally. */
+function findMovingRun(degrees: StrokeSequence, index: number, groupSize: number): Run | null {
+  const { values } = degrees;
+  const getMove = (from: number) => (values[from + groupSize] ?? NaN) - (values[from] ?? NaN);
+  const move = getMove(index);
+  if (!move) return null;
+  const periodTicks = measureInterval(degrees, index, index + groupSize);
+  const continuesAt = (from: number) =>
+    getMove(from) === move && measureInterval(degrees, from, from + groupSize) === periodTicks;
+  let firstIndex = index;
+  let lastIndex = index;
+  while (continuesAt(firstIndex - 1)) firstIndex--;
+  while (continuesAt(lastIndex + 1)) lastIndex++;
+  return { firstIndex, lastIndex: lastIndex + groupSize };
+}
+
+/** A wide seed reaches taar Sa in three groups, which makes a whole palta of only three. */
+function walksOctaveEvenly(sequence: StrokeSequence, { firstIndex, lastIndex }: Run): boolean {
+  const pitches = sequence.values.slice(firstIndex, lastIndex + 1);
+  const pulseTicks = measureInterval(sequence, firstIndex, firstIndex + 1);
+  return (
+    Math.min(...pitches) <= 0 &&
+    Math.max(...pitches) === TAAR_SA_PITCH &&
+    Math.min(...pitches) > -TAAR_SA_PITCH / 2 &&
+    measureInterval(sequence, firstIndex, lastIndex) === pulseTicks * (lastIndex - firstIndex)
+  );
+}
+
+/** The extent of the scales and paltas that include the stroke at `index`. */
+function findPaltaExtent(
+  sequence: StrokeSequence,
+  degreeSequences: readonly StrokeSequence[],
+  index: number,
+): Run | null {
+  const runs: Run[] = [];
+  for (const degrees of degreeSequences) {
+    const maxGroupSize = Math.min(MAX_SEED_LENGTH, degrees.values.length / 3);
+    for (let groupSize = 1; groupSize <= maxGroupSize; groupSize++) {
+      for (const from of [index, index - groupSize]) {
+        const run = findMovingRun(degrees, from, groupSize);
+        if (!run) continue;
+        const groupCount = (run.lastIndex - run.firstIndex + 1) / groupSize;
+        const isPalta =
+          groupCount >= MIN_PALTA_GROUP_COUNT ||
+          (groupCount >= 3 && walksOctaveEvenly(sequence, run));
+        if (isPalta) runs.push(run);
+      }
+    }
+  }
+  if (runs.length === 0) return null;
+  return {
+    firstIndex: Math.min(...runs.map((run) => run.firstIndex)),
+    lastIndex: Math.max(...runs.map((run) => run.lastIndex)),
+  };
+}
+
+/** Steps among the pitches that are played, for a ladder that omits Sa in one octave only. */
+const rankPitches = memoizeByIdentity((sequence: StrokeSequence): StrokeSequence => {
+  const pitches = [...new Set(sequence.values)].sort((left, right) => left - right);
+  return { ...sequence, values: sequence.values.map((pitch) => pitches.indexOf(pitch)) };
+});
+
+/** Whether the repeats lie in a scale or palta, or across the turn from its ascent to its descent. */
+export function isScaleOrPalta(
+  sequence: StrokeSequence,
+  degreeSequences: readonly StrokeSequence[],
+  { phrases, variation }: TihaiReading,
+): boolean {
+  if (degreeSequences.length === 0) return false;
+  // Ranks would close up the leap between repeats that move further, and make them look like a scale.
+  const movesByOneStep = variation?.kind === 'step' && Math.abs(variation.count) === 1;
+  const ladders = movesByOneStep ? [...degreeSequences, rankPitches(sequence)] : degreeSequences;
+  const opening = findPaltaExtent(sequence, ladders, phrases[0].firstIndex);
+  if (!opening) return false;
+  const ending = findPaltaExtent(sequence, ladders, getEndIndex(phrases[2]) - 1);
+  return ending !== null && ending.firstIndex <= opening.lastIndex + 1;
+}

@@ -1,0 +1,25 @@
+export type { DetectionContext } from './context';
+export { detectTihais, type Detection } from './detect';
+export { hasPause } from './evidence';
+export { findInnerTihai, type InnerTihai } from './inner';
+export { isDha } from './landingStroke';
+export {
+  doReadingsOverlap,
+  doRepeatsAgree,
+  getClosingStroke,
+  hasAddedLanding,
+  hasUnequalGaps,
+  isEvenlySpaced,
+  listGapRanges,
+  measureRange,
+  measureSlips,
+  measureTihai,
+  type Passage,
+  type Segment,
+  type Slip,
+  type TihaiReading,
+  type TihaiVariation,
+} from './reading';
+export { findRunOn } from './runOn';
+export { countGapStrokes } from './segments';
+export { mapRepeats, type RepeatIndex, type Triple } from './sequence';

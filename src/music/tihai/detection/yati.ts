@@ -1,0 +1,142 @@
+// Gopuchha and srotovaha: each phrase is the one before with the same length taken out or put in.
+import { getItemAt } from '../../../utils/arrays';
+import { addTicks } from '../../model';
+import type { Block } from './alignment';
+import type { DetectionContext } from './context';
+import { findLandingStroke } from './landingStroke';
+import { measureRange, type TihaiReading } from './reading';
+import { comparePhrases, readPassage } from './segments';
+import {
+  countPairMatches,
+  mapRepeats,
+  measureInterval,
+  type Direction,
+  type RepeatIndex,
+  type StrokeSequence,
+} from './sequence';
+import { MAX_SLIP_STROKE_COUNT } from './skips';
+
+const MIN_PHRASE_STROKE_COUNT = 2;
+export const MAX_YATI_STROKE_COUNT = 32;
+
+function countStrokes({ firstIndices, lastIndices }: Block, repeatIndex: RepeatIndex): number {
+  return lastIndices[repeatIndex] - firstIndices[repeatIndex] + 1;
+}
+
+/** How many strokes two phrases share from their first stroke on, or from their last stroke back. */
+function countSharedEdge(
+  sequence: StrokeSequence,
+  extent: Block,
+  pair: readonly [RepeatIndex, RepeatIndex],
+  direction: Direction,
+): number {
+  const edges = direction > 0 ? extent.firstIndices : extent.lastIndices;
+  if (sequence.values[edges[pair[0]]] !== sequence.values[edges[pair[1]]]) return 0;
+  const limit = Math.min(countStrokes(extent, pair[0]), countStrokes(extent, pair[1]));
+  return 1 + countPairMatches(sequence, edges, pair, direction, limit - 1);
+}
+
+/** The opening and the ending that all three phrases share; null unless they differ at one point. */
+function listSharedBlocks(sequence: StrokeSequence, extent: Block): Block[] | null {
+  const { firstIndices, lastIndices } = extent;
+  const [shortIndex, longIndex] =
+    countStrokes(extent, 0) < countStrokes(extent, 2) ? ([0, 2] as const) : ([2, 0] as const);
+  const countShared = (repeatIndex: RepeatIndex, direction: Direction) =>
+    countSharedEdge(sequence, extent, [repeatIndex, 1], direction);
+  if (countShared(longIndex, 1) + countShared(longIndex, -1) < countStrokes(extent, 1)) return null;
+  const endingCount = Math.min(countShared(longIndex, -1), countShared(shortIndex, -1));
+  const openingCount = countStrokes(extent, shortIndex) - endingCount;
+  if (openingCount > Math.min(countShared(longIndex, 1), countShared(shortIndex, 1))) return null;
+
+  // The short phrase must really stop where it is cut, or it is a whole one beside a slip.
+  const outwards = shortIndex === 0 ? -1 : 1;
+  const innerEdges = shortIndex === 0 ? lastIndices : firstIndices;
+  const shortCount = countStrokes(extent, shortIndex);
+  if (
+    countPairMatches(sequence, innerEdges, [shortIndex, 1], outwards, shortCount) === shortCount
+  ) {
+    return null;
+  }
+  return [
+    { firstIndices, lastIndices: mapRepeats((index) => firstIndices[index] + openingCount - 1) },
+    { firstIndices: mapRepeats((index) => lastIndices[index] - endingCount + 1), lastIndices },
+  ].filter((block) => countStrokes(block, 0) > 0);
+}
+
+function readYati(
+  sequence: StrokeSequence,
+  extent: Block,
+  context: DetectionContext,
+): TihaiReading | null {
+  const { strokes } = sequence;
+  const { firstIndices, lastIndices } = extent;
+  const linkTicks = measureInterval(sequence, lastIndices[0], firstIndices[1]);
+  if (linkTicks !== measureInterval(sequence, lastIndices[1], firstIndices[2])) return null;
+  const blocks = listSharedBlocks(sequence, extent);
+  if (!blocks) return null;
+
+  const closingStroke = getItemAt(strokes, lastIndices[2]);
+  const closingTicks = Math.min(closingStroke.endTick - closingStroke.tick, linkTicks);
+  const phrases = mapRepeats((index) =>
+    readPassage(sequence, {
+      startTick: getItemAt(strokes, firstIndices[index]).tick,
+      endTick: addTicks(getItemAt(strokes, lastIndices[index]).tick, closingTicks),
+    }),
+  );
+  const phraseLengths = mapRepeats((index) => measureRange(phrases[index]));
+  const growthTicks = phraseLengths[1] - phraseLengths[0];
+  if (growthTicks === 0 || growthTicks !== phraseLengths[2] - phraseLengths[1]) return null;
+
+  const gapTicks = linkTicks - closingTicks;
+  const lastStroke = findLandingStroke(sequence, phrases, gapTicks, context);
+  // Any notes that follow can pose as the ending of the third phrase.
+  const endingsDiffer = blocks.at(-1)?.lastIndices !== lastIndices;
+  if (endingsDiffer && lastStroke !== strokes.at(-1)) return null;
+  // Any lead-in can pose as the long first phrase, when in fact the third dropped its opening.
+  const couldBeLeadIn =
+    growthTicks < 0 &&
+    blocks[0]?.firstIndices !== firstIndices &&
+    strokes[firstIndices[0] - 1]?.endTick === phrases[0].startTick;
+  if (couldBeLeadIn && context.aimTicks.has(lastStroke.tick - growthTicks)) return null;
+  return {
+    ...comparePhrases(sequence, phrases, blocks),
+    source: 'automatic',
+    phraseTicks: phraseLengths[1],
+    gapTicks,
+    slips: [],
+    variation: { kind: growthTicks < 0 ? 'gopuchha' : 'srotovaha', phraseLengths },
+    lastStroke,
+    repeatCount: 3,
+  };
+}
+
+/** The shrinking and growing tihais whose third phrase ends on the stroke at `lastIndex`. */
+export function listYatis(
+  sequence: StrokeSequence,
+  lastIndex: number,
+  context: DetectionContext,
+): TihaiReading[] {
+  const { values } = sequence;
+  const readings: TihaiReading[] = [];
+  const maxMiddleCount = Math.min(MAX_YATI_STROKE_COUNT, Math.floor((lastIndex + 1) / 3));
+  for (let middleCount = maxMiddleCount; middleCount > MIN_PHRASE_STROKE_COUNT; middleCount--) {
+    const maxGrowth = Math.min(MAX_SLIP_STROKE_COUNT, middleCount - MIN_PHRASE_STROKE_COUNT);
+    const first = lastIndex + 1 - 3 * middleCount;
+    for (let growth = -maxGrowth; growth <= maxGrowth; growth++) {
+      const second = first + middleCount - growth;
+      const third = second + middleCount;
+      const openAlike = values[first] === values[second] && values[first] === values[third];
+      const endAlike =
+        values[lastIndex] === values[second - 1] && values[lastIndex] === values[third - 1];
+      if (growth === 0 || !(openAlike || endAlike)) continue;
+      const reading = readYati(
+        sequence,
+        { firstIndices: [first, second, third], lastIndices: [second - 1, third - 1, lastIndex] },
+        context,
+      );
+      if (reading) readings.push(reading);
+    }
+    if (readings.length > 0) break;
+  }
+  return readings;
+}
