@@ -9,7 +9,7 @@ import {
   formatTihaiSum,
   formatVerdictHeadline,
 } from '../../src/music/tihai';
-import { classifyTihai } from '../../src/music/tihai/analysis/form';
+import { classifyTihai } from '../../src/music/tihai/analysis/legacy/form';
 import { REST } from '../../src/music/units';
 import { chunkItems, repeatItem } from '../../src/utils/arrays';
 import { anyDistinctPhrase } from '../support/arbitraries';
