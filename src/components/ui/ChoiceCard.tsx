@@ -3,14 +3,15 @@ import { layout } from '../../constants/layout';
 import { colors, radii, spacing } from '../../constants/theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** A radio, or a plain button when `isSelected` is omitted. */
 export function ChoiceCard({
   isSelected,
   style,
   ...props
-}: TouchableProps & { readonly isSelected: boolean }) {
+}: TouchableProps & { readonly isSelected?: boolean }) {
   return (
     <Touchable
-      role="radio"
+      role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       {...props}
       style={[layout.center, styles.card, isSelected && styles.selected, style]}

@@ -1,21 +1,29 @@
-export {
-  buildTihai,
-  createBuilderDraft,
-  getDraftTarget,
-  type BuilderDraft,
-  type BuiltTihai,
-} from './builder';
+export { buildTihai, findCheckedTihai } from './build';
 export {
   composeTihaiSpans,
   getOuterShape,
+  listMaterialSpans,
   measureMaterial,
   type Placement,
-  type TihaiMaterial,
 } from './design';
 export {
-  listPhraseFits,
-  listPlacements,
-  ratePlacement,
-  type LandingTarget,
-  type PhraseFit,
-} from './solver';
+  changeOptions,
+  changeWayGaps,
+  changeWayStart,
+  createEmptyWay,
+  offerWays,
+  restyleDraft,
+} from './draft';
+export { buildDrillSheet, type DrillSheet } from './drill';
+export { convertToPhrase, createBuilderDraft } from './initialDraft';
+export { MOVEMENTS } from './movement';
+export {
+  canMoveRepeats,
+  createBuildRequest,
+  DESTINATIONS,
+  type BuildOptions,
+  type BuildRequest,
+} from './request';
+export { listPhraseFits, listPlacements, ratePlacement, type PhraseFit } from './solver';
+export { getWayMaterial, type Way } from './way';
+export { areWaysEqual } from './ways';

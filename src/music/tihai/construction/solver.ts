@@ -3,22 +3,23 @@ import { getAccent } from '../../catalog';
 import {
   addTicks,
   countMatras,
+  getMatraIndex,
   getMatraTick,
   locateMatra,
   MAX_MATRA_COUNT,
-  packSpans,
   TICKS_PER_MATRA,
   type GridTick,
   type LandingRule,
   type Section,
   type Ticks,
 } from '../../model';
-import { measureTihai } from '../analysis';
 import { getStepTicks, measurePulse } from '../writing';
 import {
-  composeTihaiSpans,
-  getOuterShape,
+  fitsDivisions,
+  listMaterialSpans,
   measureMaterial,
+  measureToLanding,
+  type MaterialLengths,
   type Placement,
   type TihaiMaterial,
 } from './design';
@@ -29,10 +30,16 @@ export interface LandingTarget {
   readonly rule: LandingRule;
 }
 
+interface GapLimits {
+  readonly stepTicks: Ticks;
+  /** Defaults to half an avartan, because longer gaps repeat the same starting matras. */
+  readonly maxGapTicks?: Ticks;
+}
+
 const MAX_INNER_GAP_TICKS = 2 * TICKS_PER_MATRA;
 
 /** The first landing matra at or after `minTick`, or null if the grid cannot have one. */
-function findLandingTick(
+export function findLandingTick(
   { sections, landingMatra }: LandingTarget,
   minTick: GridTick,
 ): GridTick | null {
@@ -49,87 +56,110 @@ function findLandingTick(
   return null;
 }
 
-function listMultiples(stepTicks: Ticks, maxTicks: Ticks): Ticks[] {
-  return Array.from(
-    { length: Math.floor(maxTicks / stepTicks) + 1 },
-    (_, index) => index * stepTicks,
-  );
+/** From `minTicks` to `minTicks + rangeTicks` inclusive. */
+function listSteps(minTicks: Ticks, stepTicks: Ticks, rangeTicks: Ticks): Ticks[] {
+  const steps: Ticks[] = [];
+  for (let ticks = 0; ticks <= rangeTicks; ticks += stepTicks) steps.push(minTicks + ticks);
+  return steps;
 }
 
 /** 0 for a whole matra, 1 for a half and 2 for a finer fraction. */
-function rateFraction(ticks: Ticks): number {
+export function rateFraction(ticks: Ticks): number {
   if (ticks % TICKS_PER_MATRA === 0) return 0;
   return ticks % (TICKS_PER_MATRA / 2) === 0 ? 1 : 2;
+}
+
+function rateGap(gapTicks: Ticks, phraseTicks: Ticks): number {
+  const excessTicks = Math.max(0, gapTicks - phraseTicks / 2);
+  return 0.4 * rateFraction(gapTicks) + (0.5 * gapTicks + excessTicks) / TICKS_PER_MATRA;
 }
 
 /** Lower is more musical: a start on the beat, and short, simple gaps. */
 export function ratePlacement(
   sections: readonly Section[],
   phraseTicks: Ticks,
-  placement: Placement,
+  { startTick, gapTicks, outerGapTicks }: Placement,
 ): number {
-  const rateGap = (gapTicks: Ticks) =>
-    0.4 * rateFraction(gapTicks) +
-    (0.5 * gapTicks + Math.max(0, gapTicks - phraseTicks / 2)) / TICKS_PER_MATRA;
-  const { taal, matraNumber } = locateMatra(
-    sections,
-    Math.floor(placement.startTick / TICKS_PER_MATRA),
-  );
+  const { taal, matraNumber } = locateMatra(sections, getMatraIndex(startTick));
   const startCost =
-    2 * rateFraction(placement.startTick % TICKS_PER_MATRA) +
-    (getAccent(taal, matraNumber) ? 0 : 0.8);
-  return startCost + rateGap(placement.gapTicks) + rateGap(placement.outerGapTicks);
+    2 * rateFraction(startTick % TICKS_PER_MATRA) + (getAccent(taal, matraNumber) ? 0 : 0.8);
+  return startCost + rateGap(gapTicks, phraseTicks) + rateGap(outerGapTicks, phraseTicks);
 }
 
-/**
- * Lists each gap with its earliest start from `minStartTick` that lands, most musical first.
- * By default gaps run up to half an avartan, because longer ones repeat the same starting matras.
- */
+/** Each gap, or pair of gaps, with its earliest start from `minStartTick` that lands. */
+export function solveStarts(
+  lengths: MaterialLengths,
+  target: LandingTarget,
+  minStartTick: GridTick,
+  { stepTicks, maxGapTicks }: GapLimits,
+): Placement[] {
+  const { taal } = locateMatra(target.sections, getMatraIndex(minStartTick));
+  const gapRangeTicks = maxGapTicks ?? (taal.matras * TICKS_PER_MATRA) / 2;
+  const [innerRangeTicks, outerRangeTicks] =
+    lengths.openingTicks === null ? [gapRangeTicks, 0] : [MAX_INNER_GAP_TICKS, gapRangeTicks];
+  const outerGaps = listSteps(lengths.minGaps.outerGapTicks, stepTicks, outerRangeTicks);
+
+  const placements: Placement[] = [];
+  for (const gapTicks of listSteps(lengths.minGaps.gapTicks, stepTicks, innerRangeTicks)) {
+    let landingTick: GridTick | null = null;
+    for (const outerGapTicks of outerGaps) {
+      const totalTicks = measureToLanding(lengths, { gapTicks, outerGapTicks });
+      // Gaps ascend, so a landing stays the earliest until the tihai outgrows it.
+      if (landingTick === null || landingTick - totalTicks < minStartTick) {
+        landingTick = findLandingTick(target, addTicks(minStartTick, totalTicks));
+      }
+      if (landingTick === null) break;
+      placements.push({ startTick: addTicks(landingTick, -totalTicks), gapTicks, outerGapTicks });
+    }
+  }
+  return placements;
+}
+
+/** The outermost gap that reaches the first possible landing from `startTick`, for each inner gap. */
+export function solveGaps(
+  lengths: MaterialLengths,
+  target: LandingTarget,
+  startTick: GridTick,
+  stepTicks: Ticks,
+): Placement[] {
+  const isChakradar = lengths.openingTicks !== null;
+  const { gapTicks: minGapTicks, outerGapTicks } = lengths.minGaps;
+  const innerGaps = listSteps(minGapTicks, stepTicks, isChakradar ? MAX_INNER_GAP_TICKS : 0);
+  return innerGaps.flatMap((gapTicks) => {
+    const minTick = addTicks(startTick, measureToLanding(lengths, { gapTicks, outerGapTicks }));
+    const landingTick = findLandingTick(target, minTick);
+    if (landingTick === null || (landingTick - minTick) % 2 !== 0) return [];
+    const addedTicks = (landingTick - minTick) / 2;
+    return isChakradar
+      ? { startTick, gapTicks, outerGapTicks: outerGapTicks + addedTicks }
+      : { startTick, gapTicks: gapTicks + addedTicks, outerGapTicks };
+  });
+}
+
+/** Sorts by ascending cost, which is computed once for each item. */
+export function sortByCost<Item>(items: readonly Item[], getCost: (item: Item) => number): Item[] {
+  return items
+    .map((item) => ({ item, cost: getCost(item) }))
+    .sort((left, right) => left.cost - right.cost)
+    .map(({ item }) => item);
+}
+
+/** The results of `solveStarts` that are legal and can be written, most musical first. */
 export function listPlacements(
   material: TihaiMaterial,
   target: LandingTarget,
   minStartTick: GridTick,
-  gapLimits?: { readonly stepTicks: Ticks; readonly maxGapTicks: Ticks },
+  gapLimits: GapLimits = { stepTicks: getStepTicks(listMaterialSpans(material)) },
 ): Placement[] {
   const lengths = measureMaterial(material, target.rule);
-  const notes = [...(material.chakradar?.opening ?? []), ...material.phrase];
-  const stepTicks = gapLimits?.stepTicks ?? getStepTicks(notes);
-  const { taal } = locateMatra(target.sections, Math.floor(minStartTick / TICKS_PER_MATRA));
-  const gaps = listMultiples(
-    stepTicks,
-    gapLimits?.maxGapTicks ?? (taal.matras * TICKS_PER_MATRA) / 2,
-  );
-  const gapPairs = material.chakradar
-    ? listMultiples(stepTicks, MAX_INNER_GAP_TICKS).flatMap((gapTicks) =>
-        gaps.map((outerGapTicks) => ({ gapTicks, outerGapTicks })),
-      )
-    : gaps.map((gapTicks) => ({ gapTicks, outerGapTicks: 0 }));
-
+  if (lengths.phraseTicks < TICKS_PER_MATRA / (material.chakradar ? 3 : 1)) return [];
+  const placements = solveStarts(lengths, target, minStartTick, gapLimits);
   // Notes on the step's own pulse always fit a division; mixed rhythms must be packed to find out.
-  const isAlwaysWritable = measurePulse(notes) % stepTicks === 0;
-  const isWritable = (placement: Placement) =>
-    isAlwaysWritable ||
-    packSpans([
-      { unit: null, ticks: placement.startTick % TICKS_PER_MATRA },
-      ...composeTihaiSpans(material, placement),
-    ]).ok;
-
-  return gapPairs
-    .flatMap((gapPair) => {
-      const shape = getOuterShape(lengths, gapPair);
-      const totalTicks = measureTihai(shape.phraseTicks, shape.gapTicks) - lengths.overhangTicks;
-      const landingTick = findLandingTick(target, addTicks(minStartTick, totalTicks));
-      const isValid =
-        landingTick !== null && lengths.phraseTicks > 0 && shape.phraseTicks >= TICKS_PER_MATRA;
-      return isValid ? { ...gapPair, startTick: addTicks(landingTick, -totalTicks) } : [];
-    })
-    .filter(isWritable)
-    .map((placement) => ({
-      placement,
-      cost: ratePlacement(target.sections, lengths.phraseTicks, placement),
-    }))
-    .sort((left, right) => left.cost - right.cost)
-    .map(({ placement }) => placement);
+  const isOnPulse = measurePulse(listMaterialSpans(material)) % gapLimits.stepTicks === 0;
+  return sortByCost(
+    isOnPulse ? placements : placements.filter((placement) => fitsDivisions(material, placement)),
+    (placement) => ratePlacement(target.sections, lengths.phraseTicks, placement),
+  );
 }
 
 export interface PhraseFit {
@@ -138,15 +168,15 @@ export interface PhraseFit {
 }
 
 /**
- * Lists the P and G, in multiples of `stepTicks` and with G at most P, that reach one of the next
- * two landings from `startTick`. `overhangTicks` is the part of the last phrase after the landing.
+ * Lists the P and G, with G at most P, that reach one of the next two landings from `startTick`,
+ * for a phrase whose notes each last `slotTicks`.
  */
 export function listPhraseFits(
   target: LandingTarget,
   startTick: GridTick,
-  stepTicks: Ticks,
-  overhangTicks: Ticks,
+  slotTicks: Ticks,
 ): PhraseFit[] {
+  const overhangTicks = target.rule === 'lastStroke' ? slotTicks : 0;
   const firstLanding = findLandingTick(
     target,
     addTicks(startTick, 3 * TICKS_PER_MATRA - overhangTicks),
@@ -156,8 +186,8 @@ export function listPhraseFits(
   return [firstLanding, secondLanding].flatMap((landingTick) => {
     if (landingTick === null) return [];
     const totalTicks = landingTick - startTick + overhangTicks;
-    return listMultiples(stepTicks, totalTicks / 5)
+    return listSteps(0, Math.min(slotTicks, TICKS_PER_MATRA / 2), totalTicks / 5)
       .map((gapTicks) => ({ phraseTicks: (totalTicks - 2 * gapTicks) / 3, gapTicks }))
-      .filter(({ phraseTicks }) => phraseTicks >= TICKS_PER_MATRA && phraseTicks % stepTicks === 0);
+      .filter(({ phraseTicks }) => phraseTicks >= TICKS_PER_MATRA && phraseTicks % slotTicks === 0);
   });
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UnitLine } from '../../../../components/notation/UnitLine';
 import { AppText } from '../../../../components/ui/AppText';
@@ -5,44 +6,60 @@ import { Icon } from '../../../../components/ui/Icon';
 import { Touchable } from '../../../../components/ui/Touchable';
 import { layout } from '../../../../constants/layout';
 import { colors } from '../../../../constants/theme';
-import { formatDuration, measureSpans, type Span } from '../../../../music/model';
-import { REST } from '../../../../music/units';
-import { convertPhraseToCells } from '../../../../services/editor/phraseEditor';
+import {
+  formatDuration,
+  measureSpans,
+  sliceSpans,
+  TICKS_PER_MATRA,
+  type Span,
+} from '../../../../music/model';
+import { groupPhraseUnits } from '../../../../services/editor/phraseEditor';
+import { capitalizeWord } from '../../../../utils/strings';
 
-const MAX_SHOWN_MATRA_COUNT = 32;
+const MAX_SHOWN_TICKS = 32 * TICKS_PER_MATRA;
+
+export const PHRASE_HINTS = {
+  phrase: 'Enter it once, up to the stroke that lands',
+  opening: 'Optional: played before each inner tihai',
+};
+
+export type PhraseField = keyof typeof PHRASE_HINTS;
 
 interface PhraseProps {
-  readonly label: string;
   readonly phrase: readonly Span[];
-  readonly placeholder: string;
 }
 
-export function PhraseSummary({ label, phrase, placeholder }: PhraseProps) {
-  const groups = convertPhraseToCells(phrase)
-    .slice(0, MAX_SHOWN_MATRA_COUNT)
-    .map((cell) => cell ?? REST);
-  return (
-    <View style={styles.summary}>
-      <AppText variant="label">
-        {phrase.length > 0 ? `${label} · ${formatDuration(measureSpans(phrase))}` : label}
-      </AppText>
-      {groups.length > 0 ? (
-        <UnitLine groups={groups} fontSize={17} color={colors.text} />
-      ) : (
-        <AppText>{placeholder}</AppText>
-      )}
-    </View>
-  );
+export const PhraseLine = memo(function PhraseLine({ phrase }: PhraseProps) {
+  const groups = groupPhraseUnits(sliceSpans(phrase, 0, MAX_SHOWN_TICKS));
+  return <UnitLine groups={groups} fontSize={17} color={colors.text} />;
+});
+
+/** "Phrase · 2.5 matras". */
+export function describePhrase(field: PhraseField, phrase: readonly Span[]): string {
+  const name = capitalizeWord(field);
+  return phrase.length > 0 ? `${name} · ${formatDuration(measureSpans(phrase))}` : name;
 }
 
-export function PhraseCard({ onPress, ...props }: PhraseProps & { readonly onPress: () => void }) {
+interface PhraseCardProps extends PhraseProps {
+  readonly field: PhraseField;
+  readonly onPress: (field: PhraseField) => void;
+}
+
+export function PhraseCard({ field, phrase, onPress }: PhraseCardProps) {
   return (
     <Touchable
-      aria-label={`Edit ${props.label.toLowerCase()}`}
-      onPress={onPress}
+      aria-label={`Edit ${field}`}
+      onPress={() => onPress(field)}
       style={[layout.card, layout.row, styles.card]}
     >
-      <PhraseSummary {...props} />
+      <View style={styles.summary}>
+        <AppText variant="label">{describePhrase(field, phrase)}</AppText>
+        {phrase.length > 0 ? (
+          <PhraseLine phrase={phrase} />
+        ) : (
+          <AppText>{PHRASE_HINTS[field]}</AppText>
+        )}
+      </View>
       <Icon name="create-outline" color={colors.secondaryText} />
     </Touchable>
   );
@@ -50,5 +67,5 @@ export function PhraseCard({ onPress, ...props }: PhraseProps & { readonly onPre
 
 const styles = StyleSheet.create({
   summary: { flex: 1, minHeight: 45, justifyContent: 'space-evenly' },
-  card: { paddingVertical: 8 },
+  card: { paddingVertical: 8, borderColor: colors.accentHairline },
 });

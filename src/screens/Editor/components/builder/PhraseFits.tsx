@@ -1,63 +1,69 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText';
-import { Badge } from '../../../../components/ui/Badge';
-import { Button } from '../../../../components/ui/Button';
+import { ChoiceCard } from '../../../../components/ui/ChoiceCard';
 import { PagedItems } from '../../../../components/ui/PagedItems';
+import { Stepper } from '../../../../components/ui/Stepper';
 import { layout } from '../../../../constants/layout';
 import {
-  formatDuration,
-  measureSpans,
+  DIVISIONS,
+  isDivision,
   TICKS_PER_MATRA,
+  type Division,
   type GridTick,
-  type Span,
-  type Ticks,
 } from '../../../../music/model';
 import {
   describeMatra,
   formatPhraseAndGap,
-  getStepTicks,
   listPhraseFits,
-  measureClosingStroke,
-  type LandingTarget,
+  measurePulse,
+  type BuildRequest,
   type PhraseFit,
 } from '../../../../music/tihai';
+import { formatCount } from '../../../../utils/numbers';
+import { capitalizeWord } from '../../../../utils/strings';
+import { SPEED_NAMES } from './describeWay';
 
 interface PhraseFitsProps {
-  readonly target: LandingTarget;
+  readonly request: BuildRequest;
   readonly startTick: GridTick;
-  readonly phrase: readonly Span[];
-  readonly onSelectGap: (gapTicks: Ticks) => void;
+  readonly onSelect: (fit: PhraseFit, division: Division) => void;
 }
 
-/** The P and G that land from a fixed start. Those that suit the current phrase can be tapped. */
-export function PhraseFits({ target, startTick, phrase, onSelectGap }: PhraseFitsProps) {
-  const closingTicks = measureClosingStroke(phrase) || TICKS_PER_MATRA;
-  const overhangTicks = target.rule === 'lastStroke' ? closingTicks : 0;
-  const fits = listPhraseFits(target, startTick, getStepTicks(phrase), overhangTicks);
+/** The P and G that land from a fixed start, at a speed that the user chooses. */
+export function PhraseFits({ request, startTick, onSelect }: PhraseFitsProps) {
+  const [noteCount, setNoteCount] = useState(
+    TICKS_PER_MATRA / measurePulse(request.material.phrase),
+  );
+  const division = isDivision(noteCount) ? noteCount : 1;
+  const slotTicks = TICKS_PER_MATRA / division;
+  const fits = listPhraseFits(request.target, startTick, slotTicks);
+  const landing = describeMatra(request.target.landingMatra);
 
-  const renderFit = (fit: PhraseFit) =>
-    fit.phraseTicks === measureSpans(phrase) ? (
-      <Button
-        variant="secondary"
-        label={`Use ${formatPhraseAndGap(fit)}`}
-        onPress={() => onSelectGap(fit.gapTicks)}
-      />
-    ) : (
-      <Badge tone="neutral" icon="musical-note" label={formatPhraseAndGap(fit)} />
-    );
-
+  const renderFit = (fit: PhraseFit) => (
+    <ChoiceCard onPress={() => onSelect(fit, division)}>
+      <AppText variant="strong">{formatPhraseAndGap(fit)}</AppText>
+      <AppText variant="detail">{formatCount(fit.phraseTicks / slotTicks, 'note')}</AppText>
+    </ChoiceCard>
+  );
   return (
     <>
-      <AppText variant="detail">
-        {fits.length > 0
-          ? 'These phrase lengths and gaps reach'
-          : 'No phrase in this pulse reaches'}{' '}
-        {describeMatra(target.landingMatra)} within two cycles
-        {overhangTicks > 0 && `, with a last stroke of ${formatDuration(overhangTicks)}`}.
-      </AppText>
+      <Stepper
+        label="Speed"
+        value={division}
+        valueText={capitalizeWord(SPEED_NAMES[division])}
+        minimum={1}
+        maximum={DIVISIONS.length}
+        onChange={setNoteCount}
+      />
       <View style={layout.wrapRow}>
         <PagedItems items={fits} renderItem={renderFit} />
       </View>
+      <AppText variant="detail">
+        {fits.length > 0
+          ? `Pick one and fill its slots, ${division} to a matra, to land on ${landing}.`
+          : `No phrase at this speed reaches ${landing} within two avartans.`}
+      </AppText>
     </>
   );
 }

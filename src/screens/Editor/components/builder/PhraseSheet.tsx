@@ -1,85 +1,111 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { CommonSheet } from '../../../../components/editor/CommonSheet';
 import { CellEditor } from '../../../../components/editor/keypad/CellEditor';
 import type { KeypadSheetName } from '../../../../components/editor/keypad/Keypad';
+import { TextEntrySheet } from '../../../../components/editor/TextEntrySheet';
+import { AppText } from '../../../../components/ui/AppText';
 import { Button } from '../../../../components/ui/Button';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { Sheet } from '../../../../components/ui/Sheet';
 import { layout } from '../../../../constants/layout';
-import { EditorContext, useEditor } from '../../../../contexts/EditorContext';
-import { useOverlays } from '../../../../contexts/OverlayContext';
-import type { Span } from '../../../../music/model';
-import {
-  clearPhrase,
-  createPhraseEditor,
-  readPhrase,
-} from '../../../../services/editor/phraseEditor';
-import { PhraseSummary } from './PhraseCard';
-
-export const PHRASE_PARTS = {
-  phrase: { label: 'Phrase', placeholder: 'Enter it once, ending on the stroke that lands' },
-  opening: { label: 'Opening', placeholder: 'Optional: played before each inner tihai' },
-};
-
-export type PhrasePart = keyof typeof PHRASE_PARTS;
+import { EditorContext } from '../../../../contexts/EditorContext';
+import { measureSpans, TICKS_PER_MATRA, type Span } from '../../../../music/model';
+import { getCursorDivision } from '../../../../services/editor/editorState';
+import type { PhraseEditor } from '../../../../services/editor/phraseEditor';
+import { formatCount } from '../../../../utils/numbers';
+import { describePhrase, PHRASE_HINTS, type PhraseField } from './PhraseCard';
+import { PhraseSlots } from './PhraseSlots';
+import type { SlotPlan } from './usePhraseEntry';
 
 interface PhraseSheetProps {
-  readonly part: PhrasePart;
-  readonly initialPhrase: readonly Span[];
-  /** Receives `initialPhrase` itself if nothing was edited. */
-  readonly onDone: (phrase: readonly Span[]) => void;
-  /** Called when the sheet is closed before any phrase exists. */
-  readonly onCancel: () => void;
+  readonly field: PhraseField;
+  readonly editor: PhraseEditor;
+  readonly slotPlan?: SlotPlan;
+  readonly onDone: (field: PhraseField, phrase: readonly Span[]) => void;
+  /** Replaces `onDone` when the sheet is closed with no notes. */
+  readonly onCancel?: () => void;
 }
 
-export function PhraseSheet({ part, initialPhrase, onDone, onCancel }: PhraseSheetProps) {
-  const editor = useEditor();
-  const { composition, keypadKind } = editor.store.getState();
-  const { showDialog } = useOverlays();
-  const [phraseEditor] = useState(() =>
-    createPhraseEditor(composition, initialPhrase, keypadKind, showDialog),
-  );
+function describeProgress({ phraseTicks, division }: SlotPlan, phrase: readonly Span[]): string {
+  const slotCount = (phraseTicks * division) / TICKS_PER_MATRA;
+  const filledCount = Math.ceil((measureSpans(phrase) * division) / TICKS_PER_MATRA);
+  return filledCount > slotCount
+    ? `${formatCount(filledCount - slotCount, 'note')} more than the ${slotCount} that fit`
+    : `${filledCount} of ${formatCount(slotCount, 'slot')} filled`;
+}
+
+export function PhraseSheet({ field, editor, slotPlan, onDone, onCancel }: PhraseSheetProps) {
   const [sheetName, setSheetName] = useState<KeypadSheetName | null>(null);
-  const state = useStore(phraseEditor.store);
-  const phrase = state.undoStack.length > 0 ? readPhrase(state) : initialPhrase;
-  const isMissing = part === 'phrase' && phrase.length === 0;
+  const state = useStore(editor.store);
+  const phrase = editor.readPhrase(state);
+  const isMissing = field === 'phrase' && phrase.length === 0;
+  const finishEntry = () => onDone(field, phrase);
+  const closeInnerSheet = () => setSheetName(null);
 
   if (sheetName) {
     return (
-      <EditorContext value={phraseEditor}>
-        <CommonSheet name={sheetName} onClose={() => setSheetName(null)} />
+      <EditorContext value={editor}>
+        {sheetName === 'text' ? (
+          <TextEntrySheet onClose={closeInnerSheet} />
+        ) : (
+          <CommonSheet name={sheetName} onClose={closeInnerSheet} />
+        )}
       </EditorContext>
     );
   }
   return (
     <Sheet
-      title={`Enter the ${part}`}
-      onClose={isMissing && initialPhrase.length === 0 ? onCancel : () => onDone(phrase)}
+      title={`Enter the ${field}`}
+      onClose={(isMissing && onCancel) || finishEntry}
       footer={
-        <Button
-          label={isMissing ? 'See what fits first' : 'Done'}
-          variant={isMissing ? 'outline' : 'primary'}
-          isProminent
-          onPress={() => onDone(phrase)}
-        />
+        // In the footer, the keys stay still while the phrase grows.
+        <EditorContext value={editor}>
+          <CellEditor onOpenSheet={setSheetName} />
+          <Button
+            label={isMissing ? 'See what fits first' : 'Done'}
+            variant={isMissing ? 'outline' : 'primary'}
+            isProminent
+            onPress={finishEntry}
+          />
+        </EditorContext>
       }
     >
-      <View style={[layout.card, layout.row]}>
-        <PhraseSummary {...PHRASE_PARTS[part]} phrase={phrase} />
-        {phrase.length > 0 && (
-          <IconButton
-            variant="bare"
-            icon="trash-outline"
-            label={`Clear ${part}`}
-            onPress={() => phraseEditor.dispatch(clearPhrase)}
-          />
-        )}
+      <View style={styles.toolbar}>
+        <View style={layout.fill}>
+          <AppText variant="label">{describePhrase(field, phrase)}</AppText>
+          <AppText variant="detail">
+            {slotPlan ? describeProgress(slotPlan, phrase) : PHRASE_HINTS[field]}
+          </AppText>
+        </View>
+        <IconButton
+          variant="bare"
+          icon="arrow-undo-outline"
+          label="Undo"
+          isRepeatable
+          disabled={state.undoStack.length === 0}
+          onPress={editor.undo}
+        />
+        <IconButton
+          variant="bare"
+          icon="arrow-redo-outline"
+          label="Redo"
+          isRepeatable
+          disabled={state.redoStack.length === 0}
+          onPress={editor.redo}
+        />
+        <IconButton
+          variant="bare"
+          icon="trash-outline"
+          label={`Clear ${field}`}
+          disabled={phrase.length === 0}
+          onPress={() => editor.replacePhrase([], getCursorDivision(state))}
+        />
       </View>
-      <EditorContext value={phraseEditor}>
-        <CellEditor onOpenSheet={setSheetName} />
-      </EditorContext>
+      <PhraseSlots editor={editor} slotPlan={slotPlan} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ toolbar: { flexDirection: 'row', alignItems: 'center' } });

@@ -1,62 +1,82 @@
+import { View } from 'react-native';
 import { Stepper } from '../../../../components/ui/Stepper';
+import { layout } from '../../../../constants/layout';
 import {
   addTicks,
-  formatDuration,
   formatMatras,
   getMatraTick,
   locateGridTick,
   TICKS_PER_MATRA,
-  type Section,
   type Ticks,
 } from '../../../../music/model';
-import { describePosition, type Placement } from '../../../../music/tihai';
-import { capitalizeWord } from '../../../../utils/strings';
+import {
+  changeWayGaps,
+  changeWayStart,
+  formatPosition,
+  getStepTicks,
+  getWayMaterial,
+  listMaterialSpans,
+  measureMaterial,
+  type BuildRequest,
+  type Way,
+} from '../../../../music/tihai';
+import { CompactStepper } from './CompactStepper';
 
 export interface PlacementProps {
-  readonly sections: readonly Section[];
-  readonly placement: Placement;
-  readonly stepTicks: Ticks;
-  readonly onChange: (changes: Partial<Placement>) => void;
+  readonly request: BuildRequest;
+  readonly way: Way;
+  readonly onChange: (way: Way) => void;
 }
 
-export function PlacementControls({
-  sections,
-  placement,
-  stepTicks,
-  onChange,
-  hasOuterGap,
-}: PlacementProps & { readonly hasOuterGap: boolean }) {
-  const renderGap = (label: string, field: 'gapTicks' | 'outerGapTicks') => (
-    <Stepper
-      label={label}
-      value={placement[field]}
-      valueText={formatDuration(placement[field])}
-      step={stepTicks}
-      onChange={(ticks) => onChange({ [field]: ticks })}
-    />
-  );
+function getWayStepTicks({ request, way }: PlacementProps): Ticks {
+  return getStepTicks(listMaterialSpans(getWayMaterial(request, way)));
+}
+
+/** `ticks` counts from the part's first matra. */
+function moveStart({ way, onChange }: PlacementProps, ticks: Ticks): void {
+  onChange(changeWayStart(way, addTicks(getMatraTick(0), ticks)));
+}
+
+export function PlacementControls(props: PlacementProps) {
+  const { request, way, onChange } = props;
+  const { minGaps } = measureMaterial(request.material, way.rule);
+  const gapFields = request.material.chakradar
+    ? ([
+        ['Inner gap', 'gapTicks'],
+        ['Outer gap', 'outerGapTicks'],
+      ] as const)
+    : ([['Gap', 'gapTicks']] as const);
   return (
-    <>
-      <Stepper
+    <View style={layout.wrapRow}>
+      <CompactStepper
         label="Start"
-        value={placement.startTick}
-        valueText={capitalizeWord(describePosition(locateGridTick(sections, placement.startTick)))}
+        value={way.startTick}
+        valueText={formatPosition(locateGridTick(request.target.sections, way.startTick))}
+        minimum={0}
         step={TICKS_PER_MATRA}
-        onChange={(value) => onChange({ startTick: addTicks(getMatraTick(0), value) })}
+        onChange={(ticks) => moveStart(props, ticks)}
       />
-      {renderGap('Gap', 'gapTicks')}
-      {hasOuterGap && renderGap('Outer gap', 'outerGapTicks')}
-    </>
+      {request.material.phrase.length > 0 &&
+        gapFields.map(([label, field]) => (
+          <CompactStepper
+            key={field}
+            label={label}
+            value={way[field]}
+            valueText={formatMatras(way[field])}
+            step={getWayStepTicks(props)}
+            minimum={minGaps[field]}
+            onChange={(ticks) => onChange(changeWayGaps(way, { [field]: ticks }))}
+          />
+        ))}
+    </View>
   );
 }
 
 /** Moves the start by whole avartans and by fractions of a matra. */
-export function FineStartControls({
-  sections,
-  placement: { startTick },
-  stepTicks,
-  onChange,
-}: PlacementProps) {
+export function FineStartControls(props: PlacementProps) {
+  const { sections } = props.request.target;
+  const { startTick } = props.way;
+  const stepTicks = getWayStepTicks(props);
   const { avartanNumber, sectionIndex, offsetTicks, taal } = locateGridTick(sections, startTick);
   const cycleTicks = taal.matras * TICKS_PER_MATRA;
   return (
@@ -71,7 +91,7 @@ export function FineStartControls({
         }
         step={cycleTicks}
         minimum={startTick % cycleTicks}
-        onChange={(tick) => onChange({ startTick: addTicks(getMatraTick(0), tick) })}
+        onChange={(ticks) => moveStart(props, ticks)}
       />
       <Stepper
         label="Fraction"
@@ -79,7 +99,7 @@ export function FineStartControls({
         valueText={offsetTicks > 0 ? `+ ${formatMatras(offsetTicks)}` : 'None'}
         step={stepTicks}
         maximum={TICKS_PER_MATRA - stepTicks}
-        onChange={(ticks) => onChange({ startTick: addTicks(startTick, ticks - offsetTicks) })}
+        onChange={(ticks) => moveStart(props, startTick + ticks - offsetTicks)}
       />
     </>
   );

@@ -1,84 +1,60 @@
 import { useMemo, useState } from 'react';
 import { useEditor } from '../../../../contexts/EditorContext';
-import { useRuntime } from '../../../../contexts/RuntimeContext';
-import { getMatraTick } from '../../../../music/model';
 import {
+  buildDrillSheet,
   buildTihai,
+  changeOptions,
   createBuilderDraft,
-  getDraftTarget,
-  listPlacements,
-  type BuilderDraft,
-  type BuiltTihai,
-  type Placement,
-  type TihaiMaterial,
+  createBuildRequest,
+  createEmptyWay,
+  offerWays,
+  restyleDraft,
+  type BuildOptions,
+  type Way,
 } from '../../../../music/tihai';
-import { writeBuiltTihai } from '../../../../services/editor/commands/builder';
 
-/** The builder's draft, its placements and its preview. Nothing changes until `writeToGrid`. */
-export function useBuilder(onWritten: () => void) {
-  const editor = useEditor();
+/** The builder's draft and what it would write. The composition does not change until it is written. */
+export function useBuilder() {
+  const [{ composition, cursor, selection }] = useState(useEditor().store.getState);
+  const [draft, setDraft] = useState(() => createBuilderDraft(composition, cursor, selection));
+  const { options, chosenWay, previousWay } = draft;
+  const isDrill = options.destination === 'every-matra';
 
-  const { playHaptic } = useRuntime().services;
-  const [{ composition, cursor, selection }] = useState(editor.store.getState);
-  const [draft, setDraft] = useState(() =>
-    createBuilderDraft(composition, cursor.layerIndex, selection),
-  );
-
-  const { target, placements, placement, built } = useMemo(() => {
-    const draftTarget = getDraftTarget(composition, draft);
-    const options = listPlacements(draft.material, draftTarget, draft.minStartTick);
-    const atCursor = {
-      startTick: getMatraTick(cursor.matraIndex),
-      gapTicks: 0,
-      outerGapTicks: 0,
-    };
-    const chosen = draft.placement ?? options[0] ?? atCursor;
+  const { request, offer, drill } = useMemo(() => {
+    const created = createBuildRequest(composition, options);
+    const canSolve = created.ok && options.phrase.length > 0;
     return {
-      target: draftTarget,
-      placements: options,
-      placement: chosen,
-      built: draft.material.phrase.length > 0 ? buildTihai(composition, draft, chosen) : null,
+      request: created,
+      offer: canSolve && !isDrill ? offerWays(created.value, previousWay) : null,
+      drill: canSolve && isDrill ? buildDrillSheet(created.value) : null,
     };
-  }, [composition, cursor, draft]);
+  }, [composition, options, isDrill, previousWay]);
 
-  const updateDraft = (changes: Partial<BuilderDraft>) => setDraft({ ...draft, ...changes });
-  const updatePlacement = (changes: Partial<Placement>) =>
-    updateDraft({ placement: { ...placement, ...changes } });
+  const { way, built } = useMemo(() => {
+    if (!request.ok || isDrill) return { way: null, built: null };
+    if (!offer?.ok) {
+      return { way: chosenWay ?? previousWay ?? createEmptyWay(request.value), built: null };
+    }
+    const selected = chosenWay ?? offer.value.defaultWay;
+    return { way: selected, built: buildTihai(request.value, selected) };
+  }, [request, offer, isDrill, chosenWay, previousWay]);
 
-  /** New notes make a new tihai, with its own landing rule. A start chosen before any notes is kept. */
-  function updateNotes(changes: Partial<TihaiMaterial>): void {
-    const nextDraft = {
-      ...draft,
-      material: { ...draft.material, ...changes },
-      landingRule: null,
-      placement: null,
-    };
-    const chosen = draft.material.phrase.length === 0 ? draft.placement : null;
-    if (!chosen) return setDraft(nextDraft);
-    const landing = listPlacements(
-      nextDraft.material,
-      getDraftTarget(composition, nextDraft),
-      chosen.startTick,
-    ).find(({ startTick }) => startTick === chosen.startTick);
-    setDraft({ ...nextDraft, placement: landing ?? chosen });
-  }
-
-  function writeToGrid(tihai: BuiltTihai): void {
-    editor.dispatch(writeBuiltTihai(draft, placement), () => {
-      if (tihai.check?.status === 'pass') playHaptic('success');
-      onWritten();
-    });
-  }
-
+  const failure = [request, offer, drill, built].find((result) => result?.ok === false);
   return {
-    draft,
-    target,
-    placements,
-    placement,
-    built,
-    updateDraft,
-    updatePlacement,
-    updateNotes,
-    writeToGrid,
+    composition,
+    options,
+    way,
+    request: request.ok ? request.value : null,
+    ways: offer?.ok ? offer.value.ways : [],
+    built: built?.ok ? built.value : null,
+    drill: drill?.ok ? drill.value : null,
+    refusalReason: failure?.reason ?? null,
+    updateOptions: (changes: Partial<BuildOptions>) =>
+      setDraft((current) => changeOptions(current, changes)),
+    updateStyle: (changes: Parameters<typeof restyleDraft>[1]) =>
+      setDraft((current) => restyleDraft(current, changes)),
+    selectWay: (selected: Way) => setDraft((current) => ({ ...current, chosenWay: selected })),
   };
 }
+
+export type Builder = ReturnType<typeof useBuilder>;

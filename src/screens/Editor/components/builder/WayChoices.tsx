@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/ui/AppText';
+import { ChoiceCard } from '../../../../components/ui/ChoiceCard';
+import { Field } from '../../../../components/ui/Field';
+import { ScrollRow } from '../../../../components/ui/ScrollRow';
+import { spacing } from '../../../../constants/theme';
+import { areWaysEqual, type BuildRequest, type Way } from '../../../../music/tihai';
+import { describeWay } from './describeWay';
+
+interface WayChoicesProps {
+  readonly request: BuildRequest;
+  readonly aimName: string;
+  readonly ways: readonly Way[];
+  readonly selected: Way;
+  readonly onSelect: (way: Way) => void;
+}
+
+export function WayChoices({ request, aimName, ways, selected, onSelect }: WayChoicesProps) {
+  const lacksLastStroke =
+    request.target.rule === 'lastStroke' && ways.every(({ rule }) => rule === 'phraseEnd');
+  return (
+    <Field label={`Ways to land on ${aimName}`}>
+      <View style={styles.bleed}>
+        <ScrollRow>
+          {ways.map((way, index) => {
+            const { title, detail } = describeWay(request, way);
+            return (
+              <ChoiceCard
+                key={index}
+                isSelected={areWaysEqual(way, selected)}
+                onPress={() => onSelect(way)}
+              >
+                <AppText variant="strong">{title}</AppText>
+                <AppText variant="detail">{detail}</AppText>
+              </ChoiceCard>
+            );
+          })}
+          <View style={styles.endMargin} />
+        </ScrollRow>
+      </View>
+      {lacksLastStroke && (
+        <AppText variant="detail">
+          No division holds this rhythm with its last stroke on {aimName}, so these ways end there.
+        </AppText>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The row runs to the sheet's edge, so part of the next card always shows.
+  bleed: { marginRight: -spacing.notation },
+  endMargin: { width: spacing.small },
+});
