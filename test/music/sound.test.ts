@@ -9,7 +9,7 @@ import {
 } from '../../src/music/sound';
 import { listBolSounds } from '../../src/music/sound/tabla';
 import { BUNDLED_BOLS } from '../../src/music/units';
-import { buildComposition, buildSections } from '../support/compositions';
+import { buildSections } from '../support/compositions';
 import { BANK, NO_ACCOMPANIMENT, planText, renderSeconds } from '../support/performances';
 import { SURMALIKA } from '../support/pieces';
 import { findPeak, findPeakFrequency, measureMaxDifference } from '../support/signal';

@@ -42,7 +42,6 @@ export function EditorToolbar({ playback, children }: EditorToolbarProps) {
         label={playback.isPlaying ? 'Stop' : 'Play'}
         testID="play"
         onPress={playback.togglePlayback}
-        onLongPress={playback.openPanel}
       />
     </View>
   );

@@ -1,16 +1,11 @@
+export { hasPaltaEdits } from './edited';
+export { findExactTaal, generatePalta, MAX_GROUPING, MIN_GROUPING, type Palta } from './generate';
 export {
-  findExactTaal,
-  generatePalta,
-  hasPaltaEdits,
-  MAX_GROUPING,
-  MIN_GROUPING,
-  type Palta,
-} from './generate';
-export {
-  createDefaultPlan,
   createResumePlan,
+  findLastNotePosition,
   findPlanProblem,
   getPracticeGuidance,
+  getPracticePlan,
   listTempoSteps,
   MAX_LOOP_COUNT,
   MAX_STEP_BPM,

@@ -1,4 +1,5 @@
 import { getItemAt } from '../../utils/arrays';
+import { memoizeByIdentity } from '../../utils/memoize';
 import type { Raag } from '../catalog';
 import { getPitch, SWARAS, type SwaraUnit } from '../units';
 
@@ -23,10 +24,10 @@ function buildLadder(raag: Raag, written: readonly SwaraUnit[] | null): Ladder {
   return { pitches: [...below, ...core, ...above], footIndex: below.length };
 }
 
-export function getAscendingLadder(raag: Raag): Ladder {
-  return buildLadder(raag, raag.ladderUp);
-}
+export const getAscendingLadder = memoizeByIdentity((raag: Raag) =>
+  buildLadder(raag, raag.ladderUp),
+);
 
-export function getDescendingLadder(raag: Raag): Ladder {
-  return buildLadder(raag, raag.ladderDown);
-}
+export const getDescendingLadder = memoizeByIdentity((raag: Raag) =>
+  buildLadder(raag, raag.ladderDown),
+);

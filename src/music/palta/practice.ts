@@ -1,6 +1,14 @@
 import { getItemAt } from '../../utils/arrays';
 import { findKhaliMatra, getTaal } from '../catalog';
-import { MAX_TEMPO_BPM, MIN_TEMPO_BPM, type Composition, type PracticePlan } from '../model';
+import {
+  buildTimeline,
+  convertToGridTick,
+  listStrokes,
+  MAX_TEMPO_BPM,
+  TICKS_PER_MATRA,
+  type Composition,
+  type PracticePlan,
+} from '../model';
 
 export const MAX_STEP_BPM = 20;
 export const MAX_LOOP_COUNT = 16;
@@ -8,21 +16,35 @@ export const MAX_LOOP_COUNT = 16;
 const DEFAULT_STEP_BPM = 10;
 const DEFAULT_STEP_COUNT = 3;
 
-function planTempos(startBpm: number, stepBpm: number) {
-  return {
-    startBpm,
-    stepBpm,
-    targetBpm: Math.min(MAX_TEMPO_BPM, startBpm + DEFAULT_STEP_COUNT * stepBpm),
-  };
+function getDefaultTarget(startBpm: number, stepBpm: number): number {
+  return Math.min(MAX_TEMPO_BPM, startBpm + DEFAULT_STEP_COUNT * stepBpm);
 }
 
-export function createDefaultPlan(tempoBpm: number): PracticePlan {
-  return { ...planTempos(tempoBpm, DEFAULT_STEP_BPM), loopCount: 1, hasMetronome: true };
+/** The plan that the user last set, or else a default from the palta's tempo. */
+export function getPracticePlan({ practicePlan, tempoBpm }: Composition): PracticePlan {
+  return (
+    practicePlan ?? {
+      startBpm: tempoBpm,
+      stepBpm: DEFAULT_STEP_BPM,
+      targetBpm: getDefaultTarget(tempoBpm, DEFAULT_STEP_BPM),
+      loopCount: 1,
+      hasMetronome: true,
+    }
+  );
 }
 
-/** Starts one step below the last tempo reached, to warm up. */
-export function createResumePlan(lastBpm: number, stepBpm: number) {
-  return planTempos(Math.max(MIN_TEMPO_BPM, lastBpm - stepBpm), stepBpm);
+/** Starts at the last tempo confirmed clean, to warm up. A target not yet reached is kept. */
+export function createResumePlan(plan: PracticePlan, cleanBpm: number): PracticePlan {
+  const isTargetAhead = plan.targetBpm > cleanBpm + plan.stepBpm;
+  const targetBpm = isTargetAhead ? plan.targetBpm : getDefaultTarget(cleanBpm, plan.stepBpm);
+  return { ...plan, startBpm: cleanBpm, targetBpm };
+}
+
+/** The fractional matraIndex of the palta's last note, or null if it has none. */
+export function findLastNotePosition({ sections }: Composition): number | null {
+  const timeline = buildTimeline(sections);
+  const lastStroke = listStrokes(timeline, 0).at(-1);
+  return lastStroke ? convertToGridTick(timeline, lastStroke.tick) / TICKS_PER_MATRA : null;
 }
 
 /** Every tempo of a session. The last step is clamped to the target: 60, 70, 80, 85. */

@@ -30,8 +30,10 @@ export function readSeed(text: string, raag: Raag): Result<SwaraUnit[]> {
   for (const word of normalizeText(text).split(/[\s,]+/)) {
     const units = readSwaraWord(word, raag);
     if (!units.ok) return units;
-    if (units.value.some((unit) => unit.kind !== 'swara')) {
-      return createFailure('A seed has swaras only, with no holds.');
+    if (
+      units.value.some((unit) => unit.kind !== 'swara' || unit.kan || unit.meend || unit.khatka)
+    ) {
+      return createFailure('A seed has swaras only, with no holds or ornaments.');
     }
     seed.push(...units.value.filter((unit) => unit.kind === 'swara'));
   }

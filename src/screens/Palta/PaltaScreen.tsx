@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { CommonSheet, type CommonSheetName } from '../../components/editor/CommonSheet';
 import { EditorDock } from '../../components/editor/EditorDock';
 import { EditorToolbar } from '../../components/editor/EditorToolbar';
@@ -14,12 +15,15 @@ import { layout } from '../../constants/layout';
 import { useEditor, useEditorState } from '../../contexts/EditorContext';
 import { useEditorPlayback } from '../../hooks/useEditorPlayback';
 import type { PracticePlan } from '../../music/model';
-import { createDefaultPlan } from '../../music/palta';
+import { getPracticePlan } from '../../music/palta';
 import type { ScreenProps } from '../../navigation/routes';
+import { changePracticePlan } from '../../services/editor/commands/palta';
+import { listPatternSessions } from '../../services/library/practiceProgress';
 import type { LibraryRecord } from '../../services/library/records';
 import { HistorySheet } from './components/HistorySheet';
 import { PatternSheet } from './components/PatternSheet';
 import { PracticePanel } from './components/PracticePanel';
+import { listCleanSessions } from './cleanSessions';
 import { describePalta } from './describePalta';
 import { usePracticeHistory } from './usePracticeHistory';
 
@@ -32,19 +36,25 @@ interface PaltaEditorProps {
 
 function PaltaEditor({ record, onStartPractice }: PaltaEditorProps) {
   const editor = useEditor();
-
   const playback = useEditorPlayback();
   const sessions = usePracticeHistory(record.id);
   const title = useEditorState((state) => state.composition.title);
   const subtitle = useEditorState((state) => describePalta(state.composition));
   const isKeypadOpen = useEditorState((state) => state.isKeypadOpen);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
-  const [plan, setPlan] = useState(() => createDefaultPlan(record.composition.tempoBpm));
+  const plan = useEditorState(useShallow((state) => getPracticePlan(state.composition)));
+  const patternSessions = useEditorState(
+    useShallow((state) => listPatternSessions(sessions, state.composition)),
+  );
 
   function renderSheet(name: SheetName) {
     const onClose = () => setSheetName(null);
     if (name === 'pattern') return <PatternSheet onClose={onClose} />;
-    if (name === 'history') return <HistorySheet sessions={sessions} onClose={onClose} />;
+    if (name === 'history') {
+      return (
+        <HistorySheet sessions={sessions} patternSessions={patternSessions} onClose={onClose} />
+      );
+    }
     return <CommonSheet name={name} onClose={onClose} />;
   }
 
@@ -87,8 +97,8 @@ function PaltaEditor({ record, onStartPractice }: PaltaEditorProps) {
       <EditorDock playback={playback} onOpenSheet={setSheetName}>
         <PracticePanel
           plan={plan}
-          lastSession={sessions.at(-1)}
-          onChange={(changes) => setPlan({ ...plan, ...changes })}
+          lastCleanBpm={listCleanSessions(patternSessions).at(-1)?.cleanBpm}
+          onChange={(changes) => editor.dispatch(changePracticePlan(changes))}
           onStart={() => onStartPractice(plan)}
         />
       </EditorDock>

@@ -22,7 +22,7 @@ function GuidedSession({ record, plan, onDone }: GuidedSessionProps) {
     <Screen>
       <Header title={composition.title} subtitle={describePalta(composition)} />
       {practice.isFinished ? (
-        <SessionSummary compositionId={record.id} plan={plan} practice={practice} onDone={onDone} />
+        <SessionSummary record={record} plan={plan} practice={practice} onDone={onDone} />
       ) : (
         <SessionView composition={composition} plan={plan} practice={practice} />
       )}

@@ -1,35 +1,43 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useAppInactive } from '../../hooks/useAppLifecycle';
+import { useAppBackground, useAppInactive } from '../../hooks/useAppLifecycle';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useSetting } from '../../hooks/useSetting';
 import type { PracticePlan } from '../../music/model';
 import type { LibraryRecord } from '../../services/library/records';
-import { createGuidedSession } from '../../services/practiceSession';
+import {
+  countRemainingLoops,
+  createGuidedSession,
+  getLoopNumber,
+} from '../../services/practiceSession';
 import { getItemAt } from '../../utils/arrays';
 
-/** Runs a guided session: plays each attempt, keeps the screen on and logs the result. */
+/** Runs a guided session: loops the palta until each tap, keeps the screen on and logs the result. */
 export function useGuidedPractice({ id, composition }: LibraryRecord, plan: PracticePlan) {
   const { library, services } = useRuntime();
   const [session] = useState(() =>
-    createGuidedSession({ id: services.createId(), compositionId: id }, plan, library.saveSession),
+    createGuidedSession(
+      { id: services.createId(), compositionId: id },
+      composition,
+      plan,
+      library.saveSession,
+    ),
   );
   const state = useStore(session.store);
   const [accompaniment] = useSetting('accompaniment');
-  const { play, stop, isPlaying, playhead } = usePlayback();
+  const { play, stop, isPlaying, playhead } = usePlayback(session.recordPlayback);
   const tempoBpm = getItemAt(session.tempos, state.stepIndex);
 
-  function playLoops(isLooping: boolean): void {
-    void play({
+  function playPalta({ isLooping }: { readonly isLooping: boolean }): void {
+    play({
       composition: { ...composition, tempoBpm },
       isLooping,
       accompaniment: { ...accompaniment, metronome: plan.hasMetronome, countIn: true },
     });
   }
 
-  const playAttempt = useEffectEvent(() => playLoops(true));
+  const playAttempt = useEffectEvent(() => playPalta({ isLooping: true }));
   useEffect(() => {
     if (state.isFinished) return;
     playAttempt();
@@ -40,19 +48,16 @@ export function useGuidedPractice({ id, composition }: LibraryRecord, plan: Prac
     if (state.isFinished) return;
     const releaseWakeLock = services.acquireWakeLock();
     const timer = setInterval(session.updateDuration, 1000);
-    // Leaving the app ends the session, so time away is never logged as practice.
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') session.finish();
-    });
     return () => {
       releaseWakeLock();
       clearInterval(timer);
-      subscription.remove();
       session.saveProgress();
     };
   }, [services, session, state.isFinished]);
 
   useAppInactive(session.saveProgress);
+  // Leaving the app ends the session, so time away is never logged as practice.
+  useAppBackground(session.finish);
 
   function confirmCleanLoop(): void {
     services.playHaptic('success');
@@ -64,13 +69,15 @@ export function useGuidedPractice({ id, composition }: LibraryRecord, plan: Prac
     ...state,
     tempos,
     tempoBpm,
+    loopNumber: getLoopNumber(state),
+    remainingLoopCount: countRemainingLoops(state, plan),
     isPlaying,
     playhead,
     confirmCleanLoop,
     repeatLoop,
     finish,
     stop,
-    playOnce: () => playLoops(false),
+    playOnce: () => playPalta({ isLooping: false }),
   };
 }
 

@@ -19,14 +19,11 @@ function PaltaPreview({
   readonly palta: Palta;
   readonly onSelectTaal: (taalId: string) => void;
 }) {
-  const { composition, matraCount, remarks } = palta;
+  const { composition, matraCount } = palta;
   const needsPadding = matraCount % getTaal(composition.taalId).matras !== 0;
   const exactTaal = needsPadding ? findExactTaal(matraCount) : undefined;
   return (
     <Field label={`Preview · ${formatCount(matraCount, 'matra')}`}>
-      {remarks.map((remark) => (
-        <Notice key={remark} message={remark} />
-      ))}
       {exactTaal && (
         <Notice
           message={`It fills ${exactTaal.name} exactly, with no rests.`}
@@ -47,6 +44,7 @@ export function PaltaFields({ draft }: { readonly draft: PaltaDraft }) {
         text={draft.seedText}
         seed={draft.seed}
         error={palta.ok ? null : palta.reason}
+        remarks={palta.ok ? palta.value.remarks : []}
         onChangeText={(seedText) => update({ seedText })}
       />
       <SegmentedControl

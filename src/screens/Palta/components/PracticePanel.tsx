@@ -12,18 +12,16 @@ import {
   MAX_LOOP_COUNT,
   MAX_STEP_BPM,
 } from '../../../music/palta';
-import type { PracticeSession } from '../../../services/library/sessions';
 
 interface PracticePanelProps {
   readonly plan: PracticePlan;
-  readonly lastSession: PracticeSession | undefined;
+  readonly lastCleanBpm: number | undefined;
   readonly onChange: (changes: Partial<PracticePlan>) => void;
   readonly onStart: () => void;
 }
 
-export function PracticePanel({ plan, lastSession, onChange, onStart }: PracticePanelProps) {
+export function PracticePanel({ plan, lastCleanBpm, onChange, onStart }: PracticePanelProps) {
   const problem = findPlanProblem(plan);
-  const resumePlan = lastSession && createResumePlan(lastSession.endBpm, lastSession.stepBpm);
   const footer = (
     <>
       {problem !== null && <Notice tone="warning" message={problem} />}
@@ -38,12 +36,12 @@ export function PracticePanel({ plan, lastSession, onChange, onStart }: Practice
   );
   return (
     <Dock footer={footer}>
-      {resumePlan && resumePlan.startBpm !== plan.startBpm && (
+      {lastCleanBpm !== undefined && lastCleanBpm !== plan.startBpm && (
         <Notice
-          message={`Last time you reached ${lastSession.endBpm} BPM.`}
+          message={`Last time you reached ${lastCleanBpm} BPM.`}
           action={{
-            label: `Resume at ${resumePlan.startBpm}`,
-            onPress: () => onChange(resumePlan),
+            label: `Resume at ${lastCleanBpm}`,
+            onPress: () => onChange(createResumePlan(plan, lastCleanBpm)),
           }}
         />
       )}

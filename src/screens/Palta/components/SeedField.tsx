@@ -5,6 +5,8 @@ import { OctaveKeys, SwaraKeys } from '../../../components/editor/keypad/SwaraKe
 import { Chip } from '../../../components/ui/Chip';
 import { Field } from '../../../components/ui/Field';
 import { IconButton } from '../../../components/ui/IconButton';
+import { LiveRegion } from '../../../components/ui/LiveRegion';
+import { Notice } from '../../../components/ui/Notice';
 import { ScrollRow } from '../../../components/ui/ScrollRow';
 import { TextField, VERBATIM_INPUT_PROPS } from '../../../components/ui/TextField';
 import { layout } from '../../../constants/layout';
@@ -19,11 +21,13 @@ interface SeedFieldProps {
   readonly text: string;
   readonly seed: Result<readonly SwaraUnit[]>;
   readonly error: string | null;
+  /** How the seed was adapted to the raag. */
+  readonly remarks: readonly string[];
   readonly onChangeText: (text: string) => void;
 }
 
 /** Takes a seed by typing, from the swara keys or from the classic patterns. */
-export function SeedField({ raagId, text, seed, error, onChangeText }: SeedFieldProps) {
+export function SeedField({ raagId, text, seed, error, remarks, onChangeText }: SeedFieldProps) {
   const [areKeysShown, setAreKeysShown] = useState(false);
   const [octave, setOctave] = useState<Octave>('madhya');
 
@@ -74,6 +78,13 @@ export function SeedField({ raagId, text, seed, error, onChangeText }: SeedField
             />
           </KeyRow>
         </KeyRows>
+      )}
+      {remarks.length > 0 && (
+        <LiveRegion isAlert message={remarks.join('. ')} style={layout.stack}>
+          {remarks.map((remark) => (
+            <Notice key={remark} message={remark} />
+          ))}
+        </LiveRegion>
       )}
       <ScrollRow>
         {CLASSIC_SEEDS.map((pattern) => (

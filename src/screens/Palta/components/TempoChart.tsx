@@ -1,28 +1,34 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
+import { Field } from '../../../components/ui/Field';
 import { fonts } from '../../../constants/fonts';
+import { layout } from '../../../constants/layout';
 import { colors } from '../../../constants/theme';
 import { formatDay } from '../../../services/dates';
-import type { PracticeSession } from '../../../services/library/sessions';
 import { getItemAt } from '../../../utils/arrays';
+import type { CleanSession } from '../cleanSessions';
 
 const HEIGHT = 132;
 const PLOT = { left: 36, right: 8, top: 10, bottom: 104 };
 const MAX_POINT_COUNT = 30;
 const LABEL_PROPS = { fontFamily: fonts.regular, fontSize: 11, fill: colors.quietText };
 
-/** The tempo reached in each recent session. `sessions` is oldest first and not empty. */
-export function TempoChart({ sessions }: { readonly sessions: readonly PracticeSession[] }) {
+interface TempoChartProps {
+  /** Oldest first, and not empty. */
+  readonly sessions: readonly CleanSession[];
+}
+
+function TempoPlot({ sessions }: TempoChartProps) {
   const [width, setWidth] = useState(0);
   const recent = sessions.slice(-MAX_POINT_COUNT);
   const minBpm = Math.min(...recent.map((session) => session.startBpm));
-  const maxBpm = Math.max(minBpm + 10, ...recent.map((session) => session.endBpm));
+  const maxBpm = Math.max(minBpm + 10, ...recent.map((session) => session.cleanBpm));
   const right = width - PLOT.right;
   const getY = (tempoBpm: number) =>
     PLOT.bottom - ((tempoBpm - minBpm) / (maxBpm - minBpm)) * (PLOT.bottom - PLOT.top);
   // The line begins at the first session's start tempo, so one session already shows a climb.
-  const tempos = [getItemAt(recent, 0).startBpm, ...recent.map((session) => session.endBpm)];
+  const tempos = [getItemAt(recent, 0).startBpm, ...recent.map((session) => session.cleanBpm)];
   const points = tempos.map((tempoBpm, index) => ({
     cx: PLOT.left + ((right - PLOT.left) * index) / recent.length,
     cy: getY(tempoBpm),
@@ -67,6 +73,17 @@ export function TempoChart({ sessions }: { readonly sessions: readonly PracticeS
           {formatDay(getItemAt(recent, -1).startedAt)}
         </SvgText>
       </Svg>
+    </View>
+  );
+}
+
+/** The highest clean tempo of each recent session. */
+export function TempoChart({ sessions }: TempoChartProps) {
+  return (
+    <View style={layout.card}>
+      <Field label="Clean tempo over time">
+        <TempoPlot sessions={sessions} />
+      </Field>
     </View>
   );
 }

@@ -7,13 +7,14 @@ import Animated, {
 import Svg, { Circle } from 'react-native-svg';
 import { measureRing, TaalRing } from '../../../components/notation/TaalRing';
 import { AppText } from '../../../components/ui/AppText';
+import { LiveRegion } from '../../../components/ui/LiveRegion';
 import { colors, radii } from '../../../constants/theme';
 import type { Playhead } from '../../../hooks/usePlayback';
 import type { Taal } from '../../../music/catalog';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const DOT_SIZE = 18;
-const MIN_SIZE_FOR_LOOP_NUMBER = 200;
+const MIN_SIZE_FOR_ONE_CAPTION_LINE = 200;
 
 interface TempoRingProps {
   readonly size: number;
@@ -27,6 +28,7 @@ interface TempoRingProps {
 export function TempoRing({ size, taal, playhead, tempoBpm, loopNumber }: TempoRingProps) {
   const { radius, strokeWidth } = measureRing(size, true);
   const { matras } = taal;
+  const isSmall = size < MIN_SIZE_FOR_ONE_CAPTION_LINE;
   const circumference = 2 * Math.PI * radius;
   const turn = useDerivedValue(() => ((playhead.get() ?? 0) % matras) / matras);
   const arcProps = useAnimatedProps(() => ({ strokeDashoffset: circumference * (1 - turn.get()) }));
@@ -51,11 +53,17 @@ export function TempoRing({ size, taal, playhead, tempoBpm, loopNumber }: TempoR
       <Animated.View style={[styles.hand, { height: 2 * radius + DOT_SIZE }, handStyle]}>
         <View style={styles.dot} />
       </Animated.View>
-      <AppText variant="hero" allowFontScaling={false} aria-live="polite" testID="practice-tempo">
-        {tempoBpm}
-      </AppText>
-      <AppText variant="label" allowFontScaling={false}>
-        {size < MIN_SIZE_FOR_LOOP_NUMBER ? 'BPM' : `BPM · Loop ${loopNumber}`}
+      <LiveRegion message={`${tempoBpm} BPM`}>
+        <AppText
+          variant={isSmall ? 'display' : 'hero'}
+          allowFontScaling={false}
+          testID="practice-tempo"
+        >
+          {tempoBpm}
+        </AppText>
+      </LiveRegion>
+      <AppText variant="label" isCentered allowFontScaling={false}>
+        {`BPM${isSmall ? '\n' : ' · '}Loop ${loopNumber}`}
       </AppText>
     </TaalRing>
   );

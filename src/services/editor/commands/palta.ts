@@ -1,24 +1,38 @@
-import { countMatras, type Composition } from '../../../music/model';
-import { hasPaltaEdits } from '../../../music/palta';
-import { createSuccess } from '../../../utils/result';
+import { countMatras, type Composition, type PracticePlan } from '../../../music/model';
+import { getPracticePlan, hasPaltaEdits } from '../../../music/palta';
+import { createSuccess, mapResult } from '../../../utils/result';
 import type { Command } from '../command';
+import { changeDetails } from './details';
 import { listRangeUnits } from './selection';
 
+/** Asks first only if the user has edited the notes. An automatic title follows the raag. */
 export function replacePalta(palta: Composition): Command {
-  return ({ composition }) =>
-    createSuccess({
-      composition: palta,
-      targetUnits: hasPaltaEdits(composition)
-        ? []
-        : listRangeUnits(composition, {
-            layerIndex: 0,
-            startIndex: 0,
-            endIndex: countMatras(composition.sections),
-          }),
+  return (state) => {
+    const { composition } = state;
+    const wholeRange = {
+      layerIndex: 0,
+      startIndex: 0,
+      endIndex: countMatras(composition.sections),
+    };
+    return mapResult(changeDetails({ raagId: palta.raagId })(state), (renamed) => ({
+      composition: { ...palta, title: renamed.composition.title },
+      targetUnits: hasPaltaEdits(composition) ? [] : listRangeUnits(composition, wholeRange),
       describeLoss: () => ({
         title: 'Replace your edits?',
         message: 'Generating again rewrites every step of this palta.',
         confirmLabel: 'Replace',
       }),
+    }));
+  };
+}
+
+export function changePracticePlan(changes: Partial<PracticePlan>): Command {
+  return ({ composition }) =>
+    createSuccess({
+      composition: {
+        ...composition,
+        practicePlan: { ...getPracticePlan(composition), ...changes },
+      },
+      mergeKey: 'practicePlan',
     });
 }
