@@ -9,3 +9,8 @@ export function containsDevanagari(text: string): boolean {
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
+
+/** removeDiacritics('dhā') is "dha". Devanagari signs are kept. */
+export function removeDiacritics(text: string): string {
+  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+}

@@ -1,56 +1,71 @@
-import { useMemo, useState } from 'react';
-import { useStore } from 'zustand';
-import { useEditor } from '../../contexts/EditorContext';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../constants/layout';
+import { colors } from '../../constants/theme';
+import { useEditor, useEditorState } from '../../contexts/EditorContext';
 import { useOverlays } from '../../contexts/OverlayContext';
 import { useSetting } from '../../hooks/useSetting';
-import { getRaag } from '../../music/catalog';
 import { countLayers } from '../../music/model';
-import {
-  detectNotationKind,
-  insertNotation,
-  NOTATION_KINDS,
-  readNotation,
-  type NotationKind,
-} from '../../music/text';
+import { locateFailure, NOTATION_KINDS, readText, type TextInput } from '../../music/text';
 import { insertText } from '../../services/editor/commands/text';
 import { formatCount } from '../../utils/numbers';
-import { capitalizeWord } from '../../utils/strings';
 import { NotationPreview } from '../notation/NotationPreview';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
-import { Notice } from '../ui/Notice';
+import { LiveRegion } from '../ui/LiveRegion';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet, type SheetProps } from '../ui/Sheet';
 import { TextField, VERBATIM_INPUT_PROPS } from '../ui/TextField';
+import { GrammarKey } from './textEntry/GrammarKey';
+import { QuestionCard } from './textEntry/QuestionCard';
+import { ReadingNotices, SkippedLines } from './textEntry/ReadingNotices';
+import { useErrorSelection } from './textEntry/useErrorSelection';
 
 const EXAMPLES = { swara: '(.nS gm P -)x3', bol: 'DhaGe TiRaKiTa Dha -' };
 const MAX_PREVIEW_CELL_COUNT = 96;
-const MAX_LISTED_BOL_COUNT = 12;
 
-export function TextEntrySheet({ onClose }: SheetProps) {
+interface TextEntrySheetProps extends SheetProps {
+  /** Takes only the notes of one layer, for the builder's phrase. */
+  readonly isPhrase?: boolean;
+}
+
+/** A keyboard adds at most one word at a time. */
+function isPaste(before: string, after: string): boolean {
+  const countWords = (text: string) => text.match(/\S+/g)?.length ?? 0;
+  return Math.abs(countWords(after) - countWords(before)) > 1;
+}
+
+export function TextEntrySheet({ isPhrase, onClose }: TextEntrySheetProps) {
   const editor = useEditor();
-  const { composition, cursor, keypadKind } = useStore(editor.store);
+  const allowsBols = useEditorState(({ composition }) => composition.type === 'tihai');
   const { showDialog } = useOverlays();
   const [customBols] = useSetting('customBols');
-  const [text, setText] = useState('');
-  const [chosenKind, setChosenKind] = useState<NotationKind | null>(
-    composition.type === 'tihai' ? null : 'swara',
+  const { inputRef, selection, selectRange } = useErrorSelection();
+  const readInput = (input: TextInput) => ({
+    input,
+    reading: readText(input, editor.store.getState()),
+  });
+  const [{ input, reading }, setDraft] = useState(() =>
+    readInput({ text: '', customBols, isPhrase }),
   );
-  const hasText = text.trim() !== '';
 
-  const { kind, parsed, insertion, newBols } = useMemo(() => {
-    const context = { raag: getRaag(composition.raagId), customBols };
-    const readAs = chosenKind ?? (hasText ? detectNotationKind(text, context) : keypadKind);
-    const notation = readNotation(text, readAs, context);
-    if (!notation.ok) return { kind: readAs, parsed: notation, insertion: notation, newBols: [] };
-    return {
-      kind: readAs,
-      parsed: notation,
-      insertion: insertNotation(composition, cursor, notation.value),
-      newBols: notation.value.newBols,
-    };
-  }, [chosenKind, composition, cursor, customBols, hasText, keypadKind, text]);
+  const { text, answers, skippedLines = [] } = input;
+  const { insertion, questions } = reading;
+  const hasText = text.trim() !== '';
+  const failure = hasText && !insertion.ok ? insertion : null;
+  const failedLine = failure?.cause?.source.raw;
+  const openCount = questions.filter(({ answer }) => answer === null).length;
+  const waitingMessage = `Answer ${formatCount(openCount, 'question')} to insert`;
+
+  function changeInput(changes: Partial<TextInput>): void {
+    const draft = readInput({ ...input, ...changes });
+    setDraft(draft);
+    // While the user types, the next key would replace a selected word.
+    if (!draft.reading.insertion.ok && isPaste(text, draft.input.text)) {
+      selectRange(locateFailure(draft.input.text, draft.reading.insertion));
+    }
+  }
 
   function requestClose(): void {
     if (!hasText) return onClose();
@@ -68,38 +83,75 @@ export function TextEntrySheet({ onClose }: SheetProps) {
       canSwipeClosed={!hasText}
       isFullHeight
       footer={
-        <Button
-          label="Insert"
-          testID="text-insert"
-          isProminent
-          disabled={!insertion.ok}
-          onPress={() => parsed.ok && editor.dispatch(insertText(parsed.value, kind), onClose)}
-        />
+        <>
+          {openCount > 0 && (
+            <LiveRegion message={waitingMessage}>
+              <AppText variant="control" color={colors.sam} isCentered>
+                {waitingMessage}
+              </AppText>
+            </LiveRegion>
+          )}
+          <Button
+            label="Insert"
+            testID="text-insert"
+            isProminent
+            disabled={!insertion.ok || openCount > 0}
+            onPress={() => editor.dispatch(insertText(input), onClose)}
+          />
+        </>
       }
     >
-      <SegmentedControl
-        label="Read as"
-        options={NOTATION_KINDS}
-        value={kind}
-        onChange={setChosenKind}
-        testIDPrefix="text"
-      />
+      {allowsBols && (
+        <SegmentedControl
+          label="Read as"
+          options={NOTATION_KINDS}
+          value={reading.kind}
+          onChange={(kind) => changeInput({ kind })}
+          testIDPrefix="text"
+        />
+      )}
       <TextField
         {...VERBATIM_INPUT_PROPS}
+        ref={inputRef}
         label="Notation"
         testID="text-input"
         multiline
-        placeholder={EXAMPLES[kind]}
+        minLineCount={8}
+        placeholder={EXAMPLES[reading.kind]}
         value={text}
-        onChangeText={setText}
-        error={hasText && !insertion.ok ? insertion.reason : null}
+        selection={selection}
+        onChangeText={(nextText) => changeInput({ text: nextText })}
+        error={failure?.reason}
       />
-      {newBols.length > 0 && (
-        <Notice
-          tone="warning"
-          message={`${formatCount(newBols.length, 'new bol')}: ${newBols.slice(0, MAX_LISTED_BOL_COUNT).map(capitalizeWord).join(', ')}`}
-        />
+      {failure && failedLine !== undefined && (
+        <View style={layout.stretchRow}>
+          <Button
+            variant="secondary"
+            label="Select it"
+            style={layout.fill}
+            onPress={() => selectRange(locateFailure(text, failure))}
+          />
+          {failedLine.trim() !== text.trim() && (
+            <Button
+              variant="outline"
+              label="Skip this line"
+              style={layout.fill}
+              onPress={() => changeInput({ skippedLines: [...skippedLines, failedLine] })}
+            />
+          )}
+        </View>
       )}
+      {questions.map((question) => (
+        <QuestionCard
+          key={question.prompt}
+          question={question}
+          onAnswer={(optionId) =>
+            changeInput({ answers: { ...answers, [question.prompt]: optionId } })
+          }
+        />
+      ))}
+      <ReadingNotices reading={reading} />
+      {reading.skipped.length > 0 && <SkippedLines lines={reading.skipped} />}
       {insertion.ok ? (
         <Field
           label={`Preview · ${formatCount(insertion.value.range.endIndex - insertion.value.range.startIndex, 'matra')}`}
@@ -112,11 +164,7 @@ export function TextEntrySheet({ onClose }: SheetProps) {
           />
         </Field>
       ) : (
-        <AppText variant="detail">
-          A space ends a matra, and notes run together share one. Write .N for mandra, S’ for taar,
-          a dash to hold, a comma to rest, ~ for a blank matra and ( … )x3 to repeat. Sa Re Ga and
-          Devanagari work too.
-        </AppText>
+        <GrammarKey kind={reading.kind} />
       )}
     </Sheet>
   );

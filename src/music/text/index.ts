@@ -1,15 +1,12 @@
-export { buildBolDictionary, readBolWord } from './bolWord';
+export { buildBolDictionary } from './bolDictionary';
+export { readBolWord } from './bolWord';
+export { formatCellText, getNotationKind, NOTATION_KINDS, type NotationKind } from './cellText';
+export { normalizeText } from './clean';
 export { addCustomBol } from './customBols';
-export { detectNotationKind } from './detect';
-export { isTextExport } from './exportHeader';
-export { insertNotation } from './insert';
-export { normalizeText } from './lines';
-export { readNotation, type TextNotation } from './read';
+export { isTextExport } from './exportLines';
+export { locateFailure, type TextFailure, type TextRange } from './failure';
+export { AS_WRITTEN, type Question } from './questions';
+export { readNotation } from './readNotation';
+export { readText, type TextInput, type TextReading } from './readText';
 export { readSwaraWord } from './swaraWord';
-export {
-  formatCellText,
-  getNotationKind,
-  NOTATION_KINDS,
-  writeNotation,
-  type NotationKind,
-} from './write';
+export { writeNotation } from './write';

@@ -1,94 +1,220 @@
-import { createFailure, createSuccess, type Result } from '../../utils/result';
-import { countContentMatras, layOutSection, padLayers, spliceSections, writeCells } from '../edits';
+// Writes placed sections into a composition.
+import { getItemAt } from '../../utils/arrays';
+import { createSuccess, mapResult, type Result } from '../../utils/result';
+import { getTaal } from '../catalog';
+import {
+  addPartAfter,
+  countContentMatras,
+  layOutSection,
+  padLayers,
+  spliceSections,
+  updateSectionHeading,
+  writeCells,
+} from '../edits';
 import {
   countLayers,
   countMatras,
   findWrittenRange,
-  locateMatra,
+  getPart,
+  getPartCell,
+  listParts,
   replaceSections,
+  type Cell,
   type Composition,
   type MatraRange,
+  type Part,
   type PartAddress,
   type Section,
 } from '../model';
-import type { TextNotation, TextSection } from './read';
+import { findPreparedPart, isBlank, isUnprepared, locateInPart } from './destination';
+import type { SectionHeading } from './lines';
+
+export interface PlacedSection {
+  readonly heading: SectionHeading | null;
+  readonly taalId: string;
+  /** Each begins on sam, with blanks before its first note. */
+  readonly layers: readonly (readonly Cell[])[];
+  /** The text does not say where it starts. */
+  readonly isFromCursor: boolean;
+}
 
 export interface Insertion {
   readonly composition: Composition;
   readonly range: MatraRange;
 }
 
-/** Writes each text layer from `start`, the first of them into `start.layerIndex`. */
-function writeAtCursor(
+/** A composition, and the part that was last written to. */
+interface Progress {
+  readonly composition: Composition;
+  readonly partIndex: number;
+}
+
+/** Writes each of `layers` from `start`, the first of them into `start.layerIndex`. */
+export function writeLayers(
   composition: Composition,
   start: PartAddress,
-  section: TextSection,
+  layers: PlacedSection['layers'],
 ): Result<Insertion> {
-  const layerCount = start.layerIndex + section.layers.length;
-  let updated = replaceSections(composition, padLayers(composition.sections, layerCount));
-  for (const [index, cells] of section.layers.entries()) {
-    const written = writeCells(updated, { ...start, layerIndex: start.layerIndex + index }, cells);
+  const { layerIndex, matraIndex } = start;
+  let updated = replaceSections(
+    composition,
+    padLayers(composition.sections, layerIndex + layers.length),
+  );
+  for (const [index, cells] of layers.entries()) {
+    const written = writeCells(updated, { ...start, layerIndex: layerIndex + index }, cells);
     if (!written.ok) return written;
     updated = written.value;
   }
   const range = {
-    layerIndex: start.layerIndex,
-    startIndex: start.matraIndex,
-    endIndex: start.matraIndex + countContentMatras(section),
+    layerIndex,
+    startIndex: matraIndex,
+    endIndex: matraIndex + countContentMatras({ layers }),
   };
   return createSuccess({ composition: updated, range });
 }
 
-/** Adds the sections after the last written one, in place of any blank sections there. */
-function appendTextSections(
+/** A start before the cursor is in the cursor's avartan, or in the next if notes lie between them. */
+export function writeAtCursor(
   composition: Composition,
   cursor: PartAddress,
-  textSections: readonly TextSection[],
+  { layers, isFromCursor }: PlacedSection,
 ): Result<Insertion> {
-  const sections: Section[] = [];
-  let taalId = locateMatra(composition.sections, cursor.matraIndex).taal.id;
-  for (const { heading, layers } of textSections) {
-    taalId = heading?.taalId ?? taalId;
-    sections.push(...layOutSection({ name: heading?.name ?? '', taalId, layers }));
-  }
-
-  const layerCount = sections.reduce(
-    (count, { layers }) => Math.max(count, layers.length),
-    countLayers(composition.sections),
+  const { matraNumber, taal } = locateInPart(composition, cursor);
+  const firstOffsets = layers
+    .map((cells) => cells.findIndex(Boolean))
+    .filter((offset) => offset >= 0);
+  const startOffset =
+    isFromCursor || firstOffsets.length === 0 ? matraNumber - 1 : Math.min(...firstOffsets);
+  const shiftCount = (startOffset % taal.matras) - (matraNumber - 1);
+  const passesNotes = Array.from({ length: -shiftCount }).some((_, index) =>
+    getPartCell(composition.sections, { ...cursor, matraIndex: cursor.matraIndex - index - 1 }),
   );
-  const keptCount =
-    composition.sections.findLastIndex((section) => findWrittenRange([section])) + 1;
-  const padded = replaceSections(composition, padLayers(composition.sections, layerCount));
-  const spliced = spliceSections(
-    padded,
-    keptCount,
-    composition.sections.length - keptCount,
-    padLayers(sections, layerCount),
+  return writeLayers(
+    composition,
+    { ...cursor, matraIndex: cursor.matraIndex + shiftCount + (passesNotes ? taal.matras : 0) },
+    layers.map((cells) => cells.slice(startOffset)),
   );
-  if (!spliced.ok) return spliced;
-
-  const startIndex = countMatras(composition.sections.slice(0, keptCount));
-  const endIndex = startIndex + (findWrittenRange(sections)?.endIndex ?? 0);
-  return createSuccess({
-    composition: spliced.value,
-    range: { layerIndex: cursor.layerIndex, startIndex, endIndex },
-  });
 }
 
-/** Text with section headings becomes new sections. Other text overwrites from the cursor. */
-export function insertNotation(
-  composition: Composition,
-  cursor: PartAddress,
-  notation: TextNotation,
-): Result<Insertion> {
-  const [firstSection] = notation.sections;
-  if (!firstSection) return createFailure('There is no notation in this text.');
-  if (notation.sections.some(({ heading }) => heading)) {
-    return appendTextSections(composition, cursor, notation.sections);
-  }
-  return writeAtCursor(
-    composition,
-    notation.hasLayerHeadings ? { ...cursor, layerIndex: 0 } : cursor,
-    firstSection,
+function buildSections({ heading, taalId, layers }: PlacedSection, layerCount: number): Section[] {
+  const matraCount = Math.max(
+    countContentMatras({ layers }),
+    (heading?.avartans ?? 0) * getTaal(taalId).matras,
   );
+  const section = { name: heading?.name ?? '', aim: heading?.aim ?? null, taalId, layers };
+  return padLayers(layOutSection(section, matraCount), layerCount);
+}
+
+function fillPart(
+  composition: Composition,
+  part: Part,
+  { heading, layers }: PlacedSection,
+): Result<Progress> {
+  const { partIndex, sectionIndex, startIndex } = part;
+  const { name, aim } = getItemAt(part.sections, 0);
+  const headed = updateSectionHeading(composition, sectionIndex, {
+    name: name || (heading?.name ?? ''),
+    aim: heading?.aim ?? aim,
+  });
+  return mapResult(
+    writeLayers(headed, { partIndex, layerIndex: 0, matraIndex: startIndex }, layers),
+    (written) => ({
+      composition: written.composition,
+      partIndex,
+    }),
+  );
+}
+
+/** The new part follows the last written one, and takes its aim and the next name unless it has its own. */
+function addPart({ composition, partIndex }: Progress, placed: PlacedSection): Result<Progress> {
+  const parts = listParts(composition.sections);
+  const lastUsedIndex = Math.max(
+    partIndex,
+    parts.findLastIndex((part) => !isBlank(part)),
+  );
+  const previousIndex = lastUsedIndex < 0 ? parts.length - 1 : lastUsedIndex;
+  const added = addPartAfter(composition, previousIndex);
+  if (!added.ok) return added;
+  const part = getPart(added.value.sections, previousIndex + 1);
+  const blank = getItemAt(part.sections, 0);
+  const heading = {
+    ...placed.heading,
+    name: placed.heading?.name || blank.name,
+    aim: placed.heading?.aim ?? blank.aim ?? undefined,
+  };
+  const sections = buildSections({ ...placed, heading }, blank.layers.length);
+  return mapResult(spliceSections(added.value, part.sectionIndex, 1, sections), (spliced) => ({
+    composition: spliced,
+    partIndex: part.partIndex,
+  }));
+}
+
+function continuePart(
+  { composition, partIndex }: Progress,
+  placed: PlacedSection,
+): Result<Progress> {
+  const part = getPart(composition.sections, partIndex);
+  const sections = buildSections(placed, countLayers(composition.sections));
+  return mapResult(
+    spliceSections(composition, part.sectionIndex + part.sections.length, 0, sections),
+    (spliced) => ({
+      composition: spliced,
+      partIndex,
+    }),
+  );
+}
+
+function mergeSections(
+  composition: Composition,
+  placedSections: readonly PlacedSection[],
+): Result<Composition> {
+  let progress: Progress = { composition, partIndex: -1 };
+  for (const [index, placed] of placedSections.entries()) {
+    const name = placed.heading?.name ?? '';
+    const prepared = findPreparedPart(progress.composition, name, index === 0);
+    const appendSection = index > 0 && name === '' ? continuePart : addPart;
+    const step = prepared
+      ? fillPart(progress.composition, prepared, placed)
+      : appendSection(progress, placed);
+    if (!step.ok) return step;
+    progress = step.value;
+  }
+  return createSuccess(progress.composition);
+}
+
+/** Fills the blank parts that have the sections' names, and adds the others. No note is replaced. */
+export function writeParts(
+  original: Composition,
+  layerIndex: number,
+  placedSections: readonly PlacedSection[],
+): Result<Insertion> {
+  const layerCount = placedSections.reduce(
+    (count, { layers }) => Math.max(count, layers.length),
+    countLayers(original.sections),
+  );
+  const padded = replaceSections(original, padLayers(original.sections, layerCount));
+  const merged = isUnprepared(original)
+    ? spliceSections(
+        padded,
+        0,
+        1,
+        placedSections.flatMap((placed) => buildSections(placed, layerCount)),
+      )
+    : mergeSections(padded, placedSections);
+
+  return mapResult(merged, (composition) => {
+    const { sections } = composition;
+    const unchanged = new Set(padded.sections);
+    const firstIndex = sections.findIndex((section) => !unchanged.has(section));
+    const changed = sections.slice(
+      firstIndex,
+      sections.findLastIndex((section) => !unchanged.has(section)) + 1,
+    );
+    const offset = countMatras(sections.slice(0, firstIndex));
+    const { startIndex, endIndex } = findWrittenRange(changed) ?? { startIndex: 0, endIndex: 0 };
+    return {
+      composition,
+      range: { layerIndex, startIndex: offset + startIndex, endIndex: offset + endIndex },
+    };
+  });
 }

@@ -1,141 +1,213 @@
+// Stage 4: reads classified lines into sections of layers, under one reading of each convention.
 import { getItemAt } from '../../utils/arrays';
-import { createFailure, createSuccess, type Failure, type Result } from '../../utils/result';
-import { countContentMatras, TOO_LONG_REASON } from '../edits';
-import { MAX_MATRA_COUNT, type Cell } from '../model';
-import { normalizeText, parseLine, type ParsedLine } from './lines';
-import { createWordReader, TOKEN_PATTERN, type ReaderContext } from './words';
-import type { NotationKind } from './write';
+import { createFailure, createSuccess } from '../../utils/result';
+import { getRaag } from '../catalog';
+import { TOO_LONG_REASON } from '../edits';
+import { MAX_MATRA_COUNT } from '../model';
+import type { SourceLine } from './clean';
+import { createLineFailure, type TextFailure, type TextResult } from './failure';
+import { appendLine, createLayerText, findUnclosedRepeat, type LayerText } from './layerText';
+import {
+  listMusicLines,
+  type GuideLine,
+  type MusicLine,
+  type SectionHeading,
+  type StartPosition,
+  type TextDetails,
+  type TextLine,
+} from './lines';
+import type { Reading } from './questions';
+import type { WordContext } from './sample';
+import { listWords } from './tokens';
+import { createExactWordReader, createWordReader, type WordReader } from './words';
 
-export interface TextSection {
-  /** Null for music that precedes any section heading. */
-  readonly heading: NonNullable<ParsedLine['section']> | null;
-  readonly layers: Cell[][];
+export interface SectionText {
+  /** Null for notes that precede any heading. */
+  readonly heading: SectionHeading | null;
+  /** The heading's line, which is listed as skipped if no notes follow it. Null if it may stay blank. */
+  readonly source: SourceLine | null;
+  readonly layers: LayerText[];
+  /** The taal that the text last named. */
+  taalId?: string;
+  start?: StartPosition;
 }
 
-export interface TextNotation {
-  readonly sections: readonly TextSection[];
+export interface NotationText {
+  readonly sections: readonly SectionText[];
   readonly hasLayerHeadings: boolean;
-  /** Bols that are neither bundled nor custom. */
-  readonly newBols: readonly string[];
+  /** The lines that a reading left out, and the headings with no notes. */
+  readonly skipped: readonly SourceLine[];
 }
 
 interface ReaderState {
-  readonly readWord: (word: string) => Result<Cell>;
-  readonly sections: TextSection[];
-  readonly openRepeats: { startIndex: number; lineIndex: number }[];
-  /** The layer that music is appended to. */
-  cells: Cell[];
+  readonly context: WordContext;
+  readonly readings: readonly Reading[];
+  readonly tableWidth: number;
+  readonly readExactWord: WordReader;
+  readonly sections: SectionText[];
+  readonly skipped: SourceLine[];
+  /** The kinds of guide that stand above their notes in this layer. */
+  readonly leadingGuideKinds: Set<GuideLine['labelKind']>;
+  readWord: WordReader;
+  layer: LayerText;
+  pendingGuide?: GuideLine;
   /** The matras in all sections before the current one. */
   earlierMatraCount: number;
-  hasLayerHeadings: boolean;
 }
 
-const MAX_TEXT_LENGTH = 2_000_000;
-const MAX_QUOTE_LENGTH = 30;
-const BRACKET_INSIDE_WORD = /[^\s|(]\((?![kt]\))|\)\s*[x×*]\s*\d+[^\s|)\d]/i;
-
-function createLocatedFailure(lineIndex: number, source: string, reason: string): Failure {
-  const quote = source.length > MAX_QUOTE_LENGTH ? `${source.slice(0, MAX_QUOTE_LENGTH)}…` : source;
-  return createFailure(`Line ${lineIndex + 1}, “${quote}”: ${reason}`);
+function countSectionCells({ layers }: SectionText): number {
+  return Math.max(...layers.map(({ cells }) => cells.length));
 }
 
-function findUnclosedRepeat({ openRepeats }: ReaderState): Failure | null {
-  const unclosed = openRepeats.at(-1);
-  return unclosed
-    ? createLocatedFailure(unclosed.lineIndex, '(', 'This repeat is never closed. End it with )x3.')
-    : null;
-}
-
-/** Expands the innermost open repeat. Returns the reason if it cannot. */
-function closeRepeat({ cells, openRepeats }: ReaderState, repeatCount: number): string | null {
-  const startIndex = openRepeats.pop()?.startIndex;
-  if (startIndex === undefined) return 'This bracket was never opened.';
-  if (repeatCount < 1) return 'A repeat needs its count, as in ( … )x3.';
-  const repeated = cells.slice(startIndex);
-  if (repeated.length === 0) return 'There is nothing to repeat.';
-  if (startIndex + repeated.length * repeatCount > MAX_MATRA_COUNT) return TOO_LONG_REASON;
-  for (let copy = 1; copy < repeatCount; copy++) cells.push(...repeated);
-  return null;
-}
-
-/** Switches to the section or layer that a heading names. */
-function applyHeading(state: ReaderState, { section, layerIndex }: ParsedLine): Failure | null {
-  if (!section && layerIndex === undefined) return null;
-  if (section) {
-    state.earlierMatraCount += Math.max(1, countContentMatras(getItemAt(state.sections, -1)));
-    if (state.earlierMatraCount > MAX_MATRA_COUNT) return createFailure(TOO_LONG_REASON);
-    state.sections.push({ heading: section, layers: [] });
-  }
+function switchLayer(state: ReaderState, layerIndex: number): TextFailure | null {
+  const failure = findUnclosedRepeat(state.layer);
   const { layers } = getItemAt(state.sections, -1);
-  while (layers.length <= (layerIndex ?? 0)) layers.push([]);
-  state.cells = getItemAt(layers, layerIndex ?? 0);
-  state.hasLayerHeadings ||= layerIndex !== undefined;
-  return findUnclosedRepeat(state);
+  while (layers.length <= layerIndex) layers.push(createLayerText());
+  state.layer = getItemAt(layers, layerIndex);
+  state.leadingGuideKinds.clear();
+  return failure;
 }
 
-function appendMusic(state: ReaderState, music: string, lineIndex: number): Failure | null {
-  if (BRACKET_INSIDE_WORD.test(music)) {
-    return createLocatedFailure(
-      lineIndex,
-      music,
-      'A repeat holds whole matras. Put a space before and after it.',
-    );
+function beginSection(
+  state: ReaderState,
+  heading: SectionHeading,
+  source: SourceLine | null,
+): TextFailure | null {
+  const previous = getItemAt(state.sections, -1);
+  state.earlierMatraCount += Math.max(1, countSectionCells(previous));
+  if (state.earlierMatraCount > MAX_MATRA_COUNT) return createFailure(TOO_LONG_REASON);
+  state.sections.push({
+    heading,
+    source,
+    layers: [],
+    taalId: heading.taalId ?? previous.taalId,
+    start: heading.start,
+  });
+  return switchLayer(state, 0);
+}
+
+/** A raag, taal or start applies to the notes below it. */
+function applyDetails(
+  state: ReaderState,
+  { raagId, taalId, startMatra }: TextDetails,
+  source: SourceLine,
+): TextFailure | null {
+  if (raagId) {
+    state.readWord = createWordReader({ ...state.context, scale: getRaag(raagId) }, state.readings);
   }
-  for (const [token, word, repeatCount = '0'] of music.matchAll(TOKEN_PATTERN)) {
-    if (word) {
-      const cell = state.readWord(word);
-      if (!cell.ok) return createLocatedFailure(lineIndex, word, cell.reason);
-      state.cells.push(cell.value);
-      if (state.cells.length > MAX_MATRA_COUNT) return createFailure(TOO_LONG_REASON);
-    } else if (token === '(') {
-      state.openRepeats.push({ startIndex: state.cells.length, lineIndex });
-    } else {
-      const reason = closeRepeat(state, Number(repeatCount));
-      if (reason) return createLocatedFailure(lineIndex, token, reason);
-    }
+  const section = getItemAt(state.sections, -1);
+  if (countSectionCells(section) > 0) {
+    return taalId && taalId !== section.taalId
+      ? beginSection(state, { name: '', taalId }, source)
+      : null;
   }
+  section.taalId = taalId ?? section.taalId;
+  if (startMatra && section.heading) section.start = { matra: startMatra, avartan: 1 };
   return null;
 }
 
-/** Reads typed or pasted notation. A failure names the line and the word. */
-export function readNotation(
-  text: string,
-  kind: NotationKind,
-  context: ReaderContext,
-): Result<TextNotation> {
-  if (text.length > MAX_TEXT_LENGTH) return createFailure(TOO_LONG_REASON);
-  const { readWord, newBols } = createWordReader(kind, context);
-  const cells: Cell[] = [];
-  const sections: TextSection[] = [{ heading: null, layers: [cells] }];
-  const state: ReaderState = {
-    readWord,
-    sections,
-    cells,
-    openRepeats: [],
-    earlierMatraCount: 0,
-    hasLayerHeadings: false,
-  };
+/** Matra numbers say more than markers, so they win where a line has both. */
+function chooseGuide(current: GuideLine | undefined, added: GuideLine): GuideLine {
+  return current && (current.labelKind === 'number' || added.labelKind === 'marker')
+    ? current
+    : added;
+}
 
-  const lines = normalizeText(text)
-    .split(/\r\n|[\r\n\u2028\u2029]/)
-    .map((line) => line.trim());
-  for (const [lineIndex, line] of lines.entries()) {
-    if (line === '') continue;
-    const parsed = parseLine(line);
-    if (!parsed.ok) return createLocatedFailure(lineIndex, line, parsed.reason);
-    const failure =
-      applyHeading(state, parsed.value) ?? appendMusic(state, parsed.value.music ?? '', lineIndex);
+function attachGuide(state: ReaderState, guide: GuideLine): void {
+  const row = state.layer.rows.at(-1);
+  if (row && !state.leadingGuideKinds.has(guide.labelKind)) {
+    row.guide = chooseGuide(row.guide, guide);
+    return;
+  }
+  state.leadingGuideKinds.add(guide.labelKind);
+  state.pendingGuide = chooseGuide(state.pendingGuide, guide);
+}
+
+function appendMusic(state: ReaderState, typed: MusicLine): TextFailure | null {
+  if (typed.isExact) return appendLine(state.layer, typed, state.readExactWord, 0);
+  let line = typed;
+  for (const { rewriteLine } of state.readings) {
+    const rewritten = rewriteLine ? rewriteLine(line) : line;
+    if (!rewritten) {
+      state.skipped.push(typed.source);
+      return null;
+    }
+    line = rewritten;
+  }
+  const failure = appendLine(state.layer, line, state.readWord, state.tableWidth);
+  const row = state.layer.rows.at(-1);
+  if (row) row.guide ??= state.pendingGuide;
+  state.pendingGuide = undefined;
+  return failure;
+}
+
+function applyLine(state: ReaderState, line: TextLine): TextFailure | null {
+  switch (line.type) {
+    case 'music':
+      return appendMusic(state, line);
+    case 'section':
+      return beginSection(state, line.heading, line.canBeBlank ? null : line.source);
+    case 'details':
+      return applyDetails(state, line.details, line.source);
+    case 'invalid':
+      return createLineFailure(line.source, line.source.verbatim, line.reason);
+    case 'layer': {
+      const failure = switchLayer(state, line.layerIndex);
+      state.layer.start ??= line.start;
+      return failure;
+    }
+    case 'guide':
+      attachGuide(state, line);
+      return null;
+    default:
+      return null;
+  }
+}
+
+function measureTableWidth(lines: readonly TextLine[]): number {
+  return listMusicLines(lines)
+    .filter(({ isTable }) => isTable)
+    .reduce((width, { tokens }) => Math.max(width, (listWords(tokens).at(-1)?.column ?? 0) + 1), 0);
+}
+
+/** A failure names the line and the word. */
+export function readLines(
+  lines: readonly TextLine[],
+  context: WordContext,
+  readings: readonly Reading[],
+): TextResult<NotationText> {
+  const layer = createLayerText();
+  const state: ReaderState = {
+    context,
+    readings,
+    layer,
+    tableWidth: measureTableWidth(lines),
+    readWord: createWordReader(context, readings),
+    readExactWord: createExactWordReader(context.kind),
+    sections: [{ heading: null, source: null, layers: [layer] }],
+    skipped: [],
+    leadingGuideKinds: new Set(),
+    earlierMatraCount: 0,
+  };
+  for (const line of lines) {
+    const failure = applyLine(state, line);
     if (failure) return failure;
   }
+  const failure = findUnclosedRepeat(state.layer);
+  if (failure) return failure;
 
-  return (
-    findUnclosedRepeat(state) ??
-    createSuccess({
-      sections: sections.filter(
-        (section) => section.heading !== null || countContentMatras(section) > 0,
+  const isKept = (section: SectionText) =>
+    countSectionCells(section) > 0 || (section.heading !== null && !section.source);
+  const sections = state.sections.filter(isKept);
+  if (sections.length === 0) return createFailure('There is no notation in this text.');
+  return createSuccess({
+    sections,
+    hasLayerHeadings: lines.some(({ type }) => type === 'layer'),
+    skipped: [
+      ...state.skipped,
+      ...state.sections.flatMap((section) =>
+        isKept(section) || !section.heading?.name ? [] : (section.source ?? []),
       ),
-      hasLayerHeadings: state.hasLayerHeadings,
-      newBols: [...newBols],
-    })
-  );
+    ],
+  });
 }

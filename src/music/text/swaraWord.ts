@@ -1,14 +1,29 @@
-import { createFailure, createSuccess, type Result } from '../../utils/result';
+import { memoizeByIdentity } from '../../utils/memoize';
+import { createFailure, createSuccess, mapResult, type Result } from '../../utils/result';
 import type { Raag } from '../catalog';
-import { createSwara, REST, SUSTAIN, SWARA_INFO, SWARAS, type Swara, type Unit } from '../units';
+import {
+  createSwara,
+  MAX_KAN_LENGTH,
+  REST,
+  setOrnaments,
+  SUSTAIN,
+  SWARA_INFO,
+  SWARAS,
+  type Swara,
+  type SwaraUnit,
+  type Unit,
+} from '../units';
+
+/** The swaras that decide the form of an unmarked syllable. */
+export type Scale = Pick<Raag, 'swaras'>;
 
 const SPELLINGS_BY_SYLLABLE = {
   Sa: ['saa', 'sa', 'सा', 'स'],
   Re: ['re', 'ri', 'रे', 'रि'],
-  Ga: ['ga', 'गा', 'ग'],
-  Ma: ['ma', 'मा', 'म'],
-  Pa: ['pa', 'पा', 'प'],
-  Dha: ['dha', 'धा', 'ध'],
+  Ga: ['gaa', 'ga', 'गा', 'ग'],
+  Ma: ['maa', 'ma', 'मा', 'म'],
+  Pa: ['paa', 'pa', 'पा', 'प'],
+  Dha: ['dhaa', 'dha', 'धा', 'ध'],
   Ni: ['nee', 'ni', 'नि', 'नी'],
 };
 
@@ -18,69 +33,138 @@ const SYLLABLE_BY_SPELLING = new Map(
   ),
 );
 
-// Groups: mandra mark, syllable or letter, suffix marks. Any other character matches on its own.
+/** Regular expression sources, for use with the `i` flag. */
+export const NAME_SOURCE = `(?:${[...SYLLABLE_BY_SPELLING.keys()].join('|')}|[srgmpdn])`;
+export const MARK_SOURCE = String.raw`(?:['_#♮\u0301\u0307\u030d\u0323\u0331\u0332\u0902\u093c\u0951\u0952]|\([kt]\))`;
+
+export const SHUDDHA_MARK = '♮';
+
+const TAAR_MARKS = /'|\u0307|\u0902/g;
+const MANDRA_MARKS = /\u0323|\u093c/g;
+const VARIANT_MARKS = [
+  { variant: 'komal', pattern: /[_k]|\u0331|\u0332|\u0952/i },
+  { variant: 'tivra', pattern: /[#t]|\u0301|\u030d|\u0951/i },
+  { variant: 'shuddha', pattern: new RegExp(SHUDDHA_MARK) },
+];
+
+// Groups: kan, opening bracket, mandra prefix, name, marks, closing bracket, meend.
+// Any other character matches on its own.
 const TOKEN_PATTERN = new RegExp(
-  `(\\.|^')?(${[...SYLLABLE_BY_SPELLING.keys()].join('|')}|[srgmpdn])((?:['_#]|\\([kt]\\))*)|[^]`,
+  String.raw`(?:\{([^{}]*)\})?(\()?(\.|^'|·')?(${NAME_SOURCE})(${MARK_SOURCE}*)(\))?(>)?|[^]`,
   'giu',
 );
+
+const IGNORED_CHARACTERS = '[]·';
+const KHATKA_RULE =
+  'A khatka is one swara in brackets, as in (P). A repeat needs its count, as in ( … )x3.';
+const KAN_RULE = `A kan is 1 to ${MAX_KAN_LENGTH} swaras in { } just before its swara, as in {R}S.`;
+
+const REASONS_BY_CHARACTER: Readonly<Record<string, string>> = {
+  '.': 'The dot for mandra goes before its swara, as in .N.',
+  '>': 'The mark for meend goes right after its swara, as in m> r.',
+  '(': KHATKA_RULE,
+  ')': KHATKA_RULE,
+  '{': KAN_RULE,
+  '}': KAN_RULE,
+};
+
+/** Decomposes printed marks and moves them to the end of their syllable: "Ṡa" becomes "Sa" and a dot. */
+export function moveMarksAfterNames(word: string): string {
+  if (/^[ -~]*$/.test(word)) return word;
+  return word
+    .normalize('NFD')
+    .replace(/([aei])\u0304/gi, '$1')
+    .replace(/((?:\u093c|\u0951|\u0952)+)([\u093e-\u0947])/g, '$2$1')
+    .replace(
+      /[\u0300-\u036f](?:[haei]|[\u0300-\u036f])*/gi,
+      (run) => run.replace(/[^a-z]/gi, '') + run.replace(/[a-z]/gi, ''),
+    );
+}
 
 function listForms(syllable: string): Swara[] {
   return SWARAS.filter((swara) => SWARA_INFO[swara].syllable === syllable);
 }
 
-/** An unmarked syllable takes the raag's form, or shuddha where the raag has both or neither. */
-function resolveName(name: string, raag: Raag): Swara | undefined {
+/** An unmarked syllable takes the scale's form, or shuddha where the scale has both or neither. */
+function resolveName(name: string, scale: Scale): Swara | undefined {
   const syllable = SYLLABLE_BY_SPELLING.get(name.toLowerCase());
   if (!syllable) return SWARAS.find((swara) => swara === name);
   const forms = listForms(syllable);
-  const raagForms = forms.filter((swara) => raag.swaras.has(swara));
-  return raagForms.length === 1
-    ? raagForms[0]
+  const scaleForms = forms.filter((swara) => scale.swaras.has(swara));
+  return scaleForms.length === 1
+    ? scaleForms[0]
     : forms.find((swara) => SWARA_INFO[swara].variant === 'shuddha');
 }
 
-function readSwara(name: string, isMandra: boolean, marks: string, raag: Raag): Result<Unit> {
-  const unmarked = resolveName(name, raag);
+function readSwara(
+  name: string,
+  hasMandraPrefix: boolean,
+  marks: string,
+  scale: Scale,
+): Result<SwaraUnit> {
+  const unmarked = resolveName(name, scale);
   if (!unmarked) {
     return createFailure(
       `“${name}” is not a swara. Small letters are komal, so write ${name.toUpperCase()}.`,
     );
   }
 
-  const taarCount = marks.split("'").length - 1;
-  if (taarCount + Number(isMandra) > 1) return createFailure('A swara takes only one octave mark.');
-  const isKomal = /[_k]/i.test(marks);
-  const isTivra = /[#t]/i.test(marks);
-  if (isKomal && isTivra) return createFailure('A swara cannot be both komal and tivra.');
+  const taarCount = marks.match(TAAR_MARKS)?.length ?? 0;
+  const mandraCount = (marks.match(MANDRA_MARKS)?.length ?? 0) + Number(hasMandraPrefix);
+  if (taarCount + mandraCount > 1) return createFailure('A swara takes only one octave mark.');
+  const variants = VARIANT_MARKS.filter(({ pattern }) => pattern.test(marks)).map(
+    (mark) => mark.variant,
+  );
+  if (variants.length > 1) {
+    return createFailure(`A swara cannot be both ${variants.join(' and ')}.`);
+  }
 
   const { syllable } = SWARA_INFO[unmarked];
-  const variant = isKomal ? 'komal' : 'tivra';
-  const swara =
-    isKomal || isTivra
-      ? listForms(syllable).find((form) => SWARA_INFO[form].variant === variant)
-      : unmarked;
+  const [variant] = variants;
+  const swara = variant
+    ? listForms(syllable).find((form) => SWARA_INFO[form].variant === variant)
+    : unmarked;
   if (!swara) return createFailure(`${syllable} has no ${variant} form.`);
-  if (isMandra) return createSuccess(createSwara(swara, 'mandra'));
+  if (mandraCount > 0) return createSuccess(createSwara(swara, 'mandra'));
   return createSuccess(createSwara(swara, taarCount > 0 ? 'taar' : 'madhya'));
 }
 
-/** Reads the units of one matra: ".nS", "GaMa(t)" or "सारे". */
-export function readSwaraWord(word: string, raag: Raag): Result<Unit[]> {
+function readKan(text: string, scale: Scale): Result<SwaraUnit[]> {
+  const units = readSwaraWord(text, scale);
+  if (!units.ok) return units;
+  const swaras = units.value.filter((unit) => unit.kind === 'swara');
+  const isValid = !/[-,(>]/.test(text) && swaras.length >= 1 && swaras.length <= MAX_KAN_LENGTH;
+  return isValid ? createSuccess(swaras) : createFailure(KAN_RULE);
+}
+
+function readToken(match: RegExpMatchArray, scale: Scale): Result<Unit> {
+  const [token, kanText, opening, mandraPrefix, name, marks = '', closing, meend] = match;
+  if (token === '-') return createSuccess(SUSTAIN);
+  if (token === ',') return createSuccess(REST);
+  if (!name) return createFailure(REASONS_BY_CHARACTER[token] ?? `“${token}” is not a swara.`);
+  if (Boolean(opening) !== Boolean(closing)) return createFailure(KHATKA_RULE);
+
+  const swara = readSwara(name, mandraPrefix !== undefined, marks, scale);
+  if (!swara.ok || (kanText === undefined && !opening && !meend)) return swara;
+  return mapResult(kanText === undefined ? createSuccess([]) : readKan(kanText, scale), (kan) =>
+    setOrnaments(swara.value, { kan, khatka: Boolean(opening), meend: Boolean(meend) }),
+  );
+}
+
+// A long text repeats a few dozen tokens, so each is read once for each scale.
+const getTokenCache = memoizeByIdentity((_: Scale) => new Map<string, Result<Unit>>());
+const MAX_CACHED_TOKEN_LENGTH = 4;
+
+/** Reads the units of one matra: ".nS", "GaMa(t)", "सांरे॒" or "{R}S>". */
+export function readSwaraWord(word: string, scale: Scale): Result<Unit[]> {
+  const tokenCache = getTokenCache(scale);
   const units: Unit[] = [];
-  for (const [token, mandraMark, name, marks = ''] of word.matchAll(TOKEN_PATTERN)) {
-    if (name) {
-      const swara = readSwara(name, mandraMark !== undefined, marks, raag);
-      if (!swara.ok) return swara;
-      units.push(swara.value);
-    } else if (token === '-' || token === ',') {
-      units.push(token === '-' ? SUSTAIN : REST);
-    } else if (token !== '[' && token !== ']') {
-      return createFailure(
-        token === '.'
-          ? 'The dot for mandra goes before its swara, as in .N.'
-          : `“${token}” is not a swara.`,
-      );
-    }
+  for (const match of moveMarksAfterNames(word).matchAll(TOKEN_PATTERN)) {
+    if (IGNORED_CHARACTERS.includes(match[0])) continue;
+    const unit = tokenCache.get(match[0]) ?? readToken(match, scale);
+    if (!unit.ok) return unit;
+    if (match[0].length <= MAX_CACHED_TOKEN_LENGTH) tokenCache.set(match[0], unit);
+    units.push(unit.value);
   }
   return createSuccess(units);
 }

@@ -1,44 +1,64 @@
 import { createFailure, createSuccess, type Result } from '../../utils/result';
-import type { Raag } from '../catalog';
 import { DIVISION_RULE, isDivision, type Cell } from '../model';
-import { buildBolDictionary, readBolWord } from './bolWord';
+import type { Unit } from '../units';
+import { readBolWord, readExactBolWord } from './bolWord';
+import { BLANK_WORD, EXPORT_SCALE, type NotationKind } from './cellText';
+import type { Reading } from './questions';
+import type { WordContext } from './sample';
 import { readSwaraWord } from './swaraWord';
-import type { NotationKind } from './write';
+import { MAX_WORD_LENGTH } from './tokens';
 
-export interface ReaderContext {
-  readonly raag: Raag;
-  readonly customBols: readonly string[];
-}
+/** A typed word is one matra, unless a reading splits or removes it. */
+export type WordReader = (word: string) => Result<readonly Cell[]>;
 
-export const MAX_WORD_LENGTH = 120;
+function createReader(
+  readUnits: (word: string) => Result<Unit[]>,
+  readings: readonly Reading[],
+): WordReader {
+  const rewrites = readings.flatMap(({ rewriteWord }) => rewriteWord ?? []);
+  const resultsByWord = new Map<string, Result<readonly Cell[]>>();
 
-// Groups: a word, in which "(k)" and "(t)" are marks; then the count after a closing bracket.
-export const TOKEN_PATTERN = /((?:[^\s|()]|\([kt]\))+)|\(|\)(?:\s*[x×*]\s*(\d+))?/gi;
-
-/** Reads words into cells, caching repeated words and collecting unknown bols. */
-export function createWordReader(kind: NotationKind, { raag, customBols }: ReaderContext) {
-  const dictionary = buildBolDictionary(customBols);
-  const cellsByWord = new Map<string, Cell>([['~', null]]);
-  const newBols = new Set<string>();
-
-  function readWord(word: string): Result<Cell> {
-    const cached = cellsByWord.get(word);
-    if (cached !== undefined) return createSuccess(cached);
-    if (word.length > MAX_WORD_LENGTH) {
+  function readCells(typedWord: string): Result<readonly Cell[]> {
+    if (typedWord.length > MAX_WORD_LENGTH) {
       return createFailure('It is too long for one matra. Put a space after each matra.');
     }
-    const units =
-      kind === 'swara' ? readSwaraWord(word, raag) : readBolWord(word, dictionary, raag);
-    if (!units.ok) return units;
-    if (!isDivision(units.value.length)) {
-      return createFailure(`It has ${units.value.length} units. ${DIVISION_RULE}`);
+    const rewritten = rewrites.reduce(
+      (text, rewrite) => text.replace(/[^ ]+/g, rewrite),
+      typedWord,
+    );
+    const cells: Cell[] = [];
+    for (const word of rewritten.replaceAll('—', '-').match(/[^ ]+/g) ?? []) {
+      const cell = word === BLANK_WORD ? createSuccess(null) : readUnits(word);
+      if (!cell.ok) return cell;
+      if (cell.value && !isDivision(cell.value.length)) {
+        return createFailure(`It has ${cell.value.length} units. ${DIVISION_RULE}`);
+      }
+      cells.push(cell.value);
     }
-    for (const unit of units.value) {
-      if (unit.kind === 'bol' && !dictionary.has(unit.value)) newBols.add(unit.value);
-    }
-    cellsByWord.set(word, units.value);
-    return units;
+    return createSuccess(cells);
   }
 
-  return { readWord, newBols };
+  return (word) => {
+    const result = resultsByWord.get(word) ?? readCells(word);
+    resultsByWord.set(word, result);
+    return result;
+  };
+}
+
+/** Reads words after the rewrites of `readings`, caching each distinct word. */
+export function createWordReader(
+  { kind, dictionary, scale }: WordContext,
+  readings: readonly Reading[],
+): WordReader {
+  return createReader(
+    (word) =>
+      kind === 'swara' ? readSwaraWord(word, scale) : readBolWord(word, dictionary, scale),
+    readings,
+  );
+}
+
+/** Reads the words of Aamad's own export. */
+export function createExactWordReader(kind: NotationKind): WordReader {
+  const readUnits = kind === 'swara' ? readSwaraWord : readExactBolWord;
+  return createReader((word) => readUnits(word, EXPORT_SCALE), []);
 }

@@ -4,11 +4,6 @@ import { createBol, type BolUnit, type Unit } from './unit';
 
 export const MAX_BOL_LENGTH = 10;
 
-export const PRIMARY_BOLS = ['dha', 'dhin', 'ta', 'tin', 'na', 'ge', 'ka', 'tirakita'];
-
-export const SECONDARY_BOLS =
-  'ti ra ki te re kat tet dhi dhe ga di ne tu tun dhet kre thei tat aa'.split(' ');
-
 interface StrokeRecord {
   readonly sounds: readonly string[];
   /** Pairs of a stored value and its Devanagari. */
@@ -36,6 +31,22 @@ export const BUNDLED_BOLS: ReadonlyMap<string, BolInfo> = new Map(
   ),
 );
 
+/** The keypad's first page: the eight basic bols and the commonest others in published tihais. */
+export const PRIMARY_BOLS =
+  'dha dhin ta tin na ge ka ti ra ki ṭa dhi tirakita te ga di ne dhe re dhet'.split(' ');
+
+const LEADING_SECONDARY_BOLS =
+  'kat tet kra kre tu tun thei tat aa tig dig 1 2 3 4 5 6 7 8 9 tă nă ṭe dhĭ din ke ghe'.split(' ');
+
+/** Every other bundled bol, with the commoner ones and the counts first. */
+export const SECONDARY_BOLS = [
+  ...new Set([...LEADING_SECONDARY_BOLS, ...BUNDLED_BOLS.keys()]),
+].filter((bol) => !PRIMARY_BOLS.includes(bol));
+
+export const BOLS_BY_DEVANAGARI: ReadonlyMap<string, string> = new Map(
+  [...BUNDLED_BOLS].map(([bol, { devanagari }]) => [devanagari, bol]),
+);
+
 /** Maps a typed variant, such as "tirkit", to a bundled value. */
 export const BOL_VARIANTS: ReadonlyMap<string, string> = new Map(
   STROKE_RECORDS.flatMap(([stroke, { variants = [] }]) =>
@@ -45,10 +56,21 @@ export const BOL_VARIANTS: ReadonlyMap<string, string> = new Map(
 
 const COMPOUND_STROKES = new Map([['tirakita', ['ti', 'ra', 'ki', 'ṭa'].map(createBol)]]);
 
-const CUSTOM_BOL_PATTERN = new RegExp(`^[a-z]{2,${MAX_BOL_LENGTH}}$`);
+const LATIN_BOL_PATTERN = new RegExp(`^[a-z]{2,${MAX_BOL_LENGTH}}$`);
 
+// A letter, then letters and signs. The avagraha (U+093D) is a hold, not part of a bol.
+const DEVANAGARI_BOL_PATTERN = new RegExp(
+  `^[\\u0905-\\u0939][\\u0901-\\u093c\\u093e-\\u094d]{0,${MAX_BOL_LENGTH - 1}}$`,
+);
+
+/** A bundled value, or a custom bol in lower-case Latin or in normalised Devanagari. */
 export function isValidBol(value: string): boolean {
-  return BUNDLED_BOLS.has(value) || CUSTOM_BOL_PATTERN.test(value);
+  if (BUNDLED_BOLS.has(value) || LATIN_BOL_PATTERN.test(value)) return true;
+  return (
+    DEVANAGARI_BOL_PATTERN.test(value) &&
+    !BOLS_BY_DEVANAGARI.has(value) &&
+    value === value.normalize()
+  );
 }
 
 /** The stroke that a bol spells, for comparison: getBolStroke('ghe') is "ge". */

@@ -1,3 +1,4 @@
+import { containsDevanagari, removeDiacritics } from '../../utils/strings';
 import { BUNDLED_BOLS } from './bol';
 
 // Bols use informal romanisation (a final "a" is long), which scholarly schemes would misread.
@@ -70,14 +71,34 @@ export function formatBolInDevanagari(bol: string): string {
   return BUNDLED_BOLS.get(bol)?.devanagari ?? transliterateBol(bol);
 }
 
+// Reversed, so that the first Latin spelling of a letter is the one kept.
+const LATIN_BY_DEVANAGARI = new Map<string, string>([
+  ...Object.entries(CONSONANTS)
+    .map(([latin, letter]) => [letter, latin] as const)
+    .reverse(),
+  ...Object.entries(VOWELS).flatMap(([latin, forms]) =>
+    forms.map((form) => [form, latin] as const),
+  ),
+  ...Object.entries({ ट: 't', ठ: 'th', ड: 'd', ढ: 'dh', ण: 'n', ङ: 'n', ञ: 'n', छ: 'chh' }),
+  ...Object.entries({ ष: 'sh', ळ: 'l', ऋ: 'ri', 'ृ': 'ri', 'ा': 'a', 'ं': 'n', 'ँ': 'n' }),
+]);
+
+// A consonant has an implicit "a" unless a vowel sign or virama follows it, or it ends a longer bol.
+const IMPLICIT_VOWEL_PATTERN = /[क-ह](?![\u093e-\u094d]|$)|(?:^|\u094d)[क-ह]$/g;
+
+function romanizeBol(bol: string): string {
+  const letters = bol
+    .normalize('NFD')
+    .replaceAll('\u093c', '')
+    .replace(IMPLICIT_VOWEL_PATTERN, '$&a');
+  return letters.replace(/[^a]/g, (letter) => LATIN_BY_DEVANAGARI.get(letter) ?? '') || bol;
+}
+
 const PLAIN_SPELLINGS = new Map(
-  [...BUNDLED_BOLS.keys()].map((bol) => [
-    bol,
-    bol.normalize('NFD').replace(/[\u0300-\u036f]/g, ''),
-  ]),
+  [...BUNDLED_BOLS.keys()].map((bol) => [bol, removeDiacritics(bol)]),
 );
 
 /** The everyday spelling, without diacritics: formatBolInLatin('ṭa') is "ta". */
 export function formatBolInLatin(bol: string): string {
-  return PLAIN_SPELLINGS.get(bol) ?? bol;
+  return PLAIN_SPELLINGS.get(bol) ?? (containsDevanagari(bol) ? romanizeBol(bol) : bol);
 }

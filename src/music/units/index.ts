@@ -1,5 +1,6 @@
 export {
   BOL_VARIANTS,
+  BOLS_BY_DEVANAGARI,
   BUNDLED_BOLS,
   findCompoundStrokes,
   getBolStroke,

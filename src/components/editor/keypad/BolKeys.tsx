@@ -1,40 +1,93 @@
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsShort } from '../../../hooks/useIsShort';
 import { useSetting } from '../../../hooks/useSetting';
-import { createBol, PRIMARY_BOLS, SECONDARY_BOLS, type Unit } from '../../../music/units';
-import { chunkItems } from '../../../utils/arrays';
-import { KEY_GAP, KEY_HEIGHT, KeyRow, KeyRows, UnitKey } from './Key';
+import type { Script } from '../../../music/notation';
+import {
+  BUNDLED_BOLS,
+  createBol,
+  formatBolInDevanagari,
+  formatBolInLatin,
+  PRIMARY_BOLS,
+  SECONDARY_BOLS,
+  type Unit,
+} from '../../../music/units';
+import { sumNumbers } from '../../../utils/numbers';
+import { KEY_GAP, KeyRows, UnitKey, useKeyHeight } from './Key';
 
-// Dha ends most phrases, so it is on both pages.
-const SECOND_PAGE_BOLS = ['dha', ...SECONDARY_BOLS];
-const SEVEN_KEY_WINDOW_WIDTH = 370;
-const SHORT_WINDOW_HEIGHT = 700;
+const COLUMN_COUNT = 7;
+const LETTERS_PER_COLUMN = 4;
 
-export function BolKeys({
-  isSecondPage,
-  onPress,
-}: {
+// A partly visible row shows that the page scrolls.
+const GLIMPSE_ROW_FRACTION = 0.3;
+
+interface BolKeysProps {
   readonly isSecondPage: boolean;
   readonly onPress: (unit: Unit) => void;
-}) {
+}
+
+function countColumns(bols: readonly string[]): number {
+  return sumNumbers(
+    bols.map((bol) => Math.ceil(formatBolInLatin(bol).length / LETTERS_PER_COLUMN)),
+  );
+}
+
+function packRows(bols: readonly string[]): string[][] {
+  const rows: string[][] = [];
+  for (const bol of bols) {
+    const row = rows.at(-1);
+    if (row && countColumns([...row, bol]) <= COLUMN_COUNT) row.push(bol);
+    else rows.push([bol]);
+  }
+  return rows;
+}
+
+/** The other script's spelling, for a bol that may print like another key. */
+function getHint(bol: string, script: Script): string | undefined {
+  const isPlainLatin = formatBolInLatin(bol) === bol;
+  if (script === 'latin') return isPlainLatin ? undefined : formatBolInDevanagari(bol);
+  return isPlainLatin && !BUNDLED_BOLS.has(bol) ? bol : undefined;
+}
+
+export function BolKeys({ isSecondPage, onPress }: BolKeysProps) {
   const [customBols] = useSetting('customBols');
-  const { width, height } = useWindowDimensions();
-  // A partly visible row shows that the page scrolls.
-  const maxHeight = (height < SHORT_WINDOW_HEIGHT ? 2.3 : 3.4) * (KEY_HEIGHT + KEY_GAP);
-  const columnCount = width < SEVEN_KEY_WINDOW_WIDTH ? 5 : 7;
-  const rows = isSecondPage
-    ? [...chunkItems(SECOND_PAGE_BOLS, columnCount), ...chunkItems(customBols, 3)]
-    : chunkItems(PRIMARY_BOLS, 4);
+  const [script] = useSetting('script');
+  const rowHeight = useKeyHeight() + KEY_GAP;
+  const maxHeight = ((useIsShort() ? 2 : 3) + GLIMPSE_ROW_FRACTION) * rowHeight;
+  // Dha ends most phrases, so it is on both pages.
+  const bols = isSecondPage
+    ? [...new Set(['dha', ...customBols, ...SECONDARY_BOLS])]
+    : PRIMARY_BOLS;
   return (
-    <ScrollView nestedScrollEnabled alwaysBounceVertical={false} style={{ maxHeight }}>
+    <ScrollView
+      key={String(isSecondPage)}
+      nestedScrollEnabled
+      alwaysBounceVertical={false}
+      style={[styles.page, { maxHeight }]}
+    >
       <KeyRows>
-        {rows.map((row) => (
-          <KeyRow key={row.join()}>
+        {packRows(bols).map((row) => (
+          <View key={row.join()} style={styles.row}>
             {row.map((bol) => (
-              <UnitKey key={bol} unit={createBol(bol)} onPress={onPress} />
+              <View
+                key={bol}
+                style={[
+                  styles.row,
+                  styles.slot,
+                  { width: `${(100 * countColumns([bol])) / COLUMN_COUNT}%` },
+                ]}
+              >
+                <UnitKey unit={createBol(bol)} hint={getHint(bol, script)} onPress={onPress} />
+              </View>
             ))}
-          </KeyRow>
+          </View>
         ))}
       </KeyRows>
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { marginHorizontal: -KEY_GAP / 2 },
+  row: { flexDirection: 'row' },
+  slot: { paddingHorizontal: KEY_GAP / 2 },
+});

@@ -1,0 +1,164 @@
+// Rows of taal markers and matra numbers, and the start that they give to a line of notes.
+import { getItemAt } from '../../utils/arrays';
+import { wrapIndex } from '../../utils/numbers';
+import { TAALS, type Taal } from '../catalog';
+import type { SourceLine } from './clean';
+import type { GuideLine } from './lines';
+import { findNumber, type WordToken } from './tokens';
+
+/** A line of notes after reading. Offsets count matras from the first cell of its layer. */
+export interface NoteRow {
+  readonly source: SourceLine;
+  readonly isTable: boolean;
+  readonly offset: number;
+  readonly words: { readonly column: number; readonly offset: number }[];
+  readonly barOffsets: number[];
+  guide?: GuideLine;
+}
+
+/** A label of a guide, and the matra that it stands under or over. */
+interface Alignment {
+  readonly labelIndex: number;
+  readonly offset: number;
+}
+
+const LONGEST_TAAL_LENGTH = Math.max(...TAALS.map(({ matras }) => matras));
+const MAX_LABEL_COUNT = 128;
+const MIN_INDENT = 2;
+const SAM_LABEL = /^[x×+]$/i;
+
+/** The labels of `text` if it has only markers, numbers and bars; otherwise null. */
+export function listGuideLabels(text: string, isTable: boolean): WordToken[] | null {
+  if (/[^\s|/x×+o\d०-९]/i.test(text)) return null;
+  const labels = (isTable ? text.split('\t') : [text]).flatMap((cell, cellIndex) =>
+    Array.from(cell.matchAll(/[^\s|/]+/g), (match): WordToken => ({
+      type: 'word',
+      text: match[0],
+      column: isTable ? cellIndex : match.index,
+    })),
+  );
+  const areLabels = labels.every((label) => /^(?:[x×+o]|[\d०-९]+)$/i.test(label.text));
+  return areLabels && labels.length > 0 && labels.length <= MAX_LABEL_COUNT ? labels : null;
+}
+
+/** "X", "0" or a number. */
+function normalizeLabel({ text }: WordToken): string {
+  return SAM_LABEL.test(text) ? 'X' : String(findNumber(text) ?? 0);
+}
+
+export function hasSamOrKhali(labels: readonly WordToken[]): boolean {
+  return labels.some((label) => ['X', '0'].includes(normalizeLabel(label)));
+}
+
+function listNumbers(labels: readonly WordToken[]): number[] {
+  return labels.map(({ text }) => findNumber(text) ?? 0);
+}
+
+export function areConsecutiveMatras(labels: readonly WordToken[]): boolean {
+  return listNumbers(labels).every((number, index, numbers) => {
+    const previous = numbers[index - 1] ?? number - 1;
+    return (
+      number === previous + 1 || (number === 1 && TAALS.some(({ matras }) => matras === previous))
+    );
+  });
+}
+
+/** "2" or "3 4" are markers in a text that has other marker rows. */
+export function findLabelKind(
+  labels: readonly WordToken[],
+  hasMarkerRow: boolean,
+): GuideLine['labelKind'] | null {
+  const numbers = listNumbers(labels);
+  if (hasSamOrKhali(labels) || (hasMarkerRow && labels.length <= 2 && Math.max(...numbers) <= 5)) {
+    return 'marker';
+  }
+  const fallCount = numbers.filter((number, index) => number <= (numbers[index - 1] ?? 0)).length;
+  const numbersVibhags = fallCount <= 1 && Math.max(...numbers) <= LONGEST_TAAL_LENGTH;
+  return labels.length > 1 && (areConsecutiveMatras(labels) || numbersVibhags) ? 'number' : null;
+}
+
+/** Each way that the markers follow those of `taal`, as the 0-based matra of each label. */
+function listMarkerMatras({ labels }: GuideLine, taal: Taal): number[][] {
+  const vibhagStarts = taal.matraMarkers.flatMap((marker, index) => (marker ? index : []));
+  const markers = labels.map(normalizeLabel);
+  // Rupak's sam is khali, and is also written X, with its talis as 2 and 3.
+  const ordinals = taal.markers.map((marker, index) =>
+    taal.markers[0] === '0' ? String(index + 1) : marker,
+  );
+  const fits = (marker: string, vibhagIndex: number) =>
+    [
+      taal.markers[vibhagIndex],
+      ordinals[vibhagIndex],
+      ...(vibhagIndex === 0 ? ['X', '1'] : []),
+    ].includes(marker);
+  return vibhagStarts
+    .map((_, first) => markers.map((__, index) => (first + index) % vibhagStarts.length))
+    .filter((indices) =>
+      indices.every((vibhagIndex, index) => fits(getItemAt(markers, index), vibhagIndex)),
+    )
+    .map((indices) => indices.map((vibhagIndex) => getItemAt(vibhagStarts, vibhagIndex)));
+}
+
+function measureIndent({ raw }: SourceLine): number {
+  return raw.search(/[^\s>]/);
+}
+
+/** Pairs each label with the nearest word, leaving out the labels beyond either end of the row. */
+function alignByColumn({ words }: NoteRow, { labels }: GuideLine, tolerance: number): Alignment[] {
+  return labels.flatMap(({ column }, labelIndex) => {
+    if (
+      column < getItemAt(words, 0).column - tolerance ||
+      column > getItemAt(words, -1).column + tolerance
+    ) {
+      return [];
+    }
+    const nearest = words.reduce((best, word) =>
+      Math.abs(word.column - column) < Math.abs(best.column - column) ? word : best,
+    );
+    return { labelIndex, offset: nearest.offset };
+  });
+}
+
+/** Several alignments mean that spacing alone relates the rows, and each is a possible one. */
+function alignGuide(row: NoteRow, guide: GuideLine): Alignment[] {
+  const { labels } = guide;
+  if (row.isTable && guide.isTable) return alignByColumn(row, guide, 0).slice(0, 1);
+  const firstOffset = getItemAt(row.words, 0).offset;
+  const lastOffset = getItemAt(row.words, -1).offset;
+  const groupOffsets = [
+    ...new Set([
+      firstOffset,
+      ...row.barOffsets.filter((offset) => offset > firstOffset && offset <= lastOffset),
+    ]),
+  ];
+  const atStart = [{ labelIndex: 0, offset: firstOffset }];
+  if (labels.length === row.words.length) return atStart;
+  if (labels.length === groupOffsets.length && labels.length > 1) {
+    // The first group may be the end of a vibhag.
+    const samIndex = labels.findIndex(({ text }) => SAM_LABEL.test(text));
+    const labelIndex = samIndex < 0 ? 1 : samIndex;
+    return [{ labelIndex, offset: getItemAt(groupOffsets, labelIndex) }];
+  }
+
+  const indent = measureIndent(guide.source) - measureIndent(row.source);
+  const [, secondOffset, thirdOffset = lastOffset + 1] = groupOffsets;
+  if (secondOffset !== undefined && labels.length === groupOffsets.length - 1) {
+    const hasPickup = secondOffset - firstOffset < thirdOffset - secondOffset;
+    if (hasPickup || indent >= MIN_INDENT) return [{ labelIndex: 0, offset: secondOffset }];
+  }
+  return Math.abs(indent) >= MIN_INDENT && !row.isTable && !guide.isTable
+    ? alignByColumn(row, guide, 1)
+    : atStart;
+}
+
+/** The 0-based matras on which `guide` lets the row's layer begin. Empty if it does not fit `taal`. */
+export function listGuidedStarts(row: NoteRow, guide: GuideLine, taal: Taal): number[] {
+  const labelMatras =
+    guide.labelKind === 'number'
+      ? [listNumbers(guide.labels).map((number) => number - 1)]
+      : listMarkerMatras(guide, taal);
+  const starts = alignGuide(row, guide).flatMap(({ labelIndex, offset }) =>
+    labelMatras.map((matras) => wrapIndex(getItemAt(matras, labelIndex) - offset, taal.matras)),
+  );
+  return [...new Set(starts)];
+}
