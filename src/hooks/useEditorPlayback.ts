@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
-import { useEditor } from '../contexts/EditorContext';
+import { useEditor, useEditorState } from '../contexts/EditorContext';
 import type { MatraInterval } from '../music/model';
 import type { EditorState } from '../services/editor/editorState';
 import {
@@ -25,6 +25,8 @@ export function useEditorPlayback() {
   const [optionsStore] = useState(() => createStore(() => DEFAULT_TRANSPORT_OPTIONS));
   const options = useStore(optionsStore);
   const [panelMode, setPanelMode] = useState<PanelMode>('closed');
+  const isPanelOpen = panelMode === 'open' || (panelMode === 'whilePlaying' && isPlaying);
+  const isEditing = useEditorState((state) => state.isKeypadOpen || state.selection !== null);
 
   useEffect(() => {
     if (panelMode === 'closed') return;
@@ -51,7 +53,9 @@ export function useEditorPlayback() {
     updateOptions: (changes: Partial<TransportOptions>) => optionsStore.setState(changes),
     togglePlayback: () => (isPlaying ? stop() : startPlayback(editor.store.getState().selection)),
     playFromCursor: () => startPlayback(null, editor.store.getState().cursor.matraIndex),
-    isPanelOpen: panelMode === 'open' || (panelMode === 'whilePlaying' && isPlaying),
+    /** The grid stays with the cursor while notes are being edited. */
+    followsPlayhead: isPanelOpen || !isEditing,
+    isPanelOpen,
     openPanel: () => setPanelMode('open'),
     closePanel: () => setPanelMode('closed'),
   };

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useEditor, useEditorState } from '../../contexts/EditorContext';
 import type { EditorPlayback } from '../../hooks/useEditorPlayback';
 import { Dock } from '../ui/Dock';
@@ -22,7 +22,10 @@ export function EditorDock({ playback, onOpenSheet, children }: EditorDockProps)
   const selection = useEditorState((state) => state.selection);
   const isKeypadOpen = useEditorState((state) => state.isKeypadOpen);
   const isPastePanelOpen = useEditorState((state) => state.isPastePanelOpen);
+  // The notation is painted first, and the dock's many keys straight after.
+  const hasPainted = useDeferredValue(true, false);
 
+  if (!hasPainted) return null;
   if (playback.isPanelOpen) {
     return (
       <>

@@ -93,7 +93,7 @@ function PaltaEditor({ record, onStartPractice }: PaltaEditorProps) {
           />
         )}
       </EditorToolbar>
-      <NotationGrid playhead={playback.playhead} />
+      <NotationGrid playhead={playback.playhead} followsPlayhead={playback.followsPlayhead} />
       <EditorDock playback={playback} onOpenSheet={setSheetName}>
         <PracticePanel
           plan={plan}
