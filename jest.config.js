@@ -4,10 +4,15 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/phone'],
     testMatch: ['**/*.test.{ts,tsx}'],
+    // A real timer, such as the retry of a failed save, would keep the worker from exiting.
+    fakeTimers: { enableGlobally: true },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/nativeMocks.js'],
+    // Metro also resolves these to their sources, from which Babel extracts the worklets.
     moduleNameMapper: {
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },
     transformIgnorePatterns: [

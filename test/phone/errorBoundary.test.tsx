@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { ErrorBoundary } from '../../src/components/ErrorBoundary';
+import { TapShieldProvider } from '../../src/components/ui/TapShieldProvider';
 import { RuntimeContext } from '../../src/contexts/RuntimeContext';
 import { createRuntime } from '../../src/services/runtime';
 import { createFakeServices } from '../support/fakeServices';
@@ -20,6 +21,7 @@ async function renderCrash(settings = {}) {
         <Child />
       </ErrorBoundary>
     </RuntimeContext>,
+    { wrapper: TapShieldProvider },
   );
   await act(async () => {});
   return { ...runtime.services, Child };
