@@ -5,9 +5,11 @@
 export function enforceScrollLock(): void {
   function preventLockedScroll(event: TouchEvent): void {
     const isLocked = event.composedPath().some((target) => {
-      if (!(target instanceof Element)) return false;
+      if (!(target instanceof HTMLElement)) return false;
       const { touchAction, overflowY, transform } = getComputedStyle(target);
-      return touchAction === 'none' && overflowY === 'hidden' && transform !== 'none';
+      // Gesture.Native() overrides a locked ScrollView's touch-action with an inline "auto".
+      const hasLockedTouchAction = touchAction === 'none' || target.style.touchAction === 'auto';
+      return hasLockedTouchAction && overflowY === 'hidden' && transform !== 'none';
     });
     if (isLocked && event.cancelable) event.preventDefault();
   }

@@ -14,12 +14,13 @@ interface DockProps {
   readonly children: ReactNode;
   /** Fixed below the scrolling content. */
   readonly footer?: ReactNode;
-  /** For the keypad. If it overflows, its last rows, the keys, are the ones kept in view. */
   readonly collapse?: { readonly label: string; readonly onPress: () => void };
+  /** For the keypad: if it overflows a short window, its last rows are the ones in view. */
+  readonly startsAtEnd?: boolean;
 }
 
 /** A non-modal panel below the grid. It scrolls when the window is too short for it. */
-export function Dock({ children, footer, collapse }: DockProps) {
+export function Dock({ children, footer, collapse, startsAtEnd }: DockProps) {
   const scrollRef = useRef<ScrollView>(null);
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
@@ -41,7 +42,9 @@ export function Dock({ children, footer, collapse }: DockProps) {
       )}
       <ScrollView
         ref={scrollRef}
-        onLayout={collapse && (() => scrollRef.current?.scrollToEnd({ animated: false }))}
+        onLayout={() => {
+          if (startsAtEnd && isShort) scrollRef.current?.scrollToEnd({ animated: false });
+        }}
         alwaysBounceVertical={false}
         style={layout.fitContent}
         contentContainerStyle={[layout.column, styles.content]}
