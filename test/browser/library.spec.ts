@@ -103,7 +103,7 @@ test('a backup restores the library on an empty device', async ({ app, page }) =
   await page.evaluate(() => localStorage.clear());
   await page.reload();
   await app.importFile(backupText);
-  await expect(app.getText('Added 4 compositions.')).toBeVisible();
+  await expect(app.getText('Restored 4 compositions.')).toBeVisible();
   await expect(app.getById('library-item')).toHaveText([/Gat/, /Sargam/, /riyaz/, /Late/]);
 });
 

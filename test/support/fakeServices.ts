@@ -33,25 +33,6 @@ export function createMemoryStorage(initialRows: Record<string, string> = {}) {
   return storage;
 }
 
-/** Records each stream. Tests advance its clock through `positionSeconds`. */
-export function createFakeAudio() {
-  const streams = [];
-  async function openStream(listener) {
-    const stream = {
-      listener,
-      chunks: [],
-      positionSeconds: 0,
-      isClosed: false,
-      enqueue: (samples) => stream.chunks.push(samples),
-      getPositionSeconds: () => stream.positionSeconds,
-      close: () => (stream.isClosed = true),
-    };
-    streams.push(stream);
-    return stream;
-  }
-  return { streams, openStream };
-}
-
 /** A valid tihai in Bilawal and teentaal. */
 export const FIXED_CANDIDATE = {
   notation: parseSwaraCells('G R S G R S G R S').flat(),
@@ -77,7 +58,6 @@ export function createFakeServices(overrides: Partial<AppServices> = {}): AppSer
     acquireWakeLock: observeNothing,
     observeOnline: observeNothing,
     observeMuted: observeNothing,
-    audio: createFakeAudio(),
     files: { observeOpenedFiles: observeNothing },
     suggestions: { fetchCandidates: async () => [FIXED_CANDIDATE] },
     ...overrides,

@@ -9,6 +9,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { layout } from '../../constants/layout';
 import { useRuntime } from '../../contexts/RuntimeContext';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { Mode } from '../../music/model';
 import type { ScreenProps } from '../../navigation/routes';
 import type { CompositionSummary } from '../../services/library/summary';
@@ -26,6 +27,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const { status, summaries, damagedRecords, unreadableCount, hasUnverifiedRecords, addedId } =
     useStore(library.store);
   const { pickAndImport, restoreProgress } = useImport();
+  const isNarrow = useIsNarrow();
   const [menuSummary, setMenuSummary] = useState<CompositionSummary | null>(null);
   const [isReviewingDamaged, setIsReviewingDamaged] = useState(false);
   const startComposition = (mode: Mode) => navigation.navigate('NewComposition', { mode });
@@ -53,7 +55,9 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
             <AppText role="heading" variant="display">
               Aamad
             </AppText>
-            <AppText variant="detail">Tihai and surmalika composer</AppText>
+            <AppText variant="detail">
+              {isNarrow ? 'Tihais and surmalikas' : 'Tihai and surmalika composer'}
+            </AppText>
           </View>
           <IconButton
             icon="download-outline"
@@ -89,7 +93,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
         )}
         {status === 'ready' && summaries.length > 0 && (
           <>
-            {/* A new key clears the search and scrolls to the top, where an added piece is. */}
+            {/* A new key clears the search and scrolls to the added piece. */}
             <CompositionList
               key={addedId}
               addedId={addedId}

@@ -45,7 +45,9 @@ export function useImport() {
     const setPercent = (percent: number | null) => restoreProgress.setState({ percent });
     setPercent(0);
     const report = await restoreBackup(backup, setPercent).finally(() => setPercent(null));
-    showDialog(describeRestore(report));
+    const feedback = describeRestore(report);
+    if ('toast' in feedback) showToast(feedback.toast);
+    else showDialog(feedback.dialog);
   }
 
   async function importFile(openFile: FileSource): Promise<void> {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { CustomBolsField } from '../../components/fields/CustomBolsField';
 import { LayaTempoFields } from '../../components/fields/LayaTempoFields';
@@ -11,6 +10,7 @@ import {
   TonicStepper,
 } from '../../components/fields/SettingControls';
 import { AppText } from '../../components/ui/AppText';
+import { FormScrollView } from '../../components/ui/FormScrollView';
 import { Header } from '../../components/ui/Header';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
@@ -57,7 +57,7 @@ export function SettingsScreen() {
   return (
     <Screen overlay={taalPicker}>
       <Header title="Settings" />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.form}>
+      <FormScrollView contentContainerStyle={layout.form}>
         <SettingsGroup icon="language-outline" title="Notation script">
           <ScriptControl />
           <ScriptSample />
@@ -103,7 +103,7 @@ export function SettingsScreen() {
         <AppText variant="caption" isCentered>
           Aamad {services.appVersion}
         </AppText>
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 }

@@ -1,9 +1,11 @@
 import { findWrittenRange, getCell, getRangeCells, type Composition } from '../../music/model';
 import { createSwara, type Unit } from '../../music/units';
 import { getItemAt } from '../../utils/arrays';
+import { sumNumbers } from '../../utils/numbers';
 import { decodeCell, encodeCell } from '../storage/sectionFormat';
 
-const MAX_OPENING_UNIT_COUNT = 12;
+/** In Latin letters and spaces: about one line of a card on the narrowest phone. */
+const MAX_OPENING_LENGTH = 26;
 
 function removeOrnaments(unit: Unit): Unit {
   return unit.kind === 'swara' ? createSwara(unit.value, unit.octave) : unit;
@@ -17,14 +19,14 @@ function listOpeningCells({ paltaSpec, sections }: Composition): Unit[][] {
   const layerIndex = getItemAt(sections, 0).layers.findIndex((_, index) =>
     getCell(sections, { layerIndex: index, matraIndex: startIndex }),
   );
-  const endIndex = startIndex + MAX_OPENING_UNIT_COUNT;
+  const endIndex = startIndex + MAX_OPENING_LENGTH;
 
   const cells: Unit[][] = [];
-  let unitCount = 0;
+  let textLength = 0;
   for (const cell of getRangeCells(sections, { layerIndex, startIndex, endIndex })) {
     if (!cell) continue;
-    unitCount += cell.length;
-    if (unitCount > MAX_OPENING_UNIT_COUNT) break;
+    textLength += sumNumbers(cell.map(({ value }) => value.length)) + 1;
+    if (cells.length > 0 && textLength > MAX_OPENING_LENGTH) break;
     cells.push(cell.map(removeOrnaments));
   }
   return cells;

@@ -23,7 +23,9 @@ const measureTokenBytes = memoizeByIdentity((unit: Unit) => measureUtf8Bytes(for
 
 const measureCellBytes = memoizeByIdentity((units: readonly Unit[]) => {
   const spaceCount = units.length - 1;
-  return BLANK_CELL_BYTE_LENGTH + spaceCount + sumNumbers(units.map(measureTokenBytes));
+  let byteLength = BLANK_CELL_BYTE_LENGTH + spaceCount;
+  for (const unit of units) byteLength += measureTokenBytes(unit);
+  return byteLength;
 });
 
 const measureLayerBytes = memoizeByIdentity((layer: Section['layers'][number]) =>

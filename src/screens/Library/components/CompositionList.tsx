@@ -1,10 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../../components/ui/Chip';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ScrollRow } from '../../../components/ui/ScrollRow';
 import { TextField, VERBATIM_INPUT_PROPS } from '../../../components/ui/TextField';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useToday } from '../../../hooks/useToday';
 import { COMPOSITION_TYPES } from '../../../music/model';
 import { filterSummaries, type TypeFilter } from '../../../services/library/search';
@@ -14,22 +15,42 @@ import { styles } from '../styles/LibraryScreen.styles';
 import { LibraryItem } from './LibraryItem';
 
 const TYPE_FILTERS: readonly TypeFilter[] = ['all', ...COMPOSITION_TYPES];
+/** About one row beyond each edge of the viewport, since a search mounts all drawn rows at once. */
+const DRAW_DISTANCE = 100;
+const HIGHLIGHT_DURATION_MS = 3000;
 
 interface CompositionListProps {
   readonly summaries: readonly CompositionSummary[];
+  /** The piece to show and highlight on mount. */
   readonly addedId: string | null;
   readonly onOpenMenu: (summary: CompositionSummary) => void;
 }
 
 export function CompositionList({ summaries, addedId, onOpenMenu }: CompositionListProps) {
   const today = useToday();
-  const [query, setQuery] = useState('');
-  const [typeFilter, setTypeFilter] = useState<TypeFilter>('all');
-  const deferredQuery = useDeferredValue(query);
+  const isNarrow = useIsNarrow();
+  const listRef = useRef<FlashListRef<CompositionSummary>>(null);
+  const [highlightedId, setHighlightedId] = useState(addedId);
+  const [addedIndex] = useState(() => summaries.findIndex(({ id }) => id === addedId));
+  const [filter, setFilter] = useState<{ query: string; type: TypeFilter }>({
+    query: '',
+    type: 'all',
+  });
   const matches = useMemo(
-    () => filterSummaries(summaries, deferredQuery, typeFilter),
-    [summaries, deferredQuery, typeFilter],
+    () => filterSummaries(summaries, filter.query, filter.type),
+    [summaries, filter],
   );
+
+  useEffect(() => {
+    if (highlightedId === null) return;
+    const timer = setTimeout(() => setHighlightedId(null), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [highlightedId]);
+
+  function changeFilter(changes: Partial<typeof filter>): void {
+    setFilter({ ...filter, ...changes });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   return (
     <>
@@ -41,8 +62,8 @@ export function CompositionList({ summaries, addedId, onOpenMenu }: CompositionL
           icon="search"
           returnKeyType="search"
           clearButtonMode="while-editing"
-          value={query}
-          onChangeText={setQuery}
+          value={filter.query}
+          onChangeText={(query) => changeFilter({ query })}
         />
         <ScrollRow>
           {TYPE_FILTERS.map((type) => (
@@ -50,23 +71,27 @@ export function CompositionList({ summaries, addedId, onOpenMenu }: CompositionL
               key={type}
               role="radio"
               label={capitalizeWord(type)}
-              isSelected={type === typeFilter}
-              onPress={() => setTypeFilter(type)}
+              isSelected={type === filter.type}
+              onPress={() => changeFilter({ type })}
             />
           ))}
         </ScrollRow>
       </View>
       <FlashList
+        ref={listRef}
         data={matches}
         keyExtractor={(summary) => summary.id}
         renderItem={({ item }) => (
           <LibraryItem
             summary={item}
             today={today}
-            isAdded={item.id === addedId}
+            isNarrow={isNarrow}
+            isHighlighted={item.id === highlightedId}
             onOpenMenu={onOpenMenu}
           />
         )}
+        initialScrollIndex={addedIndex > 0 ? addedIndex : undefined}
+        drawDistance={DRAW_DISTANCE}
         // Otherwise a new first item would be inserted above the viewport, out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

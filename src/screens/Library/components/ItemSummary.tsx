@@ -10,27 +10,35 @@ import { formatDay } from '../../../services/dates';
 import type { CompositionSummary } from '../../../services/library/summary';
 import { OpeningNotes } from './OpeningNotes';
 
-interface SummaryProps {
+const TYPE_ICONS = {
+  tihai: { icon: 'pencil', color: colors.accentText },
+  surmalika: { icon: 'musical-notes', color: colors.surmalika },
+  palta: { icon: 'repeat', color: colors.sam },
+} as const;
+
+export interface ItemSummaryProps {
   readonly summary: CompositionSummary;
+  readonly today: number;
+  readonly isNarrow: boolean;
 }
 
-function Thumbnail({ summary: { type, landingTurn, verdict } }: SummaryProps) {
-  if (type === 'surmalika') return <IconTile icon="musical-notes" color={colors.surmalika} />;
-  if (type === 'palta') return <IconTile icon="repeat" color={colors.sam} />;
-  if (landingTurn === null) return <IconTile icon="pencil" color={colors.accentText} />;
+function renderThumbnail({ type, landingTurn, verdict }: CompositionSummary, size: number) {
+  if (type !== 'tihai' || landingTurn === null) {
+    return <IconTile {...TYPE_ICONS[type]} size={size} />;
+  }
   const landing = { turn: landingTurn, color: verdict?.tone === 'fail' ? colors.fail : colors.sam };
-  return <TaalRing size={50} arcs={createMarkArcs(landingTurn)} landing={landing} />;
+  return <TaalRing size={size} arcs={createMarkArcs(landingTurn)} landing={landing} />;
 }
 
-function StatusBadge({ summary: { bestBpm, verdict } }: SummaryProps) {
+function renderBadge({ bestBpm, verdict }: CompositionSummary) {
   if (bestBpm === null) return verdict && <Badge {...verdict} />;
   return <Badge tone="warning" icon="trending-up" label={`Best ${bestBpm} BPM`} />;
 }
 
-export function ItemSummary({ summary, today }: SummaryProps & { readonly today: number }) {
+export function ItemSummary({ summary, today, isNarrow }: ItemSummaryProps) {
   return (
     <>
-      <Thumbnail summary={summary} />
+      {renderThumbnail(summary, isNarrow ? 38 : 50)}
       <View style={layout.fill}>
         <AppText variant="strong" numberOfLines={2} style={styles.title}>
           {summary.title}
@@ -38,7 +46,7 @@ export function ItemSummary({ summary, today }: SummaryProps & { readonly today:
         <AppText variant="detail">{describeSetup(summary)}</AppText>
         {summary.opening.length > 0 && <OpeningNotes opening={summary.opening} />}
         <View style={[layout.wrapRow, styles.status]}>
-          <StatusBadge summary={summary} />
+          {renderBadge(summary)}
           <AppText variant="caption" style={styles.date}>
             {formatDay(summary.updatedAt, today)}
           </AppText>

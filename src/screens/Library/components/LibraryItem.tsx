@@ -1,8 +1,7 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useRecyclingState } from '@shopify/flash-list';
-import { memo, useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Touchable } from '../../../components/ui/Touchable';
 import { layout } from '../../../constants/layout';
@@ -11,32 +10,20 @@ import { useRuntime } from '../../../contexts/RuntimeContext';
 import { getEditorRoute, type RouteParams } from '../../../navigation/routes';
 import type { CompositionSummary } from '../../../services/library/summary';
 import { ItemActions } from './ItemActions';
-import { ItemSummary } from './ItemSummary';
+import { ItemSummary, type ItemSummaryProps } from './ItemSummary';
+import { SwipeRow } from './SwipeRow';
 
-interface LibraryItemProps {
-  readonly summary: CompositionSummary;
-  readonly today: number;
-  /** Highlights a piece that has just been duplicated or imported. */
-  readonly isAdded: boolean;
+interface LibraryItemProps extends ItemSummaryProps {
+  readonly isHighlighted: boolean;
   readonly onOpenMenu: (summary: CompositionSummary) => void;
 }
 
-export const LibraryItem = memo(function LibraryItem({
-  summary,
-  today,
-  isAdded,
-  onOpenMenu,
-}: LibraryItemProps) {
+export const LibraryItem = memo(function LibraryItem(props: LibraryItemProps) {
+  const { summary, today, isNarrow, isHighlighted, onOpenMenu } = props;
   const { library } = useRuntime();
   const navigation = useNavigation<NavigationProp<RouteParams>>();
-  const swipeableRef = useRef<SwipeableMethods>(null);
   // The list reuses rows, so an open swipe must not carry over to another composition.
   const [isSwiped, setIsSwiped] = useRecyclingState(false, [summary.id]);
-  useEffect(() => {
-    if (!isSwiped) return;
-    const swipeable = swipeableRef.current;
-    return () => swipeable?.reset();
-  }, [isSwiped]);
 
   /** Reads the record first, so the editor needs no loading screen. */
   async function openItem(): Promise<void> {
@@ -45,28 +32,22 @@ export const LibraryItem = memo(function LibraryItem({
     navigation.navigate(getEditorRoute(summary.type), { id: summary.id });
   }
 
+  const actions = (
+    <ItemActions summary={summary} onClose={() => setIsSwiped(false)} buttonStyle={styles.action} />
+  );
   return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      containerStyle={styles.container}
-      childrenContainerStyle={styles.cover}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
-      renderRightActions={(_progress, _translation, { close }) => (
-        <View style={[layout.stretchRow, styles.actions]}>
-          {isSwiped && (
-            <ItemActions summary={summary} onClose={close} buttonStyle={styles.action} />
-          )}
-        </View>
-      )}
-    >
+    <SwipeRow isSwiped={isSwiped} onSwipedChange={setIsSwiped} actions={actions}>
       <Touchable
         testID="library-item"
         onPress={openItem}
-        style={[layout.card, styles.card, isAdded && styles.added]}
+        style={[
+          layout.card,
+          styles.card,
+          isNarrow && styles.narrowCard,
+          isHighlighted && styles.highlighted,
+        ]}
       >
-        <ItemSummary summary={summary} today={today} />
+        <ItemSummary summary={summary} today={today} isNarrow={isNarrow} />
       </Touchable>
       <View style={styles.menu}>
         <IconButton
@@ -76,17 +57,14 @@ export const LibraryItem = memo(function LibraryItem({
           onPress={() => onOpenMenu(summary)}
         />
       </View>
-    </Swipeable>
+    </SwipeRow>
   );
 });
 
 const styles = StyleSheet.create({
-  container: { marginBottom: spacing.medium, borderRadius: radii.card },
-  // Opaque, so the actions do not show through the translucent card.
-  cover: { borderRadius: radii.card, backgroundColor: colors.background },
   card: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 13 },
-  added: { borderColor: colors.accent, backgroundColor: colors.accentFill },
+  narrowCard: { gap: 10, paddingHorizontal: spacing.medium },
+  highlighted: { borderColor: colors.accent, backgroundColor: colors.accentFill },
   menu: { position: 'absolute', top: 2, right: 4 },
-  actions: { width: 188, paddingLeft: spacing.small },
   action: { flex: 1, flexDirection: 'column', paddingHorizontal: 0, borderRadius: radii.card },
 });

@@ -21,7 +21,7 @@ export function StorageNotices({
       {damagedCount > 0 && (
         <Notice
           tone="warning"
-          message={`${formatCount(damagedCount, 'damaged composition')} cannot be opened.`}
+          message={formatCount(damagedCount, 'damaged composition')}
           action={{ label: 'Review', onPress: onReviewDamaged }}
         />
       )}
