@@ -24,6 +24,7 @@ export const FollowingNotation = memo(function FollowingNotation({
   const layout = useNotationLayout(composition.sections, {
     width: useFullNotationWidth(),
     headingHeight: spacing.small,
+    window: scroll.layoutWindow,
   });
 
   function revealMatra(matraIndex: number): void {

@@ -6,11 +6,12 @@ import {
   type NativeSyntheticEvent,
   type ScrollView,
 } from 'react-native';
-import type { PlacedRow } from '../../music/notation';
+import { ALL_MATRAS, type PlacedRow } from '../../music/notation';
 import { clampNumber } from '../../utils/numbers';
 
 // Rows are mounted in bands of this height, so scrolling renders once a band and not once a frame.
 const BAND_HEIGHT = 160;
+const FIRST_PAINT_WINDOW = { startIndex: 0, endIndex: 128 };
 
 /** Tracks the grid's scroll position and the vertical range whose rows should be mounted. */
 export function useGridScroll() {
@@ -19,8 +20,9 @@ export function useGridScroll() {
   const [contentHeight, setContentHeight] = useState(0);
   const [bandIndex, setBandIndex] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height / 2);
-  // The first paint has only the visible rows.
-  const overscan = useDeferredValue(1.5 * BAND_HEIGHT, 0);
+  // The first paint lays out only the opening matras, and mounts only the visible rows.
+  const isFirstPaint = useDeferredValue(false, true);
+  const overscan = isFirstPaint ? 0 : 1.5 * BAND_HEIGHT;
 
   function scrollTo(offset: number, isAnimated: boolean): void {
     const y = clampNumber(offset, 0, Math.max(0, contentHeight - viewportHeight));
@@ -43,6 +45,7 @@ export function useGridScroll() {
     scrollViewRef,
     viewportHeight,
     contentHeight,
+    layoutWindow: isFirstPaint ? FIRST_PAINT_WINDOW : ALL_MATRAS,
     isRowMounted: ({ row, top }: PlacedRow) =>
       top + row.height > bandIndex * BAND_HEIGHT - overscan &&
       top < bandIndex * BAND_HEIGHT + viewportHeight + overscan,

@@ -76,8 +76,12 @@ export function layOutNotation(
   let top = 0;
 
   function placeSection(sectionIndex: number, sectionStartIndex: number, shown: MatraInterval) {
-    const section = getItemAt(sections, sectionIndex);
-    const layout = layOutSection(section, contexts, options, cache[sectionIndex]);
+    const request = {
+      section: getItemAt(sections, sectionIndex),
+      firstContexts: contexts,
+      endOffset: window.endIndex - sectionStartIndex,
+    };
+    const layout = layOutSection(request, options, cache[sectionIndex]);
     cache[sectionIndex] = layout;
     contexts = layout.lastContexts;
 

@@ -19,6 +19,13 @@ interface AvartanLayout {
   readonly rows: readonly Row[];
 }
 
+interface SectionRequest {
+  readonly section: Section;
+  readonly firstContexts: readonly HoldContext[];
+  /** Avartans that begin at or after this matra offset are left out. */
+  readonly endOffset: number;
+}
+
 export interface SectionLayout {
   readonly section: Section;
   readonly avartans: readonly AvartanLayout[];
@@ -56,18 +63,20 @@ function layOutAvartan(matras: readonly Matra[], style: RowStyle): AvartanLayout
 
 /** Reuses each unchanged avartan of `previous`, which must have been laid out in the same `style`. */
 export function layOutSection(
-  section: Section,
-  firstContexts: readonly HoldContext[],
+  { section, firstContexts, endOffset }: SectionRequest,
   style: RowStyle,
   previous?: SectionLayout,
 ): SectionLayout {
-  if (previous?.section === section && areContextsEqual(previous.firstContexts, firstContexts)) {
-    return previous;
-  }
-
   const matraCount = getTaal(section.taalId).matras;
+  const avartanCount = Math.min(section.avartans, Math.ceil(endOffset / matraCount));
+  const isCurrent =
+    previous?.section === section &&
+    previous.avartans.length === avartanCount &&
+    areContextsEqual(previous.firstContexts, firstContexts);
+  if (isCurrent) return previous;
+
   let contexts = firstContexts;
-  const avartans = Array.from({ length: section.avartans }, (_, index) => {
+  const avartans = Array.from({ length: avartanCount }, (_, index) => {
     const interval = { startIndex: index * matraCount, endIndex: (index + 1) * matraCount };
     const cached = previous?.avartans[index];
     const avartan =

@@ -54,6 +54,7 @@ export function GridContent(props: GridContentProps) {
     width: useFullNotationWidth(),
     zoom,
     headingHeight,
+    window: scroll.layoutWindow,
     shownRanges: onPressSection && listShownRanges({ sections, cursor }, retainedRanges),
   });
   const rows = layout.rows.filter(scroll.isRowMounted);
