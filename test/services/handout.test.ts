@@ -1,6 +1,7 @@
 import { getContextsAfter, layOutPrintedRows, listMatras } from '../../src/music/notation';
 import { findWrittenRange } from '../../src/music/model';
 import { buildPdfHtml } from '../../src/services/export/pdfDocument';
+import { chunkItems } from '../../src/utils/arrays';
 import { buildComposition, buildParts, buildSections, repeatPhrase } from '../support/compositions';
 import {
   BOL_DRILL_SHEET,
@@ -127,6 +128,16 @@ describe('a chakradar', () => {
       'Kre',
       '×3',
       'Tun',
+    ]);
+  });
+
+  test('gives the length of a palla’s last fraction of a matra', () => {
+    const palla = ['Kre', 'Dhet', ...repeatPhrase('Te Te Dha').split(' ')];
+    const cells = chunkItems([...palla, ...palla, ...palla, '-'], 2).map((cell) => cell.join(''));
+    const texts = listTexts(buildComposition(cells.join(' ')));
+    expect(texts.filter((text) => /^(Kre|Dhet|Te|Dha|0.5 matra)$/.test(text))).toEqual([
+      ...palla,
+      '0.5 matra',
     ]);
   });
 

@@ -34,11 +34,12 @@ const GROUP_ARC_OVERHANG = 2;
 
 function listSlots({ column, lines, units }: EngravedCell, band: LayerBand, style: RowStyle) {
   const { x, width, matra } = column;
-  const matraTicks = matra.offset * TICKS_PER_MATRA;
+  const matraTicks = matra.offset * TICKS_PER_MATRA + (matra.portion?.offsetTicks ?? 0);
   if (units.length === 0) {
     return [{ x, y: band.y, width, height: band.height, offsetTicks: matraTicks, placed: null }];
   }
 
+  const unitTicks = (matra.portion?.lengthTicks ?? TICKS_PER_MATRA) / units.length;
   const pitch = getLinePitch(band.headroom, style);
   const slots: UnitSlot[] = [];
   lines.forEach((line, lineIndex) => {
@@ -48,7 +49,7 @@ function listSlots({ column, lines, units }: EngravedCell, band: LayerBand, styl
     line.forEach((placed, index) => {
       const next = line[index + 1];
       const right = next ? (placed.right + next.left) / 2 : x + width;
-      const offsetTicks = matraTicks + (slots.length * TICKS_PER_MATRA) / units.length;
+      const offsetTicks = matraTicks + slots.length * unitTicks;
       slots.push({ x: left, y, width: right - left, height, offsetTicks, placed });
       left = right;
     });

@@ -1,7 +1,7 @@
 // Columns and rows, as shared by the screen's layout and the printed one.
 import { getItemAt } from '../../utils/arrays';
 import { getTaal, type Taal } from '../catalog';
-import type { Cell, MatraInterval, Section } from '../model';
+import type { Cell, MatraInterval, Section, Ticks } from '../model';
 import {
   CELL_HEIGHT,
   countCellLines,
@@ -29,6 +29,8 @@ export interface Matra {
   readonly cells: readonly Cell[];
   /** Per layer, the context before this matra. */
   readonly contexts: readonly HoldContext[];
+  /** Set in print where `cells` hold only a fraction of the matra, at an edge of a palla. */
+  readonly portion?: { readonly offsetTicks: Ticks; readonly lengthTicks: Ticks };
 }
 
 export interface MeasuredMatra extends WidthRange, Pick<Matra, 'marker'> {

@@ -2,19 +2,19 @@
 import isDeepEqual from 'fast-deep-equal';
 import {
   addTicks,
+  convertToGridRange,
   convertToTimelineTick,
-  getMatraIndex,
+  countLayers,
   listStrokes,
   locateTick,
   TICKS_PER_MATRA,
-  type Cell,
   type GridRange,
+  type Stroke,
   type Ticks,
   type Timeline,
 } from '../../music/model';
-import type { Matra } from '../../music/notation';
 import type { Tihai } from '../../music/tihai';
-import { isSoundUnit, type SoundUnit } from '../../music/units';
+import type { SoundUnit } from '../../music/units';
 import { getItemAt } from '../../utils/arrays';
 
 export interface SamStroke {
@@ -25,13 +25,11 @@ export interface SamStroke {
   readonly offsetTicks: Ticks;
 }
 
-/** Indices into the matras that were searched. */
 export interface RepeatedPalla {
-  readonly startIndex: number;
-  /** The end of the first palla and its gap. */
-  readonly repeatIndex: number;
-  /** The end of the matras that the repeat sign stands for. */
-  readonly endIndex: number;
+  /** The first palla with its gap. */
+  readonly range: GridRange;
+  /** The matra index of the third palla's last stroke. */
+  readonly lastStrokeIndex: number;
 }
 
 const REPEAT_COUNT = 3;
@@ -66,34 +64,46 @@ export function listInnerPhraseRanges({ inner, range }: Tihai): GridRange[] {
   });
 }
 
-/** The strokes of `cell` with their onsets, so that "Dha" equals "Dha-" and "Dha,". */
-function listCellStrokes(cell: Cell | undefined) {
-  return (cell ?? []).flatMap((unit, index, { length }) =>
-    isSoundUnit(unit) ? { unit, onsetTicks: (index * TICKS_PER_MATRA) / length } : [],
+/** Whether `strokes` are `pattern` three times, `periodTicks` apart. The last may have any length. */
+function isExactRepetition(
+  strokes: readonly Stroke[],
+  pattern: readonly Stroke[],
+  periodTicks: Ticks,
+): boolean {
+  return (
+    strokes.length === REPEAT_COUNT * pattern.length &&
+    strokes.every(({ unit, tick, endTick }, index) => {
+      const expected = getItemAt(pattern, index % pattern.length);
+      const shiftTicks = Math.floor(index / pattern.length) * periodTicks;
+      return (
+        isDeepEqual(unit, expected.unit) &&
+        tick === expected.tick + shiftTicks &&
+        (endTick === expected.endTick + shiftTicks || index === strokes.length - 1)
+      );
+    })
   );
 }
 
 /**
- * Locates a chakradar that "× 3" describes exactly, or returns null. Every layer must repeat matra
- * for matra, in spelling and ornaments too; only what follows the last stroke may be left out.
+ * Returns null unless "×3" describes the chakradar exactly: every layer must repeat stroke for
+ * stroke, in spelling and ornaments too.
  */
-export function findRepeatedPalla(matras: readonly Matra[], tihai: Tihai): RepeatedPalla | null {
-  const period = (tihai.phraseTicks + tihai.gapTicks) / TICKS_PER_MATRA;
-  if (!tihai.inner || !Number.isInteger(period)) return null;
-  const startOffset = getMatraIndex(tihai.range.startTick);
-  const startIndex = matras.findIndex(({ offset }) => offset === startOffset);
-  if (startIndex < 0) return null;
-
-  const repeats = matras.slice(startIndex, startIndex + REPEAT_COUNT * period);
-  const getFirstCells = (index: number) => getItemAt(repeats, index % period).cells;
-  const hasStroke = ({ cells }: Matra) => cells.some((cell) => cell?.some(isSoundUnit));
-  const lastStrokeIndex = 2 * period + repeats.slice(0, period).findLastIndex(hasStroke);
-  const mismatchIndex = repeats.findIndex(({ cells }, index) =>
-    index === lastStrokeIndex
-      ? !isDeepEqual(cells.map(listCellStrokes), getFirstCells(index).map(listCellStrokes))
-      : !isDeepEqual(cells, getFirstCells(index)),
+export function findRepeatedPalla(timeline: Timeline, tihai: Tihai): RepeatedPalla | null {
+  if (!tihai.inner) return null;
+  const periodTicks = tihai.phraseTicks + tihai.gapTicks;
+  const startTick = convertToTimelineTick(timeline, tihai.range.startTick);
+  const firstRange = { startTick, endTick: addTicks(startTick, periodTicks) };
+  const patterns = Array.from({ length: countLayers(timeline.sections) }, (_, layerIndex) =>
+    listStrokes(timeline, layerIndex, firstRange),
   );
-  const matchCount = mismatchIndex < 0 ? repeats.length : mismatchIndex;
-  if (matchCount <= lastStrokeIndex) return null;
-  return { startIndex, repeatIndex: startIndex + period, endIndex: startIndex + matchCount };
+  const closingStroke = getItemAt(getItemAt(patterns, tihai.layerIndex), -1);
+  const lastStrokeTick = addTicks(closingStroke.tick, 2 * periodTicks);
+  const { matraIndex, offsetTicks } = locateTick(timeline, lastStrokeTick);
+  const fullRange = { startTick, endTick: addTicks(lastStrokeTick, TICKS_PER_MATRA - offsetTicks) };
+  const isExact = patterns.every((pattern, layerIndex) =>
+    isExactRepetition(listStrokes(timeline, layerIndex, fullRange), pattern, periodTicks),
+  );
+  return isExact
+    ? { range: convertToGridRange(timeline, firstRange), lastStrokeIndex: matraIndex }
+    : null;
 }

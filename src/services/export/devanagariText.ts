@@ -1,5 +1,5 @@
 // Hindi wording for a handout in Devanagari. Callers convert the digits with `formatDigits`.
-import { formatMatras, TICKS_PER_MATRA, type TickLocation } from '../../music/model';
+import { formatMatras, type TickLocation } from '../../music/model';
 import { formatDigits } from '../../music/notation';
 import { formatPosition, type Tihai, type TihaiVariation } from '../../music/tihai';
 
@@ -70,13 +70,18 @@ function describeLanding({ landing, aimMatra, meetsMukhda }: Tihai): string {
   return landing.rule === 'lastStroke' ? `${aim} पर आती है` : `${aim} पर समाप्त`;
 }
 
-function describeFault({ doRepeatsAgree, phraseTicks, landing, verdict }: Tihai): string | null {
-  if (verdict.tone === 'pass') return null;
-  if (!doRepeatsAgree) return 'पल्ले या दम एक जैसे नहीं';
-  if (phraseTicks < TICKS_PER_MATRA) return 'पल्ला एक मात्रा से छोटा है';
-  return landing.missTicks === 0 ? 'जाँच लें' : null;
-}
+const FAULTS: Readonly<Record<Tihai['status'], string | null>> = {
+  lands: null,
+  meetsMukhda: null,
+  misses: null,
+  noLandingStroke: 'पर वहाँ आघात नहीं',
+  repeatsDiffer: 'पल्ले एक जैसे नहीं',
+  extraRepeat: 'पल्ला तीन से अधिक बार',
+  unequalGaps: 'दम बराबर नहीं',
+  phraseTooShort: 'पल्ला एक मात्रा से छोटा',
+};
 
 export function describeVerdictInHindi(tihai: Tihai): string {
-  return [describeLanding(tihai), describeFault(tihai)].filter(Boolean).join(', ');
+  const fault = FAULTS[tihai.status] ?? (tihai.doRepeatsAgree ? null : FAULTS.repeatsDiffer);
+  return [describeLanding(tihai), fault].filter(Boolean).join(', ');
 }

@@ -1,9 +1,19 @@
 // Selects the matras that the handout prints, whatever their size on the page.
-import { listParts, type Part, type Timeline } from '../../music/model';
+import {
+  getMatraIndex,
+  getMatraTick,
+  listParts,
+  TICKS_PER_MATRA,
+  type GridRange,
+  type GridTick,
+  type Part,
+  type Timeline,
+} from '../../music/model';
 import { getContextsAfter, listMatras, type Matra } from '../../music/notation';
-import type { CompositionAnalysis, Tihai } from '../../music/tihai';
+import type { CompositionAnalysis, Tihai, TihaiMarks } from '../../music/tihai';
+import { isSoundUnit } from '../../music/units';
 import { getItemAt, splitItems } from '../../utils/arrays';
-import { findRepeatedPalla, listSamStrokes, type SamStroke } from './chakradar';
+import { findRepeatedPalla, listSamStrokes, type RepeatedPalla, type SamStroke } from './chakradar';
 
 export interface PrintedTihai extends Tihai {
   readonly samStrokes: readonly SamStroke[];
@@ -21,6 +31,8 @@ export interface Passage {
 export interface PrintedPart {
   readonly part: Part;
   readonly tihais: readonly PrintedTihai[];
+  /** Includes those of the part before, whose last tihai may run on into this one. */
+  readonly allMarks: readonly TihaiMarks[];
   /** At least one. */
   readonly passages: readonly Passage[];
 }
@@ -62,16 +74,60 @@ function splitIntoPassages(matras: readonly Matra[]): Passage[] {
   }));
 }
 
-/** Splits `passage` into its lead-in, the palla of `tihai` and the rest, if the palla repeats exactly. */
-function extractPalla(passage: Passage, tihai: PrintedTihai): Passage[] {
-  const palla = passage.repeatedTihai ? null : findRepeatedPalla(passage.matras, tihai);
-  if (!palla) return [passage];
+function hasStroke({ cells }: Matra): boolean {
+  return cells.some((cell) => cell?.some(isSoundUnit));
+}
+
+/** Whether `tick` falls between two units in every layer of `matras`. */
+function isUnitBoundary(matras: readonly Matra[], tick: GridTick): boolean {
+  const cells = matras.find(({ offset }) => offset === getMatraIndex(tick))?.cells ?? [];
+  return cells.every((cell) => !cell || (tick * cell.length) % TICKS_PER_MATRA === 0);
+}
+
+/** The units of `matras` in `range`, whose edges are unit boundaries. */
+function sliceMatras(matras: readonly Matra[], range: GridRange): Matra[] {
+  return matras.flatMap((matra) => {
+    const matraTick = getMatraTick(matra.offset);
+    const offsetTicks = Math.max(0, range.startTick - matraTick);
+    const endTicks = Math.min(TICKS_PER_MATRA, range.endTick - matraTick);
+    const lengthTicks = endTicks - offsetTicks;
+    if (lengthTicks <= 0) return [];
+    if (lengthTicks === TICKS_PER_MATRA) return matra;
+    const cells = matra.cells.map(
+      (cell) =>
+        cell &&
+        cell.slice(
+          (offsetTicks * cell.length) / TICKS_PER_MATRA,
+          (endTicks * cell.length) / TICKS_PER_MATRA,
+        ),
+    );
+    return { ...matra, cells, portion: { offsetTicks, lengthTicks } };
+  });
+}
+
+/** Splits `passage` into its lead-in, the first palla, and the rest from the next stroke after the third. */
+function extractPalla(passage: Passage, tihai: PrintedTihai, palla: RepeatedPalla): Passage[] {
+  const { range, lastStrokeIndex } = palla;
+  const startTick = getMatraTick(getItemAt(passage.matras, 0).offset);
+  const canExtract =
+    startTick <= range.startTick &&
+    lastStrokeIndex <= getItemAt(passage.matras, -1).offset &&
+    !passage.repeatedTihai &&
+    [range.startTick, range.endTick].every((tick) => isUnitBoundary(passage.matras, tick));
+  if (!canExtract) return [passage];
+
+  const restIndex = passage.matras.findIndex(
+    (matra) => matra.offset > lastStrokeIndex && hasStroke(matra),
+  );
   return [
-    { matras: passage.matras.slice(0, palla.startIndex), repeatedTihai: null },
-    { matras: passage.matras.slice(palla.startIndex, palla.repeatIndex), repeatedTihai: tihai },
-    { matras: passage.matras.slice(palla.endIndex), repeatedTihai: null },
+    {
+      matras: sliceMatras(passage.matras, { startTick, endTick: range.startTick }),
+      repeatedTihai: null,
+    },
+    { matras: sliceMatras(passage.matras, range), repeatedTihai: tihai },
+    { matras: restIndex < 0 ? [] : passage.matras.slice(restIndex), repeatedTihai: null },
   ]
-    .filter(({ matras }) => matras.length > 0)
+    .filter(({ matras }) => matras.some(hasStroke))
     .map((slice, index) => ({
       ...slice,
       blankCountBefore: index === 0 ? passage.blankCountBefore : 0,
@@ -101,8 +157,12 @@ export function listPrintedParts(timeline: Timeline, analysis: CompositionAnalys
     }));
     let passages = splitIntoPassages(getItemAt(matrasByPart, part.partIndex));
     for (const tihai of tihais) {
-      passages = passages.flatMap((passage) => extractPalla(passage, tihai));
+      const palla = findRepeatedPalla(timeline, tihai);
+      if (palla) passages = passages.flatMap((passage) => extractPalla(passage, tihai, palla));
     }
-    return passages.length > 0 ? { part, tihais, passages: passages.map(trimLayers) } : [];
+    if (passages.length === 0) return [];
+    const previousTihais = analysis.parts[part.partIndex - 1]?.tihais ?? [];
+    const allMarks = [...previousTihais, ...tihais].map(({ marks }) => marks);
+    return { part, tihais, allMarks, passages: passages.map(trimLayers) };
   });
 }

@@ -81,13 +81,12 @@ function keepTogether(blocks: Block[]): Block[] {
 
 export function createPartBlocks(printedPart: PrintedPart, style: PartStyle): Block[] {
   const { script, size } = style;
-  const allMarks = printedPart.tihais.map(({ marks }) => marks);
   const blocks = printedPart.passages.flatMap((passage, index) => {
     const lines =
       index === 0
         ? createHeadingBlocks(printedPart, style)
         : createSpanBlocks(listPassageSpans(passage, style));
-    const rows = createPassageBlocks(passage, allMarks, script, size);
+    const rows = createPassageBlocks(passage, printedPart.allMarks, script, size);
     // A page never ends between a heading and its first row.
     const opening = [getItemAt(lines, -1), createSpacer(size.headingGap), getItemAt(rows, 0)];
     return [...keepTogether([...lines.slice(0, -1), stackBlocks(opening)]), ...rows.slice(1)];

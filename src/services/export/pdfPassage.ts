@@ -23,18 +23,19 @@ export const REPEAT_SIGN = '×3';
 const REPEAT_SIGN_WIDTH = 26;
 const REPEAT_SIGN_FONT_SIZE = 14;
 const MIN_COLUMN_WIDTH = 20;
-const SAM_LABEL_HEIGHT = 11;
+const LABEL_HEIGHT = 11;
 
 function createRowBlock(row: Row, allMarks: readonly PhraseMarks[]): Block {
   const interval = {
     startIndex: getItemAt(row.columns, 0).matra.offset,
     endIndex: getItemAt(row.columns, -1).matra.offset + 1,
   };
-  return {
+  const notation = {
     height: row.height - row.cellsTop,
     draw: () =>
       drawGroup(0, -row.cellsTop, drawRow(row, selectMarksInInterval(allMarks, interval))),
   };
+  return stackBlocks([notation, createPortionLabelBlock(row)]);
 }
 
 /** Has no height, and goes before the row beside which it is drawn. */
@@ -45,23 +46,32 @@ function createRepeatSignBlock({ width, cellsTop, cellsBottom, style }: Row): Bl
   return { height: 0, draw: () => drawText(sign, width + REPEAT_SIGN_WIDTH, baselineY) };
 }
 
-/** Writes "sam 2" under the matra of a palla that falls on sam the second time. */
-function createSamLabelBlock({ columns, style }: Row, { samStrokes, range }: PrintedTihai): Block {
-  const labels = columns.flatMap(({ x, width, matra }) => {
-    const pallaNumbers = samStrokes
-      .filter(
-        ({ offsetTicks }) => getMatraIndex(addTicks(range.startTick, offsetTicks)) === matra.offset,
-      )
-      .map(({ pallaNumber }) => pallaNumber);
-    if (pallaNumbers.length === 0) return [];
-    const text = formatDigits(
-      `${WORDINGS[style.script].sam} ${pallaNumbers.join(',')}`,
-      style.script,
-    );
-    const label = { text, fontSize: MIN_PRINT_FONT_SIZE, className: 'sam-label' };
-    return drawText(label, x + width / 2, MIN_PRINT_FONT_SIZE);
+/** A line of labels under the columns of `row`. It has no height if every label is empty. */
+function createLabelBlock(row: Row, className: string, getLabel: (matra: Matra) => string): Block {
+  const labels = row.columns.flatMap(({ x, width, matra }) => {
+    const text = formatDigits(getLabel(matra), row.style.script);
+    const label = { text, fontSize: MIN_PRINT_FONT_SIZE, className };
+    return text ? drawText(label, x + width / 2, MIN_PRINT_FONT_SIZE) : [];
   });
-  return { height: labels.length > 0 ? SAM_LABEL_HEIGHT : 0, draw: () => labels.join('') };
+  return { height: labels.length > 0 ? LABEL_HEIGHT : 0, draw: () => labels.join('') };
+}
+
+function createPortionLabelBlock(row: Row): Block {
+  const { describeDuration } = WORDINGS[row.style.script];
+  return createLabelBlock(row, 'quiet centered', ({ portion }) =>
+    portion ? describeDuration(portion.lengthTicks) : '',
+  );
+}
+
+/** Writes "sam 2" under the matra of a palla that has the stroke on sam the second time. */
+function createSamLabelBlock(row: Row, { samStrokes, range }: PrintedTihai): Block {
+  return createLabelBlock(row, 'sam-label', ({ offset }) => {
+    const pallaNumbers = samStrokes
+      .filter(({ offsetTicks }) => getMatraIndex(addTicks(range.startTick, offsetTicks)) === offset)
+      .map(({ pallaNumber }) => pallaNumber)
+      .join(',');
+    return pallaNumbers && `${WORDINGS[row.style.script].sam} ${pallaNumbers}`;
+  });
 }
 
 /** Tints the inner tihai, since the palla as a whole is one phrase. */

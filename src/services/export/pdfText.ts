@@ -52,11 +52,11 @@ export function describePassage(
   script: Script,
 ): string {
   const { getName, describeBlanks, describeStart } = WORDINGS[script];
-  const { taal, matraNumber } = getItemAt(passage.matras, 0);
+  const { taal, matraNumber, portion } = getItemAt(passage.matras, 0);
   const phrases = [
     taal !== impliedTaal && getName(taal),
     passage.blankCountBefore > 0 && describeBlanks(passage.blankCountBefore),
-    describeStart({ matraNumber, offsetTicks: 0 }),
+    describeStart({ matraNumber, offsetTicks: portion?.offsetTicks ?? 0 }),
   ];
   return joinPhrases(phrases, SEPARATOR, script);
 }
@@ -64,7 +64,9 @@ export function describePassage(
 /** "damdar, P 5, G 1", with the tihai's start if that is not the beginning of `firstMatra`. */
 export function describeTihai(tihai: PrintedTihai, firstMatra: Matra, script: Script): string {
   const wording = WORDINGS[script];
-  const startsLater = tihai.range.startTick > getMatraTick(firstMatra.offset);
+  const startsLater =
+    tihai.range.startTick >
+    getMatraTick(firstMatra.offset) + (firstMatra.portion?.offsetTicks ?? 0);
   const form = wording.formatTerms(tihai.form);
   const phrases = [
     firstMatra.cells.length > 1 && `${wording.layer} ${tihai.layerIndex + 1}`,

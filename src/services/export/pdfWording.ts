@@ -1,6 +1,12 @@
 // The handout's fixed phrases in each script.
 import type { Raag, Taal } from '../../music/catalog';
-import type { Composition, TickLocation } from '../../music/model';
+import {
+  formatDuration,
+  formatMatras,
+  type Composition,
+  type TickLocation,
+  type Ticks,
+} from '../../music/model';
 import type { Script } from '../../music/notation';
 import {
   describePosition,
@@ -29,6 +35,7 @@ interface Wording {
   readonly formatTerms: (text: string) => string;
   readonly describeTempo: (composition: Composition) => string;
   readonly describeStart: (location: Pick<TickLocation, 'matraNumber' | 'offsetTicks'>) => string;
+  readonly describeDuration: (ticks: Ticks) => string;
   readonly describeBlanks: (matraCount: number) => string;
   readonly describeSamStroke: (stroke: string, pallaNumber: number, matra: string) => string;
   readonly describeVariation: (variation: TihaiVariation) => string;
@@ -48,6 +55,7 @@ export const WORDINGS: Readonly<Record<Script, Wording>> = {
     formatTerms: (text) => text,
     describeTempo: ({ laya, tempoBpm }) => `${capitalizeWord(laya)} laya, ${tempoBpm} BPM`,
     describeStart: (location) => `from ${describePosition(location)}`,
+    describeDuration: formatDuration,
     describeBlanks: (matraCount) => `after ${formatCount(matraCount, 'blank matra')}`,
     describeSamStroke: (stroke, pallaNumber, matra) =>
       `${stroke} at matra ${matra} of palla ${pallaNumber}`,
@@ -68,6 +76,7 @@ export const WORDINGS: Readonly<Record<Script, Wording>> = {
     describeTempo: ({ laya, tempoBpm }) =>
       `${translateTerms(laya)} लय, ${tempoBpm} मात्रा प्रति मिनट`,
     describeStart: (location) => `${describePositionInHindi(location)} से`,
+    describeDuration: (ticks) => `${formatMatras(ticks)} मात्रा`,
     describeBlanks: (matraCount) => `${matraCount} मात्रा छोड़कर`,
     describeSamStroke: (stroke, pallaNumber, matra) =>
       `पल्ला ${pallaNumber} की मात्रा ${matra} का ${stroke}`,
