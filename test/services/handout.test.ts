@@ -50,12 +50,21 @@ describe('rows', () => {
   });
 
   test('end with a landing stroke', () => {
-    expect(layOutRows('GR '.repeat(16) + 'S').map(formatMarkers)).toEqual(['X...2...0...3...X']);
+    expect(layOutRows('GR '.repeat(32) + 'S').map(formatMarkers)).toEqual([
+      'X...2...0...3...',
+      'X...2...0...3...X',
+    ]);
   });
 
   test('end with a landing stroke where an avartan takes two', () => {
     const rows = layOutRows('DhaGe '.repeat(16) + 'Dha');
     expect(rows.map(formatMarkers)).toEqual(['X...2...', '0...3...X']);
+  });
+
+  test('keep a line that runs just past an avartan whole', () => {
+    expect(layOutRows(padToMatra(15, 'GR '.repeat(18) + 'S')).map(formatMarkers)).toEqual([
+      '..X...2...0...3...X',
+    ]);
   });
 
   test('hold two avartans of a short taal', () => {

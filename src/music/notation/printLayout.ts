@@ -31,6 +31,8 @@ interface RowPlan {
 
 /** Short taals print as many avartans to a row as fit in this many matras. */
 const FULL_ROW_MATRA_COUNT = 16;
+/** A line that runs just past one row stays on it, rather than leave a few matras below. */
+const MAX_SINGLE_ROW_PERIODS = 1.25;
 
 /** One track for each position in `rows`, as wide as its widest matra. */
 function listTracks(rows: readonly (readonly Track[])[]): Track[] {
@@ -81,12 +83,15 @@ function planBrokenRows(
   );
 }
 
-/** The number of matras, in whole avartans, after which the pattern of rows repeats. */
+/** The number of matras after which the pattern of rows repeats. */
 function choosePeriod(measured: readonly MeasuredMatra[], rowWidth: number): number {
   const { matras } = getItemAt(measured, 0).matra.taal;
   const longPeriod = matras * Math.max(1, Math.floor(FULL_ROW_MATRA_COUNT / matras));
   const tracks = listTracks(chunkItems(measured, longPeriod));
-  return sumWidths(tracks, 'preferredWidth') <= rowWidth ? longPeriod : matras;
+  const period = sumWidths(tracks, 'preferredWidth') <= rowWidth ? longPeriod : matras;
+  const isOneRow =
+    measured.length <= MAX_SINGLE_ROW_PERIODS * period && fitsRow(measured, rowWidth);
+  return isOneRow ? Math.max(period, measured.length) : period;
 }
 
 /** Plans rows of at most `rowWidth` on a page whose full width is `style.width`. */

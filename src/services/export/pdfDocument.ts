@@ -29,7 +29,7 @@ import { formatSubtitle, formatTitle, SEPARATOR } from './pdfText';
 import { drawBox, drawGroup, drawText } from './svg';
 
 /** A longer piece is a book rather than a handout, and keeps the full size. */
-const MAX_REDUCIBLE_PAGE_COUNT = 4;
+const MAX_REDUCIBLE_PAGE_COUNT = 6;
 const PAGE_NUMBER_WIDTH = 50;
 
 const RULE: Block = {
