@@ -53,6 +53,11 @@ test('a taan meets the mukhda of a gat of two avartans', () => {
   expect(transcribeRequest({ composition, partIndex: 1, isWithGat: true })).toBe('S R G n n n S');
 });
 
+test('a gat of one and a half avartans leaves no silence before a taan', () => {
+  const composition = buildParts({ Gat: '~ ~ ~ S R G m P D S R G', Taan: '~ ~ ~ n n n' }, SETUP);
+  expect(transcribeRequest({ composition, partIndex: 1, isWithGat: true })).toBe('m P D n n n m');
+});
+
 test.each([
   ['a lesson', LESSON.sections, true],
   ['one part', buildComposition('S R').sections, false],

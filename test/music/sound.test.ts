@@ -201,6 +201,9 @@ test.each([
   ['ta', ['na']],
   ['ṭa', ['ti']],
   ['dhee', ['tin', 'ge']],
+  ['घिं', ['ge']],
+  ['1', ['clap', 'ge']],
+  ['9', ['clap']],
   ['tig', ['ti', 'ka']],
 ])('%s is struck as %j', (bol, expected) => {
   expect(listBolSounds(bol)).toEqual(expected);

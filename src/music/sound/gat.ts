@@ -38,15 +38,17 @@ export function hasGat(sections: readonly Section[]): boolean {
   return findGat(sections) !== null;
 }
 
-/** One layer of the gat from its mukhda, cut or padded to whole avartans so that it can repeat. */
+/** One layer of the gat from its mukhda, cut or extended to whole avartans so that it can repeat. */
 function getGatLine(gat: Gat, layerIndex: number): Cell[] {
   const { matras } = getTaal(gat.taalId);
   const avartanCount = Math.max(1, Math.round((gat.endIndex - gat.startIndex) / matras));
   const cells = getLayerCells(gat.sections, layerIndex);
-  return Array.from(
-    { length: avartanCount * matras },
-    (_, offset) => cells[gat.startIndex + offset] ?? null,
-  );
+  return Array.from({ length: avartanCount * matras }, (_, offset) => {
+    const matraIndex = gat.startIndex + offset;
+    // A last avartan that is written only in part is completed from the one before it.
+    const isUnwritten = matraIndex >= gat.endIndex && offset >= matras;
+    return cells[isUnwritten ? matraIndex - matras : matraIndex] ?? null;
+  });
 }
 
 /** After written notes, a gat of several avartans resumes in its first, so they meet the mukhda. */
