@@ -55,6 +55,8 @@ export function EditorDock({ playback, onOpenSheet, children }: EditorDockProps)
     <>
       <KeypadTabs playback={playback} />
       <Dock
+        key="keypad"
+        startsAtEnd
         collapse={{
           label: 'Hide keypad',
           onPress: () => editor.updateView({ isKeypadOpen: false }),

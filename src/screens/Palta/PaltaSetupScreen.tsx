@@ -1,6 +1,7 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { usePicker } from '../../components/fields/usePicker';
 import { Button } from '../../components/ui/Button';
+import { FormScrollView } from '../../components/ui/FormScrollView';
 import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
 import { layout } from '../../constants/layout';
@@ -27,11 +28,11 @@ export function PaltaSetupScreen({ navigation, route }: ScreenProps<'PaltaSetup'
   return (
     <Screen overlay={picker.sheet}>
       <Header title="Palta Mode" subtitle="Choose a pattern to practise" />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.form}>
+      <FormScrollView contentContainerStyle={layout.form}>
         {picker.raagField}
         {picker.taalField}
         <PaltaFields draft={draft} />
-      </ScrollView>
+      </FormScrollView>
       <View style={layout.footer}>
         <Button
           label="Generate"
