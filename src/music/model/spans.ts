@@ -144,9 +144,11 @@ export function isSoundSpan(span: Span): boolean {
 export function listOnsets(spans: readonly Span[], isIncluded = isSoundSpan): Ticks[] {
   const onsets: Ticks[] = [];
   let tick = 0;
-  for (const span of spans.flatMap(expandCompound)) {
-    if (isIncluded(span)) onsets.push(tick);
-    tick += span.ticks;
+  for (const span of spans) {
+    for (const stroke of expandCompound(span)) {
+      if (isIncluded(stroke)) onsets.push(tick);
+      tick += stroke.ticks;
+    }
   }
   return onsets;
 }

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../../constants/layout';
 import { spacing } from '../../../constants/theme';
@@ -20,12 +20,15 @@ interface CellEditorProps {
   readonly onOpenSheet: (name: KeypadSheetName) => void;
   /** Shows the cursor's position in the taal, as a button that starts a selection. */
   readonly showsPosition?: boolean;
+  /** Takes the place of the matra's units, for a caller that shows those itself. */
+  readonly tools?: ReactNode;
 }
 
 /** The units, division and keypad for the matra at the cursor. */
 export const CellEditor = memo(function CellEditor({
   onOpenSheet,
   showsPosition,
+  tools,
 }: CellEditorProps) {
   const editor = useEditor();
 
@@ -43,7 +46,7 @@ export const CellEditor = memo(function CellEditor({
     <View style={{ gap: isShort ? KEY_GAP : spacing.small }}>
       <View style={[layout.row, styles.header]}>
         {showsPosition && <CursorPosition />}
-        {hasInlineSlots && <UnitSlots />}
+        {tools ?? (hasInlineSlots && <UnitSlots />)}
         {allowsBols && (
           <SegmentedControl
             label="Keypad"

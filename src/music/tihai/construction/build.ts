@@ -5,13 +5,13 @@ import { analyzeComposition, getAimMatra, type Tihai } from '../analysis';
 import { writeTihai, type WrittenTihai } from '../writing';
 import { composeRepeat, composeTihaiSpans, getOuterShape, measureMaterial } from './design';
 import { listMovedRepeats } from './movement';
-import type { BuildRequest } from './request';
-import { getWayMaterial, type Way } from './way';
+import { changePhrase, type BuildRequest } from './request';
+import type { Way } from './way';
 
 /** Writes `way` into the request's part, and saves its P and G as a reading on those notes. */
 export function buildTihai(request: BuildRequest, way: Way): Result<WrittenTihai> {
   const { composition, partIndex, layerIndex, replacedRange, target } = request;
-  const material = getWayMaterial(request, way);
+  const { material } = changePhrase(request, way.phrase);
   const repeats = listMovedRepeats(composeRepeat(material, way), request.movement, request.raag);
   if (!repeats.ok) return repeats;
 

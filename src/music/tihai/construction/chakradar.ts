@@ -1,9 +1,10 @@
 import { getItemAt } from '../../../utils/arrays';
 import {
   addTicks,
+  getMatraIndex,
   isSoundSpan,
   listOnsets,
-  locateGridTick,
+  locateMatra,
   TICKS_PER_MATRA,
   type GridTick,
   type Section,
@@ -12,7 +13,7 @@ import {
 } from '../../model';
 import { getBolStroke } from '../../units';
 import type { TihaiForm } from '../analysis';
-import { getOuterShape, measureMaterial, type Placement, type TihaiMaterial } from './design';
+import { getOuterShape, type MaterialLengths, type Placement } from './design';
 
 export type ChakradarForm = Extract<TihaiForm, 'chakradar' | 'farmaishi' | 'kamali'>;
 
@@ -22,18 +23,26 @@ function endsInThreeDhas(phrase: readonly Span[]): boolean {
 }
 
 function isOnSam(sections: readonly Section[], tick: GridTick): boolean {
-  return tick % TICKS_PER_MATRA === 0 && locateGridTick(sections, tick).matraNumber === 1;
+  return (
+    tick % TICKS_PER_MATRA === 0 && locateMatra(sections, getMatraIndex(tick)).matraNumber === 1
+  );
 }
 
 /** Returns a function that names a placement by arithmetic, so that hundreds need not be written. */
-export function createChakradarClassifier(material: TihaiMaterial, sections: readonly Section[]) {
-  const lengths = measureMaterial(material, 'lastStroke');
-  const onsets = listOnsets(material.phrase).map((onset) => onset + (lengths.openingTicks ?? 0));
+export function createChakradarClassifier(
+  phrase: readonly Span[],
+  lengths: MaterialLengths,
+  sections: readonly Section[],
+) {
+  const onsets = listOnsets(phrase).map((onset) => onset + (lengths.openingTicks ?? 0));
   const closingOnset = getItemAt(onsets, -1);
   const farmaishiOnsets = [closingOnset, closingOnset, closingOnset];
-  const kamaliOnsets = endsInThreeDhas(material.phrase) ? onsets.slice(-3) : null;
+  const kamaliOnsets = endsInThreeDhas(phrase) ? onsets.slice(-3) : null;
 
   return function classifyChakradar(placement: Placement): ChakradarForm {
+    if (!kamaliOnsets && !isOnSam(sections, addTicks(placement.startTick, closingOnset))) {
+      return 'chakradar';
+    }
     const outer = getOuterShape(lengths, placement);
     // From the nth inner phrase of one repeat to the (n + 1)th of the next.
     const strideTicks =

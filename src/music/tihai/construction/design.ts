@@ -1,8 +1,6 @@
 import {
   listOnsets,
   measureSpans,
-  packSpans,
-  TICKS_PER_MATRA,
   type GridTick,
   type LandingRule,
   type Span,
@@ -19,9 +17,9 @@ export interface TihaiMaterial {
   /** A chakradar repeats an optional opening followed by a whole tihai of the phrase. */
   readonly chakradar: { readonly opening: readonly Span[] } | null;
   /** Strokes that begin each gap between phrases. */
-  readonly gapNotes?: readonly Span[];
+  readonly gapNotes: readonly Span[];
   /** From the end of the last phrase to the end of an added landing stroke. */
-  readonly ending?: readonly Span[];
+  readonly ending: readonly Span[];
 }
 
 export interface Gaps {
@@ -37,7 +35,7 @@ export interface Placement extends Gaps {
 function joinRepeats(
   repeats: readonly (readonly Span[])[],
   gapTicks: Ticks,
-  { gapStyle, gapNotes = [] }: Pick<TihaiMaterial, 'gapStyle' | 'gapNotes'>,
+  { gapStyle, gapNotes }: TihaiMaterial,
 ): Span[] {
   const pause = {
     unit: gapStyle === 'held' ? SUSTAIN : REST,
@@ -62,25 +60,15 @@ export function composeTihaiSpans(
   repeats = [0, 1, 2].map(() => composeRepeat(material, gaps)),
 ): Span[] {
   const body = material.chakradar
-    ? joinRepeats(repeats, gaps.outerGapTicks, { gapStyle: material.gapStyle })
+    ? joinRepeats(repeats, gaps.outerGapTicks, { ...material, gapNotes: [] })
     : joinRepeats(repeats, gaps.gapTicks, material);
-  return [...body, ...(material.ending ?? [])];
+  return [...body, ...material.ending];
 }
 
 /** Each span of the material once, for measuring its pulse. */
 export function listMaterialSpans(material: TihaiMaterial): Span[] {
-  const { chakradar, phrase, gapNotes = [], ending = [] } = material;
+  const { chakradar, phrase, gapNotes, ending } = material;
   return [...(chakradar?.opening ?? []), ...phrase, ...gapNotes, ...ending];
-}
-
-/** Whether a division holds every matra of the tihai. */
-export function fitsDivisions(material: TihaiMaterial, placement: Placement): boolean {
-  const offset = { unit: null, ticks: placement.startTick % TICKS_PER_MATRA };
-  // Most failures show in the first phrase, which is much cheaper to pack.
-  return (
-    packSpans([offset, ...(material.chakradar?.opening ?? []), ...material.phrase]).ok &&
-    packSpans([offset, ...composeTihaiSpans(material, placement)]).ok
-  );
 }
 
 export interface MaterialLengths {
@@ -94,7 +82,7 @@ export interface MaterialLengths {
 }
 
 export function measureMaterial(material: TihaiMaterial, rule: LandingRule): MaterialLengths {
-  const { phrase, chakradar, gapNotes = [], ending = [] } = material;
+  const { phrase, chakradar, gapNotes, ending } = material;
   const closingTicks = rule === 'lastStroke' ? measureClosingStroke(phrase) : 0;
   const waitTicks = listOnsets(ending).at(-1) ?? 0;
   const gapNoteTicks = measureSpans(gapNotes);

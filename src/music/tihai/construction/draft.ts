@@ -9,11 +9,11 @@ import {
 } from '../../model';
 import { measureToLanding, type Gaps } from './design';
 import { explainNoWay, findMovementFailure } from './refusal';
-import type { BuildOptions, BuildRequest } from './request';
+import { changeRule, type BuildOptions, type BuildRequest } from './request';
 import { findLandingTick } from './solver';
 import { createWholeCandidate } from './variants';
 import { findWayFrom, isUsableWay, type Way } from './way';
-import { changeRule, listWays } from './ways';
+import { listWays } from './ways';
 
 export interface BuilderDraft {
   readonly options: BuildOptions;

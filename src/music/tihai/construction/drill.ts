@@ -1,5 +1,6 @@
 // A drill sheet: the same ending, reached from every matra of the taal.
 import { getItemAt } from '../../../utils/arrays';
+import { memoizeByIdentity } from '../../../utils/memoize';
 import { createFailure, createSuccess, mapResult, type Result } from '../../../utils/result';
 import { getTaal } from '../../catalog';
 import { getStartMatra, spliceSections, TOO_LONG_REASON } from '../../edits';
@@ -15,10 +16,9 @@ import {
 import type { WrittenTihai } from '../writing';
 import { buildTihai } from './build';
 import { explainNoWay, findMovementFailure } from './refusal';
-import type { BuildRequest } from './request';
+import { listRuleRequests, type BuildRequest } from './request';
 import { listCandidates } from './variants';
 import { findWayFrom, type Way } from './way';
-import { listRuleRequests } from './ways';
 
 export interface DrillSheet {
   readonly composition: Composition;
@@ -61,7 +61,7 @@ function buildLineSections(
 }
 
 /** Writes the sheet in place of the request's new part, and of the part before it if that is blank. */
-export function buildDrillSheet(request: BuildRequest): Result<DrillSheet> {
+export const buildDrillSheet = memoizeByIdentity((request: BuildRequest): Result<DrillSheet> => {
   const { composition, layerIndex, target } = request;
   const failure = findMovementFailure(request);
   if (failure) return failure;
@@ -98,4 +98,4 @@ export function buildDrillSheet(request: BuildRequest): Result<DrillSheet> {
       };
     }),
   }));
-}
+});

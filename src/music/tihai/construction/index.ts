@@ -1,11 +1,5 @@
 export { buildTihai, findCheckedTihai } from './build';
-export {
-  composeTihaiSpans,
-  getOuterShape,
-  listMaterialSpans,
-  measureMaterial,
-  type Placement,
-} from './design';
+export { measureMaterial } from './design';
 export {
   changeOptions,
   changeWayGaps,
@@ -24,6 +18,6 @@ export {
   type BuildOptions,
   type BuildRequest,
 } from './request';
-export { listPhraseFits, listPlacements, ratePlacement, type PhraseFit } from './solver';
-export { getWayMaterial, type Way } from './way';
+export { listPhraseFits, type PhraseFit } from './solver';
+export type { Way } from './way';
 export { areWaysEqual } from './ways';

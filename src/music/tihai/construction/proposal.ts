@@ -2,8 +2,7 @@ import { getItemAt } from '../../../utils/arrays';
 import { isSoundSpan, measureSpans, sliceSpans, TICKS_PER_MATRA, type Span } from '../../model';
 import { measureClosingStroke, trimPhrase } from '../writing';
 import { listShortenedPhrases } from './heads';
-import type { BuildRequest } from './request';
-import { sortByCost } from './solver';
+import { changePhrase, type BuildRequest } from './request';
 import { createWholeCandidate, listOtherSpeeds, type Candidate } from './variants';
 import { findWayFrom } from './way';
 
@@ -24,7 +23,7 @@ function readLastNotes(precedingSpans: readonly Span[]): Span[] {
 
 /** `phrase` at its own speed and at the nearest other one. */
 function listEndingCandidates(request: BuildRequest, phrase: readonly Span[]): Candidate[] {
-  const phraseRequest = { ...request, material: { ...request.material, phrase } };
+  const phraseRequest = changePhrase(request, phrase);
   const lengthCost = 0.3 * Math.abs(phrase.filter(isSoundSpan).length - IDEAL_NOTE_COUNT);
   return [{ division: null, cost: 0 }, ...listOtherSpeeds(phraseRequest).slice(0, 1)].map(
     ({ division, cost }) => ({
@@ -42,10 +41,9 @@ export function proposePhrase(request: BuildRequest): readonly Span[] {
     .filter(({ hasWeakOpening }) => !hasWeakOpening)
     .map(({ phrase }) => phrase)
     .filter((phrase) => phrase.filter(isSoundSpan).length >= MIN_NOTE_COUNT);
-  const candidates = sortByCost(
-    [lastNotes, ...endings].flatMap((phrase) => listEndingCandidates(request, phrase)),
-    ({ cost }) => cost,
-  );
+  const candidates = [lastNotes, ...endings]
+    .flatMap((phrase) => listEndingCandidates(request, phrase))
+    .sort((left, right) => left.cost - right.cost);
   const way = findWayFrom(request, candidates, request.cursorTick);
   return (way ?? getItemAt(candidates, 0).createVariant()).phrase;
 }

@@ -8,6 +8,7 @@ import type { BuildRequest } from './request';
 import { findLandingTick } from './solver';
 
 export function findMovementFailure({ material, movement, raag }: BuildRequest): Failure | null {
+  if (movement === 'same') return null;
   const notes = [...(material.chakradar?.opening ?? []), ...material.phrase];
   const repeats = listMovedRepeats(notes, movement, raag);
   return repeats.ok ? null : repeats;

@@ -1,10 +1,12 @@
 // The builder solves within one part, so its ticks count from that part's first matra.
+import { createDependencyCache } from '../../../utils/memoize';
 import { createSuccess, mapResult, type Result } from '../../../utils/result';
 import { getRaag, type Raag } from '../../catalog';
 import { addPartAfter, setPartAim } from '../../edits';
 import {
   addTicks,
   convertCellsToSpans,
+  findWrittenRange,
   getLaterTick,
   getLayerCells,
   getMatraTick,
@@ -17,13 +19,14 @@ import {
   type Composition,
   type GridRange,
   type GridTick,
+  type LandingRule,
   type Part,
   type PartLayer,
   type Span,
 } from '../../model';
 import { getAimMatra } from '../analysis';
 import type { TihaiMaterial } from './design';
-import { listSwaras, type Movement } from './movement';
+import type { Movement } from './movement';
 import type { LandingTarget } from './solver';
 
 export const DESTINATIONS = ['this-part', 'new-line', 'every-matra'] as const;
@@ -83,16 +86,13 @@ function getMaterial(options: BuildOptions): TihaiMaterial {
   };
 }
 
-/** Only swaras can move. */
-export function canMoveRepeats({ phrase }: Pick<BuildOptions, 'phrase'>): boolean {
-  return listSwaras(phrase).length > 0;
+/** Only swaras can move, so a repeat with any bol stays the same. */
+export function canMoveRepeats({ phrase, opening, isChakradar }: BuildOptions): boolean {
+  const spans = isChakradar ? [...opening, ...phrase] : phrase;
+  return phrase.length > 0 && spans.every(({ unit }) => unit?.kind !== 'bol');
 }
 
-/** Fails if the composition has no room for a new part. */
-export function createBuildRequest(
-  original: Composition,
-  options: BuildOptions,
-): Result<BuildRequest> {
+function prepareRequest(original: Composition, options: BuildOptions): Result<BuildRequest> {
   const { layerIndex, aim } = options;
   const isNewPart = options.destination !== 'this-part';
   const partIndex = options.partIndex + Number(isNewPart);
@@ -106,8 +106,9 @@ export function createBuildRequest(
     const precedingSpans = readPrecedingSpans(part, layerIndex, replacedRange?.startTick);
     const notesEndTick = addTicks(getMatraTick(0), measureSpans(precedingSpans));
     const landingMatra = getAimMatra(composition, partIndex);
-    // The mukhda has its own first note, so a tihai aimed at it ends just before.
-    const endsAtMukhda = aim === 'mukhda' && landingMatra !== 1 && !options.hasAddedLanding;
+    const hasGat = partIndex === 0 ? precedingSpans.length > 0 : findWrittenRange(getPart(withPart.sections, 0).sections) !== null;
+    // A gat's mukhda has its own first note, so a tihai aimed at it ends just before.
+    const endsAtMukhda = aim === 'mukhda' && hasGat && !options.hasAddedLanding;
     return {
       composition,
       partIndex,
@@ -127,4 +128,29 @@ export function createBuildRequest(
       replacedRange,
     };
   });
+}
+
+const getCachedRequest = createDependencyCache<Result<BuildRequest>>();
+
+/** Fails if there is no room for a new part. Memoised, so that writing reuses what the preview built. */
+export function createBuildRequest(
+  composition: Composition,
+  options: BuildOptions,
+): Result<BuildRequest> {
+  return getCachedRequest(options, [composition], () => prepareRequest(composition, options));
+}
+
+export function changePhrase(request: BuildRequest, phrase: readonly Span[]): BuildRequest {
+  return { ...request, material: { ...request.material, phrase } };
+}
+
+export function changeRule(request: BuildRequest, rule: LandingRule): BuildRequest {
+  return { ...request, target: { ...request.target, rule } };
+}
+
+/** The request under each landing rule that applies to it, its own rule first. */
+export function listRuleRequests(request: BuildRequest): BuildRequest[] {
+  if (request.material.ending.length > 0) return [request];
+  const otherRule = request.target.rule === 'lastStroke' ? 'phraseEnd' : 'lastStroke';
+  return [request, changeRule(request, otherRule)];
 }

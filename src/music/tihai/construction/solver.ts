@@ -13,27 +13,12 @@ import {
   type Section,
   type Ticks,
 } from '../../model';
-import { getStepTicks, measurePulse } from '../writing';
-import {
-  fitsDivisions,
-  listMaterialSpans,
-  measureMaterial,
-  measureToLanding,
-  type MaterialLengths,
-  type Placement,
-  type TihaiMaterial,
-} from './design';
+import { measureToLanding, type MaterialLengths, type Placement } from './design';
 
 export interface LandingTarget {
   readonly sections: readonly Section[];
   readonly landingMatra: number;
   readonly rule: LandingRule;
-}
-
-interface GapLimits {
-  readonly stepTicks: Ticks;
-  /** Defaults to half an avartan, because longer gaps repeat the same starting matras. */
-  readonly maxGapTicks?: Ticks;
 }
 
 const MAX_INNER_GAP_TICKS = 2 * TICKS_PER_MATRA;
@@ -91,10 +76,11 @@ export function solveStarts(
   lengths: MaterialLengths,
   target: LandingTarget,
   minStartTick: GridTick,
-  { stepTicks, maxGapTicks }: GapLimits,
+  stepTicks: Ticks,
 ): Placement[] {
   const { taal } = locateMatra(target.sections, getMatraIndex(minStartTick));
-  const gapRangeTicks = maxGapTicks ?? (taal.matras * TICKS_PER_MATRA) / 2;
+  // Gaps longer than half an avartan repeat the same starting matras.
+  const gapRangeTicks = (taal.matras * TICKS_PER_MATRA) / 2;
   const [innerRangeTicks, outerRangeTicks] =
     lengths.openingTicks === null ? [gapRangeTicks, 0] : [MAX_INNER_GAP_TICKS, gapRangeTicks];
   const outerGaps = listSteps(lengths.minGaps.outerGapTicks, stepTicks, outerRangeTicks);
@@ -134,32 +120,6 @@ export function solveGaps(
       ? { startTick, gapTicks, outerGapTicks: outerGapTicks + addedTicks }
       : { startTick, gapTicks: gapTicks + addedTicks, outerGapTicks };
   });
-}
-
-/** Sorts by ascending cost, which is computed once for each item. */
-export function sortByCost<Item>(items: readonly Item[], getCost: (item: Item) => number): Item[] {
-  return items
-    .map((item) => ({ item, cost: getCost(item) }))
-    .sort((left, right) => left.cost - right.cost)
-    .map(({ item }) => item);
-}
-
-/** The results of `solveStarts` that are legal and can be written, most musical first. */
-export function listPlacements(
-  material: TihaiMaterial,
-  target: LandingTarget,
-  minStartTick: GridTick,
-  gapLimits: GapLimits = { stepTicks: getStepTicks(listMaterialSpans(material)) },
-): Placement[] {
-  const lengths = measureMaterial(material, target.rule);
-  if (lengths.phraseTicks < TICKS_PER_MATRA / (material.chakradar ? 3 : 1)) return [];
-  const placements = solveStarts(lengths, target, minStartTick, gapLimits);
-  // Notes on the step's own pulse always fit a division; mixed rhythms must be packed to find out.
-  const isOnPulse = measurePulse(listMaterialSpans(material)) % gapLimits.stepTicks === 0;
-  return sortByCost(
-    isOnPulse ? placements : placements.filter((placement) => fitsDivisions(material, placement)),
-    (placement) => ratePlacement(target.sections, lengths.phraseTicks, placement),
-  );
 }
 
 export interface PhraseFit {

@@ -1,4 +1,5 @@
 // Chooses the few ways to land that the builder shows.
+import { getItemAt } from '../../../utils/arrays';
 import {
   addTicks,
   getLaterTick,
@@ -7,14 +8,15 @@ import {
   TICKS_PER_MATRA,
   type Division,
   type GridTick,
-  type LandingRule,
+  type Ticks,
 } from '../../model';
-import { createChakradarClassifier } from './chakradar';
+import { createChakradarClassifier, type ChakradarForm } from './chakradar';
 import type { MaterialLengths, Placement } from './design';
-import type { BuildRequest } from './request';
-import { ratePlacement, solveStarts, sortByCost } from './solver';
+import { changePhrase, listRuleRequests, type BuildRequest } from './request';
+import { ratePlacement, solveStarts } from './solver';
+import { createUsabilityTest } from './usability';
 import { createWholeCandidate, listCandidates, listOtherSpeeds } from './variants';
-import { findWayFrom, getWayMaterial, isUsableWay, rateSeparation, type Way } from './way';
+import { createWay, findWayFrom, rateSeparation, type Way } from './way';
 
 const LEADING_WAY_COUNT = 3;
 const MAX_OWN_WAY_COUNT = 6;
@@ -24,15 +26,8 @@ const OTHER_RULE_WAY_COUNT = 2;
 const WAIT_COST_PER_MATRA = 0.5;
 const CURSOR_BONUS = 20;
 
-export function changeRule(request: BuildRequest, rule: LandingRule): BuildRequest {
-  return { ...request, target: { ...request.target, rule } };
-}
-
-/** The request under each landing rule that applies to it, its own rule first. */
-export function listRuleRequests(request: BuildRequest): BuildRequest[] {
-  if (request.material.ending?.length) return [request];
-  const otherRule = request.target.rule === 'lastStroke' ? 'phraseEnd' : 'lastStroke';
-  return [request, changeRule(request, otherRule)];
+function getMaxGapTicks(phraseTicks: Ticks): Ticks {
+  return Math.max(phraseTicks, 2 * TICKS_PER_MATRA);
 }
 
 /** Lower is better. After notes or a moved cursor, a start exactly there beats any other. */
@@ -64,30 +59,38 @@ function listWholePhraseWays(
 ): Way[] {
   const { target } = request;
   const { lengths, stepTicks, createVariant } = createWholeCandidate(request, division);
-  const variant = { ...createVariant(), rule: target.rule };
-  const placements = solveStarts(lengths, target, getMinStartTick(request), { stepTicks });
+  const variant = createVariant();
+  const isUsable = createUsabilityTest(changePhrase(request, variant.phrase));
+  const placements = solveStarts(lengths, target, getMinStartTick(request), stepTicks);
 
+  /** Only a few of hundreds are needed, so repeatedly taking the minimum is quicker than sorting. */
   function takeBestWays(options: readonly Placement[], count: number, form?: Way['form']): Way[] {
+    const costs = options.map((option) => rateWay(request, lengths, option));
     const ways: Way[] = [];
-    for (const placement of sortByCost(options, (option) => rateWay(request, lengths, option))) {
-      if (ways.length === count) break;
-      const way = { ...placement, ...variant, form };
-      if (isUsableWay(request, way)) ways.push(way);
+    for (let triedCount = 0; triedCount < options.length && ways.length < count; triedCount++) {
+      const index = costs.indexOf(Math.min(...costs));
+      costs[index] = Infinity;
+      const placement = getItemAt(options, index);
+      if (isUsable(placement)) ways.push(createWay(placement, variant, target.rule, form));
     }
     return ways;
   }
 
   if (!request.material.chakradar) return takeBestWays(placements, maxCount);
-  const forms = placements.map(
-    createChakradarClassifier(getWayMaterial(request, variant), target.sections),
-  );
-  return (['kamali', 'farmaishi', 'chakradar'] as const).flatMap((form) =>
-    takeBestWays(
-      placements.filter((_, index) => forms[index] === form),
-      form === 'chakradar' ? maxCount : Math.min(maxCount, MAX_WAYS_PER_FORM),
-      form,
-    ),
-  );
+  const classify = createChakradarClassifier(variant.phrase, lengths, target.sections);
+  const maxOuterGapTicks = getMaxGapTicks(lengths.phraseTicks) + lengths.minGaps.outerGapTicks;
+  const byForm: Record<ChakradarForm, Placement[]> = { kamali: [], farmaishi: [], chakradar: [] };
+  for (const placement of placements) {
+    const form = classify(placement);
+    if (form !== 'chakradar' || placement.outerGapTicks <= maxOuterGapTicks) {
+      byForm[form].push(placement);
+    }
+  }
+  return [
+    ...takeBestWays(byForm.kamali, MAX_WAYS_PER_FORM, 'kamali'),
+    ...takeBestWays(byForm.farmaishi, MAX_WAYS_PER_FORM, 'farmaishi'),
+    ...takeBestWays(byForm.chakradar, maxCount, 'chakradar'),
+  ];
 }
 
 /** False for a gap far longer than the phrase, or for over half an avartan of silence after the notes. */
@@ -95,7 +98,7 @@ function isWorthOffering({ target, notesEndTick, cursorTick }: BuildRequest, way
   const maxWaitTicks =
     (locateGridTick(target.sections, cursorTick).taal.matras * TICKS_PER_MATRA) / 2;
   return (
-    way.gapTicks <= Math.max(measureSpans(way.phrase), 2 * TICKS_PER_MATRA) &&
+    way.gapTicks <= getMaxGapTicks(measureSpans(way.phrase)) &&
     (notesEndTick === 0 || way.startTick - cursorTick <= maxWaitTicks)
   );
 }

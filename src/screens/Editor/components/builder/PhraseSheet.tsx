@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { CommonSheet } from '../../../../components/editor/CommonSheet';
 import { CellEditor } from '../../../../components/editor/keypad/CellEditor';
@@ -7,16 +7,14 @@ import type { KeypadSheetName } from '../../../../components/editor/keypad/Keypa
 import { TextEntrySheet } from '../../../../components/editor/TextEntrySheet';
 import { AppText } from '../../../../components/ui/AppText';
 import { Button } from '../../../../components/ui/Button';
-import { IconButton } from '../../../../components/ui/IconButton';
 import { Sheet } from '../../../../components/ui/Sheet';
-import { layout } from '../../../../constants/layout';
 import { EditorContext } from '../../../../contexts/EditorContext';
 import { measureSpans, TICKS_PER_MATRA, type Span } from '../../../../music/model';
-import { getCursorDivision } from '../../../../services/editor/editorState';
 import type { PhraseEditor } from '../../../../services/editor/phraseEditor';
 import { formatCount } from '../../../../utils/numbers';
 import { describePhrase, PHRASE_HINTS, type PhraseField } from './PhraseCard';
 import { PhraseSlots } from './PhraseSlots';
+import { PhraseTools } from './PhraseTools';
 import type { SlotPlan } from './usePhraseEntry';
 
 interface PhraseSheetProps {
@@ -43,12 +41,14 @@ export function PhraseSheet({ field, editor, slotPlan, onDone, onCancel }: Phras
   const isMissing = field === 'phrase' && phrase.length === 0;
   const finishEntry = () => onDone(field, phrase);
   const closeInnerSheet = () => setSheetName(null);
+  // A stable element lets a key press skip the memoised keypad.
+  const tools = useMemo(() => <PhraseTools field={field} editor={editor} />, [field, editor]);
 
   if (sheetName) {
     return (
       <EditorContext value={editor}>
         {sheetName === 'text' ? (
-          <TextEntrySheet onClose={closeInnerSheet} />
+          <TextEntrySheet isPhrase onClose={closeInnerSheet} />
         ) : (
           <CommonSheet name={sheetName} onClose={closeInnerSheet} />
         )}
@@ -62,7 +62,7 @@ export function PhraseSheet({ field, editor, slotPlan, onDone, onCancel }: Phras
       footer={
         // In the footer, the keys stay still while the phrase grows.
         <EditorContext value={editor}>
-          <CellEditor onOpenSheet={setSheetName} />
+          <CellEditor tools={tools} onOpenSheet={setSheetName} />
           <Button
             label={isMissing ? 'See what fits first' : 'Done'}
             variant={isMissing ? 'outline' : 'primary'}
@@ -72,40 +72,13 @@ export function PhraseSheet({ field, editor, slotPlan, onDone, onCancel }: Phras
         </EditorContext>
       }
     >
-      <View style={styles.toolbar}>
-        <View style={layout.fill}>
-          <AppText variant="label">{describePhrase(field, phrase)}</AppText>
-          <AppText variant="detail">
-            {slotPlan ? describeProgress(slotPlan, phrase) : PHRASE_HINTS[field]}
-          </AppText>
-        </View>
-        <IconButton
-          variant="bare"
-          icon="arrow-undo-outline"
-          label="Undo"
-          isRepeatable
-          disabled={state.undoStack.length === 0}
-          onPress={editor.undo}
-        />
-        <IconButton
-          variant="bare"
-          icon="arrow-redo-outline"
-          label="Redo"
-          isRepeatable
-          disabled={state.redoStack.length === 0}
-          onPress={editor.redo}
-        />
-        <IconButton
-          variant="bare"
-          icon="trash-outline"
-          label={`Clear ${field}`}
-          disabled={phrase.length === 0}
-          onPress={() => editor.replacePhrase([], getCursorDivision(state))}
-        />
+      <View>
+        <AppText variant="label">{describePhrase(field, phrase)}</AppText>
+        <AppText variant="detail">
+          {slotPlan ? describeProgress(slotPlan, phrase) : PHRASE_HINTS[field]}
+        </AppText>
       </View>
       <PhraseSlots editor={editor} slotPlan={slotPlan} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ toolbar: { flexDirection: 'row', alignItems: 'center' } });

@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { UnitGlyph } from '../../../../components/notation/UnitLine';
@@ -13,6 +13,7 @@ import type { PhraseEditor } from '../../../../services/editor/phraseEditor';
 import type { SlotPlan } from './usePhraseEntry';
 
 const MATRA_GAP = 5;
+const ROW_HEIGHT = TOUCH_TARGET + MATRA_GAP;
 /** A pasted phrase may be very long, so only this many matras on each side of the cursor are drawn. */
 const WINDOW_MATRA_COUNT = 24;
 
@@ -55,7 +56,8 @@ export function PhraseSlots({
   readonly slotPlan?: SlotPlan;
 }) {
   const state = useStore(editor.store);
-  const visibleRowCount = useIsShort() ? 1.5 : 4.5;
+  const maxHeight = (useIsShort() ? 2 : 4.5) * ROW_HEIGHT;
+  const [contentHeight, setContentHeight] = useState(0);
   const scrollViewRef = useRef<ScrollView>(null);
   const { cursor, composition } = state;
   const groups = editor.listUnitGroups(state);
@@ -96,14 +98,18 @@ export function PhraseSlots({
   const matraIndices = Array.from({ length: matraCount }, (_, index) => index).filter(
     (index) => Math.abs(index - cursor.matraIndex) <= WINDOW_MATRA_COUNT,
   );
+  const cursorTop = (contentHeight * matraIndices.indexOf(cursor.matraIndex)) / matraIndices.length;
+  const scrollTop = ROW_HEIGHT * Math.max(0, Math.round(cursorTop / ROW_HEIGHT) - 1);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: scrollTop });
+  }, [scrollTop, contentHeight]);
+
   return (
     <ScrollView
       ref={scrollViewRef}
       nestedScrollEnabled
-      onContentSizeChange={() =>
-        hasEndSlot && cursor.matraIndex >= end.matraIndex && scrollViewRef.current?.scrollToEnd()
-      }
-      style={[layout.fitContent, { maxHeight: visibleRowCount * (TOUCH_TARGET + MATRA_GAP) }]}
+      onContentSizeChange={(_, height) => setContentHeight(height)}
+      style={[layout.fitContent, { maxHeight }]}
       contentContainerStyle={styles.matras}
     >
       {matraIndices.map(renderMatra)}

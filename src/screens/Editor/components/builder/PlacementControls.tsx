@@ -14,22 +14,15 @@ import {
   changeWayStart,
   formatPosition,
   getStepTicks,
-  getWayMaterial,
-  listMaterialSpans,
   measureMaterial,
   type BuildRequest,
   type Way,
 } from '../../../../music/tihai';
-import { CompactStepper } from './CompactStepper';
 
 export interface PlacementProps {
   readonly request: BuildRequest;
   readonly way: Way;
   readonly onChange: (way: Way) => void;
-}
-
-function getWayStepTicks({ request, way }: PlacementProps): Ticks {
-  return getStepTicks(listMaterialSpans(getWayMaterial(request, way)));
 }
 
 /** `ticks` counts from the part's first matra. */
@@ -48,22 +41,23 @@ export function PlacementControls(props: PlacementProps) {
     : ([['Gap', 'gapTicks']] as const);
   return (
     <View style={layout.wrapRow}>
-      <CompactStepper
+      <Stepper
+        isCompact
         label="Start"
         value={way.startTick}
         valueText={formatPosition(locateGridTick(request.target.sections, way.startTick))}
-        minimum={0}
         step={TICKS_PER_MATRA}
         onChange={(ticks) => moveStart(props, ticks)}
       />
       {request.material.phrase.length > 0 &&
         gapFields.map(([label, field]) => (
-          <CompactStepper
+          <Stepper
+            isCompact
             key={field}
             label={label}
             value={way[field]}
             valueText={formatMatras(way[field])}
-            step={getWayStepTicks(props)}
+            step={getStepTicks(way.phrase)}
             minimum={minGaps[field]}
             onChange={(ticks) => onChange(changeWayGaps(way, { [field]: ticks }))}
           />
@@ -76,7 +70,7 @@ export function PlacementControls(props: PlacementProps) {
 export function FineStartControls(props: PlacementProps) {
   const { sections } = props.request.target;
   const { startTick } = props.way;
-  const stepTicks = getWayStepTicks(props);
+  const stepTicks = getStepTicks(props.way.phrase);
   const { avartanNumber, sectionIndex, offsetTicks, taal } = locateGridTick(sections, startTick);
   const cycleTicks = taal.matras * TICKS_PER_MATRA;
   return (

@@ -8,7 +8,6 @@ import {
 import {
   describeMatra,
   describePosition,
-  type BuildOptions,
   type BuildRequest,
   type Way,
 } from '../../../../music/tihai';
@@ -25,11 +24,6 @@ export const SPEED_NAMES: Readonly<Record<Division, string>> = {
   7: 'misra',
   8: 'athgun',
 };
-
-/** "sam", "the mukhda" or "matra 5". */
-export function describeAim({ aim }: BuildOptions): string {
-  return aim === 'mukhda' ? 'the mukhda' : describeMatra(aim);
-}
 
 /** "sam" or "matra 9.5". */
 export function describeStart({ target }: BuildRequest, startTick: GridTick): string {
