@@ -20,7 +20,11 @@ test('an error in pasted text selects its word, and typing replaces it', async (
   const input = app.getById('text-input');
   await input.fill('S R G m\nP Qx N');
   await expect
-    .poll(() => input.evaluate((box: HTMLTextAreaElement) => box.value.slice(box.selectionStart, box.selectionEnd)))
+    .poll(() =>
+      input.evaluate((box: HTMLTextAreaElement) =>
+        box.value.slice(box.selectionStart, box.selectionEnd),
+      ),
+    )
     .toBe('Qx');
 
   await page.keyboard.type('.D');
@@ -28,7 +32,10 @@ test('an error in pasted text selects its word, and typing replaces it', async (
 });
 
 test('a Devanagari export pasted into a new piece exports the same text', async ({ app }) => {
-  const lesson = buildParts({ Sthayi: '~ ~ {r}g M> d', 'Taan 1': ".NS rg S'" }, { raagId: 'todi', landingMatra: 9 });
+  const lesson = buildParts(
+    { Sthayi: '~ ~ {r}g M> d', 'Taan 1': ".NS rg S'" },
+    { raagId: 'todi', landingMatra: 9 },
+  );
   await app.openComposition(lesson, { script: 'devanagari' });
   const exported = await app.exportFile('text');
   expect(exported).toContain('{रे॒}ग॒');

@@ -39,7 +39,7 @@ function isSentence(counts: WordCounts): boolean {
 }
 
 function isMostlyNotes({ counts, labels, text }: MeasuredBody): boolean {
-  return !labels && !isSentence(counts) && (countNoteWords(counts) > 0 || /[S~-]/.test(text));
+  return !labels && !isSentence(counts) && (countNoteWords(counts) > 0 || /[Ss~-]/.test(text));
 }
 
 export function measureBodies(bodies: readonly Body[], countWords: WordCounter): MeasuredBody[] {
@@ -64,7 +64,7 @@ export function detectKind(
   if (/dha|धा/i.test(text)) {
     return text.includes('[') || !/ga|re|ग|रे/i.test(text) ? 'bol' : preferredKind;
   }
-  if (/S/.test(text)) return 'swara';
+  if (/s/i.test(text)) return 'swara';
   return /(?:^|[\s(])[1-9१-९]/.test(text) && !/[^\P{L}x]/u.test(text) ? 'bol' : preferredKind;
 }
 

@@ -53,6 +53,9 @@ const CLIPPED_PAIRS: ReadonlyMap<string, readonly string[]> = new Map(
   }),
 );
 
+// A bol, and a next letter that claims its last consonant: गदिगन has no दिग in it.
+const FALSE_BOUNDARIES = new Set(['दिग न', 'तिग न', 'तत क']);
+
 // A consonant cluster or a vowel, with its signs.
 const DEVANAGARI_SYLLABLE = /^(?:[क-ह]\u093c?\u094d)*[अ-ह]\p{M}*/u;
 const VIRAMA = '\u094d';
@@ -100,12 +103,11 @@ function findPiece(
   isSyllable: boolean,
   dictionary: BolDictionary,
 ) {
-  // In गदिगन the ग belongs with the न, not with दि.
-  if (nextLetter === 'न' && (spelling === 'दिग' || spelling === 'तिग')) return null;
+  if (FALSE_BOUNDARIES.has(`${spelling} ${nextLetter}`)) return null;
   const bol = findBol(spelling, dictionary);
   const bols = bol ? [bol] : CLIPPED_PAIRS.get(spelling);
   const endsInsideCluster = nextLetter !== undefined && spelling.endsWith(VIRAMA);
-  const isLessLikely = endsInsideCluster || UNBUNDLED_BOLS.has(spelling);
+  const isLessLikely = endsInsideCluster || UNBUNDLED_BOLS.has(spelling) || spelling === 'तत';
   if (bols) return { spelling, bols, cost: bols.length + (isLessLikely ? TIE_BREAK_COST : 0) };
   return isSyllable && !endsInsideCluster && isValidBol(spelling)
     ? { spelling, bols: [spelling], cost: NEW_BOL_COST }

@@ -105,6 +105,11 @@ function findLabel(text: string, countWords: WordCounter): { label: string; rest
   ) {
     return { label: collapseWhitespace(colonLabel), rest: text.slice(colonPrefix.length) };
   }
+  const line = text.trimEnd();
+  if (line.length <= MAX_HEADING_LENGTH) {
+    const { name, start } = readSectionLabel(line);
+    if (start && (name === '' || findLabelRole(name))) return { label: line, rest: '' };
+  }
   const [prefix = '', label = ''] = BARE_LABEL.exec(text) ?? [];
   const role = findLabelRole(label.replace(/\(.*/, ''));
   const rest = text.slice(prefix.length);

@@ -18,6 +18,8 @@ const MAX_TITLE_WORD_COUNT = 10;
 
 const RAAG_KEYWORD = /^(?:r[aā]+ga?|राग)$/i;
 const TAAL_KEYWORD = /^(?:t[aā]+la?|ताल)$/i;
+const START_PHRASE =
+  /(?:from|start\w* (?:on|at)) (?:the )?(?:(?:matra|beat) \d+|\d+\w{0,2} (?:matra|beat))/i;
 const LAYA_PATTERNS = {
   vilambit: /vilambit|विल(?:ं|म्)बित/i,
   madhya: /madhya|मध्य/i,
@@ -71,7 +73,12 @@ export function findNamedDetails(text: string, maxWordCount = MAX_TITLE_WORD_COU
   const isMusical = words.every((word) => allNameWords.includes(word) || isVocabulary(word));
   const raag = raags.find(({ previousWord }) => isMusical || RAAG_KEYWORD.test(previousWord));
   const taal = taals.find(({ nameWords }) => isMusical || /t[aā]+l|ताल/i.test(nameWords.join('')));
-  return { ...(raag && { raagId: raag.id }), ...(taal && { taalId: taal.id }) };
+  const startMatra = findNumber(START_PHRASE.exec(text.slice(0, MAX_HEADING_LENGTH))?.[0] ?? '');
+  return {
+    ...(raag && { raagId: raag.id }),
+    ...(taal && { taalId: taal.id }),
+    ...(startMatra && { startMatra }),
+  };
 }
 
 function readTempo(text: string): DetailHeading {

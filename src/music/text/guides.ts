@@ -1,6 +1,6 @@
 // Rows of taal markers and matra numbers, and the start that they give to a line of notes.
 import { getItemAt } from '../../utils/arrays';
-import { wrapIndex } from '../../utils/numbers';
+import { sumNumbers, wrapIndex } from '../../utils/numbers';
 import { TAALS, type Taal } from '../catalog';
 import type { SourceLine } from './clean';
 import type { GuideLine } from './lines';
@@ -151,12 +151,37 @@ function alignGuide(row: NoteRow, guide: GuideLine): Alignment[] {
     : atStart;
 }
 
-/** The 0-based matras on which `guide` lets the row's layer begin. Empty if it does not fit `taal`. */
-export function listGuidedStarts(row: NoteRow, guide: GuideLine, taal: Taal): number[] {
+/** The matras from the first label to the last. */
+function measureSpan(matras: readonly number[], taal: Taal): number {
+  return sumNumbers(
+    matras.map((matra, index) => wrapIndex(matra - (matras[index - 1] ?? matra), taal.matras)),
+  );
+}
+
+/** A guide that is longer than the last of `rows` describes the rows before it too. */
+function joinSpannedRows(rows: readonly NoteRow[], span: number): NoteRow {
+  return rows.reduceRight((joined, row) =>
+    joined.words.length >= span
+      ? joined
+      : {
+          ...row,
+          isTable: false,
+          words: [...row.words, ...joined.words],
+          barOffsets: [...row.barOffsets, joined.offset, ...joined.barOffsets],
+        },
+  );
+}
+
+/**
+ * The 0-based matras on which `guide` lets its layer begin; none if it does not fit `taal`.
+ * `rows` are those since the previous guide, ending with the guide's own.
+ */
+export function listGuidedStarts(rows: readonly NoteRow[], guide: GuideLine, taal: Taal): number[] {
   const labelMatras =
     guide.labelKind === 'number'
       ? [listNumbers(guide.labels).map((number) => number - 1)]
       : listMarkerMatras(guide, taal);
+  const row = joinSpannedRows(rows, measureSpan(labelMatras[0] ?? [], taal));
   const starts = alignGuide(row, guide).flatMap(({ labelIndex, offset }) =>
     labelMatras.map((matras) => wrapIndex(getItemAt(matras, labelIndex) - offset, taal.matras)),
   );

@@ -54,6 +54,15 @@ const findBullets: ConventionFinder = ({ lines, wordsByLine }) => {
   };
 };
 
+/** Removes "2", "2-" or "2 -" from the start of `line`. */
+function removeLineNumber(line: MusicLine): MusicLine {
+  const isBareNumber = /^[\d०-९]+$/.test(listWords(line.tokens)[0]?.text ?? '');
+  return mapWords(line, (word, index) => {
+    if (index === 0) return word.replace(LINE_NUMBER, '');
+    return index === 1 && isBareNumber && word === '-' ? '' : word;
+  });
+}
+
 const findLineNumbers: ConventionFinder = ({ wordsByLine }) => {
   const isNumbered = ([first = '', ...rest]: readonly string[]) =>
     /^[1१]-*(?![\d०-९])/.test(first) && rest.length > 0;
@@ -69,8 +78,7 @@ const findLineNumbers: ConventionFinder = ({ wordsByLine }) => {
         id: 'lineNumber',
         label: 'The line’s number',
         isLenient: true,
-        rewriteLine: (line) =>
-          mapWords(line, (word, index) => (index === 0 ? word.replace(LINE_NUMBER, '') : word)),
+        rewriteLine: removeLineNumber,
       },
     ],
   };

@@ -86,6 +86,20 @@ function beginSection(
   return switchLayer(state, 0);
 }
 
+/** A label that is only a start, such as "From khali", belongs to the section above it if that has no notes. */
+function applyLabel(
+  state: ReaderState,
+  heading: SectionHeading,
+  source: SourceLine,
+): TextFailure | null {
+  const section = getItemAt(state.sections, -1);
+  if (heading.name || heading.taalId || heading.aim || countSectionCells(section) > 0) {
+    return beginSection(state, heading, source);
+  }
+  section.start = heading.start;
+  return null;
+}
+
 /** A raag, taal or start applies to the notes below it. */
 function applyDetails(
   state: ReaderState,
@@ -146,7 +160,9 @@ function applyLine(state: ReaderState, line: TextLine): TextFailure | null {
     case 'music':
       return appendMusic(state, line);
     case 'section':
-      return beginSection(state, line.heading, line.canBeBlank ? null : line.source);
+      return line.canBeBlank
+        ? beginSection(state, line.heading, null)
+        : applyLabel(state, line.heading, line.source);
     case 'details':
       return applyDetails(state, line.details, line.source);
     case 'invalid':

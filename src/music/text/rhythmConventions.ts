@@ -25,9 +25,11 @@ const findLongDashes: ConventionFinder = ({ words }) => {
 };
 
 const findCommas: ConventionFinder = ({ words, kind }) => {
-  const example = words.find((word) => /[\p{L}\p{M}\d'_#).],|,[\p{L}\d.({]/u.test(word));
-  // Only rests come in pairs.
-  if (!example || words.some((word) => word.includes(',,'))) return null;
+  // Only rests come in runs.
+  const example = words.find((word) =>
+    /[\p{L}\p{M}\d'_#).],|,[\p{L}\d.({]/u.test(word.replace(/,{2,}/g, ' ')),
+  );
+  if (!example) return null;
   const isPrefix = words.some((word) => /^-*,\p{L}/u.test(word));
   const mandra: Reading = {
     id: 'mandra',

@@ -4,7 +4,7 @@ import { formatCount, wrapIndex } from '../../utils/numbers';
 import { createFailure, createSuccess, type Result } from '../../utils/result';
 import { findKhaliMatra, type Taal } from '../catalog';
 import type { Cell } from '../model';
-import { listGuidedStarts } from './guides';
+import { listGuidedStarts, type NoteRow } from './guides';
 import type { LayerText } from './layerText';
 import type { StartPosition } from './lines';
 
@@ -30,11 +30,15 @@ function resolveStart({ matra, avartan }: StartPosition, taal: Taal): Result<num
 function followGuides(layer: LayerText, taal: Taal): StartedLayer {
   const cells = [...layer.cells];
   const warnings: string[] = [];
+  const pendingRows: NoteRow[] = [];
   let starts: number[] = [];
   for (const row of layer.rows) {
+    pendingRows.push(row);
     if (!row.guide) continue;
+    const isGuideAbove = row.guide.source.lineNumber < row.source.lineNumber;
+    const guidedRows = pendingRows.splice(0).slice(isGuideAbove ? -1 : 0);
     const addedCount = cells.length - layer.cells.length;
-    const rowStarts = listGuidedStarts(row, row.guide, taal).map((start) =>
+    const rowStarts = listGuidedStarts(guidedRows, row.guide, taal).map((start) =>
       wrapIndex(start - addedCount, taal.matras),
     );
     const agreed =
@@ -75,9 +79,7 @@ function followBars({ cells, rows }: LayerText, taal: Taal, defaultStart: number
     warnings:
       starts.length > 0
         ? []
-        : [
-            `The bars fit the vibhags of ${taal.name} from no start. Each word is read as one matra.`,
-          ],
+        : [`The bars do not match the vibhags of ${taal.name}. Each word is read as one matra.`],
   };
 }
 
@@ -95,8 +97,8 @@ export function findLayerStart(
     return createSuccess({ cells, starts: [offset.value], warnings: [] });
   }
   const guided = followGuides(layer, taal);
-  if (guided.starts.length > 0) return createSuccess(guided);
-  if (layer.isFromSam) return createSuccess({ ...guided, starts: [0] });
   const barred = followBars(layer, taal, defaultStart);
-  return createSuccess({ ...barred, warnings: [...guided.warnings, ...barred.warnings] });
+  const warnings = [...guided.warnings, ...barred.warnings];
+  if (guided.starts.length > 0) return createSuccess({ ...guided, warnings });
+  return createSuccess({ ...barred, warnings, starts: layer.isFromSam ? [0] : barred.starts });
 }

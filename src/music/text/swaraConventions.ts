@@ -10,6 +10,8 @@ import { listWords } from './tokens';
 
 const BRACKETS_BEFORE_NOTE = /\(((?![kt]\))(?:[^()]|\([kt]\))+)\)(?=\.?\p{L})/giu;
 
+const SMALL_SYLLABLE = /^(?:re|ga|ma|dha|ni)$/;
+
 function isLetter(name: string): boolean {
   return /^[a-z]$/i.test(name);
 }
@@ -164,4 +166,39 @@ const findUnmarkedSyllables: ConventionFinder = ({ notes, scale }) => {
   };
 };
 
-export const SWARA_FINDERS = [findHoldLetters, findBrackets, findUnmarkedSyllables, findSingleCase];
+/** Some typists carry the rule that small letters are komal over to syllables: "Sa Re ga Ma". */
+const findSmallSyllables: ConventionFinder = ({ notes }) => {
+  const names = new Set(notes.map(({ name }) => name));
+  const example = [...names].find((name) => SMALL_SYLLABLE.test(name));
+  // One capital may be the keyboard's own, at the start of a line.
+  const capitalCount = [...names].filter((name) => /^[A-Z][a-z]/.test(name)).length;
+  if (!example || capitalCount < 2 || [...names].some((name) => /^(?:[sp]a|[A-Z]{2})/.test(name))) {
+    return null;
+  }
+  const getMark = (name: string) => {
+    if (name === 'ma') return SHUDDHA_MARK;
+    if (name === 'Ma' && names.has('ma')) return '#';
+    return SMALL_SYLLABLE.test(name) ? '_' : '';
+  };
+  return {
+    prompt: `What does the small letter in “${example}” mean?`,
+    readings: [
+      { id: AS_WRITTEN, label: 'Nothing: the raag’s form' },
+      {
+        id: 'lowerForm',
+        label: example === 'ma' ? 'Shuddha, and Ma is tivra' : 'Komal',
+        rewriteWord: rewriteNotes(
+          (name, marks) => name + marks + (hasVariantMark(marks) ? '' : getMark(name)),
+        ),
+      },
+    ],
+  };
+};
+
+export const SWARA_FINDERS = [
+  findSmallSyllables,
+  findHoldLetters,
+  findBrackets,
+  findUnmarkedSyllables,
+  findSingleCase,
+];

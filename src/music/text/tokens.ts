@@ -38,6 +38,13 @@ const LINE_REPEAT =
   /(?:(?<![:|])\|{1,2} ?|\s)[([]?(?:[x×*] ?[\d०-९]+|[\d०-९]+ ?(?:[x×]|times|baar|बार))[)\]]?[\s|.]*$/i;
 const MAX_LINE_REPEAT_LENGTH = 24;
 
+// ") 3 times" and "[S R]x3" are other spellings of "( … )x3".
+const COUNT_IN_WORDS = /(?<!\([kt])([)\]}]) ?([\d०-९]{1,4}) ?(?:[x×]|times|baar|बार)(?!\S)/gi;
+const OTHER_REPEAT_BRACKETS = new RegExp(
+  String.raw`[[{]([^[\]{} ]{1,80} [^[\]{}]{1,400})[\]}](?=${COUNT_SOURCE})`,
+  'gi',
+);
+
 /** Reads the first number in `text`, in either script's digits. */
 export function findNumber(text: string): number | undefined {
   const digits = /[\d०-९]+/.exec(text)?.[0];
@@ -88,7 +95,8 @@ function findLineRepeat(text: string): string | undefined {
 }
 
 /** `firstColumn` is where `text` begins in its line. Each cell of a table ends with a bar. */
-export function tokenizeMusic(text: string, firstColumn: number, isTable: boolean): Token[] {
+export function tokenizeMusic(typed: string, firstColumn: number, isTable: boolean): Token[] {
+  const text = typed.replace(COUNT_IN_WORDS, '$1x$2').replace(OTHER_REPEAT_BRACKETS, '($1)');
   const tokenize = (music: string) =>
     isTable ? splitCells(music) : splitTokens(music, (index) => firstColumn + index);
   const suffix = findLineRepeat(text.trimEnd());

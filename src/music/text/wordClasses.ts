@@ -28,7 +28,7 @@ function measureBolShare(word: string, dictionary: BolDictionary): number {
 
 function classifyWord(word: string, dictionary: BolDictionary): WordClass {
   const letters = removeDiacritics(word).replace(/\([kt]\)|[^\p{L}\p{M}]/giu, '');
-  if (letters === '' || /^S+$/.test(letters)) return 'neutral';
+  if (letters === '' || /^s+$/i.test(letters)) return 'neutral';
   const isSwaras = SWARA_LETTERS.test(letters.replace(/\u0902|\u093c|\u0951|\u0952/g, ''));
   const hasVowel = /[aeiou]|[^a-z]/i.test(letters);
   if (isSwaras && (!hasVowel || SWARA_MARK.test(word))) {

@@ -14,6 +14,10 @@ const listSections = ({ sections }) =>
 
 test.each([
   ['Taan 2 (from 9): S R', padTo(9, 'S R')],
+  ['Tihai from 9th matra\nS R', padTo(9, 'S R')],
+  ['Starts from khali\nS R', padTo(9, 'S R')],
+  ['A short tihai from matra 13\nS R', padTo(13, 'S R')],
+  ['S R G m\nP D N -\nS -\n0 3 X', padTo(9, 'S R G m P D N - S -')],
   ['Sthayi: ~ ~ S R', padTo(3, 'S R')],
   ['0 3\nS R G m | P D N -', padTo(9, 'S R G m P D N -')],
   ['G R | S - - -\n      X', padTo(15, 'G R S - - -')],

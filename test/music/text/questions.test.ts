@@ -17,6 +17,7 @@ test.each([
   ['- S R\n- G m', ['- S R - G m', 'S R G m']],
   ['S R\tG m', ['S R G m', 'SR Gm']],
   ['Sa S Re S', ['S S R S', 'S - R -']],
+  ['Sa Re ga Ma', ['S R G m', 'S R g m']],
   ['Sa Pa SA', ['S P S', "S P S'"]],
   ['Guruji Special\nDha Dhin', ['Guruji Special Dha Dhin', 'Dha Dhin']],
   ['Dha Ge\n1 2 3 1 2 3', ['Dha Ge', 'Dha Ge 1 2 3 1 2 3']],

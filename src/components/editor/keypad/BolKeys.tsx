@@ -15,28 +15,32 @@ import { sumNumbers } from '../../../utils/numbers';
 import { KEY_GAP, KeyRows, UnitKey, useKeyHeight } from './Key';
 
 const COLUMN_COUNT = 7;
+const MAX_KEY_COLUMN_COUNT = 3;
 const LETTERS_PER_COLUMN = 4;
 
 // A partly visible row shows that the page scrolls.
-const GLIMPSE_ROW_FRACTION = 0.3;
+const GLIMPSE_ROW_FRACTION = 0.35;
 
 interface BolKeysProps {
   readonly isSecondPage: boolean;
   readonly onPress: (unit: Unit) => void;
 }
 
-function countColumns(bols: readonly string[]): number {
-  return sumNumbers(
-    bols.map((bol) => Math.ceil(formatBolInLatin(bol).length / LETTERS_PER_COLUMN)),
-  );
+function countColumns(bol: string, script: Script): number {
+  const letterCount = formatBolInLatin(bol).length + (getHint(bol, script)?.length ?? 0);
+  return Math.min(MAX_KEY_COLUMN_COUNT, Math.ceil(letterCount / LETTERS_PER_COLUMN));
 }
 
-function packRows(bols: readonly string[]): string[][] {
+function packRows(bols: readonly string[], script: Script): string[][] {
   const rows: string[][] = [];
   for (const bol of bols) {
     const row = rows.at(-1);
-    if (row && countColumns([...row, bol]) <= COLUMN_COUNT) row.push(bol);
-    else rows.push([bol]);
+    if (
+      row &&
+      sumNumbers([...row, bol].map((item) => countColumns(item, script))) <= COLUMN_COUNT
+    ) {
+      row.push(bol);
+    } else rows.push([bol]);
   }
   return rows;
 }
@@ -65,7 +69,7 @@ export function BolKeys({ isSecondPage, onPress }: BolKeysProps) {
       style={[styles.page, { maxHeight }]}
     >
       <KeyRows>
-        {packRows(bols).map((row) => (
+        {packRows(bols, script).map((row) => (
           <View key={row.join()} style={styles.row}>
             {row.map((bol) => (
               <View
@@ -73,7 +77,7 @@ export function BolKeys({ isSecondPage, onPress }: BolKeysProps) {
                 style={[
                   styles.row,
                   styles.slot,
-                  { width: `${(100 * countColumns([bol])) / COLUMN_COUNT}%` },
+                  { width: `${(100 * countColumns(bol, script)) / COLUMN_COUNT}%` },
                 ]}
               >
                 <UnitKey unit={createBol(bol)} hint={getHint(bol, script)} onPress={onPress} />
