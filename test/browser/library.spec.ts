@@ -27,9 +27,9 @@ async function failWrites(page) {
 test('items show their raag, taal, opening notes, verdict and last edit', async ({ app }) => {
   await app.launch(ROWS);
   await expect(app.getById('library-item')).toHaveText([
-    /Tihai · Bhimpalasi · TeentaalnSgmPn.*Lands on samToday/,
+    /Tihai · Bhimpalasi · TeentaalnS\s+gm\s+Pn.*Lands on samToday/,
     /In raagYesterday/,
-    /Palta · Bilawal · DadraSRG/,
+    /Palta · Bilawal · DadraS\s+R\s+G/,
     /1 matra late/,
   ]);
 });

@@ -15,6 +15,8 @@ import { containsDevanagari } from '../../../utils/strings';
 
 const FONT_SIZE = 13;
 const LINE_HEIGHT_RATIO = 1.8;
+/** The gutters, the card's padding and its thumbnail, with a margin for error. */
+const RESERVED_WIDTH = 155;
 /** No-break spaces, which keep their width at the end of a run. */
 const MATRA_SEPARATOR = '\u00A0\u00A0';
 
@@ -43,10 +45,14 @@ function listRuns(groups: readonly InlineGroup[]): Run[] {
 /** One line of notes. A UnitLine has views for every note, which would double the cost of a row. */
 export function OpeningNotes({ opening }: { readonly opening: readonly string[] }) {
   const [script] = useSetting('script');
-  const fontSize = FONT_SIZE * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const fontSize = FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE);
   const lineHeight = LINE_HEIGHT_RATIO * fontSize;
   const cells = decodeOpening(opening);
-  const runs = listRuns(layOutInline(cells, script, fontSize));
+  const fittingGroups = layOutInline(cells, script, fontSize).filter(
+    ({ box }, index) => index === 0 || box.x + box.width <= windowWidth - RESERVED_WIDTH,
+  );
+  const runs = listRuns(fittingGroups);
   const lineText = runs.map(({ text }) => text).join('');
   const fontFamily = containsDevanagari(lineText) ? fonts.devanagari : fonts.semiBold;
   const baselineY = lineHeight / 2 + getBaselineOffset(lineText) * fontSize;

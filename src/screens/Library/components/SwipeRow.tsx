@@ -12,6 +12,7 @@ import { layout } from '../../../constants/layout';
 import { colors, radii, spacing, TRANSITION_MS } from '../../../constants/theme';
 
 const ACTIONS_WIDTH = 188;
+const ANIMATION = { duration: TRANSITION_MS };
 const ACTIVATION_DISTANCE = 10;
 /** A release is judged by where its velocity would carry the row in this time. */
 const PROJECTION_SECONDS = 0.1;
@@ -38,23 +39,21 @@ export function SwipeRow({ isSwiped, onSwipedChange, actions, children }: SwipeR
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .onStart(() => scheduleOnRN(onSwipedChange, true))
         .onChange(({ changeX }) => offset.set(clamp(offset.get() + changeX, -ACTIONS_WIDTH, 0)))
-        .onEnd(({ velocityX }) => {
-          const isOpening = offset.get() + velocityX * PROJECTION_SECONDS < -ACTIONS_WIDTH / 2;
+        .onFinalize(({ velocityX }, wasDragged) => {
+          const projectedOffset = offset.get() + velocityX * PROJECTION_SECONDS;
+          // A tap, a scroll or a cancelled drag closes the row.
+          const isOpening = wasDragged && projectedOffset < -ACTIONS_WIDTH / 2;
           offset.set(
-            withTiming(
-              isOpening ? -ACTIONS_WIDTH : 0,
-              { duration: TRANSITION_MS },
-              (isFinished) => {
-                if (isFinished && !isOpening) scheduleOnRN(onSwipedChange, false);
-              },
-            ),
+            withTiming(isOpening ? -ACTIONS_WIDTH : 0, ANIMATION, (isFinished) => {
+              if (isFinished && !isOpening) scheduleOnRN(onSwipedChange, false);
+            }),
           );
         }),
     [offset, onSwipedChange],
   );
 
   useEffect(() => {
-    if (isSwiped) return () => offset.set(withTiming(0, { duration: TRANSITION_MS }));
+    if (isSwiped) return () => offset.set(withTiming(0, ANIMATION));
   }, [isSwiped, offset]);
 
   return (
