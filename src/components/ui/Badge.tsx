@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { layout } from '../../constants/layout';
 import { applyAlpha, colors, radii, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -14,37 +15,36 @@ export const TONES = {
   },
 } as const;
 
+const COMPACT_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3, style: layout.shrink };
+
 export type Tone = keyof typeof TONES;
 
 interface BadgeProps {
   readonly tone: Tone;
   readonly label: string;
   readonly icon?: IconName;
+  /** For a row of fixed height: one line, cut short if it does not fit. */
+  readonly isCompact?: boolean;
   readonly testID?: string;
 }
 
-export function Badge({ tone, label, icon = TONES[tone].icon, testID }: BadgeProps) {
+export function Badge({ tone, label, icon = TONES[tone].icon, isCompact, testID }: BadgeProps) {
   const { color, fill } = TONES[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: fill }]}>
+    <View style={[styles.badge, { backgroundColor: fill }, isCompact && layout.shrink]}>
       <Icon name={icon} size={14} color={color} />
-      <AppText variant="badge" color={color} testID={testID}>
+      <AppText variant="badge" color={color} testID={testID} {...(isCompact && COMPACT_TEXT_PROPS)}>
         {label}
       </AppText>
     </View>
   );
 }
 
-export function PassBadge({
-  hasPassed,
-  testID,
-}: {
-  readonly hasPassed: boolean;
-  readonly testID?: string;
-}) {
-  return (
-    <Badge tone={hasPassed ? 'pass' : 'fail'} label={hasPassed ? 'Pass' : 'Fail'} testID={testID} />
-  );
+const PASS_LABELS = { pass: 'Pass', warning: 'Pass', fail: 'Fail', neutral: 'No tihai' };
+
+/** A tihai's result in one word. Amber is a pass with something to look at. */
+export function PassBadge({ tone, testID }: Pick<BadgeProps, 'tone' | 'testID'>) {
+  return <Badge tone={tone} label={PASS_LABELS[tone]} testID={testID} />;
 }
 
 const styles = StyleSheet.create({

@@ -10,25 +10,24 @@ import { Dock } from '../../components/ui/Dock';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { useEditor } from '../../contexts/EditorContext';
+import { PartVerdictsContext } from '../../contexts/PartVerdictsContext';
 import { useEditorPlayback } from '../../hooks/useEditorPlayback';
 import type { ScreenProps } from '../../navigation/routes';
-import type { LibraryRecord } from '../../services/library/records';
 import { BuilderSheet } from './components/builder/BuilderSheet';
 import { CheckerSheet } from './components/checker/CheckerSheet';
 import { EditorHeader } from './components/EditorHeader';
 import { LayersSheet } from './components/LayersSheet';
-import { RaagStrip } from './components/RaagReference';
 import { SectionSheet } from './components/SectionSheet';
 import { VerdictPill } from './components/VerdictPill';
 import { useLiveVerdict } from './useLiveVerdict';
 
 type SheetName = CommonSheetName | 'checker' | 'builder' | 'layers' | 'section';
 
-function ExpertEditor({ record }: { readonly record: LibraryRecord }) {
+function ExpertEditor() {
   const editor = useEditor();
 
   const playback = useEditorPlayback();
-  const { verdict, marks } = useLiveVerdict();
+  const { marks, partVerdicts, ...verdict } = useLiveVerdict();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
 
   const openSection = useCallback(
@@ -74,8 +73,7 @@ function ExpertEditor({ record }: { readonly record: LibraryRecord }) {
         />
         <VerdictPill verdict={verdict} onPress={() => setSheetName('checker')} />
       </EditorToolbar>
-      {record.composition.type === 'surmalika' && <RaagStrip />}
-      <NotationGrid playhead={playback.playhead} marks={marks} onPressSection={openSection} />
+      <PartVerdictsContext value={partVerdicts}><NotationGrid playhead={playback.playhead} followsPlayhead={playback.isPanelOpen} tihaiMarks={marks} onPressSection={openSection} /></PartVerdictsContext>
       <EditorDock playback={playback} onOpenSheet={setSheetName}>
         <Dock>
           <Button
@@ -95,7 +93,7 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
     <RecordLoader id={route.params.id}>
       {(record) => (
         <StoredEditorProvider record={record}>
-          <ExpertEditor record={record} />
+          <ExpertEditor />
         </StoredEditorProvider>
       )}
     </RecordLoader>

@@ -1,42 +1,64 @@
 import { useEffect, useState } from 'react';
+import { shallow } from 'zustand/vanilla/shallow';
 import { useEditor } from '../../contexts/EditorContext';
-import { getTihaiMarks, type TihaiMarks } from '../../music/tihai';
-import { checkEditorTihai, type Editor } from '../../services/editor/editorStore';
-import { getVerdict, type Verdict } from '../../services/library/summary';
+import type { PartVerdicts } from '../../contexts/PartVerdictsContext';
+import { getPart, type Composition } from '../../music/model';
+import { analyzeComposition, getVerdictAt, type TihaiMarks, type Verdict } from '../../music/tihai';
+import type { EditorState } from '../../services/editor/editorState';
+import { memoizeByIdentity } from '../../utils/memoize';
 
 const CHECK_DELAY_MS = 120;
 
-interface LiveVerdict {
-  readonly verdict: Verdict;
-  readonly marks: TihaiMarks | null;
+/** The verdict at the cursor, with the marks and badges of the whole piece. */
+interface LiveVerdict extends Verdict {
+  readonly marks: readonly TihaiMarks[];
+  readonly partVerdicts: PartVerdicts;
 }
 
-function computeVerdict(editor: Editor): LiveVerdict {
-  const check = checkEditorTihai(editor.store.getState());
-  return { verdict: getVerdict(editor.getComposition(), check), marks: getTihaiMarks(check) };
+const UNCHECKED: LiveVerdict = { tone: 'neutral', label: 'Checking', marks: [], partVerdicts: new Map() };
+
+const getPartVerdicts = memoizeByIdentity(
+  (composition: Composition): PartVerdicts =>
+    new Map(
+      analyzeComposition(composition).parts.map(({ verdict }, partIndex) => [
+        getPart(composition.sections, partIndex).sectionIndex,
+        verdict,
+      ]),
+    ),
+);
+
+function computeVerdict({ composition, cursor, selection }: EditorState): LiveVerdict {
+  return {
+    ...getVerdictAt(composition, cursor, selection),
+    marks: analyzeComposition(composition).marks,
+    partVerdicts: getPartVerdicts(composition),
+  };
 }
 
-/** Debounced, so a key is painted before the piece is checked again. */
+/** The piece is checked after it is painted: once it has opened, and once keying pauses. */
 export function useLiveVerdict(): LiveVerdict {
-  const editor = useEditor();
-  const [liveVerdict, setLiveVerdict] = useState(() => computeVerdict(editor));
+  const { store } = useEditor();
+  const [liveVerdict, setLiveVerdict] = useState(UNCHECKED);
 
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = editor.store.subscribe((state, previous) => {
-      const isSameInput =
-        state.composition === previous.composition &&
-        state.selection === previous.selection &&
-        state.cursor.layerIndex === previous.cursor.layerIndex;
-      if (isSameInput) return;
+    function updateVerdict(): void {
+      const updated = computeVerdict(store.getState());
+      setLiveVerdict((current) => (shallow(current, updated) ? current : updated));
+    }
+
+    let timer = setTimeout(updateVerdict);
+    const unsubscribe = store.subscribe((state, previous) => {
+      const needsCheck =
+        state.composition !== previous.composition || state.selection !== previous.selection;
+      if (!needsCheck && state.cursor === previous.cursor) return;
       clearTimeout(timer);
-      timer = setTimeout(() => setLiveVerdict(computeVerdict(editor)), CHECK_DELAY_MS);
+      timer = setTimeout(updateVerdict, needsCheck ? CHECK_DELAY_MS : 0);
     });
     return () => {
       clearTimeout(timer);
       unsubscribe();
     };
-  }, [editor]);
+  }, [store]);
 
   return liveVerdict;
 }

@@ -3,7 +3,6 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { getStartIndex } from '../../music/edits';
 import { countLayers, getPartCell, type Composition, type MatraRange } from '../../music/model';
 import { getNotationKind } from '../../music/text';
-import { checkTihai, isDeliberateTihai, type TihaiCheck } from '../../music/tihai';
 import { getItemAt } from '../../utils/arrays';
 import { clampNumber } from '../../utils/numbers';
 import type { DialogRequest } from '../dialog';
@@ -41,16 +40,6 @@ type ViewState = Pick<
   | 'isKanPending'
   | 'isPastePanelOpen'
 >;
-
-/** The checker reads the selection if there is one, else the cursor's layer. */
-export function checkEditorTihai({
-  composition,
-  selection,
-  cursor,
-}: EditorState): TihaiCheck | null {
-  const check = checkTihai(composition, selection ?? { layerIndex: cursor.layerIndex });
-  return check && (composition.type === 'tihai' || isDeliberateTihai(check)) ? check : null;
-}
 
 function createInitialState(composition: Composition): EditorState {
   const layerCount = countLayers(composition.sections);

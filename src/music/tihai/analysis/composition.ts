@@ -15,7 +15,7 @@ import { judgeReading } from './judge';
 import { readLayerRange } from './layer';
 import { analyzePart, getPartSetting } from './part';
 import { convertToClockRange, createPartClock } from './partClock';
-import { getOverallVerdict } from './summary';
+import { getMelodyVerdict, getTihaiPieceVerdict } from './summary';
 import type { CompositionAnalysis, PartAnalysis, Tihai, Verdict } from './tihai';
 
 const PALTA_PART: PartAnalysis = { tihais: [], verdict: null, taalCheck: null, isComplete: true };
@@ -52,7 +52,7 @@ export const analyzeComposition = memoizeByIdentity(
       parts,
       tihais,
       marks: tihais.map(({ marks }) => marks),
-      verdict: getOverallVerdict(composition, parts, tihais),
+      verdict: composition.type === 'tihai' ? getTihaiPieceVerdict(composition, tihais) : getMelodyVerdict(composition, parts),
     };
   },
 );
@@ -105,7 +105,7 @@ export function getVerdictAt(
   const analysis = analyzeComposition(composition);
   const tihai = selection ? checkRange(composition, selection) : findTihaiAt(composition, cursor);
   if (composition.type !== 'tihai' && !(selection && tihai)) {
-    return getOverallVerdict(composition, [getItemAt(analysis.parts, cursor.partIndex)], []);
+    return getMelodyVerdict(composition, [getItemAt(analysis.parts, cursor.partIndex)]);
   }
   if (tihai) return tihai.verdict;
   return analysis.tihais.length > 0

@@ -6,7 +6,7 @@ import { describeSlip } from './slipText';
 import type { Tihai } from './tihai';
 import { describeAim } from './verdictText';
 
-interface Finding {
+export interface Finding {
   readonly message: string;
   /** The slot that shows it, if there is one. */
   readonly address: UnitAddress | null;

@@ -1,9 +1,13 @@
 export { measureTihai, type TihaiVariation } from '../detection';
 export { getAimMatra, getMukhdaMatra } from './aim';
 export { analyzeComposition, checkRange, findTihaiAt, getVerdictAt } from './composition';
-export { listFindings } from './findings';
+export { listFindings, type Finding } from './findings';
+export { getLandingTick, judgeReading, measureLanding } from './judge';
 export { lineUpRepeats, type LineupCell } from './lineup';
-export { readTihaiSpans } from './spans';
+export { locateClockTick } from './partClock';
+export { describeSlip, getExpectedUnit } from './slipText';
+export { readTihaiSpans, type TihaiSpans } from './spans';
+export { getRaagVerdict } from './summary';
 export {
   CHECKER_VERSION,
   type CompositionAnalysis,

@@ -1,5 +1,5 @@
 // Gives a reading its verdict and its place on the grid.
-import { getLaterTick, TICKS_PER_MATRA, type LandingRule, type PerformedRange } from '../../model';
+import { getLaterTick, TICKS_PER_MATRA, type LandingRule, type PerformedRange, type PerformedTick } from '../../model';
 import {
   doRepeatsAgree,
   getClosingStroke,
@@ -41,13 +41,16 @@ export function getPerformedRange({ phrases, lastStroke }: TihaiReading): Perfor
   };
 }
 
+export function getLandingTick(reading: TihaiReading, rule: LandingRule): PerformedTick {
+  return rule === 'lastStroke' ? reading.lastStroke.tick : reading.phrases[2].endTick;
+}
+
 export function measureLanding(
   { clock, aimMatra }: Pick<Tihai, 'clock' | 'aimMatra'>,
   reading: TihaiReading,
   rule: LandingRule,
 ): Landing {
-  const tick = rule === 'lastStroke' ? reading.lastStroke.tick : reading.phrases[2].endTick;
-  const location = locateClockTick(clock, tick);
+  const location = locateClockTick(clock, getLandingTick(reading, rule));
   return { rule, location, missTicks: measureMiss(location, aimMatra) };
 }
 

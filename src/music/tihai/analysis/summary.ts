@@ -40,22 +40,30 @@ export function getPartVerdict(
   return findWorstVerdict([tihaiVerdict, taalCheck]);
 }
 
-/** Judges `parts`: by their tihais in a tihai piece, and otherwise first by the raag. */
-export function getOverallVerdict(
-  composition: Composition,
-  parts: readonly PartAnalysis[],
-  tihais: readonly Tihai[],
-): Verdict {
-  if (!listParts(composition.sections).some((part) => findEntryMatra(part) !== null)) {
-    return { tone: 'neutral', label: 'No notes yet' };
-  }
-  if (composition.type === 'tihai') {
-    return summarizeTihais(tihais) ?? { tone: 'neutral', label: 'No tihai yet' };
-  }
+const NO_NOTES = { tone: 'neutral', label: 'No notes yet' } as const;
+
+function hasStrokes({ sections }: Composition): boolean {
+  return listParts(sections).some((part) => findEntryMatra(part) !== null);
+}
+
+export function getRaagVerdict(composition: Composition) {
+  if (!hasStrokes(composition)) return NO_NOTES;
   const outsideCount = countOutsideRaag(composition);
-  if (outsideCount > 0) return { tone: 'fail', label: `${outsideCount} outside raag` };
+  return outsideCount > 0
+    ? ({ tone: 'fail', label: `${outsideCount} outside raag` } as const)
+    : ({ tone: 'pass', label: 'In raag' } as const);
+}
+
+/** A surmalika or palta is judged by its raag first, and then by the worst badge of `parts`. */
+export function getMelodyVerdict(composition: Composition, parts: readonly PartAnalysis[]): Verdict {
+  const raagVerdict = getRaagVerdict(composition);
   const worst = findWorstVerdict(parts.map(({ verdict }) => verdict));
-  return worst && worst.tone !== 'pass'
-    ? { tone: worst.tone, label: `In raag · ${worst.label}` }
-    : { tone: 'pass', label: 'In raag' };
+  return raagVerdict.tone === 'pass' && worst && worst.tone !== 'pass'
+    ? { tone: worst.tone, label: `${raagVerdict.label} · ${worst.label}` }
+    : raagVerdict;
+}
+
+export function getTihaiPieceVerdict(composition: Composition, tihais: readonly Tihai[]): Verdict {
+  if (!hasStrokes(composition)) return NO_NOTES;
+  return summarizeTihais(tihais) ?? { tone: 'neutral', label: 'No tihai yet' };
 }

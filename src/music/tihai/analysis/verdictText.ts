@@ -84,19 +84,22 @@ export function describeVariation(variation: TihaiVariation): string {
   return `${variation.kind === 'octave' ? 'an octave' : steps} ${direction} each time`;
 }
 
-/** The sentences under the headline: where a miss falls, and the form of repeats that agree. */
+function describeForm({ form, variation }: Tihai): string {
+  if (!variation) return `${form}, and all three repeats match`;
+  return 'count' in variation ? `${form}, ${describeVariation(variation)}` : describeVariation(variation);
+}
+
+/** The sentences under the headline. Slips are left to `listFindings`. */
 export function describeTihai(tihai: Tihai): string {
-  const { status, landing, variation, form } = tihai;
+  const { status, landing, heldRule, doRepeatsAgree } = tihai;
   if (status === 'phraseTooShort') return 'A phrase must last at least one matra (P ≥ 1).';
-  const position = describePosition(landing.location);
-  const ending =
-    landing.rule === 'lastStroke'
-      ? `The tihai ends on ${position}.`
-      : `Held to its phrase end, which is at ${position}.`;
-  const repeats = variation ? describeVariation(variation) : 'and all three repeats match';
-  const isYati = variation && 'phraseLengths' in variation;
-  const kind = capitalizeWord(isYati ? `${repeats}.` : `${form}, ${repeats}.`);
-  return [status === 'misses' && ending, tihai.doRepeatsAgree && status !== 'extraRepeat' && kind]
+  const ending = `The tihai ends ${landing.rule === 'lastStroke' ? 'on' : 'at'}`;
+  return [
+    doRepeatsAgree && status === 'misses' && `${ending} ${describePosition(landing.location)}.`,
+    doRepeatsAgree && tihai.reading.repeatCount === 3 && `${capitalizeWord(describeForm(tihai))}.`,
+    heldRule && `Held to its ${heldRule === 'lastStroke' ? 'last stroke' : 'phrase end'}.`,
+    tihai.source === 'user' && 'Read with your own P and G.',
+  ]
     .filter(Boolean)
     .join(' ');
 }

@@ -1,9 +1,11 @@
-export { getOverrideDraft, type ReadingDraft } from './override';
-export { findLastStrokeMove, listRepairs } from './repairs';
+export { isSilentGap } from './draft';
+export { locateShiftedStart } from './landingRepairs';
+export { listNudges, nudgeTihai, type NudgeField } from './nudge';
+export type { Repair } from './proposal';
+export { listRepairs } from './repairs';
 export {
-  getOccupiedRange,
-  isSilentGap,
-  stepTihai,
-  type CheckedTihai,
-  type Rewrite,
-} from './rewrite';
+  getReadingDraft,
+  holdLandingRule,
+  saveUserReading,
+  type ReadingDraft,
+} from './savedReading';

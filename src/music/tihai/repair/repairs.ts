@@ -1,133 +1,129 @@
+import { getItemAt } from '../../../utils/arrays';
+import { getStartIndex, setPartAim } from '../../edits';
+import { TICKS_PER_MATRA, type Aim, type Composition, type LandingRule } from '../../model';
+import { createBol, describeSwara, setOrnaments } from '../../units';
 import {
-  addTicks,
-  findLongestTaalLength,
-  formatDuration,
-  formatMatras,
-  locateTick,
-  TICKS_PER_MATRA,
-  type LandingRule,
-  type Ticks,
-} from '../../model';
-import {
-  checkTihai,
+  analyzeComposition,
+  describeAim,
   describeMatra,
-  describePosition,
-  type TihaiCheck,
-  type TihaiShape,
+  getMukhdaMatra,
+  judgeReading,
+  measureLanding,
+  type Tihai,
 } from '../analysis';
-import { getStepTicks } from '../writing';
-import { readFirstPhrase, rewriteTihai, type CheckedTihai, type Rewrite } from './rewrite';
+import { isEvenlySpaced } from '../detection';
+import { createDraft } from './draft';
+import { listLandingShifts, proposeGaps, proposePhrases, proposeStarts } from './landingRepairs';
+import { tryProposal, type Proposal, type Repair } from './proposal';
+import { holdLandingRule } from './savedReading';
+import { listSlipRepairs } from './slipRepairs';
 
-export interface Repair {
-  readonly title: string;
-  readonly detail: string;
-  readonly rewrite: Rewrite;
+const NO_NOTE_CHANGES = { range: null, removedUnits: [], undoesSlip: false };
+
+function offerOtherRule(composition: Composition, tihai: Tihai): Repair[] {
+  if (!tihai.heldRule || !isEvenlySpaced(tihai.reading)) return [];
+  const otherRule = tihai.heldRule === 'phraseEnd' ? 'lastStroke' : 'phraseEnd';
+  if (measureLanding(tihai, tihai.reading, otherRule).missTicks !== 0) return [];
+  const subject = otherRule === 'lastStroke' ? 'last stroke is on' : 'third phrase ends at';
+  return [
+    {
+      ...NO_NOTE_CHANGES,
+      title: `Its ${subject} ${describeAim(tihai)}: count it that way`,
+      detail: 'No note changes',
+      composition: holdLandingRule(composition, tihai, null),
+    },
+  ];
 }
 
-interface Proposal {
-  readonly title: string;
-  readonly detail: string;
-  readonly changes: Partial<TihaiShape>;
+function offerOtherAims(composition: Composition, tihai: Tihai): Repair[] {
+  const mukhdaMatra = getMukhdaMatra(composition);
+  // A tihai that opens the piece has no mukhda but itself to return to.
+  const hasMukhda = tihai.start.matraIndex > getStartIndex(composition) && mukhdaMatra !== 1;
+  const aims: Aim[] = hasMukhda ? ['mukhda', 1] : [1];
+  return aims.flatMap((aim) => {
+    const aimMatra = aim === 'mukhda' ? mukhdaMatra : aim;
+    const setting = { ...tihai, aim, aimMatra, aimsAtMukhda: aim === 'mukhda' };
+    const { verdict } = judgeReading(setting, tihai.reading);
+    if (verdict.tone === 'fail') return [];
+    const position = aim === 'mukhda' ? `, on ${describeMatra(aimMatra)}` : '';
+    return {
+      ...NO_NOTE_CHANGES,
+      title: 'Aim there',
+      detail: `It ${verdict.label.toLowerCase()}${position}. No note changes`,
+      composition: setPartAim(composition, tihai.partIndex, aim),
+    };
+  });
 }
 
-/** Proposes a change that moves the landing by `shiftTicks`, or null if there is none. */
-type ProposeRepair = (tihai: CheckedTihai, shiftTicks: Ticks) => Proposal | null;
-
-/** Stretching a tihai by much more than its miss would make it a different tihai. */
-function isProportionate({ landing }: TihaiCheck, shiftTicks: Ticks): boolean {
-  return Math.abs(shiftTicks) <= Math.abs(landing.missTicks) + 4 * TICKS_PER_MATRA;
-}
-
-function proposeStart({ check, reading }: CheckedTihai, shiftTicks: Ticks): Proposal {
-  const startTick = addTicks(reading.startTick, shiftTicks);
+/** Dha after bols; after swaras, the note on which a fourth repeat would begin. */
+function proposeLandingStroke(tihai: Tihai): Proposal {
+  const opening = getItemAt(tihai.reading.phrases[2].strokes, 0).unit;
+  const unit = opening.kind === 'swara' ? setOrnaments(opening, { meend: false }) : createBol('dha');
   return {
-    title: `Start on ${describePosition(locateTick(check.timeline, startTick))}`,
-    detail: `${formatDuration(Math.abs(shiftTicks))} ${shiftTicks < 0 ? 'earlier' : 'later'}, same notes`,
-    changes: { startTick },
+    title: `Add ${unit.kind === 'swara' ? describeSwara(unit) : unit.value} on ${describeAim(tihai)}`,
+    detail: 'A landing stroke after the third phrase',
+    draft: { ...createDraft(tihai), ending: [{ unit, ticks: TICKS_PER_MATRA }], landingRule: null },
   };
 }
 
-function proposeGap({ check, reading }: CheckedTihai, shiftTicks: Ticks): Proposal | null {
-  const gapTicks = reading.gapTicks + shiftTicks / 2;
-  if (!isProportionate(check, shiftTicks) || gapTicks < 0 || !Number.isInteger(gapTicks)) {
-    return null;
+function countGreenTihais(composition: Composition, partIndex: number): number {
+  const { tihais } = getItemAt(analyzeComposition(composition).parts, partIndex);
+  return tihais.filter(({ verdict }) => verdict.tone === 'pass').length;
+}
+
+/** The first of `proposals` that lands without spoiling another tihai of the part. */
+function findLandingRepair(
+  composition: Composition,
+  tihai: Tihai,
+  proposals: readonly Proposal[],
+): Repair[] {
+  const greenCount = countGreenTihais(composition, tihai.partIndex);
+  for (const proposal of proposals) {
+    const attempt = tryProposal(composition, tihai, proposal);
+    if (!attempt || attempt.outcome.verdict.tone === 'fail') continue;
+    const { repair, outcome } = attempt;
+    const expectedCount = greenCount + (outcome.verdict.tone === 'pass' ? 1 : 0);
+    if (greenCount === 0 || countGreenTihais(repair.composition, tihai.partIndex) >= expectedCount) {
+      return [repair];
+    }
   }
-  const verb = shiftTicks < 0 ? 'Shorten' : 'Lengthen';
-  return {
-    title: gapTicks === 0 ? 'Remove the gap' : `${verb} the gap to ${formatMatras(gapTicks)}`,
-    detail: `Still starts on ${describePosition(locateTick(check.timeline, reading.startTick))}`,
-    changes: { gapTicks },
-  };
+  return [];
 }
 
-function proposePhrase(tihai: CheckedTihai, shiftTicks: Ticks): Proposal | null {
-  const addedTicks = shiftTicks / 3;
-  const phraseTicks = tihai.reading.phraseTicks + addedTicks;
-  if (!isProportionate(tihai.check, shiftTicks) || phraseTicks < TICKS_PER_MATRA) return null;
-  if (addedTicks % getStepTicks(readFirstPhrase(tihai)) !== 0) return null;
-  const amount = formatDuration(Math.abs(addedTicks));
-  return {
-    title: addedTicks < 0 ? `Trim each phrase by ${amount}` : `Hold each phrase ${amount} longer`,
-    detail: `P becomes ${formatMatras(phraseTicks)}, same start and gap`,
-    changes: { phraseTicks },
-  };
+function listMissRepairs(composition: Composition, tihai: Tihai): Repair[] {
+  // Only the mukhda can take over from a phrase end. Anywhere else a stroke must land.
+  const freeRules: LandingRule[] = tihai.aimsAtMukhda ? ['phraseEnd', 'lastStroke'] : ['lastStroke'];
+  const shifts = listLandingShifts(tihai, tihai.heldRule ? [tihai.heldRule] : freeRules);
+  return [
+    shifts.flatMap((shift) => proposeStarts(composition, tihai, shift)),
+    shifts.flatMap((shift) => proposeGaps(tihai, shift)),
+    shifts.flatMap((shift) => proposePhrases(tihai, shift)),
+  ].flatMap((proposals) => findLandingRepair(composition, tihai, proposals));
 }
 
-/** Returns the repair only if the checker passes its result. */
-function verifyProposal(
-  tihai: CheckedTihai,
-  proposal: Proposal,
-  landingRule: LandingRule | null,
-): Repair | null {
-  const result = rewriteTihai(tihai, { ...proposal.changes, landingRule });
-  if (!result.ok) return null;
-  const { composition } = result.value;
-  const scope = 'startIndex' in tihai.check.scope ? result.value.range : tihai.check.scope;
-  if (checkTihai(composition, scope)?.status !== 'pass') return null;
-  return {
-    title: proposal.title,
-    detail: proposal.detail,
-    rewrite: result.value,
-  };
-}
-
-function findSmallestRepair(tihai: CheckedTihai, propose: ProposeRepair): Repair | null {
-  const { timeline, landing, landingMatra } = tihai.check;
-  const searchRadius = 2 * findLongestTaalLength(timeline.sections);
-  const shifts = Array.from(
-    { length: 2 * searchRadius },
-    (_, index) => (index - searchRadius) * TICKS_PER_MATRA - landing.location.offsetTicks,
-  )
-    .filter(
-      (shiftTicks) =>
-        locateTick(timeline, addTicks(landing.tick, shiftTicks)).matraNumber === landingMatra,
-    )
-    .sort((left, right) => Math.abs(left) - Math.abs(right));
-
-  for (const shiftTicks of shifts.slice(0, 2)) {
-    const proposal = propose(tihai, shiftTicks);
-    const repair = proposal && verifyProposal(tihai, proposal, tihai.check.landingRule);
-    if (repair) return repair;
-  }
-  return null;
-}
-
-/** At most one verified repair of each kind for a miss. */
-export function listRepairs(tihai: CheckedTihai): Repair[] {
-  if (tihai.check.status !== 'miss') return [];
-  return [proposeStart, proposeGap, proposePhrase].flatMap(
-    (propose) => findSmallestRepair(tihai, propose) ?? [],
+function listStrokeRepairs(composition: Composition, tihai: Tihai): Repair[] {
+  const moves = listLandingShifts(tihai, ['lastStroke'])
+    .flatMap((shift) => proposeStarts(composition, tihai, shift))
+    .map((proposal) => ({
+      ...proposal,
+      title: `Put the last stroke on ${describeAim(tihai)}`,
+      draft: { ...proposal.draft, landingRule: null },
+    }));
+  return [moves, [proposeLandingStroke(tihai)]].flatMap((proposals) =>
+    findLandingRepair(composition, tihai, proposals),
   );
 }
 
-/** For a pass by phrase end: the move that puts the last stroke on the landing matra. */
-export function findLastStrokeMove(tihai: CheckedTihai): Repair | null {
-  const { status, landing, landingMatra } = tihai.check;
-  if (status !== 'pass' || landing.rule !== 'phraseEnd') return null;
-  const proposal = proposeStart(tihai, landing.tick - tihai.reading.lastStroke.tick);
-  return verifyProposal(
-    tihai,
-    { ...proposal, title: `Put the last stroke on ${describeMatra(landingMatra)}` },
-    'lastStroke',
-  );
+/** The ways to make `tihai` green, best first. Each has been written and checked. */
+export function listRepairs(composition: Composition, tihai: Tihai): Repair[] {
+  const slipRepairs = listSlipRepairs(composition, tihai);
+  if (tihai.status === 'noLandingStroke') return listStrokeRepairs(composition, tihai);
+  // Moving a tihai that has dropped or doubled a stroke would only hide the cause of its miss.
+  if (tihai.status !== 'misses' || !isEvenlySpaced(tihai.reading)) return slipRepairs;
+  return [
+    ...slipRepairs,
+    ...offerOtherRule(composition, tihai),
+    ...offerOtherAims(composition, tihai),
+    ...listMissRepairs(composition, tihai),
+  ];
 }

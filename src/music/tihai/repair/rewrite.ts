@@ -1,161 +1,125 @@
-// Changes the start, gap or phrase length of a tihai that is already on the grid.
+// Writes a changed tihai in place of the one on the grid, inside its own part.
 import { getItemAt } from '../../../utils/arrays';
-import { createFailure, createSuccess, type Result } from '../../../utils/result';
+import { wrapIndex } from '../../../utils/numbers';
+import { createFailure, createSuccess, mapResult, type Result } from '../../../utils/result';
+import {
+  clearTickRange,
+  getStartMatra,
+  saveReading,
+  setAvartanCount,
+  writeSpans,
+} from '../../edits';
 import {
   addTicks,
-  convertToGridRange,
-  getLaterTick,
-  getMatraIndex,
-  getPartAt,
+  convertToMatraInterval,
+  findWrittenRange,
+  getPart,
+  isSoundSpan,
   listOnsets,
+  listReadings,
+  locateMatra,
   measureSpans,
-  readSpans,
-  sliceSpans,
+  moveReading,
   TICKS_PER_MATRA,
   type Composition,
-  type LandingRule,
-  type PerformedRange,
-  type PerformedTick,
+  type GridRange,
+  type Section,
   type Span,
   type Ticks,
 } from '../../model';
-import { REST, SUSTAIN } from '../../units';
-import {
-  getTihaiEndTick,
-  listPhraseRanges,
-  type TihaiCheck,
-  type TihaiReading,
-  type TihaiShape,
-} from '../analysis';
-import { getStepTicks, measureClosingStroke, writeTihai, type WrittenTihai } from '../writing';
+import { SUSTAIN } from '../../units';
+import type { Tihai } from '../analysis';
+import type { WrittenTihai } from '../writing';
+import { joinDraft, type TihaiDraft } from './draft';
+import { findLeadIn, findSequel } from './neighbours';
 
-/** A tihai on the grid, with the check that found it. */
-export interface CheckedTihai {
-  readonly composition: Composition;
-  readonly check: TihaiCheck;
-  readonly reading: TihaiReading;
+/** Shortens the part if the rewrite emptied its last avartans, which would play as silence. */
+function removeVacatedAvartans(
+  before: Composition,
+  after: Composition,
+  partIndex: number,
+): Result<Composition> {
+  const countWrittenAvartans = (section: Section) =>
+    locateMatra([section], (findWrittenRange([section])?.endIndex ?? 1) - 1).avartanNumber;
+  const oldSection = getItemAt(getPart(before.sections, partIndex).sections, -1);
+  if (countWrittenAvartans(oldSection) < oldSection.avartans) return createSuccess(after);
+  const { sections, sectionIndex } = getPart(after.sections, partIndex);
+  const avartanCount = countWrittenAvartans(getItemAt(sections, -1));
+  return setAvartanCount(after, sectionIndex + sections.length - 1, avartanCount);
 }
 
-export interface Rewrite extends WrittenTihai {
-  readonly shape: TihaiShape;
+/** Saves again, `shiftTicks` later, the readings that `before` has inside `range`. */
+function carryReadings(
+  before: Composition,
+  after: Composition,
+  range: GridRange & { readonly layerIndex: number },
+  shiftTicks: Ticks,
+): Composition {
+  return listReadings(before.sections)
+    .filter(
+      ({ layerIndex, startTick }) =>
+        layerIndex === range.layerIndex && startTick >= range.startTick && startTick < range.endTick,
+    )
+    .reduce((saved, reading) => saveReading(saved, moveReading(reading, shiftTicks)), after);
 }
 
-export function readFirstPhrase({ check, reading }: CheckedTihai): Span[] {
-  return readSpans(check.timeline, check.scope.layerIndex, getItemAt(listPhraseRanges(reading), 0));
+/** A last stroke that begins its matra fills it. Any other is followed by silence, to keep its length. */
+function padLastMatra(spans: readonly Span[], startOffsetTicks: Ticks): readonly Span[] {
+  const endTicks = startOffsetTicks + measureSpans(spans);
+  const paddingTicks = wrapIndex(-endTicks, TICKS_PER_MATRA);
+  const lastOnsetTicks = startOffsetTicks + getItemAt(listOnsets(spans), -1);
+  return endTicks + paddingTicks - lastOnsetTicks === TICKS_PER_MATRA
+    ? [...spans, { unit: SUSTAIN, ticks: paddingTicks }]
+    : spans;
 }
 
-/** The ticks that the tihai occupies, including a landing stroke after it. */
-export function getOccupiedRange(reading: TihaiReading): PerformedRange {
-  return {
-    startTick: reading.startTick,
-    endTick: getLaterTick(getTihaiEndTick(reading), reading.lastStroke.endTick),
-  };
-}
-
-export function isSilentGap(gap: readonly Span[]): boolean {
-  const lastSpan = gap.at(-1);
-  return lastSpan !== undefined && (lastSpan.unit === null || lastSpan.unit.kind === 'rest');
-}
-
-function resizeGap(gap: readonly Span[], gapTicks: Ticks): Span[] {
-  const extension = { unit: isSilentGap(gap) ? REST : SUSTAIN, ticks: gapTicks };
-  return sliceSpans([...gap, extension], 0, gapTicks);
-}
-
-/**
- * Under the last-stroke rule a longer closing stroke is the same as a longer gap, so the phrase is
- * held or trimmed at its start. Under the phrase-end rule the closing stroke changes if it can.
- */
-function resizePhrase(phrase: readonly Span[], phraseTicks: Ticks, rule: LandingRule): Span[] {
-  const currentTicks = measureSpans(phrase);
-  const addedTicks = phraseTicks - currentTicks;
-  if (addedTicks >= 0) {
-    const holdIndex = rule === 'lastStroke' ? 1 : phrase.length;
-    return [
-      ...phrase.slice(0, holdIndex),
-      { unit: SUSTAIN, ticks: addedTicks },
-      ...phrase.slice(holdIndex),
-    ];
-  }
-  const canShortenClosingStroke =
-    rule === 'phraseEnd' && measureClosingStroke(phrase) > -addedTicks;
-  return canShortenClosingStroke
-    ? sliceSpans(phrase, 0, phraseTicks)
-    : sliceSpans(phrase, -addedTicks, currentTicks);
-}
-
-/** Each repeat and gap is read separately, so deliberate variations survive. */
-function reshapeSpans({ check, reading }: CheckedTihai, shape: TihaiShape): Span[] {
-  const readRange = (startTick: PerformedTick, endTick: PerformedTick) =>
-    readSpans(check.timeline, check.scope.layerIndex, { startTick, endTick });
-
-  const body = listPhraseRanges(reading).flatMap(({ startTick, endTick }, repeatIndex) => [
-    ...resizePhrase(readRange(startTick, endTick), shape.phraseTicks, check.landing.rule),
-    ...(repeatIndex < 2
-      ? resizeGap(readRange(endTick, addTicks(endTick, reading.gapTicks)), shape.gapTicks)
-      : []),
-  ]);
-  const suffix = readRange(getTihaiEndTick(reading), getOccupiedRange(reading).endTick);
-  const isPaddingOnly = listOnsets(suffix).length === 0 && measureSpans(suffix) < TICKS_PER_MATRA;
-  return isPaddingOnly ? body : [...body, ...suffix];
-}
-
-/** Changing the gap of a tihai that passes by phrase end holds it to that rule. */
+/** The notes that run on from the tihai move with its end. */
 export function rewriteTihai(
-  tihai: CheckedTihai,
-  changes: Partial<TihaiShape & { landingRule: LandingRule | null }>,
-): Result<Rewrite> {
-  const { composition, check, reading } = tihai;
-  const { startTick, phraseTicks, gapTicks } = { ...reading, ...changes };
-  if (gapTicks < 0) return createFailure('The gap cannot be less than 0.');
-
-  const shape = { startTick, phraseTicks, gapTicks };
-  const spans = reshapeSpans(tihai, shape);
-  const occupiedRange = convertToGridRange(check.timeline, getOccupiedRange(reading));
-  const holdsPhraseEnd = gapTicks !== reading.gapTicks && check.landing.rule === 'phraseEnd';
-  const written = writeTihai(
-    composition,
-    spans,
-    {
-      partIndex: getPartAt(composition.sections, getMatraIndex(occupiedRange.startTick)).partIndex,
-      layerIndex: check.scope.layerIndex,
-      startTick: addTicks(occupiedRange.startTick, startTick - reading.startTick),
-      shape: { source: reading.source === 'user' ? 'user' : 'builder', phraseTicks, gapTicks },
-      landingRule: changes.landingRule ?? (holdsPhraseEnd ? 'phraseEnd' : check.landingRule),
-    },
-    occupiedRange,
-  );
-  return written.ok ? createSuccess({ ...written.value, shape }) : written;
-}
-
-interface SteppedRewrite {
-  readonly requested: Result<Rewrite>;
-  /** When `requested` is refused, the next value in the same direction that fits a division. */
-  readonly nearest: Rewrite | null;
-}
-
-// The finest offset between onsets of two different divisions.
-const FINEST_STEP_TICKS = TICKS_PER_MATRA / 24;
-
-/** Moves the start or the gap by one step of the phrase's pulse. */
-export function stepTihai(
-  tihai: CheckedTihai,
-  field: 'startTick' | 'gapTicks',
-  direction: 1 | -1,
-): SteppedRewrite {
-  const stepTicks = getStepTicks(readFirstPhrase(tihai));
-  const rewriteBy = (ticks: Ticks) =>
-    rewriteTihai(tihai, { [field]: Math.max(0, tihai.reading[field] + direction * ticks) });
-
-  const requested = rewriteBy(stepTicks);
-  if (requested.ok) return { requested, nearest: null };
-  for (
-    let ticks = stepTicks + FINEST_STEP_TICKS;
-    ticks <= TICKS_PER_MATRA;
-    ticks += FINEST_STEP_TICKS
-  ) {
-    const attempt = rewriteBy(ticks);
-    if (attempt.ok) return { requested, nearest: attempt.value };
+  composition: Composition,
+  tihai: Tihai,
+  draft: TihaiDraft,
+): Result<WrittenTihai> {
+  const { partIndex, layerIndex } = tihai;
+  const target = { partIndex, layerIndex };
+  const part = getPart(composition.sections, partIndex);
+  if (tihai.reading.lastStroke.matraIndex >= part.endIndex - part.startIndex) {
+    return createFailure('This tihai runs on into the next part, whose notes cannot move from here.');
   }
-  return { requested, nearest: null };
+
+  const body = joinDraft(draft);
+  const startTick = addTicks(tihai.range.startTick, draft.shiftTicks);
+  const endTick = addTicks(startTick, measureSpans(body));
+  const endShiftTicks = endTick - tihai.range.endTick;
+  const leadIn = draft.movesLeadIn ? findLeadIn(composition, tihai) : [];
+  const sequel = findSequel(composition, tihai, endShiftTicks);
+  const oldRange = {
+    startTick: addTicks(tihai.range.startTick, -measureSpans(leadIn)),
+    endTick: addTicks(tihai.range.endTick, measureSpans(sequel)),
+  };
+  const writeTick = addTicks(oldRange.startTick, draft.shiftTicks);
+  // A hold that only filled out the old last matra would otherwise grow with each rewrite.
+  const isPadded =
+    sequel.length === 0 && !draft.ending.some(isSoundSpan) && measureSpans(draft.ending) < TICKS_PER_MATRA;
+  const kept = isPadded ? joinDraft({ ...draft, ending: [] }) : body;
+
+  const cleared = clearTickRange(composition, target, oldRange);
+  if (!cleared.ok) return cleared;
+  const spans = padLastMatra([...leadIn, ...kept, ...sequel], wrapIndex(writeTick, TICKS_PER_MATRA));
+  const written = writeSpans(cleared.value, target, writeTick, spans);
+  if (!written.ok) return written;
+
+  return mapResult(removeVacatedAvartans(composition, written.value, partIndex), (trimmed) => {
+    const { shape, landingRule } = draft;
+    const range = { startTick, endTick: addTicks(startTick, measureSpans(kept)) };
+    const sequelRange = { layerIndex, startTick: tihai.range.endTick, endTick: oldRange.endTick };
+    const carried = carryReadings(composition, trimmed, sequelRange, endShiftTicks);
+    const saved =
+      shape || landingRule
+        ? saveReading(carried, { ...range, layerIndex, shape, landingRule })
+        : carried;
+    return {
+      composition: { ...saved, startMatra: getStartMatra(saved) },
+      range: { ...target, ...convertToMatraInterval(range) },
+    };
+  });
 }

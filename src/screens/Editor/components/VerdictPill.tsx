@@ -6,7 +6,7 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { layout } from '../../../constants/layout';
 import { radii, spacing, TOUCH_TARGET } from '../../../constants/theme';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
-import type { Verdict } from '../../../services/library/summary';
+import type { Verdict } from '../../../music/tihai';
 
 export function VerdictPill({
   verdict,

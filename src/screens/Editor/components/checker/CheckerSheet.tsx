@@ -1,81 +1,58 @@
-import { useEffect } from 'react';
-import { useStore } from 'zustand';
 import { AppText } from '../../../../components/ui/AppText';
-import { Button } from '../../../../components/ui/Button';
-import { EmptyState } from '../../../../components/ui/EmptyState';
+import { Notice } from '../../../../components/ui/Notice';
 import { Sheet, type SheetProps } from '../../../../components/ui/Sheet';
 import { useEditor } from '../../../../contexts/EditorContext';
-import { useRuntime } from '../../../../contexts/RuntimeContext';
 import type { UnitAddress } from '../../../../music/model';
-import { checkEditorTihai } from '../../../../services/editor/editorStore';
+import { formatCount } from '../../../../utils/numbers';
 import { Glossary } from './Glossary';
+import { NoTihai } from './NoTihai';
+import { OutsideRaagList } from './OutsideRaagList';
+import { RaagCard } from './RaagCard';
 import { RaagReport } from './RaagReport';
 import { ReadingControls } from './ReadingControls';
-import { TihaiControls } from './TihaiControls';
-import { TihaiVerdict } from './TihaiVerdict';
-import { TihaiWarnings } from './TihaiWarnings';
+import { TihaiPager } from './TihaiPager';
+import { TihaiReport } from './TihaiReport';
+import { useCheckerPage } from './useCheckerPage';
 
 export function CheckerSheet({
   onClose,
   onOpenBuilder,
 }: SheetProps & { readonly onOpenBuilder: () => void }) {
   const editor = useEditor();
-  const { playHaptic } = useRuntime().services;
-  const state = useStore(editor.store);
-  const { composition } = state;
-  const isTihai = composition.type === 'tihai';
-  const check = checkEditorTihai(state);
-  const passingRule = check?.status === 'pass' ? check.landing.rule : null;
-
-  useEffect(() => {
-    if (!passingRule) return;
-    playHaptic('success');
-  }, [passingRule, playHaptic]);
+  const page = useCheckerPage();
+  const { composition, tihai, selection } = page;
+  const isTihaiPiece = composition.type === 'tihai';
 
   function jumpTo(address: UnitAddress): void {
     editor.moveCursor(address);
     onClose();
   }
 
-  const builderButton = (
-    <Button
-      variant="secondary"
-      icon="color-wand-outline"
-      label="Open the builder"
-      onPress={onOpenBuilder}
-    />
-  );
   return (
     <Sheet
-      title={isTihai ? 'Tihai checker' : 'Raag check'}
+      title={isTihaiPiece ? 'Tihai checker' : 'Raag check'}
       testID="checker-sheet"
-      isFullHeight={check !== null}
+      isFullHeight={tihai !== null || page.tihaiCount > 0}
       onClose={onClose}
     >
-      {!isTihai && <RaagReport composition={composition} onJump={jumpTo} />}
-      {isTihai && !check && (
-        <EmptyState
-          icon="musical-notes-outline"
-          title="Nothing to check yet"
-          message="Write a phrase three times on the grid, or enter it once in the builder."
-        >
-          {builderButton}
-        </EmptyState>
+      {!isTihaiPiece && <RaagReport composition={composition} onJump={jumpTo} />}
+      {!isTihaiPiece && tihai && <AppText variant="label">Tihai</AppText>}
+      {selection ? (
+        <Notice
+          message={`Checking the ${formatCount(selection.endIndex - selection.startIndex, 'selected matra')}.`}
+        />
+      ) : (
+        <TihaiPager {...page} />
       )}
-      {check && (
-        <>
-          {!isTihai && <AppText variant="label">Closing tihai</AppText>}
-          <TihaiVerdict check={check} />
-          <TihaiWarnings check={check} onJump={jumpTo} />
-          {check.reading ? (
-            <TihaiControls tihai={{ composition, check, reading: check.reading }} />
-          ) : (
-            builderButton
-          )}
-          <ReadingControls composition={composition} check={check} />
-          <Glossary />
-        </>
+      {tihai && <TihaiReport composition={composition} tihai={tihai} onJump={jumpTo} />}
+      {!tihai && isTihaiPiece && <NoTihai {...page} onOpenBuilder={onOpenBuilder} />}
+      {!page.isComplete && (
+        <Notice message="This part is so long that only its end was read. Select any earlier tihai to check it." />
       )}
+      {isTihaiPiece && <OutsideRaagList composition={composition} onJump={jumpTo} />}
+      {(isTihaiPiece || tihai) && <ReadingControls {...page} />}
+      {tihai && <Glossary />}
+      {!isTihaiPiece && <RaagCard raagId={composition.raagId} />}
     </Sheet>
   );
 }

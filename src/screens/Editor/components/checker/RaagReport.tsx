@@ -1,80 +1,34 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText';
 import { Badge } from '../../../../components/ui/Badge';
-import { Button } from '../../../../components/ui/Button';
 import { Field } from '../../../../components/ui/Field';
-import { ListRow } from '../../../../components/ui/ListRow';
 import { Notice } from '../../../../components/ui/Notice';
 import { PagedItems } from '../../../../components/ui/PagedItems';
 import { layout } from '../../../../constants/layout';
-import { spacing } from '../../../../constants/theme';
-import { useEditor } from '../../../../contexts/EditorContext';
 import { getRaag } from '../../../../music/catalog';
-import {
-  listDirectionHints,
-  listNearestSwaras,
-  listOutsideRaag,
-  type DirectionHint,
-  type OutsideRaagFinding,
-} from '../../../../music/melody';
-import {
-  getSectionTitle,
-  locateMatra,
-  type Composition,
-  type UnitAddress,
-} from '../../../../music/model';
-import { describeSwara } from '../../../../music/units';
-import { replaceSwara } from '../../../../services/editor/commands/keys';
-import { getVerdict } from '../../../../services/library/summary';
-import { capitalizeWord } from '../../../../utils/strings';
-import { RaagFacts } from '../RaagReference';
+import { listDirectionHints, type DirectionHint } from '../../../../music/melody';
+import { getPart, getPartTitle } from '../../../../music/model';
+import { analyzeComposition, getRaagVerdict } from '../../../../music/tihai';
+import { describeAddress, OutsideRaagList, type RaagFindingsProps } from './OutsideRaagList';
 
-interface RaagReportProps {
-  readonly composition: Composition;
-  readonly onJump: (address: UnitAddress) => void;
-}
-
-function describeAddress(
-  composition: Composition,
-  { matraIndex, layerIndex }: UnitAddress,
-): string {
-  const { sectionIndex, avartanNumber, matraNumber } = locateMatra(
-    composition.sections,
-    matraIndex,
-  );
-  const layer = layerIndex > 0 ? `, layer ${layerIndex + 1}` : '';
-  return `${getSectionTitle(composition, sectionIndex)}, avartan ${avartanNumber}, matra ${matraNumber}${layer}`;
-}
-
-export function RaagReport({ composition, onJump }: RaagReportProps) {
-  const editor = useEditor();
+/** A surmalika's notes against its raag, and its parts against its taal. */
+export function RaagReport({ composition, onJump }: RaagFindingsProps) {
   const raag = getRaag(composition.raagId);
-  const verdict = getVerdict(composition, null);
+  const verdict = getRaagVerdict(composition);
   const hints = listDirectionHints(composition);
+  const taalChecks = analyzeComposition(composition).parts.flatMap(({ taalCheck }, partIndex) =>
+    taalCheck ? { ...taalCheck, title: getPartTitle(composition, getPart(composition.sections, partIndex)) } : [],
+  );
   const summaries = {
     pass: `Every swara belongs to ${raag.name}.`,
     fail: `${raag.name} does not use these swaras. You may still keep them.`,
     neutral: `Swaras you write are checked against ${raag.name}.`,
   };
 
-  const renderFinding = ({ address, swara }: OutsideRaagFinding) => (
-    <ListRow
-      testID="outside-raag"
-      title={`${capitalizeWord(describeSwara(swara))} is outside raag`}
-      detail={describeAddress(composition, address)}
-    >
-      <View style={[layout.wrapRow, styles.actions]}>
-        <Button variant="outline" label="Show" onPress={() => onJump(address)} />
-        {listNearestSwaras(raag, swara).map((nearest) => (
-          <Button
-            key={nearest.value}
-            variant="secondary"
-            label={`Use ${describeSwara(nearest)}`}
-            onPress={() => editor.dispatch(replaceSwara(address, nearest))}
-          />
-        ))}
-      </View>
-    </ListRow>
+  const renderTaalCheck = ({ tone, title, description }: (typeof taalChecks)[number]) => (
+    <View testID={tone === 'warning' ? 'checker-warning' : undefined}>
+      <Notice tone={tone} message={`${title}: ${description}`} />
+    </View>
   );
 
   const renderHint = ({ address, swara, direction }: DirectionHint) => (
@@ -90,22 +44,17 @@ export function RaagReport({ composition, onJump }: RaagReportProps) {
         <Badge {...verdict} />
         <AppText>{summaries[verdict.tone]}</AppText>
       </View>
-      <PagedItems items={listOutsideRaag(composition)} renderItem={renderFinding} />
+      <OutsideRaagList composition={composition} onJump={onJump} />
+      {taalChecks.length > 0 && (
+        <Field label="In taal">
+          <PagedItems items={taalChecks} renderItem={renderTaalCheck} />
+        </Field>
+      )}
       {hints.length > 0 && (
         <Field label="Worth a listen">
           <PagedItems items={hints} renderItem={renderHint} />
         </Field>
       )}
-      <ListRow title={`Raag ${raag.name}`} detail={capitalizeWord(raag.time)}>
-        <View style={[layout.wrapRow, styles.actions, styles.facts]}>
-          <RaagFacts raagId={raag.id} />
-        </View>
-      </ListRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { marginTop: spacing.small },
-  facts: { columnGap: spacing.gutter },
-});
