@@ -1,6 +1,6 @@
 import { encodeComposition, FORMAT_VERSION } from '../../src/services/storage/compositionFormat';
 import type { AppDriver } from '../support/appDriver';
-import { buildComposition } from '../support/compositions';
+import { buildComposition, buildSections } from '../support/compositions';
 import { GAT_ENDING, PALTA, THREE_AGAINST_FOUR } from '../support/pieces';
 import { expect, test } from '../support/browserTest';
 
@@ -20,7 +20,7 @@ async function expectChecker(app: AppDriver, expectedFields: Record<string, stri
 }
 
 async function practiseToTarget(app: AppDriver) {
-  await app.openComposition(PALTA);
+  await app.openComposition({ ...PALTA, sections: buildSections('SRG', PALTA.taalId) });
   await app.tapButton('Start practice');
   await app.tapButton('Clean loop', 3);
 }
@@ -42,6 +42,9 @@ test('check 3: the same tihai with a gap of 1 fails, landing on matra 2', async 
   await app.tapButton('Increase Gap');
   await expectChecker(app, { g: '1', landing: '2', verdict: 'Fail' });
   await expect(app.getText('1 matra past sam')).toBeVisible();
+  await expect(app.getById('checker-repair').first()).toHaveAccessibleName(
+    'Apply: Its last stroke is on sam: count it that way',
+  );
 });
 
 test('check 4: seed SRG in Bilawal ascends through the raag', async ({ app }) => {

@@ -1,9 +1,7 @@
 export {
   countOutsideRaag,
-  getMoveKey,
   isOutsideRaag,
   listDirectionHints,
-  listMoveKeys,
   listNearestSwaras,
   listOutsideRaag,
   type DirectionHint,

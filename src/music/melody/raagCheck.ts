@@ -74,11 +74,11 @@ export function countOutsideRaag({ raagId, sections }: Composition): number {
 }
 
 /** Identifies a melodic move independently of its octave. */
-export function getMoveKey(fromPitch: number, toPitch: number): string {
+function getMoveKey(fromPitch: number, toPitch: number): string {
   return `${wrapIndex(fromPitch, SWARAS.length)}:${toPitch - fromPitch}`;
 }
 
-export function listMoveKeys(line: readonly SwaraUnit[]): string[] {
+function listMoveKeys(line: readonly SwaraUnit[]): string[] {
   return line
     .slice(1)
     .map((swara, index) => getMoveKey(getPitch(getItemAt(line, index)), getPitch(swara)));

@@ -73,7 +73,14 @@ function ExpertEditor() {
         />
         <VerdictPill verdict={verdict} onPress={() => setSheetName('checker')} />
       </EditorToolbar>
-      <PartVerdictsContext value={partVerdicts}><NotationGrid playhead={playback.playhead} followsPlayhead={playback.isPanelOpen} tihaiMarks={marks} onPressSection={openSection} /></PartVerdictsContext>
+      <PartVerdictsContext value={partVerdicts}>
+        <NotationGrid
+          playhead={playback.playhead}
+          followsPlayhead={playback.isPanelOpen}
+          tihaiMarks={marks}
+          onPressSection={openSection}
+        />
+      </PartVerdictsContext>
       <EditorDock playback={playback} onOpenSheet={setSheetName}>
         <Dock>
           <Button

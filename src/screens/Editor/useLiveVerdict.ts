@@ -15,7 +15,12 @@ interface LiveVerdict extends Verdict {
   readonly partVerdicts: PartVerdicts;
 }
 
-const UNCHECKED: LiveVerdict = { tone: 'neutral', label: 'Checking', marks: [], partVerdicts: new Map() };
+const UNCHECKED: LiveVerdict = {
+  tone: 'neutral',
+  label: 'Checking',
+  marks: [],
+  partVerdicts: new Map(),
+};
 
 const getPartVerdicts = memoizeByIdentity(
   (composition: Composition): PartVerdicts =>

@@ -52,7 +52,10 @@ export const analyzeComposition = memoizeByIdentity(
       parts,
       tihais,
       marks: tihais.map(({ marks }) => marks),
-      verdict: composition.type === 'tihai' ? getTihaiPieceVerdict(composition, tihais) : getMelodyVerdict(composition, parts),
+      verdict:
+        composition.type === 'tihai'
+          ? getTihaiPieceVerdict(composition, tihais)
+          : getMelodyVerdict(composition, parts),
     };
   },
 );

@@ -1,5 +1,11 @@
 // Gives a reading its verdict and its place on the grid.
-import { getLaterTick, TICKS_PER_MATRA, type LandingRule, type PerformedRange, type PerformedTick } from '../../model';
+import {
+  getLaterTick,
+  TICKS_PER_MATRA,
+  type LandingRule,
+  type PerformedRange,
+  type PerformedTick,
+} from '../../model';
 import {
   doRepeatsAgree,
   getClosingStroke,

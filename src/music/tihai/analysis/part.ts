@@ -51,8 +51,9 @@ function computePartAnalysis(
     const own = readings.map((reading) => judgeReading({ ...setting, layerIndex, clock }, reading));
     const fallbacks = fallback ? [judgeReading({ ...setting, layerIndex, clock }, fallback)] : [];
     const last = own.at(-1);
-    const endsOnLanding = last?.status === 'lands' && isInLastAvartan(part, last);
-    if (!nextPart || endsOnLanding) return { tihais: own, fallbacks, isComplete };
+    if (!nextPart || (last && concludesPart(part, last))) {
+      return { tihais: own, fallbacks, isComplete };
+    }
 
     const longClock = createPartClock(part, nextPart.sections);
     const longSource = { ...source, timeline: longClock.timeline };
@@ -87,8 +88,10 @@ function computePartAnalysis(
   };
 }
 
-function isInLastAvartan(part: Part, { landing: { location } }: Tihai): boolean {
-  return part.endIndex - location.matraIndex <= location.taal.matras;
+/** A tihai that is complete in the part's last avartan leaves nothing to run on. */
+function concludesPart(part: Part, { verdict, source, landing: { location } }: Tihai): boolean {
+  const isComplete = verdict.tone === 'pass' || source !== 'automatic';
+  return isComplete && part.endIndex - location.matraIndex <= location.taal.matras;
 }
 
 const getCachedAnalysis = createDependencyCache<PartAnalysis>();

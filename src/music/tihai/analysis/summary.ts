@@ -55,7 +55,10 @@ export function getRaagVerdict(composition: Composition) {
 }
 
 /** A surmalika or palta is judged by its raag first, and then by the worst badge of `parts`. */
-export function getMelodyVerdict(composition: Composition, parts: readonly PartAnalysis[]): Verdict {
+export function getMelodyVerdict(
+  composition: Composition,
+  parts: readonly PartAnalysis[],
+): Verdict {
   const raagVerdict = getRaagVerdict(composition);
   const worst = findWorstVerdict(parts.map(({ verdict }) => verdict));
   return raagVerdict.tone === 'pass' && worst && worst.tone !== 'pass'

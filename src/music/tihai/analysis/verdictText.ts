@@ -86,7 +86,9 @@ export function describeVariation(variation: TihaiVariation): string {
 
 function describeForm({ form, variation }: Tihai): string {
   if (!variation) return `${form}, and all three repeats match`;
-  return 'count' in variation ? `${form}, ${describeVariation(variation)}` : describeVariation(variation);
+  return 'count' in variation
+    ? `${form}, ${describeVariation(variation)}`
+    : describeVariation(variation);
 }
 
 /** The sentences under the headline. Slips are left to `listFindings`. */

@@ -108,7 +108,8 @@ function findOpeningSlip(boundary: Boundary, gap: PlayedGap): Triple<number> | n
   if (gap.strokeCount > 1 || gap.attachment < 0) return null;
   const isAttached = gap.attachment > 0;
   const isDropped =
-    boundary.landsAfter(gap.distance) && (gap.isSwara || (isAttached && leadInCount === 0));
+    boundary.landsAfter(gap.distance) &&
+    (gap.isSwara || (isAttached && (leadInCount === 0 || gap.hasOuterStroke)));
   if (isDropped) return [0, 1, 1];
   if (gap.hasOuterStroke) return gap.isSwara || isAttached ? [1, 1, 1] : null;
   return gap.isSwara && isAttached ? [0, 1, 1] : null;
@@ -124,7 +125,7 @@ function findDoubledStroke(boundary: Boundary): Triple<number> | null {
 
   const [left, right] = listOtherRepeats(outerIndex);
   if (measureGap(left) === measureGap(right)) {
-    const opensTwice = direction < 0 && freeCounts[0] === 1 && isDoubled(0);
+    const opensTwice = direction < 0 && isDoubled(0);
     return opensTwice && boundary.landsAfter(-measureReach(boundary, 0, 1)) ? [1, 0, 0] : null;
   }
   const [longer, shorter] = measureGap(left) > measureGap(right) ? [left, right] : [right, left];

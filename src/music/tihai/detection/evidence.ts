@@ -44,7 +44,7 @@ const UNEQUAL_GAPS_COST = 2;
 const EXTRA_FAULT_COST = 3;
 
 // Lets a doubled stroke, but not a dropped one, explain the same notes better than a yati does.
-const YATI_COST = 1.5;
+const YATI_COST = 1.75;
 
 // Each outweighs all those after it, and only the first outweighs a coincidence.
 const RANK_BONUSES = {
@@ -184,9 +184,10 @@ function isReportedInSurmalika(reading: TihaiReading, { lands, closes }: Signs):
 function getRankBonus(reading: TihaiReading, signs: Signs, { aimTicks }: DetectionContext): number {
   // A variation that neither opens nor lands is more often a slip beside a lead-in.
   const needsNoRepair = reading.slips.length === 0 && (!reading.variation || signs.opens);
-  const landsOnceRepaired = [reading.lastStroke.tick, reading.phrases[2].endTick].some((tick) =>
-    aimTicks.has(tick - measureSlips(reading.slips)),
-  );
+  const slipTicks = measureSlips(reading.slips);
+  const landsOnceRepaired =
+    aimTicks.has(reading.lastStroke.tick - slipTicks) ||
+    (slipTicks !== 0 && aimTicks.has(reading.phrases[2].endTick - slipTicks));
   return (
     (needsNoRepair || landsOnceRepaired ? RANK_BONUSES.isRepairable : 0) +
     (signs.hasPause ? RANK_BONUSES.pause : 0) +

@@ -30,6 +30,7 @@ export function getSlipCost(
 ): number {
   const countDifference = Math.abs(expectedCount - actualCount);
   const replacementCost = Math.max(1, Math.min(expectedCount, actualCount));
+  if (keepsTime && expectedCount === 0) return actualCount + 1;
   if (keepsTime) return replacementCost + (countDifference > 1 ? 1 : 0);
   // A dropped stroke is still shared by two repeats, so it costs less than an added one.
   return replacementCost + Math.floor(countDifference / 2) + (actualCount < expectedCount ? 0 : 1);

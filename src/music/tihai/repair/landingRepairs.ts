@@ -61,7 +61,8 @@ export function listLandingShifts(
         shiftTicks: (index - radius) * TICKS_PER_MATRA - (tick % TICKS_PER_MATRA),
       })).filter(
         ({ shiftTicks }) =>
-          shiftTicks !== 0 && locateClockTick(clock, addTicks(tick, shiftTicks)).matraNumber === aimMatra,
+          shiftTicks !== 0 &&
+          locateClockTick(clock, addTicks(tick, shiftTicks)).matraNumber === aimMatra,
       );
     })
     .sort((left, right) => Math.abs(left.shiftTicks) - Math.abs(right.shiftTicks));
@@ -139,14 +140,20 @@ export function proposePhrases(tihai: Tihai, { rule, shiftTicks }: LandingShift)
       rule === 'lastStroke' ? [...phrase.slice(0, 1), hold, ...phrase.slice(1)] : [...phrase, hold];
     return [propose(`Hold each phrase ${amount} longer`, holdStroke)];
   }
-  if (rule === 'phraseEnd' && draft.phrases.every((phrase) => measureClosingStroke(phrase) > -addedTicks)) {
-    const shorten = (phrase: readonly Span[]) => sliceSpans(phrase, 0, measureSpans(phrase) + addedTicks);
+  if (
+    rule === 'phraseEnd' &&
+    draft.phrases.every((phrase) => measureClosingStroke(phrase) > -addedTicks)
+  ) {
+    const shorten = (phrase: readonly Span[]) =>
+      sliceSpans(phrase, 0, measureSpans(phrase) + addedTicks);
     return [propose(`Shorten each closing stroke by ${amount}`, shorten)];
   }
   if (!draft.phrases.every((phrase) => canTrimOpening(phrase, -addedTicks))) return [];
   return [
     {
-      ...propose(`Trim ${amount} from each phrase's opening`, (phrase) => sliceSpans(phrase, -addedTicks, Infinity)),
+      ...propose(`Trim ${amount} from each phrase's opening`, (phrase) =>
+        sliceSpans(phrase, -addedTicks, Infinity),
+      ),
       removedUnits: draft.phrases
         .flatMap((phrase) => sliceSpans(phrase, 0, -addedTicks))
         .flatMap(({ unit }) => unit ?? []),

@@ -34,8 +34,11 @@ export function tryProposal(
   const outcome = written.ok && checkRange(written.value.composition, written.value.range);
   if (!outcome) return null;
   const endShiftTicks =
-    draft.shiftTicks + measureSpans(joinDraft(draft)) - (tihai.range.endTick - tihai.range.startTick);
-  const movesSequel = endShiftTicks !== 0 && findSequel(composition, tihai, endShiftTicks).length > 0;
+    draft.shiftTicks +
+    measureSpans(joinDraft(draft)) -
+    (tihai.range.endTick - tihai.range.startTick);
+  const movesSequel =
+    endShiftTicks !== 0 && findSequel(composition, tihai, endShiftTicks).length > 0;
   return {
     outcome,
     repair: {

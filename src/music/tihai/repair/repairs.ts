@@ -58,7 +58,8 @@ function offerOtherAims(composition: Composition, tihai: Tihai): Repair[] {
 /** Dha after bols; after swaras, the note on which a fourth repeat would begin. */
 function proposeLandingStroke(tihai: Tihai): Proposal {
   const opening = getItemAt(tihai.reading.phrases[2].strokes, 0).unit;
-  const unit = opening.kind === 'swara' ? setOrnaments(opening, { meend: false }) : createBol('dha');
+  const unit =
+    opening.kind === 'swara' ? setOrnaments(opening, { meend: false }) : createBol('dha');
   return {
     title: `Add ${unit.kind === 'swara' ? describeSwara(unit) : unit.value} on ${describeAim(tihai)}`,
     detail: 'A landing stroke after the third phrase',
@@ -83,7 +84,10 @@ function findLandingRepair(
     if (!attempt || attempt.outcome.verdict.tone === 'fail') continue;
     const { repair, outcome } = attempt;
     const expectedCount = greenCount + (outcome.verdict.tone === 'pass' ? 1 : 0);
-    if (greenCount === 0 || countGreenTihais(repair.composition, tihai.partIndex) >= expectedCount) {
+    if (
+      greenCount === 0 ||
+      countGreenTihais(repair.composition, tihai.partIndex) >= expectedCount
+    ) {
       return [repair];
     }
   }
@@ -92,7 +96,9 @@ function findLandingRepair(
 
 function listMissRepairs(composition: Composition, tihai: Tihai): Repair[] {
   // Only the mukhda can take over from a phrase end. Anywhere else a stroke must land.
-  const freeRules: LandingRule[] = tihai.aimsAtMukhda ? ['phraseEnd', 'lastStroke'] : ['lastStroke'];
+  const freeRules: LandingRule[] = tihai.aimsAtMukhda
+    ? ['phraseEnd', 'lastStroke']
+    : ['lastStroke'];
   const shifts = listLandingShifts(tihai, tihai.heldRule ? [tihai.heldRule] : freeRules);
   return [
     shifts.flatMap((shift) => proposeStarts(composition, tihai, shift)),

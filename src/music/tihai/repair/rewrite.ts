@@ -58,7 +58,9 @@ function carryReadings(
   return listReadings(before.sections)
     .filter(
       ({ layerIndex, startTick }) =>
-        layerIndex === range.layerIndex && startTick >= range.startTick && startTick < range.endTick,
+        layerIndex === range.layerIndex &&
+        startTick >= range.startTick &&
+        startTick < range.endTick,
     )
     .reduce((saved, reading) => saveReading(saved, moveReading(reading, shiftTicks)), after);
 }
@@ -83,7 +85,9 @@ export function rewriteTihai(
   const target = { partIndex, layerIndex };
   const part = getPart(composition.sections, partIndex);
   if (tihai.reading.lastStroke.matraIndex >= part.endIndex - part.startIndex) {
-    return createFailure('This tihai runs on into the next part, whose notes cannot move from here.');
+    return createFailure(
+      'This tihai runs on into the next part, whose notes cannot move from here.',
+    );
   }
 
   const body = joinDraft(draft);
@@ -99,12 +103,17 @@ export function rewriteTihai(
   const writeTick = addTicks(oldRange.startTick, draft.shiftTicks);
   // A hold that only filled out the old last matra would otherwise grow with each rewrite.
   const isPadded =
-    sequel.length === 0 && !draft.ending.some(isSoundSpan) && measureSpans(draft.ending) < TICKS_PER_MATRA;
+    sequel.length === 0 &&
+    !draft.ending.some(isSoundSpan) &&
+    measureSpans(draft.ending) < TICKS_PER_MATRA;
   const kept = isPadded ? joinDraft({ ...draft, ending: [] }) : body;
 
   const cleared = clearTickRange(composition, target, oldRange);
   if (!cleared.ok) return cleared;
-  const spans = padLastMatra([...leadIn, ...kept, ...sequel], wrapIndex(writeTick, TICKS_PER_MATRA));
+  const spans = padLastMatra(
+    [...leadIn, ...kept, ...sequel],
+    wrapIndex(writeTick, TICKS_PER_MATRA),
+  );
   const written = writeSpans(cleared.value, target, writeTick, spans);
   if (!written.ok) return written;
 

@@ -45,7 +45,15 @@ export function holdLandingRule(
 function suggestFromTihai(tihai: Tihai): ReadingDraft {
   const { range, layerIndex, phraseTicks, gapTicks, heldRule } = tihai;
   const stepTicks = getStepTicks(readTihaiSpans(tihai).phrases.flat());
-  return { ...range, layerIndex, phraseTicks, gapTicks, stepTicks, landingRule: heldRule, isSaved: false };
+  return {
+    ...range,
+    layerIndex,
+    phraseTicks,
+    gapTicks,
+    stepTicks,
+    landingRule: heldRule,
+    isSaved: false,
+  };
 }
 
 /** Three equal phrases over all the notes of `scope`. */

@@ -19,7 +19,11 @@ const TONE_RANKS = { pass: 0, warning: 1, fail: 2, neutral: 3 };
 /** Replaces each slipped passage with the same passage of a repeat that has it right. */
 function undoSlips(tihai: Tihai, draft: TihaiDraft): TihaiDraft {
   const { phrases, slips } = tihai.reading;
-  const slicePhrase = (repeatIndex: RepeatIndex, spans: readonly Span[], range: Partial<PerformedRange>) =>
+  const slicePhrase = (
+    repeatIndex: RepeatIndex,
+    spans: readonly Span[],
+    range: Partial<PerformedRange>,
+  ) =>
     sliceSpans(
       spans,
       (range.startTick ?? -Infinity) - phrases[repeatIndex].startTick,
@@ -47,7 +51,11 @@ function describeOutcome({ status, verdict }: Tihai): string {
 }
 
 /** Tries keeping the start and keeping the end, and returns whichever is judged better. */
-function tryBothAnchors(composition: Composition, tihai: Tihai, proposal: Omit<Proposal, 'detail'>) {
+function tryBothAnchors(
+  composition: Composition,
+  tihai: Tihai,
+  proposal: Omit<Proposal, 'detail'>,
+) {
   const addedTicks =
     measureSpans(joinDraft(proposal.draft)) - measureSpans(joinDraft(createDraft(tihai)));
   const [best] = [...new Set([0, -addedTicks])]
@@ -55,7 +63,10 @@ function tryBothAnchors(composition: Composition, tihai: Tihai, proposal: Omit<P
       const draft = { ...proposal.draft, shiftTicks };
       return tryProposal(composition, tihai, { ...proposal, draft, detail: '' }) ?? [];
     })
-    .sort((left, right) => TONE_RANKS[left.outcome.verdict.tone] - TONE_RANKS[right.outcome.verdict.tone]);
+    .sort(
+      (left, right) =>
+        TONE_RANKS[left.outcome.verdict.tone] - TONE_RANKS[right.outcome.verdict.tone],
+    );
   if (!best) return [];
   const { repair, outcome } = best;
   const movement =
@@ -63,7 +74,9 @@ function tryBothAnchors(composition: Composition, tihai: Tihai, proposal: Omit<P
       ? `The rest moves ${addedTicks > 0 ? 'on' : 'back'}, and`
       : `It starts on ${describePosition(outcome.start)}, and`;
   const detail = `${addedTicks === 0 ? 'It' : movement} ${describeOutcome(outcome)}${repair.detail}`;
-  return [{ repair: { ...repair, detail, undoesSlip: true }, rank: TONE_RANKS[outcome.verdict.tone] }];
+  return [
+    { repair: { ...repair, detail, undoesSlip: true }, rank: TONE_RANKS[outcome.verdict.tone] },
+  ];
 }
 
 function listGapProposals(draft: TihaiDraft): Omit<Proposal, 'detail'>[] {

@@ -70,7 +70,9 @@ export function stepTihai(tihai: Tihai, field: NudgeField, direction: 1 | -1): C
     const value =
       field === 'gap'
         ? formatDuration(tihai.gapTicks + nearestTicks)
-        : capitalizeWord(describePosition(locateShiftedStart(state.composition, tihai, nearestTicks)));
+        : capitalizeWord(
+            describePosition(locateShiftedStart(state.composition, tihai, nearestTicks)),
+          );
     const command = nudgeBy(tihai, field, nearestTicks);
     return { ...result, alternatives: [{ label: `Nearest that fits: ${value}`, command }] };
   };
@@ -78,7 +80,10 @@ export function stepTihai(tihai: Tihai, field: NudgeField, direction: 1 | -1): C
 
 export function changeAim(partIndex: number, aim: Aim): Command {
   return ({ composition }) =>
-    createSuccess({ composition: setPartAim(composition, partIndex, aim), mergeKey: `aim ${partIndex}` });
+    createSuccess({
+      composition: setPartAim(composition, partIndex, aim),
+      mergeKey: `aim ${partIndex}`,
+    });
 }
 
 export function changeLandingRule(tihai: Tihai, landingRule: LandingRule | null): Command {

@@ -28,7 +28,11 @@ export function AimControl({ composition, partIndex, aim, onChange }: AimControl
   const namedKind = aim === 'mukhda' ? aim : 'sam';
 
   function chooseKind(kind: (typeof AIM_KINDS)[number]): void {
-    const chosenAim = { sam: 1, mukhda: 'mukhda' as const, other: aim === 'mukhda' ? mukhdaMatra : aim }[kind];
+    const chosenAim = {
+      sam: 1,
+      mukhda: 'mukhda' as const,
+      other: aim === 'mukhda' ? mukhdaMatra : aim,
+    }[kind];
     setIsOtherChosen(kind === 'other');
     if (chosenAim !== aim) onChange(chosenAim);
   }

@@ -9,8 +9,7 @@ const TERMS = {
   P: 'The length of the phrase in matras. It is played three times.',
   G: 'The gap between two phrases. With none the tihai is bedam; with one it is damdar.',
   R: 'The length of the whole tihai: 3 × P + 2 × G.',
-  'Last stroke':
-    'The final stroke sounds on the landing matra.',
+  'Last stroke': 'The final stroke sounds on the landing matra.',
   'Phrase end': 'The third phrase finishes just as the landing matra arrives.',
 };
 

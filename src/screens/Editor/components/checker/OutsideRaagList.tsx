@@ -6,8 +6,17 @@ import { layout } from '../../../../constants/layout';
 import { spacing } from '../../../../constants/theme';
 import { useEditor } from '../../../../contexts/EditorContext';
 import { getRaag } from '../../../../music/catalog';
-import { listNearestSwaras, listOutsideRaag, type OutsideRaagFinding } from '../../../../music/melody';
-import { getSectionTitle, locateMatra, type Composition, type UnitAddress } from '../../../../music/model';
+import {
+  listNearestSwaras,
+  listOutsideRaag,
+  type OutsideRaagFinding,
+} from '../../../../music/melody';
+import {
+  getSectionTitle,
+  locateMatra,
+  type Composition,
+  type UnitAddress,
+} from '../../../../music/model';
 import { describeSwara } from '../../../../music/units';
 import { replaceKan } from '../../../../services/editor/commands/checker';
 import { replaceSwara } from '../../../../services/editor/commands/keys';
@@ -18,8 +27,14 @@ export interface RaagFindingsProps {
   readonly onJump: (address: UnitAddress) => void;
 }
 
-export function describeAddress(composition: Composition, { matraIndex, layerIndex }: UnitAddress): string {
-  const { sectionIndex, avartanNumber, matraNumber } = locateMatra(composition.sections, matraIndex);
+export function describeAddress(
+  composition: Composition,
+  { matraIndex, layerIndex }: UnitAddress,
+): string {
+  const { sectionIndex, avartanNumber, matraNumber } = locateMatra(
+    composition.sections,
+    matraIndex,
+  );
   const layer = layerIndex > 0 ? `, layer ${layerIndex + 1}` : '';
   return `${getSectionTitle(composition, sectionIndex)}, avartan ${avartanNumber}, matra ${matraNumber}${layer}`;
 }
@@ -32,7 +47,9 @@ export function OutsideRaagList({ composition, onJump }: RaagFindingsProps) {
   const renderFinding = ({ address, swara, kanIndex }: OutsideRaagFinding) => (
     <ListRow
       testID="outside-raag"
-      title={capitalizeWord(`${kanIndex === null ? '' : 'the kan '}${describeSwara(swara)} is outside raag`)}
+      title={capitalizeWord(
+        `${kanIndex === null ? '' : 'the kan '}${describeSwara(swara)} is outside raag`,
+      )}
       detail={`Not in ${raag.name} · ${describeAddress(composition, address)}`}
     >
       <View style={[layout.wrapRow, styles.actions]}>
@@ -44,7 +61,9 @@ export function OutsideRaagList({ composition, onJump }: RaagFindingsProps) {
             label={`Use ${describeSwara(nearest)}`}
             onPress={() =>
               editor.dispatch(
-                kanIndex === null ? replaceSwara(address, nearest) : replaceKan(address, kanIndex, nearest),
+                kanIndex === null
+                  ? replaceSwara(address, nearest)
+                  : replaceKan(address, kanIndex, nearest),
               )
             }
           />

@@ -9,6 +9,7 @@ import { getRaag } from '../../../../music/catalog';
 import { listDirectionHints, type DirectionHint } from '../../../../music/melody';
 import { getPart, getPartTitle } from '../../../../music/model';
 import { analyzeComposition, getRaagVerdict } from '../../../../music/tihai';
+import { describeSwara } from '../../../../music/units';
 import { describeAddress, OutsideRaagList, type RaagFindingsProps } from './OutsideRaagList';
 
 /** A surmalika's notes against its raag, and its parts against its taal. */
@@ -17,7 +18,9 @@ export function RaagReport({ composition, onJump }: RaagFindingsProps) {
   const verdict = getRaagVerdict(composition);
   const hints = listDirectionHints(composition);
   const taalChecks = analyzeComposition(composition).parts.flatMap(({ taalCheck }, partIndex) =>
-    taalCheck ? { ...taalCheck, title: getPartTitle(composition, getPart(composition.sections, partIndex)) } : [],
+    taalCheck
+      ? { ...taalCheck, title: getPartTitle(composition, getPart(composition.sections, partIndex)) }
+      : [],
   );
   const summaries = {
     pass: `Every swara belongs to ${raag.name}.`,

@@ -84,7 +84,9 @@ export function ReadingControls({ composition, part, scope, tihai }: CheckerPage
             options={RULE_OPTIONS}
             optionLabels={RULE_LABELS}
             value={tihai.heldRule ?? 'either'}
-            onChange={(rule) => editor.dispatch(changeLandingRule(tihai, rule === 'either' ? null : rule))}
+            onChange={(rule) =>
+              editor.dispatch(changeLandingRule(tihai, rule === 'either' ? null : rule))
+            }
           />
         </Field>
       )}

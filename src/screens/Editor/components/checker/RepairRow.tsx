@@ -4,7 +4,13 @@ import { useEditor } from '../../../../contexts/EditorContext';
 import type { Repair } from '../../../../music/tihai';
 import { applyRepair } from '../../../../services/editor/commands/checker';
 
-export function RepairRow({ repair, isBest }: { readonly repair: Repair; readonly isBest: boolean }) {
+export function RepairRow({
+  repair,
+  isBest,
+}: {
+  readonly repair: Repair;
+  readonly isBest: boolean;
+}) {
   const editor = useEditor();
   return (
     <ListRow

@@ -38,7 +38,11 @@ function LineupColumn({ column, width }: { readonly column: Column; readonly wid
             ]}
           >
             {cell && (
-              <UnitGlyph unit={cell.unit} fontSize={FONT_SIZE} color={isSlip ? colors.failText : colors.text} />
+              <UnitGlyph
+                unit={cell.unit}
+                fontSize={FONT_SIZE}
+                color={isSlip ? colors.failText : colors.text}
+              />
             )}
           </View>
         );
@@ -52,15 +56,22 @@ export function RepeatLineup({ tihai }: { readonly tihai: Tihai }) {
   const { starts, columns } = useMemo(() => lineUpRepeats(tihai), [tihai]);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const columnWidth =
-    CELL_GAP + fontScale * columns.flat().reduce((width, cell) => Math.max(width, measureCell(cell)), 0);
-  const slipIndex = columns.findIndex((column) => column.some((cell) => cell && cell.state !== 'agrees'));
+    CELL_GAP +
+    fontScale * columns.flat().reduce((width, cell) => Math.max(width, measureCell(cell)), 0);
+  const slipIndex = columns.findIndex((column) =>
+    column.some((cell) => cell && cell.state !== 'agrees'),
+  );
   const firstShownIndex = Math.max(0, slipIndex - CONTEXT_COLUMN_COUNT);
   return (
     <View style={[layout.card, styles.card]}>
       <View style={styles.rows}>
         {starts.map((start, repeatIndex) => (
           <View key={repeatIndex} style={[layout.row, styles.cell]}>
-            <AppText variant="strong" color={PHRASE_COLORS[repeatIndex]} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <AppText
+              variant="strong"
+              color={PHRASE_COLORS[repeatIndex]}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {repeatIndex + 1}
             </AppText>
             <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -85,7 +96,12 @@ export function RepeatLineup({ tihai }: { readonly tihai: Tihai }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.medium, padding: 10, borderColor: colors.accentHairline },
+  card: {
+    flexDirection: 'row',
+    gap: spacing.medium,
+    padding: 10,
+    borderColor: colors.accentHairline,
+  },
   rows: { gap: CELL_GAP },
   column: { paddingRight: CELL_GAP },
   cell: { height: ROW_HEIGHT, borderRadius: radii.badge },

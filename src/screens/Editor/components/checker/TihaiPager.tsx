@@ -7,7 +7,14 @@ import { countLayers, getPartTitle } from '../../../../music/model';
 import type { CheckerPage } from './useCheckerPage';
 
 /** Names the tihai on show and turns to the others. A piece's only tihai needs neither. */
-export function TihaiPager({ composition, part, tihai, pageIndex, tihaiCount, turnPage }: CheckerPage) {
+export function TihaiPager({
+  composition,
+  part,
+  tihai,
+  pageIndex,
+  tihaiCount,
+  turnPage,
+}: CheckerPage) {
   if (tihaiCount === (tihai ? 1 : 0)) return null;
   const layer = tihai && countLayers(part.sections) > 1 ? `, layer ${tihai.layerIndex + 1}` : '';
   return (

@@ -10,7 +10,13 @@ import {
   type Composition,
   type UnitAddress,
 } from '../../../../music/model';
-import { describePosition, listFindings, listRepairs, type NudgeField, type Tihai } from '../../../../music/tihai';
+import {
+  describePosition,
+  listFindings,
+  listRepairs,
+  type NudgeField,
+  type Tihai,
+} from '../../../../music/tihai';
 import { changeAim, stepTihai } from '../../../../services/editor/commands/checker';
 import { capitalizeWord } from '../../../../utils/strings';
 import { AimControl } from './AimControl';
@@ -45,7 +51,13 @@ export function TihaiReport({ composition, tihai, onJump }: TihaiReportProps) {
   const renderRepairs = (undoesSlip: boolean) =>
     repairs
       .filter((repair) => repair.undoesSlip === undoesSlip)
-      .map((repair) => <RepairRow key={repair.title + repair.detail} repair={repair} isBest={repair === repairs[0]} />);
+      .map((repair) => (
+        <RepairRow
+          key={repair.title + repair.detail}
+          repair={repair}
+          isBest={repair === repairs[0]}
+        />
+      ));
 
   return (
     <>

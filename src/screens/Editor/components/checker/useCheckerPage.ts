@@ -27,8 +27,11 @@ export function useCheckerPage() {
 
   const [position, setPosition] = useState(() => {
     // A surmalika's sheet has no page for a part without a tihai.
-    const tihai = findTihaiAt(composition, cursor) ?? (composition.type === 'tihai' ? null : tihais[0]);
-    return tihai ? getTihaiPosition(analysis, tihai) : { partIndex: cursor.partIndex, indexInPart: 0 };
+    const tihai =
+      findTihaiAt(composition, cursor) ?? (composition.type === 'tihai' ? null : tihais[0]);
+    return tihai
+      ? getTihaiPosition(analysis, tihai)
+      : { partIndex: cursor.partIndex, indexInPart: 0 };
   });
   const selectedTihai = useMemo(
     () => selection && checkRange(composition, selection),
@@ -37,7 +40,8 @@ export function useCheckerPage() {
 
   const part = getPart(composition.sections, position.partIndex);
   const partAnalysis = getItemAt(analysis.parts, position.partIndex);
-  const pagedTihai = partAnalysis.tihais[position.indexInPart] ?? partAnalysis.tihais.at(-1) ?? null;
+  const pagedTihai =
+    partAnalysis.tihais[position.indexInPart] ?? partAnalysis.tihais.at(-1) ?? null;
   // A part with no tihai lies between the pages of its neighbours.
   const pageIndex = pagedTihai
     ? tihais.indexOf(pagedTihai)
