@@ -104,9 +104,18 @@ export function analyzePart(
 ): PartAnalysis {
   const { type, raagId, landingMatra } = composition;
   const { mukhdaMatra, hasGat, nextPart, runOns } = surroundings;
-  const dependencies: unknown[] = [type, raagId, landingMatra, mukhdaMatra, hasGat];
-  dependencies.push(part.partIndex, part.sectionIndex, part.startIndex, ...part.sections);
-  dependencies.push(...(nextPart?.sections ?? []), ...runOns);
+  const { partIndex, sectionIndex, startIndex, sections } = part;
+  const values: unknown[] = [
+    type,
+    raagId,
+    landingMatra,
+    mukhdaMatra,
+    hasGat,
+    partIndex,
+    sectionIndex,
+    startIndex,
+  ];
+  const dependencies = values.concat(sections, nextPart?.sections, runOns);
   return getCachedAnalysis(getItemAt(part.sections, 0), dependencies, () =>
     computePartAnalysis(composition, part, surroundings),
   );

@@ -21,6 +21,7 @@ interface Boundary {
   readonly edges: Triple<number>;
   readonly freeCounts: Triple<number>;
   readonly outerIndex: RepeatIndex;
+  readonly hasOtherSlip: boolean;
   /** Whether the third repeat's last stroke would be on the aim if it moved by `shiftTicks`. */
   readonly landsAfter: (shiftTicks: number) => boolean;
 }
@@ -125,7 +126,7 @@ function findDoubledStroke(boundary: Boundary): Triple<number> | null {
 
   const [left, right] = listOtherRepeats(outerIndex);
   if (measureGap(left) === measureGap(right)) {
-    const opensTwice = direction < 0 && isDoubled(0);
+    const opensTwice = direction < 0 && !boundary.hasOtherSlip && isDoubled(0);
     return opensTwice && boundary.landsAfter(-measureReach(boundary, 0, 1)) ? [1, 0, 0] : null;
   }
   const [longer, shorter] = measureGap(left) > measureGap(right) ? [left, right] : [right, left];
@@ -157,6 +158,7 @@ export function findPhraseExtent(alignment: Alignment, { aimTicks }: DetectionCo
         edges,
         freeCounts: countFreeStrokes(sequence, extent, direction),
         outerIndex: direction < 0 ? 0 : 2,
+        hasOtherSlip: extent !== alignment || alignment.blocks.length > 1,
         landsAfter: (shiftTicks) =>
           aimTicks.has((sequence.ticks[lastIndices[2]] ?? NaN) + shiftTicks),
       });

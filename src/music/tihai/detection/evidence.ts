@@ -41,6 +41,7 @@ const MIN_EVIDENCE = 6;
 const SIGN_EVIDENCE = 2;
 const MIN_LONG_PHRASE_COUNT = 3;
 const UNEQUAL_GAPS_COST = 2;
+const LEAD_IN_COST = 2;
 const EXTRA_FAULT_COST = 3;
 
 // Lets a doubled stroke, but not a dropped one, explain the same notes better than a yati does.
@@ -69,7 +70,7 @@ function getPlayedGapCost(sequence: StrokeSequence, reading: TihaiReading): numb
     isCopyOfPassage(sequence, readPassage(sequence, first), readPassage(sequence, second), 0);
   // A lead-in often resembles the end of a played gap, which would look like a slip in repeat 1.
   const hasDoubtfulSlip = reading.slips.length > 0 && reading.phrases[0].firstIndex > 0;
-  return 1 + (areAlike ? 0 : firstCount + secondCount) + (hasDoubtfulSlip ? 2 : 0);
+  return 1 + (areAlike ? 0 : firstCount + secondCount) + (hasDoubtfulSlip ? LEAD_IN_COST : 0);
 }
 
 function sumSlipCosts({ slips }: TihaiReading): number {
@@ -86,12 +87,23 @@ function getVariationCost({ variation, phrases, sharedCount }: TihaiReading): nu
   return 'count' in variation ? 1 : YATI_COST - (phrases[1].strokes.length - sharedCount);
 }
 
+/** A lead-in that ends on the phrase's last stroke looks like a first repeat that fills its pause. */
+function mayTakeInLeadIn({ phrases, slips: [slip] }: TihaiReading): boolean {
+  return (
+    slip?.repeatIndex === 0 &&
+    phrases[0].firstIndex > 0 &&
+    slip.expected.strokes.length === 0 &&
+    measureSlips([slip]) <= 0
+  );
+}
+
 function measureStrength(sequence: StrokeSequence, reading: TihaiReading): number {
   return (
     2 * reading.sharedCount -
     sumSlipCosts(reading) -
     getPlayedGapCost(sequence, reading) -
     getVariationCost(reading) -
+    (mayTakeInLeadIn(reading) ? LEAD_IN_COST : 0) -
     (hasUnequalGaps(reading) ? UNEQUAL_GAPS_COST : 0)
   );
 }
@@ -182,8 +194,9 @@ function isReportedInSurmalika(reading: TihaiReading, { lands, closes }: Signs):
 }
 
 function getRankBonus(reading: TihaiReading, signs: Signs, { aimTicks }: DetectionContext): number {
-  // A variation that neither opens nor lands is more often a slip beside a lead-in.
-  const needsNoRepair = reading.slips.length === 0 && (!reading.variation || signs.opens);
+  // A variation that misses is more often a slip beside a lead-in.
+  const needsNoRepair =
+    reading.slips.length === 0 && (!reading.variation || (signs.opens && signs.lands));
   const slipTicks = measureSlips(reading.slips);
   const landsOnceRepaired =
     aimTicks.has(reading.lastStroke.tick - slipTicks) ||

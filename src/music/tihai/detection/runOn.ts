@@ -1,3 +1,4 @@
+import { getItemAt } from '../../../utils/arrays';
 import type { Stroke } from '../../model';
 import type { DetectionContext } from './context';
 import { detectTihais } from './detect';
@@ -17,12 +18,16 @@ export function findRunOn(
 ): TihaiReading | null {
   const sequence = createSequence(strokes);
   const landsAt = (index: number) => context.aimTicks.has(sequence.ticks[index] ?? NaN);
-  const lastIndex = strokes.findLastIndex(
-    (_, index) =>
-      index >= ownCount &&
-      (landsAt(index) || index === strokes.length - 1) &&
-      (findExactRepeats(sequence, index)?.firstIndex ?? Infinity) < ownCount,
-  );
+  const lastOwn = ownReadings.at(-1);
+  // This test is linear, and spares a second search of nearly every part.
+  const lastIndex = strokes.findLastIndex((_, index) => {
+    if (index < ownCount || !(landsAt(index) || index === strokes.length - 1)) return false;
+    const repeats = findExactRepeats(sequence, index);
+    if (!repeats || repeats.firstIndex >= ownCount) return false;
+    const overlapsOwn =
+      lastOwn && lastOwn.lastStroke.tick > getItemAt(strokes, repeats.firstIndex).tick;
+    return !overlapsOwn || repeats.strokeCount > lastOwn.sharedCount;
+  });
   if (lastIndex < 0) return null;
   const reading = detectTihais(strokes.slice(0, lastIndex + 1), [], context).readings.at(-1);
   if (!reading || !doRepeatsAgree(reading) || reading.repeatCount > 3) return null;

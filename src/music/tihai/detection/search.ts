@@ -17,10 +17,14 @@ import { listYatis, MAX_YATI_STROKE_COUNT } from './yati';
 
 // Highly repetitive music has a cubic number of seeds, so the search stops after a fixed amount of
 // work. The unit is the cost of rejecting one seed.
-const WORK_LIMIT = 40_000;
+const WORK_LIMIT = 30_000;
 const ALIGNMENT_WORK = 25;
 const READING_WORK = 50;
-const STROKES_PER_WORK_UNIT = 4;
+const STROKES_PER_WORK_UNIT = 2;
+
+// The share of a period over which two repeats must agree at a likely end. Elsewhere it is all of it.
+const EVEN_PAIR_SHARE = 1 / 3;
+const UNEVEN_PAIR_SHARE = 2 / 3;
 
 const MIN_COVERING_STROKE_COUNT = 3;
 
@@ -47,11 +51,16 @@ function listLikelyEnds(sequence: StrokeSequence, { aimTicks }: DetectionContext
 
 /** A cheap test that spares reading alignments that are mostly gap or mostly slip. */
 function isWorthReading(alignment: Alignment): boolean {
-  const sharedCount = countSharedStrokes(alignment.blocks);
-  const [firstGapCount, secondGapCount] = countFreeStrokes(alignment.sequence, alignment, 1);
-  return (
-    Math.min(firstGapCount, secondGapCount) <= sharedCount + 1 && alignment.slipCost <= sharedCount
-  );
+  const { sequence, blocks, slipCost, firstIndices } = alignment;
+  const sharedCount = countSharedStrokes(blocks);
+  const [firstGapCount, secondGapCount, laterCount] = countFreeStrokes(sequence, alignment, 1);
+  if (Math.min(firstGapCount, secondGapCount) > sharedCount + 1 || slipCost > sharedCount) {
+    return false;
+  }
+  const isNearEnd = laterCount <= 1;
+  if (isNearEnd && firstIndices[0] <= 1) return true;
+  const doubtCount = slipCost + Math.max(firstGapCount, secondGapCount);
+  return doubtCount === 0 || 2 * sharedCount - doubtCount >= (isNearEnd ? 2 : 3);
 }
 
 /** Whether `reading` is convincing enough that shorter repeats inside it need no search. */
@@ -121,14 +130,23 @@ export function searchReadings(
     }
   }
 
+  /** Beside a convincing reading, a seed needs a pair of repeats that agree for longer than it does. */
+  function isContender(seed: Seed, minShare: number): boolean {
+    const periodCount = (seed.indices[2] - seed.indices[0]) / 2;
+    const coveringShare = covering ? Math.min(1, (covering.sharedCount + 1) / periodCount) : 0;
+    return isPromisingSeed(seed, Math.max(minShare, coveringShare));
+  }
+
   function searchLikelyEnd(index: number): void {
     const seeds = listIdenticalSeeds(sequence, sameStrokeLinks, index).reverse();
+    const evenSeeds = seeds.filter((seed) => getPeriodRatio(seed) === 1);
     // Long, even periods go first, so the work limit never leaves an inner tihai to stand alone.
-    readSeeds(seeds, (seed) => getPeriodRatio(seed) === 1);
-    readSeeds(seeds, (seed) => getPeriodRatio(seed) > 1 && isPromisingSeed(seed));
+    readSeeds(evenSeeds, (seed) => isPromisingSeed(seed, 1));
+    readSeeds(evenSeeds, (seed) => !isPromisingSeed(seed, 1) && isContender(seed, EVEN_PAIR_SHARE));
+    readSeeds(seeds, (seed) => getPeriodRatio(seed) > 1 && isContender(seed, UNEVEN_PAIR_SHARE));
     if (sequence.strokes[index]?.unit.kind === 'swara') {
       for (const movingSequence of [sequence, ...degreeSequences]) {
-        readSeeds(listMovingSeeds(movingSequence, index), isPromisingSeed);
+        readSeeds(listMovingSeeds(movingSequence, index), (seed) => isPromisingSeed(seed, 1));
       }
     }
     const yatis = listYatis(sequence, index, context);
@@ -140,7 +158,7 @@ export function searchReadings(
   function searchOtherEnd(index: number): void {
     readSeeds(
       listIdenticalSeeds(sequence, samePairLinks, index),
-      (seed) => countMatches(sequence, seed.indices, 1, 1) === 0 && isPromisingSeed(seed),
+      (seed) => countMatches(sequence, seed.indices, 1, 1) === 0 && isPromisingSeed(seed, 1),
     );
   }
 

@@ -87,14 +87,21 @@ export function getPeriodRatio({ sequence, indices }: Seed): number {
   return Math.max(ratio, 1 / ratio);
 }
 
-/** One slip leaves two repeats alike, so some pair must agree over half a period or a long run. */
-export function isPromisingSeed(seed: Seed): boolean {
+/**
+ * One slip leaves two repeats alike. So around the seed, some pair must agree over a long run, or
+ * over `minShare` of the shorter period.
+ */
+export function isPromisingSeed(seed: Seed, minShare: number): boolean {
   const { sequence, indices } = seed;
   const periodCount = Math.min(indices[1] - indices[0], indices[2] - indices[1]);
-  const requiredCount = Math.min(CONVINCING_RUN_COUNT, Math.ceil(periodCount / 2)) - 1;
-  return (
-    REPEAT_PAIRS.some(
-      (pair) => countPairMatches(sequence, indices, pair, -1, requiredCount) === requiredCount,
-    ) && getPeriodRatio(seed) <= MAX_PERIOD_RATIO
-  );
+  const unevenCount = indices[2] - indices[0] - 2 * periodCount;
+  if (unevenCount > periodCount) return false;
+  const requiredCount = Math.min(CONVINCING_RUN_COUNT, Math.ceil(periodCount * minShare)) - 1;
+  for (const pair of REPEAT_PAIRS) {
+    const matchCount =
+      countPairMatches(sequence, indices, pair, -1, requiredCount) +
+      countPairMatches(sequence, indices, pair, 1, requiredCount);
+    if (matchCount >= requiredCount) return getPeriodRatio(seed) <= MAX_PERIOD_RATIO;
+  }
+  return false;
 }
