@@ -29,6 +29,9 @@ test('a drag held at the bottom edge scrolls and keeps selecting', async ({ app 
 for (const edge of ['top', 'bottom']) {
   test(`a sideways drag along the ${edge} edge does not scroll`, async ({ app, page }) => {
     await app.openComposition(buildComposition('S '.repeat(160)));
+    // The selection panel is opened first, because it changes the height of the grid.
+    await app.tapButton(/Select from/);
+    await app.tapButton('Increase Up to');
     await app.getCell(20).hover();
     await page.mouse.wheel(0, 250);
     await expect(app.getCell(9)).not.toBeInViewport();

@@ -2,7 +2,7 @@ import { layOutInline, SCRIPTS } from '../../src/music/notation';
 import { BUNDLED_BOLS, createBol, createSwara, REST, SUSTAIN, SWARAS } from '../../src/music/units';
 import { containsDevanagari } from '../../src/utils/strings';
 import { expect, test } from '../support/browserTest';
-import { buildComposition, buildParts } from '../support/compositions';
+import { buildComposition, buildParts, repeatPhrase } from '../support/compositions';
 import { YAMAN_LESSON } from '../support/notationPieces';
 
 test('one tap brings back the blank rows of a part, and another folds them', async ({ app }) => {
@@ -13,6 +13,24 @@ test('one tap brings back the blank rows of a part, and another folds them', asy
   await expect(app.getCell(41)).toBeVisible();
   await app.tapButton('Hide blank rows of Taan 1');
   await expect(app.getCell(41)).toBeHidden();
+});
+
+test('unfolding a part does not scroll back to the cursor', async ({ app, page }) => {
+  await app.openComposition(YAMAN_LESSON);
+  await app.getCell(12).hover();
+  await page.mouse.wheel(0, 500);
+  await expect(app.getCell(12)).not.toBeInViewport();
+  const expected = await app.findCenter(app.getButton('Show blank rows of Taan 3'));
+  await app.tapButton('Show blank rows of Taan 3');
+  await page.waitForTimeout(400);
+  const { y, height } = await app.getButton('Hide blank rows of Taan 3').boundingBox();
+  expect(y + height / 2).toBe(expected.y);
+});
+
+test('the tihai of every part is tinted', async ({ app }) => {
+  const taan = repeatPhrase('PM GR');
+  await app.openComposition(buildParts({ 'Taan 1': taan, 'Taan 2': taan }, { landingMatra: 7 }));
+  await expect(app.getById('phrase-tint')).toHaveCount(6);
 });
 
 test('a cell stays in place when a tap takes the cursor from a blank row above', async ({

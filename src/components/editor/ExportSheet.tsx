@@ -6,9 +6,10 @@ import { colors } from '../../constants/theme';
 import { useOverlays } from '../../contexts/OverlayContext';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useSetting } from '../../hooks/useSetting';
-import { countLayers, describeSetup, type Composition } from '../../music/model';
+import { countLayers, type Composition } from '../../music/model';
 import { SCRIPTS } from '../../music/notation';
 import { analyzeComposition } from '../../music/tihai';
+import { formatHeader } from '../../services/export/pdfText';
 import { shareAsFile, shareAsPdf, shareAsText } from '../../services/export/shareComposition';
 import { NotationPreview } from '../notation/NotationPreview';
 import { AppText } from '../ui/AppText';
@@ -51,6 +52,7 @@ export function ExportSheet({
   const [appScript] = useSetting('script');
   const [script, setScript] = useState(appScript);
   const [busyFormatId, setBusyFormatId] = useState<FormatId | null>(null);
+  const { title, subtitle } = formatHeader(composition, script);
 
   async function shareFormat(formatId: FormatId): Promise<void> {
     // Android rejects a second share request while the first is open.
@@ -71,6 +73,12 @@ export function ExportSheet({
 
   return (
     <Sheet title="Export and share" onClose={onClose}>
+      <SegmentedControl
+        label="Notation script"
+        options={SCRIPTS}
+        value={script}
+        onChange={setScript}
+      />
       {FORMATS.map(({ id, ...row }) => (
         <ListRow
           key={id}
@@ -84,18 +92,14 @@ export function ExportSheet({
           onPress={() => shareFormat(id)}
         />
       ))}
-      <Field label="Script of the PDF and text">
-        <SegmentedControl
-          label="Notation script"
-          options={SCRIPTS}
-          value={script}
-          onChange={setScript}
-        />
+      <Field label="Preview">
         <View style={layout.center}>
           <AppText variant="strong" isCentered>
-            {composition.title}
+            {title}
           </AppText>
-          <AppText variant="caption">{describeSetup(composition)}</AppText>
+          <AppText variant="caption" isCentered>
+            {subtitle}
+          </AppText>
         </View>
         <NotationPreview
           composition={composition}

@@ -12,7 +12,7 @@ import {
   stackBlocks,
   type Block,
 } from './pdfBlocks';
-import { listKeyEntries, listUsedUnits } from './pdfKey';
+import { listKeyEntries } from './pdfKey';
 import { createPartBlocks } from './pdfPart';
 import {
   buildStyleSheet,
@@ -25,7 +25,7 @@ import {
   type PdfFonts,
   type PrintSize,
 } from './pdfStyles';
-import { formatSubtitle, formatTitle, SEPARATOR } from './pdfText';
+import { formatHeader, SEPARATOR, type Header } from './pdfText';
 import { drawBox, drawGroup, drawText } from './svg';
 
 /** A longer piece is a book rather than a handout, and keeps the full size. */
@@ -37,7 +37,7 @@ const RULE: Block = {
   draw: () => drawBox({ x: 0, y: 9, width: CONTENT_WIDTH, height: 0.8 }),
 };
 
-function createHeaderBlocks(title: string, subtitle: string, notes: string): Block[] {
+function createHeaderBlocks({ title, subtitle }: Header, notes: string): Block[] {
   const noteLines = createTextBlocks({ text: notes.trim(), fontSize: 10.5, className: '' });
   return [
     ...createTextBlocks({ text: title, fontSize: 20, className: 'bold centered' }),
@@ -86,10 +86,8 @@ function drawPage(blocks: readonly Block[], key: Block, pageNumber: string): str
 /** A self-contained HTML document of A4 pages, for the platform to print as a PDF. */
 export function buildPdfHtml(composition: Composition, script: Script, fonts: PdfFonts): string {
   const { sections, taalId, notes } = composition;
-  const units = listUsedUnits(sections);
-  const hasSwaras = units.some((unit) => unit.kind === 'swara');
-  const title = formatTitle(composition, hasSwaras, script);
-  const header = createHeaderBlocks(title, formatSubtitle(composition, hasSwaras, script), notes);
+  const header = formatHeader(composition, script);
+  const headerBlocks = createHeaderBlocks(header, notes);
   const parts = listPrintedParts(buildTimeline(sections), analyzeComposition(composition));
   const impliedTaal = sections.every((section) => section.taalId === taalId)
     ? getTaal(taalId)
@@ -97,12 +95,12 @@ export function buildPdfHtml(composition: Composition, script: Script, fonts: Pd
 
   const pages = choosePages((size) => {
     const blocks = parts.flatMap((part) => createPartBlocks(part, { script, size, impliedTaal }));
-    return paginateBlocks([...header, ...blocks], createRunningHead(title));
+    return paginateBlocks([...headerBlocks, ...blocks], createRunningHead(header.title));
   });
-  const key = createKeyBlock(listKeyEntries(units, script));
+  const key = createKeyBlock(listKeyEntries(sections, script));
   const body = pages.map((blocks, pageIndex) =>
     drawPage(blocks, key, formatDigits(`${pageIndex + 1} / ${pages.length}`, script)),
   );
-  const head = `<meta charset="utf-8"><title>${escapeHtml(title)}</title><style>${buildStyleSheet(fonts)}</style>`;
+  const head = `<meta charset="utf-8"><title>${escapeHtml(header.title)}</title><style>${buildStyleSheet(fonts)}</style>`;
   return `<!doctype html><html><head>${head}</head><body>${body.join('')}</body></html>`;
 }

@@ -43,7 +43,7 @@ const KEY_ENTRIES: readonly KeyEntry[] = [
 ];
 
 /** Each distinct unit object of the piece, including grace swaras. */
-export function listUsedUnits(sections: readonly Section[]): Unit[] {
+function listUsedUnits(sections: readonly Section[]): Unit[] {
   const units = new Set<Unit>();
   for (const cell of sections.flatMap(({ layers }) => layers.flat())) {
     for (const unit of cell ?? []) {
@@ -54,7 +54,8 @@ export function listUsedUnits(sections: readonly Section[]): Unit[] {
   return [...units];
 }
 
-/** Explains only the signs that `units` use. */
-export function listKeyEntries(units: readonly Unit[], script: Script): string[] {
+/** Explains only the signs that `sections` use. */
+export function listKeyEntries(sections: readonly Section[], script: Script): string[] {
+  const units = listUsedUnits(sections);
   return KEY_ENTRIES.filter(({ appliesTo }) => units.some(appliesTo)).map((entry) => entry[script]);
 }

@@ -13,6 +13,11 @@ import { capitalizeWord } from '../../utils/strings';
 import type { Passage, PrintedTihai } from './passages';
 import { WORDINGS } from './pdfWording';
 
+export interface Header {
+  readonly title: string;
+  readonly subtitle: string;
+}
+
 export const SEPARATOR = ' · ';
 
 function joinPhrases(
@@ -24,18 +29,14 @@ function joinPhrases(
 }
 
 /** A title that the user wrote is kept as it is, in either script. The default one names the raag. */
-export function formatTitle(composition: Composition, hasSwaras: boolean, script: Script): string {
+function formatTitle(composition: Composition, hasSwaras: boolean, script: Script): string {
   if (composition.title !== getDefaultTitle(composition)) return composition.title;
   const { getName, formatTerms } = WORDINGS[script];
   const type = formatTerms(composition.type);
   return hasSwaras ? `${getName(getRaag(composition.raagId))} ${type}` : capitalizeWord(type);
 }
 
-export function formatSubtitle(
-  composition: Composition,
-  hasSwaras: boolean,
-  script: Script,
-): string {
+function formatSubtitle(composition: Composition, hasSwaras: boolean, script: Script): string {
   const { raag, getName, describeTempo } = WORDINGS[script];
   const phrases = [
     hasSwaras && `${raag} ${getName(getRaag(composition.raagId))}`,
@@ -43,6 +44,17 @@ export function formatSubtitle(
     describeTempo(composition),
   ];
   return joinPhrases(phrases, SEPARATOR, script);
+}
+
+/** A piece with no swaras names no raag. */
+export function formatHeader(composition: Composition, script: Script): Header {
+  const hasSwaras = composition.sections.some(({ layers }) =>
+    layers.flat().some((cell) => cell?.some((unit) => unit.kind === 'swara')),
+  );
+  return {
+    title: formatTitle(composition, hasSwaras, script),
+    subtitle: formatSubtitle(composition, hasSwaras, script),
+  };
 }
 
 /** "from matra 9", after any blanks before it, and after its taal unless that is `impliedTaal`. */

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { useEditor, useEditorState } from '../../../contexts/EditorContext';
@@ -6,7 +6,7 @@ import { useRuntime } from '../../../contexts/RuntimeContext';
 import type { Playhead } from '../../../hooks/usePlayback';
 import { getRaag } from '../../../music/catalog';
 import { getCellRange, getSectionTitle, type CellAddress } from '../../../music/model';
-import { findRow, listShownRanges } from '../../../music/notation';
+import { listShownRanges } from '../../../music/notation';
 import type { TihaiMarks } from '../../../music/tihai';
 import { getItemAt } from '../../../utils/arrays';
 import { NotationRows } from '../../notation/NotationRows';
@@ -14,9 +14,9 @@ import { PlayheadBox } from '../../notation/PlayheadBox';
 import type { GridScroll } from '../../notation/useGridScroll';
 import { useFullNotationWidth, useNotationLayout } from '../../notation/useNotationLayout';
 import { CursorBoxes } from './CursorBoxes';
-import { GRID_FOOTER_HEIGHT } from './GridFooter';
 import { PartControls } from './PartControls';
 import { SECTION_HEADING_HEIGHT, SectionHeading } from './SectionHeading';
+import { useCursorScroll } from './useCursorScroll';
 import { useDragSelection } from './useDragSelection';
 import type { LongPressDrag } from './useLongPressDrag';
 import { useRowFolding } from './useRowFolding';
@@ -62,6 +62,7 @@ export function GridContent(props: GridContentProps) {
   const mountedParts = layout.parts.filter((part) => part.rows.some(scroll.isRowMounted));
 
   useDragSelection(layout, scroll, drag);
+  const { revealMatra, holdScrollPosition } = useCursorScroll(layout, scroll, drag.isDragging);
 
   const pressCell = useCallback(
     (address: CellAddress) => {
@@ -71,24 +72,13 @@ export function GridContent(props: GridContentProps) {
     [editor, playHaptic],
   );
 
-  function revealMatra(matraIndex: number): void {
-    const placed = findRow(layout, matraIndex);
-    if (!placed) return;
-    const { row, top } = placed;
-    if (row.height <= scroll.viewportHeight) return scroll.revealRange(top, top + row.height);
-    const band = getItemAt(row.bands, cursor.layerIndex);
-    scroll.revealRange(top + band.y, top + band.y + band.height);
-  }
-
-  const revealCursor = useEffectEvent(() => {
-    if (drag.isDragging) return;
-    const { part, nextSamTop } = getItemAt(layout.parts, cursor.partIndex);
-    if (cursor.matraIndex < part.endIndex) return revealMatra(cursor.matraIndex);
-    const top = nextSamTop ?? layout.height;
-    scroll.revealRange(top, top + GRID_FOOTER_HEIGHT);
-  });
-  // A native ScrollView clamps to its old content until it has resized, hence contentHeight.
-  useEffect(() => revealCursor(), [cursor, scroll.viewportHeight, scroll.contentHeight]);
+  const changeFold = useCallback(
+    (partIndex: number, isFolded: boolean) => {
+      holdScrollPosition();
+      setPartFolded(partIndex, isFolded);
+    },
+    [holdScrollPosition, setPartFolded],
+  );
 
   return (
     <View style={{ height: layout.height }}>
@@ -131,7 +121,7 @@ export function GridContent(props: GridContentProps) {
               {...placed}
               composition={composition}
               cursor={cursor}
-              onFoldChange={setPartFolded}
+              onFoldChange={changeFold}
             />
           ))}
         </>

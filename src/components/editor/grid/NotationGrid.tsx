@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -17,6 +18,11 @@ export function NotationGrid(props: GridProps) {
   const { scrollViewRef, ...scroll } = useGridScroll();
   const drag = useLongPressDrag();
   const pinch = usePinchZoom(zoom, editor.setZoom);
+  // On Android a plain ScrollView cancels every gesture once it intercepts, as in an uneven pinch.
+  const scrollGesture = useMemo(
+    () => Gesture.Native().simultaneousWithExternalGesture(pinch.gesture),
+    [pinch.gesture],
+  );
 
   return (
     <GestureDetector gesture={Gesture.Race(pinch.gesture, drag.gesture)}>
@@ -27,17 +33,20 @@ export function NotationGrid(props: GridProps) {
         style={styles.viewport}
       >
         <Animated.View style={[styles.scaled, pinch.previewStyle]}>
-          <ScrollView
-            ref={scrollViewRef}
-            scrollEnabled={!drag.isDragging}
-            scrollEventThrottle={16}
-            onContentSizeChange={scroll.handleContentSizeChange}
-            onScroll={scroll.handleScroll}
-            contentContainerStyle={styles.content}
-          >
-            <GridContent {...props} scroll={scroll} drag={drag} />
-            {onPressSection && <GridFooter />}
-          </ScrollView>
+          <GestureDetector gesture={scrollGesture}>
+            <ScrollView
+              ref={scrollViewRef}
+              nestedScrollEnabled
+              scrollEnabled={!drag.isDragging}
+              scrollEventThrottle={16}
+              onContentSizeChange={scroll.handleContentSizeChange}
+              onScroll={scroll.handleScroll}
+              contentContainerStyle={styles.content}
+            >
+              <GridContent {...props} scroll={scroll} drag={drag} />
+              {onPressSection && <GridFooter />}
+            </ScrollView>
+          </GestureDetector>
         </Animated.View>
       </View>
     </GestureDetector>
