@@ -10,7 +10,7 @@ import {
   type MatraInterval,
 } from '../../music/model';
 import { getNoteRange, type Script } from '../../music/notation';
-import { getTihaiMarks, type TihaiCheck, type TihaiMarks } from '../../music/tihai';
+import type { TihaiMarks } from '../../music/tihai';
 import { formatCount } from '../../utils/numbers';
 import { AppText } from '../ui/AppText';
 import { NotationRows } from './NotationRows';
@@ -24,7 +24,6 @@ interface NotationPreviewProps {
   /** Defaults to the written matras. */
   readonly range?: MatraInterval;
   readonly maxMatraCount?: number;
-  readonly check?: TihaiCheck | null;
   readonly tihaiMarks?: readonly TihaiMarks[];
   /** Defaults to the app's setting. */
   readonly script?: Script;
@@ -34,8 +33,7 @@ interface NotationPreviewProps {
 function PreviewRows({
   composition,
   range,
-  check = null,
-  tihaiMarks = [getTihaiMarks(check) ?? []].flat(),
+  tihaiMarks,
   script,
   playhead,
   width,
