@@ -25,7 +25,6 @@ export interface GridProps {
   readonly playhead: Playhead;
   /** Whether the grid scrolls to the sounding matra. Defaults to true. */
   readonly followsPlayhead?: boolean;
-  readonly marks?: TihaiMarks | null;
   readonly tihaiMarks?: readonly TihaiMarks[];
   /** Shows the section headings and the buttons that extend the piece, and folds blank rows. */
   readonly onPressSection?: (sectionIndex: number) => void;
@@ -38,7 +37,7 @@ interface GridContentProps extends GridProps {
 
 /** The rows near the viewport, with the cursor, the selection and the playhead. */
 export function GridContent(props: GridContentProps) {
-  const { playhead, followsPlayhead = true, onPressSection, scroll, drag } = props;
+  const { playhead, followsPlayhead = true, tihaiMarks, onPressSection, scroll, drag } = props;
   const editor = useEditor();
   const composition = useEditorState((state) => state.composition);
   const cursor = useEditorState((state) => state.cursor);
@@ -85,7 +84,7 @@ export function GridContent(props: GridContentProps) {
       <NotationRows
         rows={rows}
         raag={getRaag(composition.raagId)}
-        tihaiMarks={props.tihaiMarks ?? (props.marks ? [props.marks] : [])}
+        tihaiMarks={tihaiMarks}
         onPressCell={pressCell}
       >
         <PlayheadBox
