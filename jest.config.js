@@ -4,7 +4,6 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/phone'],
     testMatch: ['**/*.test.{ts,tsx}'],
-    // A real timer, such as the retry of a failed save, would keep the worker from exiting.
     fakeTimers: { enableGlobally: true },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/nativeMocks.js'],
@@ -22,7 +21,9 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  maxWorkers: 2,
+  // Jest kills a worker that takes over 500 ms to exit, and freeing a phone project's heap can take
+  // longer. `npm run test:unit` runs two Jest processes instead.
+  maxWorkers: 1,
   testTimeout: 120_000,
   projects: [
     {
