@@ -10,12 +10,16 @@ import { deviceAudio } from '../src/services/device/audio';
 import { commonServices } from '../src/services/device/commonServices';
 import { deviceFiles } from '../src/services/device/files';
 import { browserAudio } from './browser/audio';
+import { addDevanagariFallback } from './browser/fallbackFont';
 import { browserFiles } from './browser/files';
 import { enforceScrollLock } from './browser/scrollLock';
 import { noOpCrashSink } from './noOpCrashSink';
 
 const isBrowser = Platform.OS === 'web';
-if (isBrowser) enforceScrollLock();
+if (isBrowser) {
+  enforceScrollLock();
+  addDevanagariFallback();
+}
 
 // The suggestion server runs on the computer that serves the bundle. expo-dev-client sets hostUri.
 const serverHostname = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
