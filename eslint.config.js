@@ -18,6 +18,32 @@ const MUSIC_INTERNALS = {
 };
 const SIBLING_FOLDER_INTERNALS = { ...MUSIC_INTERNALS, regex: '^(\\.\\./)+(?!utils/)\\w+/' };
 
+// Each of these works in the browser preview and under Jest, but not on a phone.
+const BROWSER_ONLY_GLOBALS = ['window', 'document', 'navigator', 'location', 'localStorage'];
+const BROWSER_ONLY_SYNTAX = [
+  {
+    selector:
+      'ObjectExpression:has(> Property[key.name=/^border(Top|Bottom|Left|Right)Width$/]):has(> Property[key.name=/Radius$/])',
+    message: 'A phone draws a one-sided border flat, whatever its radius. Use react-native-svg.',
+  },
+  {
+    selector: 'Property[key.name=/Radius$/] > Literal[value=/%$/]',
+    message: 'Give the radius as a number, or draw an ellipse with react-native-svg.',
+  },
+  {
+    selector:
+      'JSXOpeningElement:has(> JSXAttribute[name.name="aria-hidden"][value]):not(:has(> JSXAttribute[name.name="collapsable"]))',
+    message:
+      'Add collapsable={false}: toggling aria-hidden re-parents the children of a flattened View.',
+  },
+  {
+    selector:
+      'MemberExpression[property.name=/^(toSorted|Segmenter)$/], MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"], MemberExpression[object.callee.property.name="matchAll"][property.name!="next"]',
+    message:
+      'Hermes may lack toSorted, Intl.Segmenter and iterator helpers. Spread into an array first.',
+  },
+];
+
 module.exports = defineConfig([
   globalIgnores(['dist', '**/.expo', 'test-results']),
   expoConfig,
@@ -40,7 +66,8 @@ module.exports = defineConfig([
   {
     files: ['src/**/*.{ts,tsx}'],
     rules: {
-      'no-restricted-globals': ['error', '__DEV__'],
+      'no-restricted-globals': ['error', '__DEV__', ...BROWSER_ONLY_GLOBALS],
+      'no-restricted-syntax': ['error', ...BROWSER_ONLY_SYNTAX],
       'import/no-restricted-paths': [
         'error',
         {

@@ -20,6 +20,7 @@ import { capitalizeWord } from '../../utils/strings';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { LiveRegion } from '../ui/LiveRegion';
 import { Stepper } from '../ui/Stepper';
 import { ActionKey, KeyRow, KeyRows } from './keypad/Key';
 
@@ -38,6 +39,7 @@ export function SelectionPanel({ selection, onPlayFromCursor }: SelectionPanelPr
   const copiedCells = useStore(clipboard, (state) => state.cells);
   const { startIndex, endIndex } = selection;
   const sizeText = formatCount(endIndex - startIndex, 'matra');
+  const title = `${sizeText} selected`;
 
   const resizeSelection = (matraCount: number) =>
     editor.selectRange({ ...selection, endIndex: startIndex + matraCount });
@@ -55,9 +57,9 @@ export function SelectionPanel({ selection, onPlayFromCursor }: SelectionPanelPr
   return (
     <>
       <View style={layout.row}>
-        <AppText variant="strong" aria-live="polite" style={layout.fill}>
-          {sizeText} selected
-        </AppText>
+        <LiveRegion message={title} style={layout.fill}>
+          <AppText variant="strong">{title}</AppText>
+        </LiveRegion>
         <Button
           variant="secondary"
           icon="play"

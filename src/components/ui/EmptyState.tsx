@@ -35,7 +35,9 @@ export function EmptyState({
 }
 
 export function LoadingState() {
-  return <ActivityIndicator aria-label="Loading" color={colors.accent} style={styles.frame} />;
+  return (
+    <ActivityIndicator accessible aria-label="Loading" color={colors.accent} style={styles.frame} />
+  );
 }
 
 const styles = StyleSheet.create({
