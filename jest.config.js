@@ -12,10 +12,9 @@ function createPhoneProject(platform) {
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@shopify|standard-navigation))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify|standard-navigation))',
     ],
   };
 }

@@ -43,6 +43,22 @@ test("in landscape, a sheet's focused field stays above the keyboard", async ({ 
   await expect(lastField).toBeFocused();
 });
 
+test('a tall sheet rests on the keyboard when it opens', async ({ app, page }) => {
+  await app.openComposition(GAT_ENDING);
+  await app.tapIds('text-open', 'text-input');
+  await page.setViewportSize({ width: 390, height: 500 });
+  await expect(app.getById('text-insert')).toBeInViewport(WHOLE);
+  expect(await app.findCenter(app.getById('sheet-handle'))).toEqual({ x: 195, y: 36 });
+});
+
+test('a swipe down on its handle closes a sheet', async ({ app, page }) => {
+  await openOnSmallPhone(app);
+  await app.tapIds('export-open');
+  const handle = await app.findCenter(app.getById('sheet-handle'));
+  await app.dragFingers([[handle, { ...handle, y: handle.y + 200 }]]);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('a save failure stays above a sheet', async ({ app, page }) => {
   await app.createComposition();
   await expect(app.getById('grid')).toBeVisible();

@@ -1,23 +1,20 @@
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../constants/layout';
-import { colors, spacing, TRANSITION_MS } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { Backdrop } from './Backdrop';
 import { FormScrollView } from './FormScrollView';
-import { Grabber, GRABBER_HEIGHT } from './Grabber';
+import { GRABBER_HEIGHT } from './Grabber';
 import { IconButton } from './IconButton';
 import { OverlayTitle } from './OverlayTitle';
+import { SheetPanel } from './SheetPanel';
 import { MaxFieldHeightContext } from './TextField';
 
 const TOP_MARGIN = 24;
-// Not 0, because BottomSheet ignores a position of 0 after its container resizes.
-const MIN_TOP_MARGIN = 2;
 // Below this, as in landscape with the keyboard up, a fixed title and footer leave no room for a field.
 const MIN_FRAMED_HEIGHT = 270;
 const TITLE_AND_FOOTER_HEIGHT = 132;
-const ANIMATION = { duration: TRANSITION_MS };
 
 export interface SheetProps {
   readonly onClose: () => void;
@@ -36,14 +33,6 @@ interface SheetFrameProps extends SheetProps {
   readonly canSwipeClosed?: boolean;
 }
 
-function SheetHandle() {
-  return (
-    <View style={[layout.column, layout.raisedPanel]}>
-      <Grabber />
-    </View>
-  );
-}
-
 /** A bottom sheet, open while mounted. Pass it to Screen's `overlay`. */
 export function Sheet({
   title,
@@ -60,7 +49,7 @@ export function Sheet({
   const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height);
   const availableHeight = containerHeight - insets.top;
   const isFramed = availableHeight >= MIN_FRAMED_HEIGHT;
-  const maxHeight = availableHeight - GRABBER_HEIGHT - (isFramed ? TOP_MARGIN : MIN_TOP_MARGIN);
+  const maxHeight = availableHeight - GRABBER_HEIGHT - (isFramed ? TOP_MARGIN : 0);
   const maxFieldHeight = maxHeight - spacing.card - (isFramed ? TITLE_AND_FOOTER_HEIGHT : 0);
 
   return (
@@ -71,57 +60,41 @@ export function Sheet({
       aria-label={title}
       onAccessibilityEscape={onClose}
       onLayout={({ nativeEvent }) => setContainerHeight(nativeEvent.layout.height)}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, styles.container]}
     >
       <Backdrop onDismiss={onClose} />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        enablePanDownToClose={canSwipeClosed}
-        enableOverDrag={false}
-        overDragResistanceFactor={0}
-        enableContentPanningGesture={false}
-        animationConfigs={ANIMATION}
-        backgroundComponent={null}
-        handleComponent={SheetHandle}
-        onClose={onClose}
-      >
-        <BottomSheetView>
-          <View
-            style={[
-              layout.column,
-              styles.body,
-              { maxHeight, paddingBottom: isFramed ? insets.bottom : 0 },
-              isFullHeight && { height: maxHeight },
-            ]}
-          >
-            <View style={styles.fixedArea}>
-              <View style={[layout.row, !isFramed && styles.hidden]}>
-                <OverlayTitle numberOfLines={2} style={layout.fill}>
-                  {title}
-                </OverlayTitle>
-                <IconButton icon="close" label="Close" onPress={onClose} />
-              </View>
-              {header}
+      <SheetPanel canSwipeClosed={canSwipeClosed} onClose={onClose}>
+        <View
+          style={[
+            { maxHeight, paddingBottom: isFramed ? insets.bottom : 0 },
+            isFullHeight && { height: maxHeight },
+          ]}
+        >
+          <View style={styles.fixedArea}>
+            <View style={[layout.row, !isFramed && styles.hidden]}>
+              <OverlayTitle numberOfLines={2} style={layout.fill}>
+                {title}
+              </OverlayTitle>
+              <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
-            <FormScrollView
-              style={!isFullHeight && layout.fitContent}
-              contentContainerStyle={styles.content}
-            >
-              <MaxFieldHeightContext value={maxFieldHeight}>{children}</MaxFieldHeightContext>
-              {!isFramed && footer}
-            </FormScrollView>
-            {isFramed && footer && <View style={[styles.fixedArea, styles.footer]}>{footer}</View>}
+            {header}
           </View>
-        </BottomSheetView>
-      </BottomSheet>
+          <FormScrollView
+            style={!isFullHeight && layout.fitContent}
+            contentContainerStyle={styles.content}
+          >
+            <MaxFieldHeightContext value={maxFieldHeight}>{children}</MaxFieldHeightContext>
+            {!isFramed && footer}
+          </FormScrollView>
+          {isFramed && footer && <View style={[styles.fixedArea, styles.footer]}>{footer}</View>}
+        </View>
+      </SheetPanel>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { backgroundColor: colors.surface },
+  container: { overflow: 'hidden' },
   hidden: { display: 'none' },
   fixedArea: {
     paddingHorizontal: spacing.notation,
