@@ -10,7 +10,8 @@ export function describeOmissions(report: BackupReport): string | null {
   const unnamedCount = omittedTitles.length - namedTitles.length;
   const omissions = [
     ...namedTitles.map((title) => `“${title}”`),
-    unnamedCount && formatCount(unnamedCount, namedTitles.length > 0 ? 'other composition' : 'composition'),
+    unnamedCount &&
+      formatCount(unnamedCount, namedTitles.length > 0 ? 'other composition' : 'composition'),
     omittedSessionCount && formatCount(omittedSessionCount, 'practice session'),
     areSettingsOmitted && 'your settings',
   ].filter(Boolean);

@@ -1,13 +1,5 @@
 import { z } from 'zod';
-import { listOutsideRaag } from '../../music/melody';
-import {
-  COMPOSITION_TYPES,
-  findWrittenRange,
-  getCycleFraction,
-  raagIdSchema,
-  taalIdSchema,
-  type Composition,
-} from '../../music/model';
+import { COMPOSITION_TYPES, getCycleFraction, raagIdSchema, taalIdSchema } from '../../music/model';
 import { analyzeComposition, formatVerdictLabel, type TihaiCheck } from '../../music/tihai';
 import { encodeOpening } from './opening';
 import type { LibraryRecord } from './records';
@@ -73,23 +65,4 @@ export function summarizeRecord(
     landingTurn: tihai ? getCycleFraction(tihai.landing.location) : null,
     bestBpm,
   };
-}
-
-export interface Verdict {
-  readonly tone: 'pass' | 'fail' | 'neutral';
-  readonly label: string;
-}
-
-/** A tihai is judged by its landing; other types by the raag. */
-export function getVerdict(composition: Composition, check: TihaiCheck | null): Verdict {
-  if (composition.type === 'tihai') {
-    if (!check) return { tone: 'neutral', label: 'No notes yet' };
-    const missTone = check.status === 'noRepeats' ? 'neutral' : 'fail';
-    return { tone: check.status === 'pass' ? 'pass' : missTone, label: formatVerdictLabel(check) };
-  }
-  if (!findWrittenRange(composition.sections)) return { tone: 'neutral', label: 'No notes yet' };
-  const outsideCount = listOutsideRaag(composition).length;
-  return outsideCount > 0
-    ? { tone: 'fail', label: `${outsideCount} outside raag` }
-    : { tone: 'pass', label: 'In raag' };
 }
