@@ -105,3 +105,10 @@ test('every playback option fits a small phone, under a row of notation', async 
     await expect(locator).toBeInViewport({ ratio: 1 });
   }
 });
+
+test('the grid stays with the cursor while the keypad is up', async ({ app }) => {
+  await app.openComposition(buildComposition('DhaTiRaKiTaTaKaDhin '.repeat(24), { tempoBpm: 400 }));
+  await app.tapIds('play', 'playback-close', 'key-rest');
+  await expect(app.getButton('Play')).toBeVisible();
+  await expect(app.getCell(1)).toBeInViewport();
+});
