@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText';
-import { Badge } from '../../../../components/ui/Badge';
+import { PassBadge } from '../../../../components/ui/Badge';
 import { Button } from '../../../../components/ui/Button';
 import { LiveRegion } from '../../../../components/ui/LiveRegion';
 import { layout } from '../../../../constants/layout';
@@ -82,7 +82,7 @@ export function BuilderFooter({ builder, playback, onWritten }: BuilderFooterPro
   return (
     <>
       <LiveRegion message={verdict.label} testID="builder-verdict" style={layout.row}>
-        <Badge tone={verdict.tone} label={verdict.tone === 'fail' ? 'Fail' : 'Pass'} />
+        <PassBadge tone={verdict.tone} />
         <AppText variant="detail" style={layout.fill}>
           {verdict.label}.
         </AppText>

@@ -1,9 +1,9 @@
-import { MatraStepper } from '../../../../components/fields/MatraStepper';
 import { Disclosure } from '../../../../components/ui/Disclosure';
 import { Field, InlineField } from '../../../../components/ui/Field';
 import { SegmentedControl } from '../../../../components/ui/SegmentedControl';
 import { Toggle } from '../../../../components/ui/Toggle';
 import { createEmptyWay } from '../../../../music/tihai';
+import { AimControl } from '../checker/AimControl';
 import { describeStart } from './describeWay';
 import { PhraseFits } from './PhraseFits';
 import { FineStartControls, type PlacementProps } from './PlacementControls';
@@ -41,9 +41,10 @@ export function DetailControls({ builder, onFillSlots }: DetailControlsProps) {
 
   return (
     <>
-      <MatraStepper
-        label="Lands on"
-        value={request?.target.landingMatra ?? 1}
+      <AimControl
+        composition={builder.composition}
+        partIndex={options.partIndex}
+        aim={options.aim}
         onChange={(aim) => updateOptions({ aim })}
       />
       {options.ending.length > 0 && (
