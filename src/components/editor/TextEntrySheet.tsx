@@ -5,25 +5,22 @@ import { colors } from '../../constants/theme';
 import { useEditor, useEditorState } from '../../contexts/EditorContext';
 import { useOverlays } from '../../contexts/OverlayContext';
 import { useSetting } from '../../hooks/useSetting';
-import { countLayers } from '../../music/model';
 import { locateFailure, NOTATION_KINDS, readText, type TextInput } from '../../music/text';
 import { insertText } from '../../services/editor/commands/text';
 import { formatCount } from '../../utils/numbers';
-import { NotationPreview } from '../notation/NotationPreview';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Field } from '../ui/Field';
 import { LiveRegion } from '../ui/LiveRegion';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet, type SheetProps } from '../ui/Sheet';
 import { TextField, VERBATIM_INPUT_PROPS } from '../ui/TextField';
 import { GrammarKey } from './textEntry/GrammarKey';
+import { InsertionPreview } from './textEntry/InsertionPreview';
 import { QuestionCard } from './textEntry/QuestionCard';
 import { ReadingNotices, SkippedLines } from './textEntry/ReadingNotices';
 import { useErrorSelection } from './textEntry/useErrorSelection';
 
 const EXAMPLES = { swara: '(.nS gm P -)x3', bol: 'DhaGe TiRaKiTa Dha -' };
-const MAX_PREVIEW_CELL_COUNT = 96;
 
 interface TextEntrySheetProps extends SheetProps {
   /** Takes only the notes of one layer, for the builder's phrase. */
@@ -153,16 +150,7 @@ export function TextEntrySheet({ isPhrase, onClose }: TextEntrySheetProps) {
       <ReadingNotices reading={reading} />
       {reading.skipped.length > 0 && <SkippedLines lines={reading.skipped} />}
       {insertion.ok ? (
-        <Field
-          label={`Preview · ${formatCount(insertion.value.range.endIndex - insertion.value.range.startIndex, 'matra')}`}
-        >
-          <NotationPreview
-            {...insertion.value}
-            maxMatraCount={
-              MAX_PREVIEW_CELL_COUNT / countLayers(insertion.value.composition.sections)
-            }
-          />
-        </Field>
+        <InsertionPreview insertion={insertion.value} />
       ) : (
         <GrammarKey kind={reading.kind} />
       )}

@@ -5,6 +5,7 @@ export { normalizeText } from './clean';
 export { addCustomBol } from './customBols';
 export { isTextExport } from './exportLines';
 export { locateFailure, type TextFailure, type TextRange } from './failure';
+export type { Insertion } from './insert';
 export { AS_WRITTEN, type Question } from './questions';
 export { readNotation } from './readNotation';
 export { readText, type TextInput, type TextReading } from './readText';
