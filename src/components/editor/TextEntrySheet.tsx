@@ -18,19 +18,13 @@ import { GrammarKey } from './textEntry/GrammarKey';
 import { InsertionPreview } from './textEntry/InsertionPreview';
 import { QuestionCard } from './textEntry/QuestionCard';
 import { ReadingNotices, SkippedLines } from './textEntry/ReadingNotices';
-import { useErrorSelection } from './textEntry/useErrorSelection';
+import { isPaste, useErrorSelection } from './textEntry/useErrorSelection';
 
 const EXAMPLES = { swara: '(.nS gm P -)x3', bol: 'DhaGe TiRaKiTa Dha -' };
 
 interface TextEntrySheetProps extends SheetProps {
   /** Takes only the notes of one layer, for the builder's phrase. */
   readonly isPhrase?: boolean;
-}
-
-/** A keyboard adds at most one word at a time. */
-function isPaste(before: string, after: string): boolean {
-  const countWords = (text: string) => text.match(/\S+/g)?.length ?? 0;
-  return Math.abs(countWords(after) - countWords(before)) > 1;
 }
 
 export function TextEntrySheet({ isPhrase, onClose }: TextEntrySheetProps) {

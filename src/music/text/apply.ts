@@ -33,8 +33,9 @@ function assignAims(
   { composition, details }: PlacementContext,
 ): PlacedSection[] {
   const { landingMatra } = details;
-  const replacedAim = landingMatra ? null : getItemAt(composition.sections, 0).aim;
-  const aim = (isUnprepared(composition) ? replacedAim : landingMatra) ?? undefined;
+  const textAim = landingMatra === composition.landingMatra ? null : landingMatra;
+  const aim =
+    !landingMatra && isUnprepared(composition) ? getItemAt(composition.sections, 0).aim : textAim;
   return sections.map((section, index) =>
     index === 0 || section.heading?.name
       ? { ...section, heading: { name: '', aim, ...section.heading } }
@@ -50,7 +51,7 @@ function findAimFailure(
     (length, { taalId }) => Math.max(length, getTaal(taalId).matras),
     findLongestTaalLength(composition.sections),
   );
-  const isOutside = (aim?: Aim) => typeof aim === 'number' && (aim < 1 || aim > longestTaal);
+  const isOutside = (aim?: Aim | null) => typeof aim === 'number' && (aim < 1 || aim > longestTaal);
   const aim = [details.landingMatra, ...sections.map(({ heading }) => heading?.aim)].find(
     isOutside,
   );

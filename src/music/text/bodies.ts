@@ -1,5 +1,5 @@
 // Decides whether the body of a line is notes, a guide row or words, and whether notes are swaras or bols.
-import { sumNumbers } from '../../utils/numbers';
+import { clampNumber, sumNumbers } from '../../utils/numbers';
 import { containsDevanagari } from '../../utils/strings';
 import type { NotationKind } from './cellText';
 import type { SourceLine } from './clean';
@@ -31,6 +31,16 @@ interface BodyContext {
 }
 
 const SHORTEST_TAAL_LENGTH = 6;
+const MAX_COUNT = 9;
+
+// As in "Teen Taal ke bol", where Teen and ke are also bols.
+const MAX_NOTE_WORDS_IN_TITLE = 2;
+
+/** The syllables that notes are made of, known or not. */
+const NOTE_SOUNDS = {
+  swara: /(?:[srgmpn]|dh?)[aeiy]*h?/gi,
+  bol: /[dtkgn][dtkgnrlmh]*[aeiu]*[rlm]?[aeiu]*/gi,
+};
 
 /** With as many other words as notes, a short line has a typing error and a longer one is prose. */
 function isSentence(counts: WordCounts): boolean {
@@ -124,7 +134,7 @@ export function classifyBodies(
       (other) =>
         other &&
         isMostlyNotes(other) &&
-        (isTable || labels.length > 8 || countMatraWords(other) === labels.length),
+        (isTable || labels.length > MAX_COUNT || countMatraWords(other) === labels.length),
     );
     const isRepeatedCount =
       labels.length < SHORTEST_TAAL_LENGTH &&
@@ -159,18 +169,22 @@ export function classifyBodies(
     if (kind === 'bol' && counts.term === 0 && canRead(music)) {
       return firstNoteIndex < 0 ? music : doubtful;
     }
-    // Among the notes, a line with several notes in it is refused rather than skipped.
+    // A line that may be misspelled notes is refused rather than skipped.
     const isAmongNotes = firstNoteIndex < 0 || index > firstNoteIndex;
     const hasManyNotes = counts.term === 0 && 2 * (counts[kind] + counts.either) >= proseCount;
-    return isAmongNotes && hasManyNotes ? music : { type: 'skipped', source };
+    const soundsLikeNotes =
+      counts.term === 0 && !/\p{L}/u.test(body.text.replace(NOTE_SOUNDS[kind], ''));
+    return soundsLikeNotes || (isAmongNotes && hasManyNotes) ? music : { type: 'skipped', source };
   }
 
   return bodies.map((body, index) => {
     const { source, text, label, counts } = body;
-    const details = countProseWords(counts) > 0 ? findNamedDetails(text) : {};
+    // दादरा is also three bols.
+    const mayBeTitle = countProseWords(counts) > 0 || countNoteWords(counts) === 1;
+    const details = mayBeTitle ? findNamedDetails(text) : {};
     if (
       Object.keys(details).length > 0 &&
-      countNoteWords(counts) <= Math.min(2, countProseWords(counts))
+      countNoteWords(counts) <= clampNumber(countProseWords(counts), 1, MAX_NOTE_WORDS_IN_TITLE)
     ) {
       return [
         { type: 'details', source, details },

@@ -1,11 +1,11 @@
 // Stage 2: separates the headings from the body of each line. `bodies.ts` classifies the bodies.
-import { capitalizeWord, collapseWhitespace } from '../../utils/strings';
+import { capitalizeWord } from '../../utils/strings';
 import { MAX_SECTION_NAME_LENGTH } from '../model';
 import type { Body } from './bodies';
 import type { SourceLine } from './clean';
-import { findNamedDetails, findTaalId, readDetailHeading } from './detailHeadings';
+import { findNamedDetails, findTaalId, readDetailHeading, truncateText } from './detailHeadings';
 import { findExportStart, readExportLine, readKindHeading } from './exportLines';
-import { listGuideLabels } from './guides';
+import { findLabel, hasRepeatedNoteRows, isRowLabel, type LabelledText } from './labels';
 import type { TextLine } from './lines';
 import {
   createSectionLine,
@@ -15,67 +15,58 @@ import {
 } from './sectionHeadings';
 import { markTableRows, type TableAwareLine } from './tables';
 import { findLabelRole } from './vocabulary';
-import { countNoteWords, countProseWords, type WordCounter } from './wordClasses';
+import { countProseWords, isAllNotes, type WordCounter } from './wordClasses';
 
-export type LineDraft = TextLine | Body;
+type LineDraft = TextLine | Body;
 
-const MAX_HEADING_LENGTH = 200;
+const MAX_NAME_WORD_COUNT = 6;
+const MAX_RULE_LENGTH = 200;
 const RULE = /^(?:[-_=*~─━]{3,}|[-—]*——[-—]*|—-+|-+—)$/;
 
-// A colon before "||" is a repeat sign.
-const COLON_LABEL = /^([^:|\t]{1,200}):(?!\|\||\|(?:$| ?[x×]))(?:-+(?=\s|$)|[-—]| -$)?\t?/;
-// A part's word with its number and brackets, then a dash, a bracket or the end of the line.
-const BARE_LABEL =
-  /^([\p{L}\p{M}]{2,12}(?:[ -]?[\d०-९]+)?(?: ?\([^()]{1,80}\))?)(?: ?[-—]+(?=\s|$|\p{L})|[.)](?=\s|$)|$|(?= ))\t?/u;
-
-function createBody(source: TableAwareLine, text: string): Body {
+/** No body for empty `text`, and otherwise one. */
+function createBodies(source: TableAwareLine, text: string): Body[] {
+  if (text.trim() === '') return [];
   const isIndentedLine = !text.trim().includes('\t') && text.trim().includes(' ');
-  return { type: 'body', source, text, isTable: Boolean(source.isTableRow) && !isIndentedLine };
+  return [{ type: 'body', source, text, isTable: Boolean(source.isTableRow) && !isIndentedLine }];
 }
 
-function isAllNotes(text: string, countWords: WordCounter): boolean {
-  const counts = countWords(text);
-  return countProseWords(counts) === 0 && countNoteWords(counts) > 0;
+/** The notes after the last other word of `text`, unless that word makes them a remark, as "Vadi:" does. */
+function findTrailingNotes(text: string, countWords: WordCounter): string {
+  const words = text.split(' ');
+  const lastIndex = words.findLastIndex((word) => countProseWords(countWords(word)) > 0);
+  const notes = words
+    .slice(lastIndex + 1)
+    .join(' ')
+    .replace(/^[-—] /, '');
+  const isRemark = findLabelRole(words[lastIndex]?.replace(':', '') ?? '') === 'remark';
+  return lastIndex > 0 && !isRemark && isAllNotes(countWords(notes)) ? notes : '';
 }
 
 /** Reads "Raag: Yaman", and the notes that may follow, as in "Raag Yaman: .N R G". */
 function readDetailLine(
   source: TableAwareLine,
   text: string,
+  labelled: LabelledText | null,
   countWords: WordCounter,
 ): LineDraft[] | null {
   const heading = readDetailHeading(text.trimEnd());
   if (!heading) return null;
-  const words = text.split(' ');
-  // "RaGa - Dha -" is bols.
-  if (
-    !text.includes(':') &&
-    (/^\S*[a-z][A-Z]a/.test(text.slice(0, 5)) || isAllNotes(text.slice(4), countWords))
-  ) {
-    return null;
-  }
+  const isBols = /^(?:RaGa|TaLa)/.test(text) || isAllNotes(countWords(text.replace(/^\S+/, '')));
+  if (isBols && !labelled) return null;
 
-  const line: TextLine = { type: 'details', source, ...heading };
-  if (!heading.details.raagId && !heading.details.taalId) {
-    return heading.warning || Object.keys(heading.details).length > 0
-      ? [line]
-      : [{ type: 'skipped', source }];
+  const { details, warning } = heading;
+  if (!warning && Object.keys(details).length === 0) return [{ type: 'skipped', source }];
+  const line: TextLine = { type: 'details', source, details, warning };
+  if (labelled && readDetailHeading(labelled.label)) {
+    return [line, ...createBodies(source, labelled.rest)];
   }
-  const lastWordIndex = words.findLastIndex(
-    (word) => word.endsWith(':') || countProseWords(countWords(word)) > 0,
-  );
-  const notes = words
-    .slice(lastWordIndex + 1)
-    .join(' ')
-    .replace(/^[-—] /, '');
-  const isRemark = findLabelRole(words[lastWordIndex]?.replace(':', '') ?? '') === 'remark';
-  return isAllNotes(notes, countWords) && !isRemark && lastWordIndex > 0
-    ? [line, createBody(source, notes)]
+  return details.raagId || details.taalId
+    ? [line, ...createBodies(source, findTrailingNotes(text, countWords))]
     : [line];
 }
 
 function readLabelledLine(source: TableAwareLine, label: string, rest: string): LineDraft[] {
-  const bodies = rest.trim() === '' ? [] : [createBody(source, rest)];
+  const bodies = createBodies(source, rest);
   const layer = readLayerLabel(source, label);
   if (layer) return [layer, ...bodies];
 
@@ -88,51 +79,13 @@ function readLabelledLine(source: TableAwareLine, label: string, rest: string): 
 
   const details: TextLine = { type: 'details', source, details: findNamedDetails(name) };
   if (findTaalId(label)) return [details, ...bodies];
-  // Any other label names a part only if notes follow it, and a sentence never does.
+  // Any other label names a part only if notes follow it.
   if (bodies.length > 0) return [details, ...bodies.map((body) => ({ ...body, label: section }))];
-  return [details, name.length > MAX_SECTION_NAME_LENGTH ? { type: 'skipped', source } : section];
-}
-
-function findLabel(text: string, countWords: WordCounter): { label: string; rest: string } | null {
-  const [colonPrefix = '', colonLabel] = COLON_LABEL.exec(text) ?? [];
-  if (
-    colonLabel &&
-    !(
-      colonLabel.trim().includes(' ') &&
-      isAllNotes(colonLabel, countWords) &&
-      !/\d/.test(colonLabel)
-    )
-  ) {
-    return { label: collapseWhitespace(colonLabel), rest: text.slice(colonPrefix.length) };
-  }
-  const line = text.trimEnd();
-  if (line.length <= MAX_HEADING_LENGTH) {
-    const { name, start } = readSectionLabel(line);
-    if (start && (name === '' || findLabelRole(name))) return { label: line, rest: '' };
-  }
-  const [prefix = '', label = ''] = BARE_LABEL.exec(text) ?? [];
-  const role = findLabelRole(label.replace(/\(.*/, ''));
-  const rest = text.slice(prefix.length);
-  const isHeading = role === 'songPart' || role === 'part' || /^layer ?\d/i.test(label);
-  return isHeading && countProseWords(countWords(rest)) === 0 ? { label, rest } : null;
-}
-
-/** A label such as "Bol:" on several lines marks the rows of one part. */
-function isRowLabel(
-  label: string,
-  rest: string,
-  source: TableAwareLine,
-  hasRepeatedRows: boolean,
-): boolean {
-  const role = findLabelRole(label);
-  if (role === 'guideRow') {
-    return (
-      ((listGuideLabels(rest, false)?.length ?? 0) > 1 &&
-        !/^(?:taa?li|ताली|vibhag)/i.test(label)) ||
-      /^\s*[x×]\s/i.test(rest)
-    );
-  }
-  return role === 'noteRow' && (hasRepeatedRows || Boolean(source.isTableRow));
+  const isSentence =
+    name.length > MAX_SECTION_NAME_LENGTH || name.split(' ').length > MAX_NAME_WORD_COUNT;
+  if (!isSentence) return [details, section];
+  const shortName = truncateText(name, MAX_SECTION_NAME_LENGTH).trim();
+  return [details, { type: 'caption', source, heading: { ...heading, name: shortName } }];
 }
 
 function draftLine(
@@ -148,11 +101,11 @@ function draftLine(
   if (
     labelled &&
     !isComment &&
-    isRowLabel(labelled.label, labelled.rest, source, hasRepeatedRows)
+    isRowLabel(labelled, hasRepeatedRows || Boolean(source.isTableRow), countWords)
   ) {
-    return [createBody(source, labelled.rest)];
+    return createBodies(source, labelled.rest);
   }
-  const detailLines = readDetailLine(source, text, countWords);
+  const detailLines = readDetailLine(source, text, labelled, countWords);
   if (detailLines) return detailLines;
 
   const isCommentedOut =
@@ -166,7 +119,7 @@ function draftLine(
   }
   return labelled
     ? readLabelledLine(source, labelled.label, labelled.rest)
-    : [createBody(source, source.text)];
+    : createBodies(source, source.text);
 }
 
 /** In text with one matra to a line, a run of dashes is a matra of holds. */
@@ -175,11 +128,11 @@ function isRule(
   previous: LineDraft | undefined,
   countWords: WordCounter,
 ): boolean {
-  if (!RULE.test(text.trim().slice(0, MAX_HEADING_LENGTH))) return false;
+  if (!RULE.test(text.trim().slice(0, MAX_RULE_LENGTH))) return false;
   return !(
     previous?.type === 'body' &&
     !/\s/.test(previous.text.trim()) &&
-    isAllNotes(previous.text, countWords)
+    isAllNotes(countWords(previous.text))
   );
 }
 
@@ -191,9 +144,7 @@ export function draftLines(
 ) {
   const exportIndex = findExportStart(sourceLines);
   const firstExportNumber = sourceLines[exportIndex]?.lineNumber ?? Infinity;
-  const noteRowCount = sourceLines.filter(
-    ({ text }) => findLabelRole(COLON_LABEL.exec(text)?.[1] ?? '') === 'noteRow',
-  ).length;
+  const hasRepeatedRows = hasRepeatedNoteRows(sourceLines);
 
   const drafts: LineDraft[] = [];
   for (const source of exportIndex < 0 ? markTableRows(sourceLines) : sourceLines) {
@@ -203,7 +154,7 @@ export function draftLines(
       drafts.push(
         ...(readKindHeading(source) ??
           exportLines ??
-          draftLine(source, countWords, noteRowCount > 1)),
+          draftLine(source, countWords, hasRepeatedRows)),
       );
     }
   }

@@ -137,11 +137,8 @@ function addPart({ composition, partIndex }: Progress, placed: PlacedSection): R
   if (!added.ok) return added;
   const part = getPart(added.value.sections, previousIndex + 1);
   const blank = getItemAt(part.sections, 0);
-  const heading = {
-    ...placed.heading,
-    name: placed.heading?.name || blank.name,
-    aim: placed.heading?.aim ?? blank.aim ?? undefined,
-  };
+  const { name, aim = blank.aim } = placed.heading ?? {};
+  const heading = { ...placed.heading, name: name || blank.name, aim };
   const sections = buildSections({ ...placed, heading }, blank.layers.length);
   return mapResult(spliceSections(added.value, part.sectionIndex, 1, sections), (spliced) => ({
     composition: spliced,

@@ -32,7 +32,8 @@ export interface SectionHeading {
   readonly name: string;
   readonly taalId?: string;
   readonly start?: StartPosition;
-  readonly aim?: Aim;
+  /** Null follows the composition's landing. */
+  readonly aim?: Aim | null;
   readonly avartans?: number;
 }
 
@@ -65,6 +66,8 @@ export type TextLine =
       | { readonly type: 'kind'; readonly kind: NotationKind }
       | { readonly type: 'section'; readonly heading: SectionHeading; readonly canBeBlank: boolean }
       | { readonly type: 'layer'; readonly layerIndex: number; readonly start?: StartPosition }
+      // A sentence that ends in a colon: a title above the notes, and a part's heading among them.
+      | { readonly type: 'caption'; readonly heading: SectionHeading }
       | { readonly type: 'skipped' }
       | { readonly type: 'invalid'; readonly reason: string }
     ));

@@ -163,6 +163,11 @@ function applyLine(state: ReaderState, line: TextLine): TextFailure | null {
       return line.canBeBlank
         ? beginSection(state, line.heading, null)
         : applyLabel(state, line.heading, line.source);
+    case 'caption':
+      if (state.layer.cells.length > 0) return beginSection(state, line.heading, line.source);
+      getItemAt(state.sections, -1).start ??= line.heading.start;
+      state.skipped.push(line.source);
+      return null;
     case 'details':
       return applyDetails(state, line.details, line.source);
     case 'invalid':

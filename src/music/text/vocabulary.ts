@@ -27,11 +27,11 @@ const NOTE_ROW_WORDS = buildWordSet(
 );
 
 const GUIDE_ROW_WORDS = buildWordSet(`matra matras beat beats count counts taal tala tali sign signs
-  marker markers vibhag मात्रा ताल ताली चिन्ह चिह्न विभाग`);
+  marker markers vibhag khali sam खाली मात्रा ताल ताली चिन्ह चिह्न विभाग`);
 
 const REMARK_WORDS = buildWordSet(`thaat vadi samvadi nyas nyasa varjit jati time composer by source
-  date type scale key pitch khali sam lyric lyrics word words sahitya
-  थाट वादी संवादी सम्वादी जाति समय खाली शब्द`);
+  date type scale key pitch lyric lyrics word words sahitya
+  थाट वादी संवादी सम्वादी जाति समय शब्द`);
 
 const TITLE_WORDS =
   buildWordSet(`in the of for and or with raag raga laya vilambit madhya drut bandish khayal geet

@@ -63,3 +63,7 @@ export function countNoteWords({ swara, bol, either }: WordCounts): number {
 export function countProseWords({ term, prose }: WordCounts): number {
   return term + prose;
 }
+
+export function isAllNotes(counts: WordCounts): boolean {
+  return countProseWords(counts) === 0 && countNoteWords(counts) > 0;
+}

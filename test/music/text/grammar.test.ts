@@ -28,6 +28,7 @@ test.each([
   ['P [S R] x2', 'P S R S R'],
   ['Ti (Dha Ge) 2 times', 'Ti Dha Ge Dha Ge'],
   ['1 - S R\n2 - G m', 'S R G m'],
+  ['Bhari: Dha Ge\nKhali: Ta Ke', 'Dha Ge Ta Ke'],
   ['Dha s s Dha', 'Dha - - Dha'],
   ['ता थेई तत', 'Ta Thei Tăt'],
   ['Sa Re Ga Ma.', 'S R G m'],
@@ -74,6 +75,9 @@ test.each([
 test.each([
   ['S R\nG Q', 'Line 2, “Q”: “Q” is not a swara.'],
   ['S R\nS* R* G*', 'Line 2, “S*”'],
+  ['Sa Re\nGaaa Maaa', 'Line 2, “Gaaa”'],
+  ['dha ge\ntakdum dhilang', '“takdum” is not a known bol'],
+  ['Raag Yaman: N R G Maaa', 'Line 1, “Maaa”'],
   ['SRGmPDNSR', 'It has 9 units'],
   ['Sa(k) Re', 'Sa has no komal form'],
   ['S R G\nx3', 'Line 2, “x3”'],

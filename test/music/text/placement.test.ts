@@ -1,3 +1,4 @@
+import { RAAGS, TAALS } from '../../../src/music/catalog';
 import { insertText } from '../../../src/services/editor/commands/text';
 import {
   buildComposition,
@@ -89,6 +90,31 @@ test('an empty piece takes the headings', () => {
     laya: 'vilambit',
   });
 });
+
+const listHeadings = (keyword, devanagariKeyword, { name, devanagari }) => [
+  `${keyword}: ${name}`,
+  `${keyword} ${name}`,
+  name,
+  `${devanagariKeyword}: ${devanagari}`,
+  `${devanagariKeyword} ${devanagari}`,
+  devanagari,
+];
+
+test.each([
+  ['raagId', 'Raag', 'राग', RAAGS],
+  ['taalId', 'Taal', 'ताल', TAALS],
+])(
+  'every bundled %s is read from a heading in either script',
+  (field, keyword, devanagariKeyword, entries) => {
+    const misreadHeadings = entries.flatMap((entry) =>
+      listHeadings(keyword, devanagariKeyword, entry).filter((heading) => {
+        const { composition } = readPaste(`${heading}\nS P`).insertion.value ?? {};
+        return composition?.[field] !== entry.id || formatLayer(composition) !== 'S P';
+      }),
+    );
+    expect(misreadHeadings).toEqual([]);
+  },
+);
 
 test('a written piece keeps its details', () => {
   expect(pasteText(HEADED_TEXT, { into: buildComposition('S') })).toMatchObject({

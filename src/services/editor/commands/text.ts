@@ -12,7 +12,7 @@ export function insertText(input: TextInput): Command {
       composition,
       cursor: getCursorAfter(composition, range),
       selection: null,
-      keypad: { keypadKind: kind },
+      keypad: { keypadKind: composition.type === 'tihai' ? kind : 'swara' },
     }));
   };
 }
