@@ -4,7 +4,7 @@ export { formatCellText, getNotationKind, NOTATION_KINDS, type NotationKind } fr
 export { normalizeText } from './clean';
 export { addCustomBol } from './customBols';
 export { isTextExport } from './exportLines';
-export { locateFailure, type TextFailure, type TextRange } from './failure';
+export { locateFailure, type TextRange } from './failure';
 export type { Insertion } from './insert';
 export { AS_WRITTEN, type Question } from './questions';
 export { readNotation } from './readNotation';
