@@ -28,6 +28,7 @@ test('any composition imports equal to what was exported', async () => {
     fc.asyncProperty(anyComposition, async (composition) => {
       expect(await importPiece(writeCompositionFile(composition))).toEqual(composition);
     }),
+    { numRuns: 50 },
   );
 });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { COMPOSITION_TYPES, getCycleFraction, raagIdSchema, taalIdSchema } from '../../music/model';
-import { analyzeComposition, formatVerdictLabel, type TihaiCheck } from '../../music/tihai';
+import { analyzeComposition } from '../../music/tihai';
 import { encodeOpening } from './opening';
 import type { LibraryRecord } from './records';
 
