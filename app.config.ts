@@ -3,7 +3,6 @@ import {
   AndroidConfig,
   withAndroidManifest,
   withGradleProperties,
-  withPlugins,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
@@ -29,5 +28,5 @@ const withLeftToRightLayout: ConfigPlugin = (config) =>
   });
 
 export default function extendConfig({ config }: { config: ExpoConfig }): ExpoConfig {
-  return withPlugins(config, [withStorageSize, withLeftToRightLayout]);
+  return withStorageSize(withLeftToRightLayout(config));
 }

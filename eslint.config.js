@@ -23,6 +23,11 @@ const BROWSER_ONLY_GLOBALS = ['window', 'document', 'navigator', 'location', 'lo
 const BROWSER_ONLY_SYNTAX = [
   {
     selector:
+      'JSXAttribute[name.name="aria-live"], JSXAttribute[name.name="role"][value.value="alert"]',
+    message: 'iOS announces neither aria-live nor an alert role. Use LiveRegion.',
+  },
+  {
+    selector:
       'ObjectExpression:has(> Property[key.name=/^border(Top|Bottom|Left|Right)Width$/]):has(> Property[key.name=/Radius$/])',
     message: 'A phone draws a one-sided border flat, whatever its radius. Use react-native-svg.',
   },

@@ -20,6 +20,7 @@ export function LiveRegion({ message, isAlert, ...props }: LiveRegionProps) {
 
   // `aria-live` does not prevent view flattening, which would discard it on Android.
   return (
+    // eslint-disable-next-line no-restricted-syntax -- The effect above covers iOS.
     <View aria-live="polite" role={isAlert ? 'alert' : undefined} collapsable={false} {...props} />
   );
 }
