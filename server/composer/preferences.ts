@@ -80,12 +80,3 @@ export function sortByCost<Item extends Rated>(
     .sort((left, right) => left.totalCost - right.totalCost)
     .map(({ item }) => item);
 }
-
-/** The items that satisfy `predicate`, or all of them when none does. */
-export function preferItems<Item>(
-  items: readonly Item[],
-  predicate: (item: Item) => boolean,
-): readonly Item[] {
-  const preferred = items.filter(predicate);
-  return preferred.length > 0 ? preferred : items;
-}

@@ -55,6 +55,11 @@ test.each([
 
 test.each([
   ['misses sam', { startMatra: 3 }],
+  ['is amber, with no stroke on sam', { startMatra: 8 }],
+  [
+    'is amber, with repeats that differ',
+    { notation: parseSwaras('P m G R S P m G R S P D G R S'), startMatra: 3 },
+  ],
   ['leaves the raag', { notation: parseSwaras('g R S g R S g R S') }],
   ['has no repeats', { notation: parseSwaras('S R G m P D N D P') }],
   ['has no such division', { division: 9 }],

@@ -48,7 +48,7 @@ const UNMISTAKABLE_SPELLINGS = [
 /** Dha alone is the tabla's stroke, not the swara. */
 const ONLY_DHA = /^(?:dha|धा|[\s,-])+$/i;
 
-const INTRODUCTION = /(?:["“]|\b(?:phrase|notes|motif|use) ?:) ?$/i;
+const INTRODUCTION = /(?:["“]|\b(?:phrase|notes|motif|use) ?: ?)$/i;
 const NEGATED = new RegExp(`\\b${NEGATION} ["“]?$`, 'i');
 
 interface Word {

@@ -21,8 +21,8 @@ export function listSwaras(units: readonly Unit[]): SwaraUnit[] {
 }
 
 /** One letter for each swara, without octaves, so that `includes` finds a figure in any octave. */
-export function spellSwaras(swaras: readonly SwaraUnit[]): string {
-  return swaras.reduce((text, swara) => text + swara.value, '');
+export function spellUnits(units: readonly Unit[]): string {
+  return units.reduce((text, unit) => text + unit.value, '');
 }
 
 /** From mandra Pa to taar Ga. */
@@ -76,7 +76,7 @@ export function classifyDirection(swaras: readonly SwaraUnit[]): Traits['directi
   return travel > 0 ? 'rising' : 'falling';
 }
 
-export function containsPhrase(units: readonly Unit[], phrase: readonly Unit[]): boolean {
+function containsPhrase(units: readonly Unit[], phrase: readonly Unit[]): boolean {
   return units.some(
     (_, start) =>
       start + phrase.length <= units.length &&

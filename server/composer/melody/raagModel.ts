@@ -18,6 +18,7 @@ const LOWEST_PITCH = -8;
 const HIGHEST_PITCH = 17;
 
 const FIGURE_WEIGHTS = { written: 1, throughSa: 0.7, turn: 0.25, turnInZigzagRaag: 0.08 };
+const VADI_EMPHASIS = 1.4;
 const LONG_HOLD_WEIGHT = 0.1;
 const RESTRIKE_WEIGHT = 0.3;
 
@@ -128,7 +129,8 @@ function buildRaagModel(raag: Raag, omittedSwaras: readonly Swara[]): RaagModel 
     for (const { previousPitch, edges } of arrivals) {
       for (const node of departures) {
         const weight = weighFigure(previousPitch ?? pitch, pitch, node.pitch);
-        if (weight > 0) edges.push({ node, weight });
+        const emphasis = node.swara.value === raag.vadi ? VADI_EMPHASIS : 1;
+        if (weight > 0) edges.push({ node, weight: emphasis * weight });
       }
     }
     if (isWeak(swara)) continue;

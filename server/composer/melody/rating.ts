@@ -1,5 +1,7 @@
 import { getPitch, type SwaraUnit } from '../../../src/music/units';
 import { getItemAt } from '../../../src/utils/arrays';
+import { sumNumbers } from '../../../src/utils/numbers';
+import { spellUnits } from './facts';
 import type { RaagModel } from './raagModel';
 
 const MAX_LOOP_LENGTH = 4;
@@ -36,4 +38,15 @@ export function rateMelody(model: RaagModel, swaras: readonly SwaraUnit[]): numb
     if (closesLoop(pitches, index, pitch)) cost += LOOP_COST;
   }
   return cost;
+}
+
+/** How often a figure of three notes comes a third time or more, which is dull and can pass for a tihai. */
+export function countOverusedFigures(swaras: readonly SwaraUnit[]): number {
+  const text = spellUnits(swaras);
+  const counts = new Map<string, number>();
+  for (let end = 3; end <= text.length; end++) {
+    const figure = text.slice(end - 3, end);
+    counts.set(figure, (counts.get(figure) ?? 0) + 1);
+  }
+  return sumNumbers([...counts.values()].map((count) => Math.max(0, count - 2)));
 }

@@ -1,14 +1,12 @@
 // Samples paths through the raag's graph that follow a contour and meet fixed notes.
 import { SUSTAIN, type Unit } from '../../../src/music/units';
-import type { ComposerContext } from '../draft';
+import { WORK_PER_UNIT, type ComposerContext } from '../draft';
 import type { Edge, MelodyNode } from './raagModel';
 import { closesLoop } from './rating';
 import type { Slot } from './slots';
 
 const CONTOUR_TOLERANCE_SEMITONES = 3.5;
 const LOOP_WEIGHT = 0.03;
-/** Drawing and rating one unit takes about as long as weighing this many nodes. */
-const WORK_PER_SAMPLED_UNIT = 25;
 
 /** A bell curve, indexed by whole semitones from the target pitch. */
 const CONTOUR_WEIGHTS = Float64Array.from({ length: 48 }, (_, distance) =>
@@ -74,7 +72,7 @@ export function sampleMelodies(
       edges = node.edges;
     }
     melodies.push(units);
-    budget.remainingWork -= slots.length * WORK_PER_SAMPLED_UNIT;
+    budget.remainingWork -= slots.length * WORK_PER_UNIT;
   }
   return melodies;
 }

@@ -10,12 +10,12 @@ import {
 } from '../../../src/music/units';
 import { getItemAt } from '../../../src/utils/arrays';
 import { memoizeByIdentity } from '../../../src/utils/memoize';
-import { countTurns, isBareRun, spellSwaras } from './facts';
+import { countTurns, isBareRun, spellUnits } from './facts';
 
 const MIN_LENGTH = 3;
 const MAX_LENGTH = 9;
 const EXCERPT_LENGTH = 5;
-const MAX_JOIN_SEMITONES = 5;
+const JOIN_SEMITONES = { minimum: -4, maximum: 5 };
 
 interface Figure {
   readonly swaras: readonly SwaraUnit[];
@@ -38,14 +38,15 @@ export function listPakadPairs({ pakad, aroha, avaroha }: Raag): SwaraUnit[][] {
     const interval = getPitch(getItemAt(phrase, 0)) - getPitch(last);
     const canJoin =
       interval !== 0 &&
-      Math.abs(interval) <= MAX_JOIN_SEMITONES &&
+      interval >= JOIN_SEMITONES.minimum &&
+      interval <= JOIN_SEMITONES.maximum &&
       (interval > 0 ? aroha : avaroha).some(({ value }) => value === last.value);
     return canJoin ? [[...previous, ...phrase]] : [];
   });
 }
 
 const RAAG_SPELLINGS = RAAGS.map((raag) =>
-  [raag.aroha, raag.avaroha, ...raag.pakad, ...listPakadPairs(raag)].map(spellSwaras).join(' '),
+  [raag.aroha, raag.avaroha, ...raag.pakad, ...listPakadPairs(raag)].map(spellUnits).join(' '),
 );
 
 function listExcerpts(line: readonly SwaraUnit[], source: Figure['source']): Figure[] {
@@ -75,7 +76,7 @@ function hasOtherForm(swaras: Iterable<Swara>, swara: Swara): boolean {
 
 function rateFigure(raag: Raag, figure: Figure): Signature | null {
   const { swaras, source, isExcerpt } = figure;
-  const spelling = spellSwaras(swaras);
+  const spelling = spellUnits(swaras);
   const isBare = isBareRun(raag, swaras);
   const hasTurn = countTurns(swaras) > 0;
   const raagCount = RAAG_SPELLINGS.filter((lines) => lines.includes(spelling)).length;
@@ -89,7 +90,11 @@ function rateFigure(raag: Raag, figure: Figure): Signature | null {
   const hasAlteredForm = swaras.some(
     ({ value }) => SWARA_INFO[value].variant !== 'shuddha' && hasOtherForm(raag.swaras, value),
   );
-  const cost = (isExcerpt ? 1 : 0) + (hasTurn ? 0 : 0.3) + (hasAlteredForm ? 0 : 1.5);
+  const cost =
+    (isExcerpt ? 1 : 0) +
+    (source === 'pakad' ? 0 : 0.8) +
+    (hasTurn ? 0 : 0.3) +
+    (hasAlteredForm ? 0 : 1.5);
   return { ...figure, spelling, cost };
 }
 
@@ -116,7 +121,7 @@ export const listSignatures = memoizeByIdentity((raag: Raag): Signature[] => {
 
 /** The clearest of `signatures` that `swaras` holds, in any octave. */
 export function findSignature(signatures: readonly Signature[], swaras: readonly SwaraUnit[]) {
-  const text = spellSwaras(swaras);
+  const text = spellUnits(swaras);
   return signatures.find(({ spelling }) => text.includes(spelling));
 }
 

@@ -1,4 +1,4 @@
-// Slots describe the melody to sample: its contour, its signature and its ending.
+// Slots describe the melody to sample: its contour and its fixed notes.
 import { getPitch, SWARAS, type Swara } from '../../../src/music/units';
 import { getItemAt, repeatItem } from '../../../src/utils/arrays';
 import type { ComposerContext } from '../draft';
@@ -58,17 +58,4 @@ export function pickSignaturePitches(
   const shift = SWARAS.length * Math.round(distance / SWARAS.length);
   const shifted = pitches.map((pitch) => pitch + shift);
   return shifted.every(isComfortablePitch) ? shifted : pitches;
-}
-
-/** Makes the last slot strike the requested ending, or else a resting swara. */
-export function constrainEnding({ raag, preferences }: ComposerContext, slots: Slot[]): void {
-  const { endingPitch, endingSwara } = preferences;
-  const slot = getItemAt(slots, -1);
-  slot.holdWeight = 0;
-  if (endingPitch === undefined) {
-    slot.allowedSwaras = endingSwara ? new Set([endingSwara]) : raag.restingSwaras;
-  } else {
-    slot.allowedSwaras = null;
-    slot.fixedPitch = endingPitch;
-  }
 }

@@ -1,5 +1,5 @@
 import { describeSwara, getPitch, type Unit } from '../../../src/music/units';
-import { getItemAt } from '../../../src/utils/arrays';
+import { getItemAt, repeatItem } from '../../../src/utils/arrays';
 import { wrapIndex } from '../../../src/utils/numbers';
 import { collectDrafts, type ComposerContext, type Draft } from '../draft';
 import {
@@ -7,12 +7,12 @@ import {
   describeRole,
   listSwaras,
   measureMelody,
-  spellSwaras,
+  spellUnits,
 } from '../melody/facts';
 import { describeSignature, findSignature } from '../melody/signatures';
 import { describeEntry } from '../wording';
 import { listLineBeats, listStartMatras, selectFrame, type Frame } from './frames';
-import type { Part } from './lines';
+import { getLastPitch, type Part } from './lines';
 import { composeAntara, composeSthayi } from './parts';
 
 interface Surmalika {
@@ -50,20 +50,40 @@ function explainSurmalika(context: ComposerContext, surmalika: Surmalika): strin
   ].join(' ');
 }
 
+/** A sthayi is a student's first picture of the raag: it should show every swara, the pakad and the vadi. */
+function rateSurmalika(context: ComposerContext, surmalika: Surmalika): number {
+  const { swaras, pakad, vadi } = context.raag;
+  const { frame, sthayi, antara } = surmalika;
+  const text = spellUnits(listSwaras(sthayi.units));
+  const unusedSwaraCount = swaras.size - new Set(text).size;
+  const unusedPhraseCount = pakad.filter((phrase) => !text.includes(spellUnits(phrase))).length;
+  return (
+    (sthayi.cost + antara.cost) / frame.lineCount +
+    0.4 * Math.abs(getLastPitch(antara)) +
+    unusedSwaraCount +
+    (5 * unusedPhraseCount) / pakad.length +
+    (getFirstSamUnit(context, surmalika).value === vadi ? 0 : 0.7)
+  );
+}
+
 function createDraft(context: ComposerContext, surmalika: Surmalika): Draft {
   const { frame, startMatra, sthayi, antara } = surmalika;
   const notation = [...sthayi.units, ...antara.units];
   const sthayiSwaras = listSwaras(sthayi.units);
-  const hasVadiOnSam = getFirstSamUnit(context, surmalika).value === context.raag.vadi;
   return {
+    id: `${startMatra}:${spellUnits(notation)}`,
     traits: {
       ...frame.traits,
       ...measureMelody(notation, context.preferences),
       startMatra,
       register: classifyRegister(sthayiSwaras),
     },
-    cost: (sthayi.cost + antara.cost) / frame.lineCount + (hasVadiOnSam ? 0 : 0.7),
-    similarityKeys: [`start:${startMatra}`, `opening:${spellSwaras(sthayiSwaras.slice(0, 3))}`],
+    cost: rateSurmalika(context, surmalika),
+    // The start counts several times, so that both sam and khali are offered.
+    similarityKeys: [
+      ...repeatItem(`start:${startMatra}`, 4),
+      `opening:${spellUnits(sthayiSwaras.slice(0, 3))}`,
+    ],
     writeCandidate: () => ({
       notation,
       parts: ['Sthayi', 'Antara'].map((name) => ({ name, matras: frame.matraCount })),

@@ -8,7 +8,7 @@ import { sortByCost, type Rated, type Traits } from '../preferences';
 const MIN_LINE_UNIT_COUNT = 10;
 const IDEAL_LINE_UNIT_COUNT = 16;
 const IDEAL_PART_UNIT_COUNT = 30;
-/** Bounds the time spent checking a candidate, and the height of its card. */
+/** The longest part for which the budget still gives a choice of drafts. */
 const MAX_PART_UNIT_COUNT = 80;
 
 export interface Frame extends Rated {

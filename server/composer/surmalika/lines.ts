@@ -1,9 +1,9 @@
 // One line of a surmalika.
-import { getPitch, SUSTAIN, type Unit } from '../../../src/music/units';
+import { getPitch, SUSTAIN, type SwaraUnit, type Unit } from '../../../src/music/units';
 import { getItemAt, repeatItem } from '../../../src/utils/arrays';
 import type { ComposerContext } from '../draft';
 import { isComfortablePitch, listSwaras } from '../melody/facts';
-import { rateMelody } from '../melody/rating';
+import { countOverusedFigures, rateMelody } from '../melody/rating';
 import { sampleMelodies } from '../melody/sampler';
 import { findSignature } from '../melody/signatures';
 import { traceContour, type Slot } from '../melody/slots';
@@ -11,7 +11,7 @@ import type { Beat } from './frames';
 
 const SAMPLES_PER_LINE = 4;
 const HOLD_WEIGHTS = { afterSam: 1.5, besideStrongBeat: 0.15, elsewhere: 0.03 };
-const NO_SIGNATURE_COST = 3.5;
+const NO_SIGNATURE_COST = 4;
 
 /** The lines of a sthayi or an antara so far. */
 export interface Part {
@@ -25,6 +25,8 @@ export function getLastPitch({ units }: Part): number {
 
 function getHoldWeight(beats: readonly Beat[], index: number): number {
   if (index === 0 || beats[index] !== 'weak') return 0;
+  // A line follows a hold, so it seldom opens with another.
+  if (index === 1) return HOLD_WEIGHTS.elsewhere;
   if (beats[index - 1] === 'sam') return HOLD_WEIGHTS.afterSam;
   const isInside = beats[index - 1] === 'weak' && beats[index + 1] === 'weak';
   return isInside ? HOLD_WEIGHTS.elsewhere : HOLD_WEIGHTS.besideStrongBeat;
@@ -49,8 +51,12 @@ export function planLine(
   return slots;
 }
 
-/** Favours a line that is idiomatic, marks the raag, uses its range and has a hold or two. */
-function rateLine({ model }: ComposerContext, line: readonly Unit[]): number {
+/** Favours a line that is idiomatic, marks the raag, goes somewhere new and has a hold or two. */
+function rateLine(
+  { model }: ComposerContext,
+  earlier: readonly SwaraUnit[],
+  line: readonly Unit[],
+): number {
   const swaras = listSwaras(line);
   const pitches = swaras.map(getPitch);
   const holdCount = line.length - swaras.length;
@@ -60,7 +66,9 @@ function rateLine({ model }: ComposerContext, line: readonly Unit[]): number {
   return (
     rateMelody(model, swaras) +
     (findSignature(model.signatures, swaras)?.cost ?? NO_SIGNATURE_COST) +
-    0.7 * Math.max(0, Math.min(6, line.length / 2) - new Set(pitches).size) +
+    0.7 * Math.max(0, Math.min(6, 0.6 * line.length) - new Set(pitches).size) +
+    (swaras.every((swara) => earlier.includes(swara)) ? 1.5 : 0) +
+    3 * countOverusedFigures([...earlier, ...swaras]) +
     0.6 * Math.abs(holdCount - line.length / 14) +
     0.8 * pitches.filter((pitch) => !isComfortablePitch(pitch)).length +
     (isCadencePadded ? 1.2 : 0)
@@ -83,9 +91,10 @@ export function appendLine(
   length: number,
 ): Part | null {
   const linkSlots = planLink(part);
+  const earlier = listSwaras(part.units.slice(-2 * length));
   const [best] = sampleMelodies(context, [...linkSlots, ...slots], SAMPLES_PER_LINE)
     .map((units) => units.slice(linkSlots.length))
-    .map((units) => ({ units, cost: rateLine(context, units) }))
+    .map((units) => ({ units, cost: rateLine(context, earlier, units) }))
     .sort((left, right) => left.cost - right.cost);
   if (!best) return null;
   return {

@@ -13,6 +13,21 @@ const TAAR_RE_PITCH = 14;
 /** The units that a line needs after its motif: a delayed entry, a closing note and its hold. */
 const MIN_FREE_UNIT_COUNT = 4;
 
+/** As early as possible, but a motif waits rather than put a passing note on sam. */
+function pickMotifIndex(
+  { random }: ComposerContext,
+  slots: readonly Slot[],
+  motif: readonly number[],
+): number {
+  const indices = [...slots.slice(motif.length).keys()];
+  const fitsAt = (index: number) =>
+    motif.map(findSwaraAtPitch).every((swara, offset) => {
+      const { allowedSwaras } = getItemAt(slots, index + offset);
+      return swara && (allowedSwaras?.has(swara.value) ?? true);
+    });
+  return random.pickWeightedItem(indices, (index) => (fitsAt(index) ? 0.15 ** index : 0)) ?? 0;
+}
+
 function planSthayiLine(
   context: ComposerContext,
   part: Part,
@@ -27,16 +42,13 @@ function planSthayiLine(
     : clampNumber(getPitch(createSwara(raag.vadi)), 3, 9);
   const isOpening = part.units.length === 0;
   const motif = isOpening ? pickSignaturePitches(context, beats.length - MIN_FREE_UNIT_COUNT) : [];
-  const [motifStart = 0] = motif;
-  const entry = isOpening ? [motifStart, motif.at(-1) ?? 0] : [getLastPitch(part)];
+  const entry = isOpening ? [motif[0] ?? 0, motif.at(-1) ?? 0] : [getLastPitch(part)];
   const course = isLast
     ? [Math.min(TAAR_RE_PITCH, centerPitch + 6), centerPitch, 0]
     : [centerPitch + random.pickItem([-3, 2, 4]), centerPitch + random.pickItem([-3, 0])];
   const slots = planLine(context, beats, [...entry, ...course]);
 
-  // A motif that cannot begin on sam follows a resting swara there.
-  const canRest = raag.restingSwaras.has(findSwaraAtPitch(motifStart)?.value ?? 'S');
-  pinPitches(slots, beats[0] === 'sam' && !canRest ? random.pickItem([1, 2]) : 0, motif);
+  pinPitches(slots, pickMotifIndex(context, slots, motif), motif);
   if (isLast) pinPitches(slots, slots.length - 1, [register === 'high' ? TAAR_SA_PITCH : 0]);
   return slots;
 }

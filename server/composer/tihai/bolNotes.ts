@@ -1,10 +1,9 @@
 import { formatBolInLatin, isSoundUnit, parseBolCells, type Unit } from '../../../src/music/units';
 import { getItemAt, repeatItem } from '../../../src/utils/arrays';
-import type { ComposerContext } from '../draft';
-import { preferItems } from '../preferences';
+import { WORK_PER_UNIT, type ComposerContext } from '../draft';
 import type { Random } from '../random';
 import type { TihaiNotes } from './notes';
-import type { TihaiRhythm } from './rhythms';
+import type { TihaiShape } from './rhythms';
 
 // Stock tabla figures. Rolls need at least two strokes to a matra to sound like rolls.
 const OPEN_STYLE = {
@@ -41,17 +40,18 @@ function chainFigures(
     // Every third figure returns to a resonant opening, so a long phrase keeps its bass.
     const pool = figures.length % 3 === 0 ? style.openings : style.fillers;
     const fitting = pool.filter(({ length }) => length <= remaining && remaining - length !== 1);
-    if (fitting.length === 0) return null;
-    figures.push(random.pickItem(preferItems(fitting, (figure) => figure !== figures.at(-1))));
+    const figure = random.pickWeightedItem(fitting, (item) => (item === figures.at(-1) ? 0.05 : 1));
+    if (!figure) return null;
+    figures.push(figure);
   }
   return figures;
 }
 
 export function composeBolNotes(
-  { preferences, random }: ComposerContext,
-  { shape }: TihaiRhythm,
+  { preferences, random, budget }: ComposerContext,
+  { division, phraseLength, leadInLength }: TihaiShape,
 ): TihaiNotes | null {
-  const { division, phraseLength, leadInLength } = shape;
+  budget.remainingWork -= (phraseLength + leadInLength) * WORK_PER_UNIT;
   const style = division > 1 ? random.pickItem([OPEN_STYLE, ROLLING_STYLE]) : OPEN_STYLE;
   const cadence =
     preferences.phrase ??

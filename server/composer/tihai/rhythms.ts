@@ -3,10 +3,10 @@ import type { Division, Laya } from '../../../src/music/model';
 import { measureTihai } from '../../../src/music/tihai';
 import { wrapIndex } from '../../../src/utils/numbers';
 import type { ComposerContext } from '../draft';
-import { preferItems, sortByCost, type Rated, type Traits } from '../preferences';
+import { sortByCost, type Rated, type Traits } from '../preferences';
 
 /** Lengths are in units, of which `division` fill a matra. */
-interface TihaiShape {
+export interface TihaiShape {
   readonly division: Division;
   /** Includes the phrase's closing stroke. */
   readonly phraseLength: number;
@@ -22,15 +22,17 @@ export interface TihaiRhythm extends Rated {
   readonly startMatra: number;
 }
 
-/** Two cycles of teentaal in chaugun. Bounds the time spent checking a candidate. */
+/** Two cycles of teentaal in chaugun. */
 const MAX_UNIT_COUNT = 128;
 const MIN_PHRASE_LENGTH = 3;
 const MAX_PHRASE_LENGTH = 20;
 const IDEAL_PHRASE_LENGTH = 7;
 /** How far past its minimum the phrase of a chakradar, a stepping tihai or a hint may grow. */
 const MAX_ADDED_LENGTH = 4;
-/** Long enough to hold a signature. */
-const MIN_LEAD_IN_LENGTH = 5;
+/** Long enough to hold a signature and lead on to the phrase. */
+const MIN_LEAD_IN_LENGTH = 7;
+const RHYTHM_COUNT = 10;
+const LONGER_RHYTHM_COUNT = 2;
 const COST_JITTER = 1.5;
 
 /** The cost of each division in each laya: denser when slow, sparser when fast. */
@@ -60,14 +62,14 @@ function countCycles(context: ComposerContext, matraCount: number): number | und
   return isAligned ? Math.ceil(matraCount / context.taal.matras) : undefined;
 }
 
-/** The total lengths that suit the requested start and cycles, shortest first. */
+/** Every total length: first those that suit the requested start and cycles, then the shortest. */
 function listMatraCounts(context: ComposerContext, division: Division): readonly number[] {
   const { startMatra, cycleCount } = context.preferences;
   const counts = Array.from({ length: MAX_UNIT_COUNT / division }, (_, index) => index + 1);
-  return preferItems(
-    preferItems(counts, (count) => getStartMatra(context, count) === startMatra),
-    (count) => cycleCount !== undefined && countCycles(context, count) === cycleCount,
-  );
+  const rateCount = (count: number) =>
+    (getStartMatra(context, count) === startMatra ? 0 : 2) +
+    (cycleCount && countCycles(context, count) === cycleCount ? 0 : 1);
+  return counts.sort((left, right) => rateCount(left) - rateCount(right));
 }
 
 /** Each phrase and gap, with the shortest lead-in that gives it a suitable start. */
@@ -82,7 +84,8 @@ function listShapes(context: ComposerContext, division: Division): TihaiShape[] 
   const shapes: TihaiShape[] = [];
   for (let phraseLength = minPhraseLength; phraseLength <= maxPhraseLength; phraseLength++) {
     const maxGapLength = Math.min(phraseLength, Math.max(3, 2 * division));
-    for (let gapLength = 0; gapLength <= maxGapLength; gapLength++) {
+    // Without a pause, stepping repeats are a palta.
+    for (let gapLength = isStepping ? 1 : 0; gapLength <= maxGapLength; gapLength++) {
       for (const matraCount of matraCounts) {
         const unitCount = matraCount * division + 1;
         const roundLength = isChakradar ? (unitCount - 2 * gapLength) / 3 : unitCount;
@@ -135,8 +138,8 @@ function rateShape(context: ComposerContext, shape: TihaiShape): number {
   );
 }
 
-/** The best `count` rhythms for the hint, with some randomness so that each request differs. */
-export function selectRhythms(context: ComposerContext, count: number): TihaiRhythm[] {
+/** The best rhythms for the hint, with some randomness so that each request differs. */
+export function selectRhythms(context: ComposerContext): TihaiRhythm[] {
   const { preferences, laya, random } = context;
   const isChakradar = preferences.isChakradar ?? false;
   const divisionCosts = preferences.division
@@ -168,5 +171,12 @@ export function selectRhythms(context: ComposerContext, count: number): TihaiRhy
       };
     }),
   );
-  return sortByCost(rhythms, preferences).slice(0, count);
+  // The requested length may be too short for any of the raag's signatures.
+  const longerRhythms = rhythms.filter(
+    ({ shape }) => shape.phraseLength + shape.leadInLength > IDEAL_PHRASE_LENGTH,
+  );
+  return [
+    ...sortByCost(rhythms, preferences).slice(0, RHYTHM_COUNT),
+    ...sortByCost(longerRhythms, preferences).slice(0, LONGER_RHYTHM_COUNT),
+  ];
 }

@@ -1,6 +1,7 @@
-import { getPitch, TAAR_SA_PITCH, type SwaraUnit, type Unit } from '../../../src/music/units';
-import { getItemAt, repeatItem } from '../../../src/utils/arrays';
-import { clampNumber, sumNumbers } from '../../../src/utils/numbers';
+import { describeVariation } from '../../../src/music/tihai';
+import { getPitch, TAAR_SA_PITCH, type SwaraUnit } from '../../../src/music/units';
+import { getItemAt } from '../../../src/utils/arrays';
+import { clampNumber } from '../../../src/utils/numbers';
 import type { ComposerContext } from '../draft';
 import {
   classifyDirection,
@@ -11,107 +12,38 @@ import {
   listSwaras,
   measureMelody,
   measureTravel,
-  spellSwaras,
+  spellUnits,
 } from '../melody/facts';
-import { rateMelody } from '../melody/rating';
+import { countOverusedFigures, rateMelody } from '../melody/rating';
 import { sampleMelodies } from '../melody/sampler';
 import { describeSignature, findSignature } from '../melody/signatures';
-import {
-  constrainEnding,
-  pickSignaturePitches,
-  pinPitches,
-  REGISTER_PITCHES,
-  traceContour,
-} from '../melody/slots';
+import { pickSignaturePitches, pinPitches, REGISTER_PITCHES, traceContour } from '../melody/slots';
 import type { TihaiNotes } from './notes';
-import { isOnBeat, type TihaiRhythm } from './rhythms';
-import { buildSteppingPhrases } from './stepping';
+import { composeRepeats } from './phrases';
+import type { TihaiShape } from './rhythms';
 
-const HOLD_WEIGHT = 0.6;
-const STEPPING_SAMPLE_COUNT = 4;
 const UNITS_PER_LEAD_IN_SWEEP = 8;
-
+/** Varied, because equal sweeps would read as a tihai of their own. */
+const SWEEP_SEMITONES = { up: [2, 6, 10], down: [-7, -4, 0] };
+/** A hold at the end of the lead-in lets the listener hear the tihai begin. */
+const LEAD_IN_HOLD_WEIGHT = 8;
 const NO_SIGNATURE_COST = 10;
-
-type Phrases = TihaiNotes['phrases'];
-
-/** 1 for rising and -1 for falling. */
-function pickDirection({ preferences, random }: ComposerContext): number {
-  return (preferences.direction ?? random.pickItem(['rising', 'falling'])) === 'rising' ? 1 : -1;
-}
-
-/** The requested phrase, after as many notes as fill `length`. */
-function extendPhrase(context: ComposerContext, phrase: readonly Unit[], length: number) {
-  if (length === phrase.length) return phrase;
-  const firstPitch = getPitch(getItemAt(listSwaras(phrase), 0));
-  const slots = traceContour([firstPitch], length - phrase.length + 1);
-  pinPitches(slots, slots.length - 1, [firstPitch]);
-  const [approach] = sampleMelodies(context, slots, 1);
-  return approach && [...approach.slice(0, -1), ...phrase];
-}
-
-/** A phrase that opens or closes with a signature. */
-function samplePhrase(context: ComposerContext, { shape }: TihaiRhythm): Unit[] | undefined {
-  const { preferences, random } = context;
-  const { phraseLength, division } = shape;
-  const isClosing = random.nextFloat() < 0.5;
-  const signature = pickSignaturePitches(
-    context,
-    phraseLength,
-    isClosing ? preferences.endingPitch : undefined,
-  );
-  const centerPitch =
-    preferences.register || signature.length === 0
-      ? REGISTER_PITCHES[preferences.register ?? 'middle']
-      : sumNumbers(signature) / signature.length;
-  const reach = pickDirection(context) * Math.min(6, phraseLength / 2);
-  const slots = traceContour([centerPitch - reach, centerPitch + reach], phraseLength);
-  // A hold lengthens a note that falls on the beat, counting back from the stroke on sam.
-  for (let index = phraseLength - Math.max(2, division); index > 0; index -= division) {
-    getItemAt(slots, index).holdWeight = isOnBeat(shape) ? HOLD_WEIGHT : 0;
-  }
-  pinPitches(slots, isClosing ? phraseLength - signature.length : 0, signature);
-  constrainEnding(context, slots);
-  return sampleMelodies(context, slots, 1)[0];
-}
-
-function sampleSteppingPhrases(context: ComposerContext, { shape }: TihaiRhythm): Phrases | null {
-  const { preferences } = context;
-  const stepCount = pickDirection(context);
-  const endPitch = REGISTER_PITCHES[preferences.register ?? 'middle'] + 4 * stepCount;
-  const slots = traceContour([endPitch - 3 * stepCount, endPitch], shape.phraseLength);
-  constrainEnding(context, slots);
-  for (const lastPhrase of sampleMelodies(context, slots, STEPPING_SAMPLE_COUNT)) {
-    const phrases = buildSteppingPhrases(context, lastPhrase, stepCount);
-    if (phrases) return phrases;
-  }
-  return null;
-}
-
-function composePhrases(context: ComposerContext, rhythm: TihaiRhythm): Phrases | null {
-  const { phrase: requestedPhrase, isStepping } = context.preferences;
-  if (isStepping && !requestedPhrase) return sampleSteppingPhrases(context, rhythm);
-  const phrase = requestedPhrase
-    ? extendPhrase(context, requestedPhrase, rhythm.shape.phraseLength)
-    : samplePhrase(context, rhythm);
-  if (!phrase) return null;
-  return isStepping
-    ? buildSteppingPhrases(context, phrase, pickDirection(context))
-    : repeatItem(phrase, 3);
-}
 
 /** A taan that opens with a signature, sweeps up and down, and leads into `nextPitch`. */
 function sampleLeadIn(context: ComposerContext, length: number, nextPitch: number) {
   if (length === 0) return [];
   const signature = pickSignaturePitches(context, length);
   const centerPitch = REGISTER_PITCHES[context.preferences.register ?? 'middle'];
-  const sweeps = Array.from({ length: length / UNITS_PER_LEAD_IN_SWEEP - 1 }, (_, index) =>
-    clampNumber(centerPitch + (index % 2 === 0 ? 8 : -5), -3, TAAR_SA_PITCH + 3),
+  const sweeps = Array.from(
+    { length: length / UNITS_PER_LEAD_IN_SWEEP - 1 },
+    (_, index) =>
+      centerPitch +
+      context.random.pickItem(index % 2 === 0 ? SWEEP_SEMITONES.up : SWEEP_SEMITONES.down),
   );
   const slots = traceContour([signature[0] ?? centerPitch, ...sweeps, nextPitch], length + 1);
   pinPitches(slots, 0, signature);
   pinPitches(slots, length, [nextPitch]);
-  getItemAt(slots, length - 1).holdWeight = length > signature.length ? 1 : 0;
+  getItemAt(slots, length - 1).holdWeight = length > signature.length ? LEAD_IN_HOLD_WEIGHT : 0;
   return sampleMelodies(context, slots, 1)[0]?.slice(0, -1);
 }
 
@@ -124,13 +56,17 @@ function ratePhrase(
   const pitches = swaras.map(getPitch);
   const landingPitch = getItemAt(pitches, -1);
   const leap = Math.abs(measureTravel(swaras));
-  const opening = spellSwaras(swaras.slice(0, 2));
+  const opening = spellUnits(swaras.slice(0, 2));
+  const [pair] = /(.)\1/.exec(spellUnits(swaras)) ?? [];
+  const hasStutter = pair && !raag.pakad.some((phrase) => spellUnits(phrase).includes(pair));
   const opensNaturally =
     raag.restingSwaras.has(getItemAt(swaras, 0).value) ||
-    raag.pakad.some((phrase) => spellSwaras(phrase).startsWith(opening));
+    raag.pakad.some((phrase) => spellUnits(phrase).startsWith(opening));
   return (
     rateMelody(model, swaras) +
     (opensNaturally ? 0 : 0.8) +
+    (hasStutter ? 1.5 : 0) +
+    (['S', raag.vadi, raag.samvadi].includes(getItemAt(swaras, -1).value) ? 0 : 0.5) +
     0.4 * Math.max(0, countTurns(swaras) - Math.max(2, swaras.length / 3)) +
     0.7 * Math.max(0, clampNumber(swaras.length - 1, 4, 5) - new Set(pitches).size) +
     0.4 * (pitches.filter((pitch) => pitch === landingPitch).length - 1) +
@@ -141,54 +77,56 @@ function ratePhrase(
   );
 }
 
-export function composeSwaraNotes(
-  context: ComposerContext,
-  rhythm: TihaiRhythm,
-): TihaiNotes | null {
+export function composeSwaraNotes(context: ComposerContext, shape: TihaiShape): TihaiNotes | null {
   const { raag, model, preferences } = context;
-  const phrases = composePhrases(context, rhythm);
-  if (!phrases) return null;
-  const first = listSwaras(getItemAt(phrases, 0));
+  const repeats = composeRepeats(context, shape);
+  if (!repeats) return null;
+  const { phrases, stepCount } = repeats;
+  const isStepping = stepCount !== 0;
+  const opening = listSwaras(getItemAt(phrases, 0)).slice(0, 2);
   const last = listSwaras(getItemAt(phrases, -1));
-  const firstPitch = getPitch(getItemAt(first, 0));
-  const step = Math.sign(getPitch(getItemAt(last, 0)) - firstPitch);
-  if (!preferences.phrase && step === 0 && isBareRun(raag, last)) return null;
-  const leadIn = sampleLeadIn(context, rhythm.shape.leadInLength, firstPitch);
+  if (!preferences.phrase && !isStepping && isBareRun(raag, last)) return null;
+  const leadIn = sampleLeadIn(context, shape.leadInLength, getPitch(getItemAt(opening, 0)));
   if (!leadIn) return null;
+  const leadInSwaras = listSwaras(leadIn);
+  // A lead-in that closes as the phrase does would sound like a fourth repeat.
+  if (spellUnits(leadInSwaras).endsWith(spellUnits(last.slice(-2)))) return null;
 
-  const phraseSignature = step === 0 ? findSignature(model.signatures, last) : undefined;
-  const signature = phraseSignature ?? findSignature(model.signatures, listSwaras(leadIn));
+  const phraseSignature = isStepping ? undefined : findSignature(model.signatures, last);
+  const signature = phraseSignature ?? findSignature(model.signatures, leadInSwaras);
+  // Only the hint can rule out every signature.
   if (!signature && !preferences.phrase && !preferences.omittedSwaras) return null;
 
-  const landing = getItemAt(last, -1);
   const units = leadIn.concat(...phrases);
-  const isDirected = step * measureTravel(last) >= 0;
+  const stepsAgainstPhrase = stepCount * measureTravel(last) < 0;
   return {
     leadIn,
     phrases,
     traits: Object.assign(measureMelody(units, preferences), {
-      isStepping: step !== 0,
-      direction: isDirected ? classifyDirection(last) : undefined,
+      isStepping,
+      direction: stepsAgainstPhrase ? undefined : classifyDirection(last),
       register: classifyRegister(listSwaras(units)),
     }),
     cost:
-      ratePhrase(context, last, rhythm.shape.gapLength > 0) +
-      rateMelody(model, [...listSwaras(leadIn), ...first.slice(0, 2)]) / 2 +
+      ratePhrase(context, last, shape.gapLength > 0) +
+      rateMelody(model, [...leadInSwaras, ...opening]) / 2 +
+      0.3 * countOverusedFigures([...leadInSwaras, ...last]) +
+      2 * Math.abs(stepCount) +
       (preferences.phrase ? 0 : (signature?.cost ?? NO_SIGNATURE_COST)),
     similarityKeys: [
       `signature:${signature?.spelling}`,
-      `opening:${spellSwaras(last.slice(0, 3))}`,
-      `ending:${spellSwaras(last.slice(-3))}`,
+      `opening:${spellUnits(last.slice(0, 3))}`,
+      `ending:${spellUnits(last.slice(-3))}`,
     ],
     describeNotes() {
-      const arrival = `brings ${describeRole(raag, landing)} to sam.`;
-      const stepping = step === 0 ? '' : ` Each repeat is a step ${step > 0 ? 'higher' : 'lower'}.`;
-      if (preferences.phrase) return `Your phrase ${arrival}${stepping}`;
-      if (!signature) return `The tihai ${arrival}${stepping}`;
+      const steps = isStepping ? `, ${describeVariation({ kind: 'step', count: stepCount })}` : '';
+      const arrival = `brings ${describeRole(raag, getItemAt(last, -1))} to sam${steps}.`;
+      if (preferences.phrase) return `Your phrase ${arrival}`;
+      if (!signature) return `The tihai ${arrival}`;
       const quote = `quotes ${describeSignature(raag, signature)}`;
       return phraseSignature
         ? `The phrase ${quote} and ${arrival}`
-        : `The lead-in ${quote}, and the tihai ${arrival}${stepping}`;
+        : `The lead-in ${quote}, and the tihai ${arrival}`;
     },
   };
 }

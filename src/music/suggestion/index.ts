@@ -5,5 +5,5 @@ export {
   type Candidate,
   type SuggestionRequest,
 } from './protocol';
-export { checkCandidate, validateCandidate, type Suggestion } from './validate';
+export { validateCandidate, type Suggestion } from './validate';
 export { describeStartMatra, getSuggestionTitle } from './wording';

@@ -1,4 +1,4 @@
-import { repeatItem } from '../../utils/arrays';
+import { getItemAt, repeatItem } from '../../utils/arrays';
 import { sumNumbers } from '../../utils/numbers';
 import { getTaal } from '../catalog';
 import { layOutSection, spliceSections } from '../edits';
@@ -49,22 +49,19 @@ function convertToComposition(candidate: Candidate, setup: CompositionSetup): Co
   return result.ok ? result.value : null;
 }
 
-/** Runs the editor's own analysis. Returns null unless the piece is in the raag and green. */
-export function checkCandidate(candidate: Candidate, setup: CompositionSetup): Suggestion | null {
-  const composition = candidate.notation.some(isSoundUnit)
-    ? convertToComposition(candidate, setup)
-    : null;
+/**
+ * Validates an untrusted candidate from the network with the editor's own analysis.
+ * Returns null unless the piece is in the raag and green.
+ */
+export function validateCandidate(input: unknown, setup: CompositionSetup): Suggestion | null {
+  const candidate = candidateSchema.safeParse(input).data;
+  if (!candidate?.notation.some(isSoundUnit)) return null;
+  const composition = convertToComposition(candidate, setup);
   if (!composition || listOutsideRaag(composition).length > 0) return null;
   const { verdict, tihais } = analyzeComposition(composition);
-  if (verdict.tone === 'warning' || verdict.tone === 'fail') return null;
+  if (verdict.tone !== 'pass') return null;
   const { explanation } = candidate;
   if (setup.type !== 'tihai') return { composition, explanation, tihai: null };
-  const tihai = tihais.at(-1);
-  return tihai && tihais.length === 1 ? { composition, explanation, tihai } : null;
-}
-
-/** Validates an untrusted candidate from the network. */
-export function validateCandidate(input: unknown, setup: CompositionSetup): Suggestion | null {
-  const candidate = candidateSchema.safeParse(input);
-  return candidate.success ? checkCandidate(candidate.data, setup) : null;
+  // With a second tihai, the checker could open on another P and G than the card shows.
+  return tihais.length === 1 ? { composition, explanation, tihai: getItemAt(tihais, 0) } : null;
 }

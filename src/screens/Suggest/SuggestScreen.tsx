@@ -1,9 +1,10 @@
 import { format } from 'date-fns/format';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { useState } from 'react';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { FormScrollView } from '../../components/ui/FormScrollView';
 import { Header } from '../../components/ui/Header';
 import { IconButton } from '../../components/ui/IconButton';
 import { Notice } from '../../components/ui/Notice';
@@ -72,8 +73,7 @@ export function SuggestScreen({ navigation, route }: ScreenProps<'Suggest'>) {
           onPress={() => setIsSetupOpen(true)}
         />
       </Header>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         contentContainerStyle={[layout.form, { paddingHorizontal: spacing.notation }]}
       >
         <HintField type={setup.type} hint={hint} onChange={setHint} />
@@ -118,7 +118,7 @@ export function SuggestScreen({ navigation, route }: ScreenProps<'Suggest'>) {
             message="Each is checked before you see it. Only the raag, taal, type, laya and your hint are sent."
           />
         )}
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 }
