@@ -1,4 +1,5 @@
 // The builder's state, and the changes that the user can make to it.
+import isDeepEqual from 'fast-deep-equal';
 import { createFailure, createSuccess, type Result } from '../../../utils/result';
 import {
   addTicks,
@@ -28,6 +29,7 @@ const START_RESETTING_OPTIONS = ['isChakradar', 'aim', 'sourceRange'] as const;
 
 export function changeOptions(draft: BuilderDraft, changes: Partial<BuildOptions>): BuilderDraft {
   const options = { ...draft.options, ...changes };
+  if (isDeepEqual(options, draft.options)) return draft;
   const keepsStart = START_RESETTING_OPTIONS.every((name) => options[name] === draft.options[name]);
   const previousWay = keepsStart ? (draft.chosenWay ?? draft.previousWay) : null;
   return { options, chosenWay: null, previousWay };

@@ -7,6 +7,7 @@ export {
   createEmptyWay,
   offerWays,
   restyleDraft,
+  type BuilderDraft,
 } from './draft';
 export { buildDrillSheet, type DrillSheet } from './drill';
 export { convertToPhrase, createBuilderDraft } from './initialDraft';

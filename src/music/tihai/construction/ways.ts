@@ -123,8 +123,13 @@ export function listWays(request: BuildRequest, preferredTick: GridTick | null):
       listWholePhraseWays(other, ownWays.length > 0 ? OTHER_RULE_WAY_COUNT : MAX_OWN_WAY_COUNT),
     );
   const unchangedWays = [...ownWays, ...otherRuleWays];
+  const startsWell = ownWays.some(
+    (way) => way.startTick === preferredTick && 2 * way.gapTicks <= measureSpans(way.phrase),
+  );
   const fittedWay =
-    preferredTick === null ? null : findWayFrom(request, listCandidates(request), preferredTick);
+    preferredTick === null || startsWell
+      ? null
+      : findWayFrom(request, listCandidates(request), preferredTick);
   const speedWays = listOtherSpeeds(request)
     .slice(0, OTHER_SPEED_COUNT)
     .flatMap(({ division }) => listWholePhraseWays(request, 1, division));

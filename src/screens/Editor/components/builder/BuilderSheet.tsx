@@ -4,9 +4,10 @@ import { Notice } from '../../../../components/ui/Notice';
 import { Sheet, type SheetProps } from '../../../../components/ui/Sheet';
 import { useOverlays } from '../../../../contexts/OverlayContext';
 import { usePlayback } from '../../../../hooks/usePlayback';
-import { describeAim } from '../../../../music/tihai';
+import { getPart } from '../../../../music/model';
+import { canMoveRepeats, describeAim } from '../../../../music/tihai';
 import { BuilderFooter } from './BuilderFooter';
-import { DesignControls } from './DesignControls';
+import { DestinationControl, FormControls, MovementControl } from './DesignControls';
 import { DetailControls } from './DetailControls';
 import { DrillPreview } from './DrillPreview';
 import { PhraseSheet } from './PhraseSheet';
@@ -18,7 +19,8 @@ import { WayChoices } from './WayChoices';
 
 export function BuilderSheet({ onClose }: SheetProps) {
   const builder = useBuilder();
-  const { options, request, way, ways, built, drill, refusalReason } = builder;
+  const { composition, options, actions, request, way, ways, built, drill, refusalReason } =
+    builder;
   const { entry, hasKeyedNotes, openField, openSlots, finishEntry } = usePhraseEntry(builder);
   const { showDialog } = useOverlays();
   const playback = usePlayback();
@@ -53,18 +55,33 @@ export function BuilderSheet({ onClose }: SheetProps) {
         )
       }
     >
-      <DesignControls builder={builder} onEditField={openField} />
+      <FormControls
+        isChakradar={options.isChakradar}
+        opening={options.opening}
+        phrase={options.phrase}
+        onChange={actions.updateOptions}
+        onEditField={openField}
+      />
+      {canMoveRepeats(options) && (
+        <MovementControl movement={options.movement} onChange={actions.updateStyle} />
+      )}
+      <DestinationControl
+        part={getPart(composition.sections, options.partIndex)}
+        destination={options.destination}
+        sourceRange={options.sourceRange}
+        onChange={actions.updateOptions}
+      />
       {request && way && ways.length > 0 && (
         <WayChoices
           request={request}
           aimName={describeAim(options)}
           ways={ways}
           selected={way}
-          onSelect={builder.selectWay}
+          onSelect={actions.selectWay}
         />
       )}
       {request && way && (
-        <PlacementControls request={request} way={way} onChange={builder.selectWay} />
+        <PlacementControls request={request} way={way} onChange={actions.selectWay} />
       )}
       {refusalReason && <Notice tone="fail" message={refusalReason} />}
       {built && <TihaiPreview built={built} playhead={playback.playhead} />}

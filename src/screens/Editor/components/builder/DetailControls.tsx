@@ -17,7 +17,8 @@ interface DetailControlsProps {
 
 /** The aim, what fits from the start, and the rarer options. */
 export function DetailControls({ builder, onFillSlots }: DetailControlsProps) {
-  const { options, request, way, selectWay, updateOptions, updateStyle } = builder;
+  const { options, request, way } = builder;
+  const { selectWay, reserveWay, updateOptions, updateStyle } = builder.actions;
   const placement = request && way && { request, way, onChange: selectWay };
 
   function renderFits(props: PlacementProps) {
@@ -27,7 +28,11 @@ export function DetailControls({ builder, onFillSlots }: DetailControlsProps) {
         request={props.request}
         startTick={props.way.startTick}
         onSelect={({ phraseTicks, gapTicks }, division) => {
-          selectWay({ ...createEmptyWay(props.request), startTick: props.way.startTick, gapTicks });
+          reserveWay({
+            ...createEmptyWay(props.request),
+            startTick: props.way.startTick,
+            gapTicks,
+          });
           onFillSlots({ phraseTicks, division });
         }}
       />

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText';
 import { layout } from '../../../../constants/layout';
@@ -7,6 +7,8 @@ import type { BuildRequest, DrillSheet } from '../../../../music/tihai';
 import { describeGaps, listPhraseChanges } from './describeWay';
 import { PhraseLine } from './PhraseCard';
 
+const FIRST_PAINT_LINE_COUNT = 8;
+
 interface DrillPreviewProps {
   readonly request: BuildRequest;
   readonly drill: DrillSheet;
@@ -14,9 +16,10 @@ interface DrillPreviewProps {
 
 /** Each line's starting matra, phrase and gap. */
 export const DrillPreview = memo(function DrillPreview({ request, drill }: DrillPreviewProps) {
+  const shownCount = useDeferredValue(drill.lines.length, FIRST_PAINT_LINE_COUNT);
   return (
     <View role="list">
-      {drill.lines.map(({ way }, index) => (
+      {drill.lines.slice(0, shownCount).map(({ way }, index) => (
         <View key={index} role="listitem" style={[layout.row, styles.line]}>
           <AppText variant="strong" color={colors.accentText} style={styles.matraNumber}>
             {index + 1}

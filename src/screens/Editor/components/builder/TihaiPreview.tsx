@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { NotationPreview } from '../../../../components/notation/NotationPreview';
 import { AppText } from '../../../../components/ui/AppText';
 import type { Playhead } from '../../../../hooks/usePlayback';
@@ -9,8 +9,11 @@ import {
   formatPhraseAndGap,
   type WrittenTihai,
 } from '../../../../music/tihai';
+import { clampNumber } from '../../../../utils/numbers';
 
 const MAX_LEAD_UP_MATRA_COUNT = 8;
+const FIRST_PAINT_MATRA_COUNT = 24;
+const MAX_SHOWN_MATRA_COUNT = 96;
 
 /** The tihai with the last of its part's earlier notes, which lead up to it. */
 export function getPreviewRange({ composition, range }: WrittenTihai): MatraInterval {
@@ -29,12 +32,15 @@ interface TihaiPreviewProps {
 
 export const TihaiPreview = memo(function TihaiPreview({ built, playhead }: TihaiPreviewProps) {
   const tihai = findCheckedTihai(built);
+  const range = getPreviewRange(built);
+  const deferredCount = useDeferredValue(range.endIndex - range.startIndex, 0);
   const sum = tihai && describeSum(tihai);
   return (
     <>
       <NotationPreview
         composition={built.composition}
-        range={getPreviewRange(built)}
+        range={range}
+        maxMatraCount={clampNumber(deferredCount, FIRST_PAINT_MATRA_COUNT, MAX_SHOWN_MATRA_COUNT)}
         tihaiMarks={tihai ? [tihai.marks] : []}
         playhead={playhead}
       />

@@ -1,3 +1,5 @@
+import isDeepEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText';
 import { ChoiceCard } from '../../../../components/ui/ChoiceCard';
@@ -6,6 +8,24 @@ import { ScrollRow } from '../../../../components/ui/ScrollRow';
 import { spacing } from '../../../../constants/theme';
 import { areWaysEqual, type BuildRequest, type Way } from '../../../../music/tihai';
 import { describeWay } from './describeWay';
+
+interface WayCardProps {
+  readonly way: Way;
+  readonly title: string;
+  readonly detail: string;
+  readonly isSelected: boolean;
+  readonly onSelect: (way: Way) => void;
+}
+
+/** Compared by value, because each solve returns new objects for the same ways. */
+const WayCard = memo(function WayCard({ way, title, detail, isSelected, onSelect }: WayCardProps) {
+  return (
+    <ChoiceCard isSelected={isSelected} onPress={() => onSelect(way)}>
+      <AppText variant="strong">{title}</AppText>
+      <AppText variant="detail">{detail}</AppText>
+    </ChoiceCard>
+  );
+}, isDeepEqual);
 
 interface WayChoicesProps {
   readonly request: BuildRequest;
@@ -22,19 +42,15 @@ export function WayChoices({ request, aimName, ways, selected, onSelect }: WayCh
     <Field label={`Ways to land on ${aimName}`}>
       <View style={styles.bleed}>
         <ScrollRow>
-          {ways.map((way, index) => {
-            const { title, detail } = describeWay(request, way);
-            return (
-              <ChoiceCard
-                key={index}
-                isSelected={areWaysEqual(way, selected)}
-                onPress={() => onSelect(way)}
-              >
-                <AppText variant="strong">{title}</AppText>
-                <AppText variant="detail">{detail}</AppText>
-              </ChoiceCard>
-            );
-          })}
+          {ways.map((way, index) => (
+            <WayCard
+              key={index}
+              {...describeWay(request, way)}
+              way={way}
+              isSelected={areWaysEqual(way, selected)}
+              onSelect={onSelect}
+            />
+          ))}
           <View style={styles.endMargin} />
         </ScrollRow>
       </View>

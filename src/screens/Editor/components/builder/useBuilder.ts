@@ -9,14 +9,29 @@ import {
   createEmptyWay,
   offerWays,
   restyleDraft,
+  type BuilderDraft,
   type BuildOptions,
   type Way,
 } from '../../../../music/tihai';
+
+function createActions(setDraft: (update: (draft: BuilderDraft) => BuilderDraft) => void) {
+  return {
+    updateOptions: (changes: Partial<BuildOptions>) =>
+      setDraft((draft) => changeOptions(draft, changes)),
+    updateStyle: (changes: Parameters<typeof restyleDraft>[1]) =>
+      setDraft((draft) => restyleDraft(draft, changes)),
+    selectWay: (chosenWay: Way) => setDraft((draft) => ({ ...draft, chosenWay })),
+    /** Sets the start and the gap for a phrase that is still to be entered. */
+    reserveWay: (previousWay: Way) =>
+      setDraft((draft) => ({ ...draft, chosenWay: null, previousWay })),
+  };
+}
 
 /** The builder's draft and what it would write. The composition does not change until it is written. */
 export function useBuilder() {
   const [{ composition, cursor, selection }] = useState(useEditor().store.getState);
   const [draft, setDraft] = useState(() => createBuilderDraft(composition, cursor, selection));
+  const [actions] = useState(() => createActions(setDraft));
   const { options, chosenWay, previousWay } = draft;
   const isDrill = options.destination === 'every-matra';
 
@@ -31,8 +46,8 @@ export function useBuilder() {
   }, [composition, options, isDrill, previousWay]);
 
   const { way, built } = useMemo(() => {
-    if (!request.ok || isDrill) return { way: null, built: null };
-    if (!offer?.ok) {
+    if (!request.ok || isDrill || offer?.ok === false) return { way: null, built: null };
+    if (!offer) {
       return { way: chosenWay ?? previousWay ?? createEmptyWay(request.value), built: null };
     }
     const selected = chosenWay ?? offer.value.defaultWay;
@@ -49,11 +64,7 @@ export function useBuilder() {
     built: built?.ok ? built.value : null,
     drill: drill?.ok ? drill.value : null,
     refusalReason: failure?.reason ?? null,
-    updateOptions: (changes: Partial<BuildOptions>) =>
-      setDraft((current) => changeOptions(current, changes)),
-    updateStyle: (changes: Parameters<typeof restyleDraft>[1]) =>
-      setDraft((current) => restyleDraft(current, changes)),
-    selectWay: (selected: Way) => setDraft((current) => ({ ...current, chosenWay: selected })),
+    actions,
   };
 }
 

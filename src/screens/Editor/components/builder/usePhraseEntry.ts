@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useEditor } from '../../../../contexts/EditorContext';
 import { useOverlays } from '../../../../contexts/OverlayContext';
 import {
@@ -20,7 +20,7 @@ export interface SlotPlan {
 }
 
 /** The scratch editors of the phrase and the opening. They outlive their sheet, and so does undo. */
-export function usePhraseEntry({ options, updateOptions }: Builder) {
+export function usePhraseEntry({ options, actions }: Builder) {
   const gridEditor = useEditor();
   const { showDialog } = useOverlays();
   const [initialOptions] = useState(options);
@@ -34,12 +34,16 @@ export function usePhraseEntry({ options, updateOptions }: Builder) {
   const isKeyed = (field: PhraseField) =>
     options[field].length > 0 && options[field] !== initialOptions[field];
 
-  function openField(field: PhraseField): void {
-    if (field === 'opening' && options.opening.length === 0) {
-      editors.opening.updateView({ keypadKind: editors.phrase.store.getState().keypadKind });
-    }
-    setEntry({ field });
-  }
+  const openField = useCallback(
+    (field: PhraseField) => {
+      const { phrase, opening } = editors;
+      if (opening.readPhrase(opening.store.getState()).length === 0) {
+        opening.updateView({ keypadKind: phrase.store.getState().keypadKind });
+      }
+      setEntry({ field });
+    },
+    [editors],
+  );
 
   /** Notes that the user keyed go into the first slots. A proposed phrase makes way. */
   function openSlots(slotPlan: SlotPlan): void {
@@ -53,7 +57,7 @@ export function usePhraseEntry({ options, updateOptions }: Builder) {
   }
 
   function finishEntry(field: PhraseField, spans: readonly Span[]): void {
-    if (!isDeepEqual(spans, options[field]) || entry?.slotPlan) updateOptions({ [field]: spans });
+    if (!isDeepEqual(spans, options[field])) actions.updateOptions({ [field]: spans });
     setEntry(null);
   }
 
