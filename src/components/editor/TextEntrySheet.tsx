@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../constants/layout';
-import { colors } from '../../constants/theme';
+import { colors, TRANSITION_MS } from '../../constants/theme';
 import { useEditor, useEditorState } from '../../contexts/EditorContext';
 import { useOverlays } from '../../contexts/OverlayContext';
 import { useSetting } from '../../hooks/useSetting';
@@ -48,6 +48,16 @@ export function TextEntrySheet({ isPhrase, onClose }: TextEntrySheetProps) {
   const failedLine = failure?.cause?.source.raw;
   const openCount = questions.filter(({ answer }) => answer === null).length;
   const waitingMessage = `Answer ${formatCount(openCount, 'question')} to insert`;
+
+  // The first read compiles the reader's patterns, so it is done before the user pastes.
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      for (const example of Object.values(EXAMPLES)) {
+        readText({ text: example, customBols }, editor.store.getState());
+      }
+    }, TRANSITION_MS);
+    return () => clearTimeout(timer);
+  }, [customBols, editor]);
 
   function changeInput(changes: Partial<TextInput>): void {
     const draft = readInput({ ...input, ...changes });

@@ -70,13 +70,14 @@ export const EXACT_DICTIONARY: BolDictionary = new Map([
   ...[...BUNDLED_BOLS.keys()].map((bol) => [bol, bol] as const),
 ]);
 
-export function buildBolDictionary(customBols: readonly string[]): BolDictionary {
-  return new Map([
-    ...BOL_VARIANTS,
-    ...EXACT_DICTIONARY,
-    ...[...UNBUNDLED_BOLS, ...customBols].map((bol) => [bol, bol] as const),
-  ]);
-}
+export const buildBolDictionary = memoizeByIdentity(
+  (customBols: readonly string[]): BolDictionary =>
+    new Map([
+      ...BOL_VARIANTS,
+      ...EXACT_DICTIONARY,
+      ...[...UNBUNDLED_BOLS, ...customBols].map((bol) => [bol, bol] as const),
+    ]),
+);
 
 function getPlainSpelling(spelling: string): string {
   return /[À-ž\u1e00-\u1eff]/.test(spelling) ? removeDiacritics(spelling) : spelling;

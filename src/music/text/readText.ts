@@ -70,9 +70,9 @@ function classifyText(
   );
   const bodyLines = classifyBodies(bodies, { kind, isReadable: (word) => readWord(word).ok });
   let bodyIndex = 0;
-  const lines = drafts.flatMap((draft) =>
-    draft.type === 'body' ? getItemAt(bodyLines, bodyIndex++) : draft,
-  );
+  const lines = drafts
+    .flatMap((draft) => (draft.type === 'body' ? getItemAt(bodyLines, bodyIndex++) : draft))
+    .filter(({ type }) => !(input.isPhrase && type === 'details'));
   return {
     lines,
     kind,
@@ -139,9 +139,7 @@ export function readText(input: TextInput, target: TextTarget): TextReading {
   const outcome = isPhrase
     ? applyPhrase(notation.value, target)
     : applyNotation(notation.value, { ...target, details, isExport }, answers);
-  const headingWarnings = isPhrase
-    ? []
-    : lines.flatMap((line) => (line.type === 'details' && line.warning) || []);
+  const headingWarnings = lines.flatMap((line) => (line.type === 'details' && line.warning) || []);
   return {
     ...outcome,
     kind,

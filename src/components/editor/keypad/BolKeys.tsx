@@ -31,14 +31,15 @@ function countColumns(bol: string, script: Script): number {
   return Math.min(MAX_KEY_COLUMN_COUNT, Math.ceil(letterCount / LETTERS_PER_COLUMN));
 }
 
+function countRowColumns(row: readonly string[], script: Script): number {
+  return sumNumbers(row.map((bol) => countColumns(bol, script)));
+}
+
 function packRows(bols: readonly string[], script: Script): string[][] {
   const rows: string[][] = [];
   for (const bol of bols) {
     const row = rows.at(-1);
-    if (
-      row &&
-      sumNumbers([...row, bol].map((item) => countColumns(item, script))) <= COLUMN_COUNT
-    ) {
+    if (row && countRowColumns([...row, bol], script) <= COLUMN_COUNT) {
       row.push(bol);
     } else rows.push([bol]);
   }
@@ -77,7 +78,7 @@ export function BolKeys({ isSecondPage, onPress }: BolKeysProps) {
                 style={[
                   styles.row,
                   styles.slot,
-                  { width: `${(100 * countColumns(bol, script)) / COLUMN_COUNT}%` },
+                  { width: `${(100 * countColumns(bol, script)) / countRowColumns(row, script)}%` },
                 ]}
               >
                 <UnitKey unit={createBol(bol)} hint={getHint(bol, script)} onPress={onPress} />
