@@ -1,7 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, Text, type ViewStyle } from 'react-native';
 import { fonts } from '../../constants/fonts';
-import { getBaselineOffset, type Box, type PlacedGlyph } from '../../music/notation';
+import {
+  getBaselineOffset,
+  roundCoordinate,
+  type Box,
+  type PlacedGlyph,
+} from '../../music/notation';
 import { containsDevanagari } from '../../utils/strings';
 
 const LINE_HEIGHT_RATIO = 1.6;
@@ -15,7 +20,8 @@ export function convertBoxToStyle({ x, y, width, height }: Box): ViewStyle {
 // The props are flat, so memo skips every glyph that an edit did not move.
 export interface GlyphProps {
   readonly text: string;
-  readonly left: number;
+  /** From the parent's centre, so it stays the same when a column is resized. */
+  readonly marginLeft: number;
   readonly top: number;
   readonly width: number;
   readonly fontSize: number;
@@ -26,11 +32,12 @@ export interface GlyphProps {
 export function getGlyphProps(glyph: PlacedGlyph, parentBox: Box, color: string): GlyphProps {
   const { text, fontSize } = glyph;
   const baselineTop = (LINE_HEIGHT_RATIO / 2 + getBaselineOffset(text)) * fontSize;
+  const width = glyph.box.width + WIDTH_TOLERANCE;
   return {
     text,
-    left: glyph.box.x - WIDTH_TOLERANCE / 2 - parentBox.x,
-    top: glyph.baselineY - baselineTop - parentBox.y,
-    width: glyph.box.width + WIDTH_TOLERANCE,
+    marginLeft: roundCoordinate(glyph.centerX - width / 2 - (parentBox.x + parentBox.width / 2)),
+    top: roundCoordinate(glyph.baselineY - baselineTop - parentBox.y),
+    width,
     fontSize,
     color,
   };
@@ -53,7 +60,7 @@ export const Glyph = memo(function Glyph({ text, ...style }: GlyphProps) {
 });
 
 const styles = StyleSheet.create({
-  text: { position: 'absolute', textAlign: 'center', includeFontPadding: false },
+  text: { position: 'absolute', left: '50%', textAlign: 'center', includeFontPadding: false },
   latin: { fontFamily: fonts.semiBold },
   devanagari: { fontFamily: fonts.devanagari },
 });

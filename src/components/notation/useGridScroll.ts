@@ -11,7 +11,8 @@ import { clampNumber } from '../../utils/numbers';
 
 // Rows are mounted in bands of this height, so scrolling renders once a band and not once a frame.
 const BAND_HEIGHT = 160;
-const FIRST_PAINT_WINDOW = { startIndex: 0, endIndex: 128 };
+const OVERSCAN = 1.5 * BAND_HEIGHT;
+const FIRST_PAINT_WINDOW = { startIndex: 0, endIndex: 64 };
 
 /** Tracks the grid's scroll position and the vertical range whose rows should be mounted. */
 export function useGridScroll() {
@@ -20,9 +21,12 @@ export function useGridScroll() {
   const [contentHeight, setContentHeight] = useState(0);
   const [bandIndex, setBandIndex] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height / 2);
-  // The first paint lays out only the opening matras, and mounts only the visible rows.
+  // The first paint has one band of rows. The others mount while the screen slides in.
   const isFirstPaint = useDeferredValue(false, true);
-  const overscan = isFirstPaint ? 0 : 1.5 * BAND_HEIGHT;
+  const mountedTop = bandIndex * BAND_HEIGHT - OVERSCAN;
+  const mountedBottom = isFirstPaint
+    ? BAND_HEIGHT
+    : bandIndex * BAND_HEIGHT + viewportHeight + OVERSCAN;
 
   function scrollTo(offset: number, isAnimated: boolean): void {
     const y = clampNumber(offset, 0, Math.max(0, contentHeight - viewportHeight));
@@ -46,9 +50,7 @@ export function useGridScroll() {
     viewportHeight,
     contentHeight,
     layoutWindow: isFirstPaint ? FIRST_PAINT_WINDOW : ALL_MATRAS,
-    isRowMounted: ({ row, top }: PlacedRow) =>
-      top + row.height > bandIndex * BAND_HEIGHT - overscan &&
-      top < bandIndex * BAND_HEIGHT + viewportHeight + overscan,
+    isRowMounted: ({ row, top }: PlacedRow) => top + row.height > mountedTop && top < mountedBottom,
     getOffset: () => offsetRef.current,
     scrollTo,
     revealRange,

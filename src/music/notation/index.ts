@@ -27,7 +27,7 @@ export {
   type PlacedPart,
   type PlacedRow,
 } from './layout';
-export { traceArc, traceMark } from './paths';
+export { roundCoordinate, traceArc, traceMark } from './paths';
 export { layOutPrintedRows, type PrintStyle } from './printLayout';
 export { packEvenly, packGreedily } from './rowBreaks';
 export { engraveRow, type EngravedLayer } from './rowEngraving';

@@ -5,8 +5,12 @@ import type { Box } from './glyphs';
 /** The thickness of an arc's closed end, as a share of its thickness in the middle. */
 const TIP_THICKNESS_RATIO = 0.4;
 
+export function roundCoordinate(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
 function formatPoint(x: number, y: number): string {
-  return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
+  return `${roundCoordinate(x)} ${roundCoordinate(y)}`;
 }
 
 /** A box with fully rounded ends, which is a circle when the box is square. */

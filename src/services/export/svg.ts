@@ -1,14 +1,10 @@
 import escapeHtml from 'escape-html';
-import type { Box } from '../../music/notation';
+import { roundCoordinate, type Box } from '../../music/notation';
 
 export interface TextSpan {
   readonly text: string;
   readonly fontSize: number;
   readonly className: string;
-}
-
-function roundCoordinate(value: number): number {
-  return Math.round(value * 10) / 10;
 }
 
 function formatPosition(x: number, y: number): string {
