@@ -17,6 +17,8 @@ test('one tap brings back the blank rows of a part, and another folds them', asy
 
 test('unfolding a part does not scroll back to the cursor', async ({ app, page }) => {
   await app.openComposition(YAMAN_LESSON);
+  await expect(app.getById('phrase-tint').first()).toBeVisible();
+  await app.getById('key-S').hover();
   await app.getCell(12).hover();
   await page.mouse.wheel(0, 500);
   await expect(app.getCell(12)).not.toBeInViewport();

@@ -79,18 +79,20 @@ export function NotationPreview({ maxMatraCount = 96, ...props }: NotationPrevie
   const { startIndex, endIndex } = props.range ??
     findWrittenRange(sections) ?? { startIndex: 0, endIndex: getTaal(taalId).matras };
   const hiddenCount = Math.max(0, endIndex - startIndex - maxMatraCount);
+  const shownEndIndex = endIndex - hiddenCount;
+  const hiddenPartCount = listParts(sections).filter(
+    (part) => part.startIndex >= shownEndIndex && part.startIndex < endIndex,
+  ).length;
+  const remainder =
+    hiddenPartCount > 0
+      ? formatCount(hiddenPartCount, 'more part')
+      : formatCount(hiddenCount, 'more matra');
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {width > 0 && (
-        <PreviewRows
-          {...props}
-          range={{ startIndex, endIndex: endIndex - hiddenCount }}
-          width={width}
-        />
+        <PreviewRows {...props} range={{ startIndex, endIndex: shownEndIndex }} width={width} />
       )}
-      {hiddenCount > 0 && (
-        <AppText variant="caption">and {formatCount(hiddenCount, 'more matra')}</AppText>
-      )}
+      {hiddenCount > 0 && <AppText variant="caption">and {remainder}</AppText>}
     </View>
   );
 }

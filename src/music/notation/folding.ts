@@ -42,13 +42,13 @@ export function getNoteRange(part: Part): MatraInterval {
 }
 
 /** What never folds: the notes, the cursor, and a row of every section, which carries its heading. */
-function getRequiredRange(part: Part, { sections, cursor }: FoldInput): MatraInterval {
+function getRequiredRange(part: Part, { cursor }: FoldInput): MatraInterval {
+  // From the first section's last matra to the last one's sam, which adds nothing to a single section.
   const range = extendInterval(getNoteRange(part), {
     startIndex: countSectionMatras(getItemAt(part.sections, 0)) - 1,
     endIndex: countPartMatras(part) - countSectionMatras(getItemAt(part.sections, -1)) + 1,
   });
-  const isCursorPastPiece = cursor.matraIndex === getPart(sections, -1).endIndex;
-  if (cursor.partIndex !== part.partIndex || isCursorPastPiece) return range;
+  if (cursor.partIndex !== part.partIndex) return range;
   const cursorOffset = cursor.matraIndex - part.startIndex;
   return extendInterval(range, { startIndex: cursorOffset, endIndex: cursorOffset + 1 });
 }
