@@ -1,7 +1,9 @@
+import * as fc from 'fast-check';
 import { getContextsAfter, layOutPrintedRows, listMatras } from '../../src/music/notation';
 import { findWrittenRange } from '../../src/music/model';
 import { buildPdfHtml } from '../../src/services/export/pdfDocument';
 import { chunkItems } from '../../src/utils/arrays';
+import { anyComposition } from '../support/arbitraries';
 import { buildComposition, buildParts, buildSections, repeatPhrase } from '../support/compositions';
 import {
   BOL_DRILL_SHEET,
@@ -23,7 +25,7 @@ const PRINT_STYLE = {
 };
 
 const listPages = (composition, script = 'latin') =>
-  buildPdfHtml(composition, script, FONTS).match(/<svg.*?<\/svg>/g);
+  buildPdfHtml(composition, script, FONTS).match(/<svg.*?<\/svg>/gs);
 
 /** The text of each line or glyph, in drawing order. */
 const listTexts = (composition, script = 'latin') =>
@@ -162,6 +164,17 @@ test('a long piece prints every note on numbered pages', () => {
   const piece = buildComposition('G '.repeat(512), { type: 'palta' });
   expect(listTexts(piece).filter((text) => text.includes('/'))).toEqual(['1 / 2', '2 / 2']);
   expect(countTexts(piece, 'G')).toBe(512);
+});
+
+test('any piece without a chakradar prints each of its units once', () => {
+  fc.assert(
+    fc.property(anyComposition, (composition) => {
+      const units = composition.sections.flatMap(({ layers }) => layers.flat(2)).filter(Boolean);
+      const html = listPages({ ...composition, type: 'palta' }).join('');
+      expect(html.split('class="note"')).toHaveLength(units.length + 1);
+    }),
+    { numRuns: 20 },
+  );
 });
 
 test('later pages carry the title', () => {

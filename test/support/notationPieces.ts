@@ -1,5 +1,5 @@
 // Pieces written for the layout and handout tests.
-import { buildComposition, buildParts, repeatPhrase } from './compositions';
+import { buildParts, repeatPhrase } from './compositions';
 
 export const padToMatra = (matraNumber: number, text: string) =>
   '~ '.repeat(matraNumber - 1) + text;
@@ -56,8 +56,3 @@ export const ORNAMENTED_SARGAM = buildParts(
   },
   { title: 'Bhairav sargam', type: 'surmalika', raagId: 'bhairav', startMatra: 9 },
 );
-
-export const FIVE_AGAINST_SEVEN = buildComposition(['SRGmP '.repeat(8), 'NDPmGRS '.repeat(8)], {
-  title: 'Five against seven',
-  taalId: 'keherwa',
-});
