@@ -17,7 +17,7 @@ describe('verdict', () => {
     [16, `${THREE_DHAS} - ${THREE_DHAS} - - ${THREE_DHAS}`, 'fail', 'The gaps are 1 and 2'],
     [1, 'S R G m P , S R G P , S R G m P', 'fail', 'Repeat 2 lacks Ma'],
     [1, 'S R G m P , S R G G m P , S R G m P', 'fail', 'Repeat 2 has Ga twice'],
-    [9, 'Dha Tirakita Dha Dha Ka Dha Dha Tirakita Dha', 'warning', 'Repeat 2 has ka'],
+    [9, 'Dha Tirakita Dha Dha Ka Dha Dha Tirakita Dha', 'warning', 'Repeat 2 has Ka'],
     [12, 'R S R G R S', 'warning', 'Repeat 2 has Ga'],
     [9, 'SR Gm P- SR G- P- SR Gm P-', 'warning', 'Repeat 2 lacks Ma on matra 13.5'],
     [8, 'G R S G R S G R S', 'warning', 'No stroke falls on sam'],

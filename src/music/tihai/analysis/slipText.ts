@@ -1,4 +1,5 @@
 // User-facing wording for a slip and for the repair that undoes it.
+import { capitalizeWord } from '../../../utils/strings';
 import { getRaag } from '../../catalog';
 import { stepSwara } from '../../melody';
 import { formatDuration, type Stroke } from '../../model';
@@ -36,7 +37,7 @@ export function getExpectedUnit<Source extends Unit>(
 function nameUnits(units: readonly Stroke['unit'][]): string {
   const names = units
     .slice(0, MAX_NAMED_STROKE_COUNT)
-    .map((unit) => (unit.kind === 'swara' ? describeSwara(unit) : formatBolInLatin(unit.value)));
+    .map((unit) => (unit.kind === 'swara' ? describeSwara(unit) : capitalizeWord(formatBolInLatin(unit.value))));
   return names.join(' ') + (units.length > MAX_NAMED_STROKE_COUNT ? '…' : '');
 }
 

@@ -8,6 +8,9 @@ import { radii, spacing, TOUCH_TARGET } from '../../../constants/theme';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import type { Verdict } from '../../../music/tihai';
 
+// The unit in "1 matra late", which a narrow toolbar has no room for.
+const MATRA_UNIT = / matras?(?= [a-z])/;
+
 export function VerdictPill({
   verdict,
   onPress,
@@ -17,6 +20,7 @@ export function VerdictPill({
 }) {
   const { color, fill, icon } = TONES[verdict.tone];
   const isNarrow = useIsNarrow();
+  const lines = verdict.label.replace(' · ', '\n');
   return (
     <View style={styles.slot}>
       <Touchable
@@ -33,7 +37,7 @@ export function VerdictPill({
           maxFontSizeMultiplier={1.3}
           style={layout.shrink}
         >
-          {verdict.label}
+          {isNarrow ? lines.replace(MATRA_UNIT, '') : lines}
         </AppText>
       </Touchable>
     </View>

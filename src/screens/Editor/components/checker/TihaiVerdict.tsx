@@ -49,8 +49,8 @@ function LandingRing({ tihai: { landing, reading } }: { readonly tihai: Tihai })
         color: landing.missTicks === 0 ? colors.sam : colors.fail,
       }}
     >
-      <AppText variant="caption" isCentered allowFontScaling={false}>
-        {`${taal.matras}\nmatras`}
+      <AppText variant="badge" isCentered allowFontScaling={false} style={styles.taalName}>
+        {isNarrow ? taal.matras : taal.name}
       </AppText>
     </TaalRing>
   );
@@ -82,5 +82,6 @@ export function TihaiVerdict({ tihai, finding, onJump }: TihaiVerdictProps) {
 
 const styles = StyleSheet.create({
   summary: { flex: 1, gap: spacing.hair },
+  taalName: { maxWidth: 72 },
   badgeRow: { justifyContent: 'space-between' },
 });
