@@ -4,6 +4,7 @@ import { FARMAISHI_TEXT, PHRASE_END_TEXT, TEXTBOOK_TEXT } from '../support/piece
 import { checkText, explainTihai, readShape } from '../support/tihais';
 
 const THEKA = 'Dha Dhin Dhin Dha Dha Dhin Dhin Dha Dha Tin Tin Ta Ta Dhin Dhin Dha';
+const KAIDA = 'DhaGe TeTe DhaGe TunNa TaKe TeTe DhaGe DhinNa ';
 const THREE_DHAS = 'TiRa KiTa Dha Dha Dha';
 const KAMALI_TEXT = repeatPhrase(
   `${'DhaGe TeTe TaGe TeTe KreDha TeTe KaTa '.repeat(2)} ${repeatPhrase('GeNa Tun Dha Dha Dha')}`,
@@ -37,6 +38,14 @@ describe('verdict', () => {
     [1, `${THEKA} ${repeatPhrase('TiRa KiTa TaKa Ta Dha', '-')} Dhin Dhin Dha`, 'pass', 'match'],
     [2, `${TEXTBOOK_TEXT} D N D P m G`, 'fail', 'The tihai ends on matra 2'],
     [12, 'TeTe Kat TeTe Kat TeTe Kat Dha', 'fail', 'The tihai ends on matra 2'],
+    [1, KAIDA.repeat(4) + repeatPhrase('DhaGe TeTe DhaGe TunNa Dha', '-'), 'pass', 'match'],
+    [6, 'Dha TeTe Dha Na Dha TeTe Dha Na Na Dha TeTe Dha', 'fail', 'The gaps are 1 and 2'],
+    [
+      16,
+      `${repeatPhrase('TeTe Dha')} - TeTe Dha TeTe Dha - ${repeatPhrase('TeTe Dha')}`,
+      'warning',
+      'Repeat 2 lacks',
+    ],
     [16, 'GRSGRSGR S,,,,,,,', 'fail', 'P ≥ 1'],
   ])('from matra %i, "%s" is %s: %s', (firstMatra, text, expectedTone, expectedText) => {
     const tihai = checkText(text, { firstMatra });
@@ -51,6 +60,8 @@ describe('verdict', () => {
       1,
       `${repeatPhrase(THEKA.replace('Ta Ta', 'Tun Kat'))} Dha`,
     ],
+    ["a kaida's theme twice", 1, `${KAIDA.repeat(2)} Dha`],
+    ['a line of a gat three times', 1, `${repeatPhrase('G m P D N D P m G - R G m G R S')} G`],
     ['a scale', 9, "R' S' N D P m G R S"],
     ['a palta', 12, "SRG RGm GmP mPD PDN DNS'"],
     ['a palta of three groups', 16, "S R G m P D R G m P D N G m P D N S'"],

@@ -2,7 +2,6 @@ import { getItemAt } from '../../../utils/arrays';
 import { memoizeByIdentity } from '../../../utils/memoize';
 import {
   convertToTickRange,
-  getMatraTick,
   getPart,
   getPartAt,
   listParts,
@@ -18,7 +17,13 @@ import { convertToClockRange, createPartClock } from './partClock';
 import { getMelodyVerdict, getTihaiPieceVerdict } from './summary';
 import type { CompositionAnalysis, PartAnalysis, Tihai, Verdict } from './tihai';
 
-const PALTA_PART: PartAnalysis = { tihais: [], verdict: null, taalCheck: null, isComplete: true };
+const PALTA_PART: PartAnalysis = {
+  tihais: [],
+  runOns: [],
+  verdict: null,
+  taalCheck: null,
+  isComplete: true,
+};
 
 function opensWithGat(
   { type, sections }: Composition,
@@ -44,7 +49,7 @@ export const analyzeComposition = memoizeByIdentity(
           ? PALTA_PART
           : analyzePart(composition, part, { mukhdaMatra, hasGat, nextPart, runOns });
       if (part.partIndex === 0) hasGat = opensWithGat(composition, analysis);
-      runOns = analysis.tihais.filter(({ range }) => range.endTick > getMatraTick(part.endIndex));
+      runOns = analysis.runOns;
       parts.push(analysis);
       tihais.push(...analysis.tihais);
     }

@@ -96,20 +96,26 @@ function getStatus(
 }
 
 export function judgeReading(setting: TihaiSetting, reading: TihaiReading): Tihai {
-  const { clock, layerIndex } = setting;
+  const { partIndex, layerIndex, clock, raagId, aim, aimMatra, aimsAtMukhda } = setting;
   const heldRule = findHeldRule(setting, reading);
   const landing = chooseLanding(setting, reading, heldRule);
   const isOnAim = landing.missTicks === 0;
   const hasLandingStroke =
     isOnAim && measureLanding(setting, reading, 'lastStroke').missTicks === 0;
-  const meetsMukhda = isOnAim && !hasLandingStroke && setting.aimsAtMukhda;
+  const meetsMukhda = isOnAim && !hasLandingStroke && aimsAtMukhda;
   const status = getStatus(reading, landing, hasLandingStroke, meetsMukhda);
   return {
-    ...setting,
+    partIndex,
+    layerIndex,
+    clock,
+    raagId,
+    aim,
+    aimMatra,
+    aimsAtMukhda,
     status,
     verdict: {
       tone: STATUS_TONES[status],
-      label: formatStatus({ ...setting, status, landing, reading }),
+      label: formatStatus({ aim, status, landing, reading }),
     },
     range: placeRange(clock, getPerformedRange(reading)),
     marks: getMarks(clock, layerIndex, reading, hasLandingStroke),

@@ -59,7 +59,7 @@ function createContext({ timeline, type, raagId, aimMatra }: LayerSource): Detec
   return {
     raag: getRaag(raagId),
     aimTicks: listAimTicks(timeline, aimMatra),
-    getTaalAt: (tick) => locateTick(timeline, tick).taal,
+    locateTick: (tick) => locateTick(timeline, tick),
     isSurmalika: type === 'surmalika',
   };
 }

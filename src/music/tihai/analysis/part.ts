@@ -1,9 +1,9 @@
 import { getItemAt } from '../../../utils/arrays';
 import { createDependencyCache } from '../../../utils/memoize';
-import { countLayers, getPartAim, type Composition, type Part } from '../../model';
+import { countLayers, getMatraTick, getPartAim, type Composition, type Part } from '../../model';
 import { doReadingsOverlap } from '../detection';
 import { judgeReading, type TihaiSetting } from './judge';
-import { readLayer, readRunOn } from './layer';
+import { readLayer, readRunOn, type LayerSource } from './layer';
 import { createPartClock } from './partClock';
 import { getPartVerdict } from './summary';
 import { checkPartInTaal } from './taalCheck';
@@ -35,57 +35,30 @@ export function getPartSetting(
   };
 }
 
-function computePartAnalysis(
+/** What a part's own notes give in one layer. */
+interface LayerAnalysis {
+  readonly source: LayerSource;
+  readonly setting: TihaiSetting;
+  readonly tihais: readonly Tihai[];
+  readonly fallbacks: readonly Tihai[];
+  readonly isComplete: boolean;
+}
+
+function analyzeLayers(
   composition: Composition,
   part: Part,
   surroundings: PartSurroundings,
-): PartAnalysis {
-  const { type } = composition;
-  const { nextPart, runOns, mukhdaMatra } = surroundings;
-  const setting = getPartSetting(composition, part, surroundings);
+): LayerAnalysis[] {
+  const partSetting = getPartSetting(composition, part, surroundings);
   const clock = createPartClock(part);
-
-  function readTihais(layerIndex: number) {
-    const source = { ...setting, type, layerIndex, timeline: clock.timeline };
+  return Array.from({ length: countLayers(part.sections) }, (_, layerIndex) => {
+    const setting = { ...partSetting, layerIndex, clock };
+    const source = { ...setting, type: composition.type, timeline: clock.timeline };
     const { readings, fallback, isComplete } = readLayer(source);
-    const own = readings.map((reading) => judgeReading({ ...setting, layerIndex, clock }, reading));
-    const fallbacks = fallback ? [judgeReading({ ...setting, layerIndex, clock }, fallback)] : [];
-    const last = own.at(-1);
-    if (!nextPart || (last && concludesPart(part, last))) {
-      return { tihais: own, fallbacks, isComplete };
-    }
-
-    const longClock = createPartClock(part, nextPart.sections);
-    const longSource = { ...source, timeline: longClock.timeline };
-    const runOn = readRunOn(longSource, part.sections.length, readings);
-    const tihais = runOn
-      ? [
-          ...own.filter(({ reading }) => !doReadingsOverlap(reading, runOn)),
-          judgeReading({ ...setting, layerIndex, clock: longClock }, runOn),
-        ]
-      : own;
-    return { tihais, fallbacks, isComplete };
-  }
-
-  const isOwn = ({ layerIndex, landing }: Tihai) =>
-    !runOns.some(
-      (runOn) =>
-        runOn.layerIndex === layerIndex &&
-        landing.location.matraIndex <= runOn.landing.location.matraIndex,
-    );
-  const layers = Array.from({ length: countLayers(part.sections) }, (_, index) =>
-    readTihais(index),
-  );
-  const anchored = layers.flatMap((layer) => layer.tihais).filter(isOwn);
-  const tihais =
-    anchored.length > 0 ? anchored : layers.flatMap((layer) => layer.fallbacks).filter(isOwn);
-  const taalCheck = type === 'surmalika' ? checkPartInTaal(part, nextPart, mukhdaMatra) : null;
-  return {
-    tihais,
-    taalCheck,
-    verdict: getPartVerdict(tihais, taalCheck),
-    isComplete: layers.every((layer) => layer.isComplete),
-  };
+    const tihais = readings.map((reading) => judgeReading(setting, reading));
+    const fallbacks = fallback ? [judgeReading(setting, fallback)] : [];
+    return { source, setting, tihais, fallbacks, isComplete };
+  });
 }
 
 /** A tihai that is complete in the part's last avartan leaves nothing to run on. */
@@ -94,9 +67,53 @@ function concludesPart(part: Part, { verdict, source, landing: { location } }: T
   return isComplete && part.endIndex - location.matraIndex <= location.taal.matras;
 }
 
+function includeRunOn(part: Part, nextPart: Part, { source, setting, tihais }: LayerAnalysis) {
+  const last = tihais.at(-1);
+  if (last && concludesPart(part, last)) return tihais;
+  const clock = createPartClock(part, nextPart.sections);
+  const runOn = readRunOn(
+    { ...source, timeline: clock.timeline },
+    part.sections.length,
+    tihais.map(({ reading }) => reading),
+  );
+  if (!runOn) return tihais;
+  return [
+    ...tihais.filter(({ reading }) => !doReadingsOverlap(reading, runOn)),
+    judgeReading({ ...setting, clock }, runOn),
+  ];
+}
+
+function joinLayers(
+  { type }: Composition,
+  part: Part,
+  { nextPart, runOns, mukhdaMatra }: PartSurroundings,
+  layers: readonly LayerAnalysis[],
+): PartAnalysis {
+  const isOwn = ({ layerIndex, landing }: Tihai) =>
+    !runOns.some(
+      (runOn) =>
+        runOn.layerIndex === layerIndex &&
+        landing.location.matraIndex <= runOn.landing.location.matraIndex,
+    );
+  const anchored = layers
+    .flatMap((layer) => (nextPart ? includeRunOn(part, nextPart, layer) : layer.tihais))
+    .filter(isOwn);
+  const tihais =
+    anchored.length > 0 ? anchored : layers.flatMap((layer) => layer.fallbacks).filter(isOwn);
+  const taalCheck = type === 'surmalika' ? checkPartInTaal(part, nextPart, mukhdaMatra) : null;
+  return {
+    tihais,
+    runOns: tihais.filter(({ range }) => range.endTick > getMatraTick(part.endIndex)),
+    taalCheck,
+    verdict: getPartVerdict(tihais, taalCheck),
+    isComplete: layers.every((layer) => layer.isComplete),
+  };
+}
+
+const getCachedLayers = createDependencyCache<readonly LayerAnalysis[]>();
 const getCachedAnalysis = createDependencyCache<PartAnalysis>();
 
-/** An unchanged part returns the same object, so views can memoise on it. */
+/** An unchanged part returns the same object, and keeps its tihais when only the next part changes. */
 export function analyzePart(
   composition: Composition,
   part: Part,
@@ -105,18 +122,22 @@ export function analyzePart(
   const { type, raagId, landingMatra } = composition;
   const { mukhdaMatra, hasGat, nextPart, runOns } = surroundings;
   const { partIndex, sectionIndex, startIndex, sections } = part;
-  const values: unknown[] = [
-    type,
-    raagId,
-    landingMatra,
-    mukhdaMatra,
-    hasGat,
-    partIndex,
-    sectionIndex,
-    startIndex,
-  ];
-  const dependencies = values.concat(sections, nextPart?.sections, runOns);
-  return getCachedAnalysis(getItemAt(part.sections, 0), dependencies, () =>
-    computePartAnalysis(composition, part, surroundings),
+  const layers = getCachedLayers(
+    getItemAt(sections, 0),
+    [
+      type,
+      raagId,
+      landingMatra,
+      mukhdaMatra,
+      hasGat,
+      partIndex,
+      sectionIndex,
+      startIndex,
+      ...sections,
+    ],
+    () => analyzeLayers(composition, part, surroundings),
+  );
+  return getCachedAnalysis(layers, [...(nextPart?.sections ?? []), ...runOns], () =>
+    joinLayers(composition, part, surroundings, layers),
   );
 }

@@ -37,7 +37,9 @@ export function getExpectedUnit<Source extends Unit>(
 function nameUnits(units: readonly Stroke['unit'][]): string {
   const names = units
     .slice(0, MAX_NAMED_STROKE_COUNT)
-    .map((unit) => (unit.kind === 'swara' ? describeSwara(unit) : capitalizeWord(formatBolInLatin(unit.value))));
+    .map((unit) =>
+      unit.kind === 'swara' ? describeSwara(unit) : capitalizeWord(formatBolInLatin(unit.value)),
+    );
   return names.join(' ') + (units.length > MAX_NAMED_STROKE_COUNT ? '…' : '');
 }
 

@@ -91,6 +91,8 @@ export interface TaalCheck extends Verdict {
 export interface PartAnalysis {
   /** By layer, then by time. */
   readonly tihais: readonly Tihai[];
+  /** Those of `tihais` that end in the next part. */
+  readonly runOns: readonly Tihai[];
   /** The part's badge; null when it has none. */
   readonly verdict: Verdict | null;
   readonly taalCheck: TaalCheck | null;

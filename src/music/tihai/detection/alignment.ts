@@ -27,6 +27,7 @@ export interface Alignment extends Block {
 }
 
 const MAX_BLOCK_COUNT = 12;
+const FREE_SLIP_COST = 4;
 
 // The first slip can often be explained in more than one way. Later ones take the best alone,
 // beside the one that keeps time throughout.
@@ -83,6 +84,12 @@ function scoreAlignment({ blocks, slipCost }: Alignment): number {
   return 2 * countSharedStrokes(blocks) - slipCost;
 }
 
+/** Past the first few, slips must be rare among the shared strokes. */
+function isPlausible({ blocks, slipCost }: Alignment): boolean {
+  const sharedCount = countSharedStrokes(blocks);
+  return slipCost < 2 * sharedCount && slipCost <= FREE_SLIP_COST + sharedCount / 4;
+}
+
 /** `alignment` itself, and each longer one that steps over further slips in `direction`. */
 function listExtensions(alignment: Alignment, direction: Direction): Alignment[] {
   const { sequence, blocks } = alignment;
@@ -104,20 +111,25 @@ function listExtensions(alignment: Alignment, direction: Direction): Alignment[]
       );
       return growOuterBlock(extended, direction);
     })
-    .filter((extended) => scoreAlignment(extended) > 0)
+    .filter(isPlausible)
     .sort((left, right) => scoreAlignment(right) - scoreAlignment(left))
     .filter((extended, rank) => rank < branchCount || extended.keepsTime);
   return [alignment, ...extensions.flatMap((extended) => listExtensions(extended, direction))];
 }
 
-/** The ways to line up three repeats in which the strokes at `seed` correspond. */
-export function listAlignments(sequence: StrokeSequence, seed: Triple<number>): Alignment[] {
+function growBackwards(sequence: StrokeSequence, seed: Triple<number>): Alignment {
   const block = { firstIndices: seed, lastIndices: seed };
-  const initial = growOuterBlock(
-    { ...block, sequence, blocks: [block], slipCost: 0, keepsTime: true },
-    -1,
-  );
-  return listExtensions(initial, -1).flatMap((alignment) =>
+  return growOuterBlock({ ...block, sequence, blocks: [block], slipCost: 0, keepsTime: true }, -1);
+}
+
+/** The strokes around `seed` over which three repeats agree without a break. */
+export function growAlignment(sequence: StrokeSequence, seed: Triple<number>): Alignment {
+  return growOuterBlock(growBackwards(sequence, seed), 1);
+}
+
+/** The ways to line up three repeats, slips included, in which the strokes at `seed` correspond. */
+export function listAlignments(sequence: StrokeSequence, seed: Triple<number>): Alignment[] {
+  return listExtensions(growBackwards(sequence, seed), -1).flatMap((alignment) =>
     listExtensions(growOuterBlock(alignment, 1), 1),
   );
 }

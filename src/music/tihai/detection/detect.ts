@@ -2,9 +2,18 @@
 // that share notes.
 import type { Stroke } from '../../model';
 import type { DetectionContext } from './context';
+import { findCyclicLine } from './cycles';
 import { weighBuilderReading, weighReading, type Candidate } from './evidence';
-import { isScaleOrPalta, isTheka } from './exercises';
-import { countFaults, doReadingsOverlap, getClosingStroke, type TihaiReading } from './reading';
+import { isScaleOrPalta } from './paltas';
+import {
+  containsRun,
+  countFaults,
+  doReadingsOverlap,
+  getClosingStroke,
+  getStrokeRun,
+  type StrokeRun,
+  type TihaiReading,
+} from './reading';
 import { applyShape, isBuilderReadingValid, verifyUserReading, type PlacedShape } from './saved';
 import { searchReadings } from './search';
 import { createSequence, listDegreeSequences } from './sequence';
@@ -18,36 +27,42 @@ export interface Detection {
   readonly isComplete: boolean;
 }
 
-function isInside(inner: TihaiReading, outer: TihaiReading): boolean {
-  return (
-    inner.phrases[0].startTick >= outer.phrases[0].startTick &&
-    getClosingStroke(inner).tick <= getClosingStroke(outer).tick
-  );
-}
-
-/** A tihai that misses in mid-line still hides the weaker ones whose repeats all begin inside it. */
+/** Whether `kept`, which ranks higher, accounts for the notes of `candidate`. */
 function hidesCandidate(kept: Candidate, candidate: Candidate): boolean {
   if (!doReadingsOverlap(kept.reading, candidate.reading)) return false;
+  const keptEndTick = getClosingStroke(kept.reading).tick;
+  const [, second, third] = candidate.reading.phrases;
+  // A closing tihai often takes its phrase from the end of the line before it.
+  if (candidate.closesOnLanding && (!kept.isAnchored || keptEndTick < second.startTick)) {
+    return false;
+  }
   if (kept.isAnchored || !candidate.isAnchored) return true;
+
+  // A tihai that misses in mid-line still hides the weaker ones whose repeats all begin inside it.
+  const [inner, outer] = [getStrokeRun(kept.reading), getStrokeRun(candidate.reading)];
+  const isSurrounded = outer.firstIndex < inner.firstIndex && containsRun(outer, inner);
   return (
     kept.strength > candidate.strength &&
     countFaults(kept.reading) <= Math.max(1, countFaults(candidate.reading)) &&
-    candidate.reading.phrases[2].startTick <= getClosingStroke(kept.reading).tick
+    third.startTick <= keptEndTick &&
+    !isSurrounded
   );
 }
 
+/** `findExercise` gives the strokes of the theka, scale or palta that a reading lies in. */
 function keepStrongest(
   candidates: readonly Candidate[],
-  isExercise: (reading: TihaiReading) => boolean,
+  findExercise: (reading: TihaiReading) => StrokeRun | null,
 ): Candidate[] {
   const kept: Candidate[] = [];
-  const exercises: TihaiReading[] = [];
+  const exercises: StrokeRun[] = [];
   for (const candidate of [...candidates].sort((left, right) => right.rank - left.rank)) {
     const { reading } = candidate;
     if (kept.some((other) => hidesCandidate(other, candidate))) continue;
     const isAutomatic = reading.source === 'automatic';
-    if (isAutomatic && exercises.some((exercise) => isInside(reading, exercise))) continue;
-    if (isAutomatic && isExercise(reading)) exercises.push(reading);
+    if (isAutomatic && exercises.some((run) => containsRun(run, getStrokeRun(reading)))) continue;
+    const exercise = isAutomatic && findExercise(reading);
+    if (exercise) exercises.push(exercise);
     else kept.push(candidate);
   }
   return kept;
@@ -77,8 +92,8 @@ export function detectTihais(
       ...search.readings.flatMap((reading) => weighReading(sequence, reading, context) ?? []),
     ],
     (reading) =>
-      isTheka(sequence, reading, context.getTaalAt(reading.phrases[0].startTick)) ||
-      isScaleOrPalta(sequence, degreeSequences, reading),
+      findCyclicLine(sequence, reading, context) ??
+      (isScaleOrPalta(sequence, degreeSequences, reading) ? getStrokeRun(reading) : null),
   );
   const detected = kept.map(({ reading }) => reading);
   const userReadings = saved

@@ -1,6 +1,6 @@
 export type { DetectionContext } from './context';
 export { detectTihais, type Detection } from './detect';
-export { hasPause } from './evidence';
+export { hasPause } from './rhythm';
 export { findInnerTihai, type InnerTihai } from './inner';
 export { isDha } from './landingStroke';
 export {

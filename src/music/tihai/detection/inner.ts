@@ -1,6 +1,6 @@
 import { getItemAt } from '../../../utils/arrays';
 import type { Stroke, Ticks } from '../../model';
-import { isTremolo } from './evidence';
+import { isTremolo } from './rhythm';
 import type { Passage } from './reading';
 import {
   countMatches,

@@ -106,3 +106,17 @@ export function doReadingsOverlap(left: TihaiReading, right: TihaiReading): bool
     right.phrases[0].startTick < getClosingStroke(left).tick
   );
 }
+
+/** Inclusive stroke indices. */
+export interface StrokeRun {
+  readonly firstIndex: number;
+  readonly lastIndex: number;
+}
+
+export function getStrokeRun({ phrases }: TihaiReading): StrokeRun {
+  return { firstIndex: phrases[0].firstIndex, lastIndex: getEndIndex(phrases[2]) - 1 };
+}
+
+export function containsRun(outer: StrokeRun, inner: StrokeRun): boolean {
+  return outer.firstIndex <= inner.firstIndex && inner.lastIndex <= outer.lastIndex;
+}

@@ -2,6 +2,7 @@
 import { getItemAt } from '../../../utils/arrays';
 import { TAAR_SA_PITCH } from '../../units';
 import {
+  countMatches,
   countPairMatches,
   listOtherRepeats,
   measureInterval,
@@ -9,7 +10,6 @@ import {
   type StrokeSequence,
   type Triple,
 } from './sequence';
-import { MAX_SLIP_STROKE_COUNT } from './skips';
 
 export interface Seed {
   readonly sequence: StrokeSequence;
@@ -18,8 +18,9 @@ export interface Seed {
 
 const MAX_MOVING_PERIOD_COUNT = 64;
 const MAX_STEP_COUNT = 4;
-const CONVINCING_RUN_COUNT = 6;
-const MAX_PERIOD_RATIO = 2.5;
+const SAMPLED_STROKE_COUNT = 24;
+const MAX_SEED_COUNT = 2048;
+const MAX_PERIOD_RATIO = 3;
 const REPEAT_PAIRS = REPEAT_INDICES.map(listOtherRepeats);
 
 /** For each index, the nearest earlier index with the same key, or -1. */
@@ -32,19 +33,24 @@ export function linkOccurrences(keys: readonly number[]): number[] {
   });
 }
 
-/** Two earlier occurrences of the stroke at `third`, about equally many strokes apart. */
+/** Two earlier occurrences of the stroke at `third`, equally many strokes apart within `tolerance`. */
 export function listIdenticalSeeds(
   sequence: StrokeSequence,
   previousIndices: readonly number[],
   third: number,
+  tolerance: number,
 ): Seed[] {
   const seeds: Seed[] = [];
   let latestFirst = third;
   let second = getItemAt(previousIndices, third);
-  for (; second >= 0 && latestFirst >= 0; second = previousIndices[second] ?? -1) {
+  for (
+    ;
+    second >= 0 && latestFirst >= 0 && seeds.length < MAX_SEED_COUNT;
+    second = previousIndices[second] ?? -1
+  ) {
     const evenFirst = 2 * second - third;
-    const maxFirst = Math.min(second - 1, evenFirst + MAX_SLIP_STROKE_COUNT);
-    const minFirst = Math.max(0, evenFirst - MAX_SLIP_STROKE_COUNT);
+    const maxFirst = Math.min(second - 1, evenFirst + tolerance);
+    const minFirst = Math.max(0, evenFirst - tolerance);
     while (latestFirst >= 0 && latestFirst > maxFirst) {
       latestFirst = previousIndices[latestFirst] ?? -1;
     }
@@ -67,11 +73,11 @@ export function listMovingSeeds(sequence: StrokeSequence, third: number): Seed[]
   const { values } = sequence;
   const seeds: Seed[] = [];
   const minSecond = Math.max(third - MAX_MOVING_PERIOD_COUNT, (third - 1) / 2);
-  for (let second = third - 2; second >= minSecond; second--) {
+  for (let second = third - 1; second >= minSecond; second--) {
     const shift = (values[third] ?? NaN) - (values[second] ?? NaN);
     if (!isAllowedShift(sequence, shift)) continue;
     const evenFirst = 2 * second - third;
-    for (let first = evenFirst - 1; first <= evenFirst + 1; first++) {
+    for (let first = evenFirst - 1; first <= evenFirst + 1 && first < second; first++) {
       if ((values[second] ?? NaN) - (values[first] ?? NaN) !== shift) continue;
       seeds.push({ sequence: { ...sequence, shift }, indices: [first, second, third] });
     }
@@ -87,21 +93,29 @@ export function getPeriodRatio({ sequence, indices }: Seed): number {
   return Math.max(ratio, 1 / ratio);
 }
 
+/** A played gap has no more strokes than its phrase, so repeats that agree share half a period. */
+export function sharesHalfPeriod({ sequence, indices }: Seed): boolean {
+  const requiredCount =
+    Math.min(SAMPLED_STROKE_COUNT, Math.ceil((indices[2] - indices[1]) / 2)) - 1;
+  return countMatches(sequence, indices, -1, requiredCount) === requiredCount;
+}
+
 /**
- * One slip leaves two repeats alike. So around the seed, some pair must agree over a long run, or
- * over `minShare` of the shorter period.
+ * One slip leaves two repeats alike. Returns the share of the shorter period, or of a long sample
+ * of it, over which the best pair agrees around the seed; 0 if the periods are too unequal.
  */
-export function isPromisingSeed(seed: Seed, minShare: number): boolean {
+export function measurePairShare(seed: Seed): number {
   const { sequence, indices } = seed;
   const periodCount = Math.min(indices[1] - indices[0], indices[2] - indices[1]);
-  const unevenCount = indices[2] - indices[0] - 2 * periodCount;
-  if (unevenCount > periodCount) return false;
-  const requiredCount = Math.min(CONVINCING_RUN_COUNT, Math.ceil(periodCount * minShare)) - 1;
+  const surplusCount = indices[2] - indices[0] - 2 * periodCount;
+  if (surplusCount > periodCount + 1 || getPeriodRatio(seed) > MAX_PERIOD_RATIO) return 0;
+  const limit = Math.min(SAMPLED_STROKE_COUNT, periodCount) - 1;
+  let bestCount = 0;
   for (const pair of REPEAT_PAIRS) {
-    const matchCount =
-      countPairMatches(sequence, indices, pair, -1, requiredCount) +
-      countPairMatches(sequence, indices, pair, 1, requiredCount);
-    if (matchCount >= requiredCount) return getPeriodRatio(seed) <= MAX_PERIOD_RATIO;
+    const earlierCount = countPairMatches(sequence, indices, pair, -1, limit);
+    const laterCount = countPairMatches(sequence, indices, pair, 1, limit - earlierCount);
+    bestCount = Math.max(bestCount, earlierCount + laterCount);
+    if (bestCount === limit) break;
   }
-  return false;
+  return (bestCount + 1) / (limit + 1);
 }

@@ -1,7 +1,7 @@
 // Gopuchha and srotovaha: each phrase is the one before with the same length taken out or put in.
 import { getItemAt } from '../../../utils/arrays';
 import { addTicks } from '../../model';
-import type { Block } from './alignment';
+import { getEdges, type Block } from './alignment';
 import type { DetectionContext } from './context';
 import { findLandingStroke } from './landingStroke';
 import { measureRange, type TihaiReading } from './reading';
@@ -16,8 +16,8 @@ import {
 } from './sequence';
 import { MAX_SLIP_STROKE_COUNT } from './skips';
 
-const MIN_PHRASE_STROKE_COUNT = 2;
-export const MAX_YATI_STROKE_COUNT = 32;
+const MIN_PHRASE_STROKE_COUNT = 1;
+const MAX_YATI_STROKE_COUNT = 32;
 
 function countStrokes({ firstIndices, lastIndices }: Block, repeatIndex: RepeatIndex): number {
   return lastIndices[repeatIndex] - firstIndices[repeatIndex] + 1;
@@ -36,6 +36,24 @@ function countSharedEdge(
   return 1 + countPairMatches(sequence, edges, pair, direction, limit - 1);
 }
 
+/** Tells a yati from equal phrases with unequal played gaps, which fill up in any order or with one bol. */
+function growsOutwards(
+  sequence: StrokeSequence,
+  extent: Block,
+  longIndex: RepeatIndex,
+  direction: Direction,
+): boolean {
+  const middleCount = countStrokes(extent, 1);
+  if (countSharedEdge(sequence, extent, [longIndex, 1], direction) < middleCount) return false;
+  const edgeIndex = getEdges(extent, direction)[longIndex];
+  const addedCount = 2 * (countStrokes(extent, longIndex) - middleCount);
+  let equalCount = 1;
+  while (sequence.values[edgeIndex - direction * equalCount] === sequence.values[edgeIndex]) {
+    equalCount++;
+  }
+  return equalCount !== addedCount;
+}
+
 /** The opening and the ending that all three phrases share; null unless they differ at one point. */
 function listSharedBlocks(sequence: StrokeSequence, extent: Block): Block[] | null {
   const { firstIndices, lastIndices } = extent;
@@ -47,6 +65,11 @@ function listSharedBlocks(sequence: StrokeSequence, extent: Block): Block[] | nu
   const endingCount = Math.min(countShared(longIndex, -1), countShared(shortIndex, -1));
   const openingCount = countStrokes(extent, shortIndex) - endingCount;
   if (openingCount > Math.min(countShared(longIndex, 1), countShared(shortIndex, 1))) return null;
+
+  const isCutAtEdge = openingCount === 0 || endingCount === 0;
+  if (isCutAtEdge && !growsOutwards(sequence, extent, longIndex, openingCount === 0 ? -1 : 1)) {
+    return null;
+  }
 
   // The short phrase must really stop where it is cut, or it is a whole one beside a slip.
   const outwards = shortIndex === 0 ? -1 : 1;

@@ -1,81 +1,18 @@
-// Music that repeats without being a tihai: a theka, a plain scale and a palta.
-import { getItemAt } from '../../../utils/arrays';
+// Melodies that repeat a figure without being a tihai: a plain scale and a palta.
 import { memoizeByIdentity } from '../../../utils/memoize';
-import { clampNumber, wrapIndex } from '../../../utils/numbers';
-import type { Taal } from '../../catalog';
-import {
-  buildTimeline,
-  createBlankSection,
-  listStrokes,
-  MAX_SEED_LENGTH,
-  TICKS_PER_MATRA,
-  type Stroke,
-} from '../../model';
-import { getBolStroke, TAAR_SA_PITCH } from '../../units';
-import { getEndIndex, type TihaiReading } from './reading';
+import { MAX_SEED_LENGTH } from '../../model';
+import { TAAR_SA_PITCH } from '../../units';
+import { getEndIndex, type StrokeRun, type TihaiReading } from './reading';
 import { measureInterval, type StrokeSequence } from './sequence';
-
-/** Inclusive stroke indices. */
-interface Run {
-  readonly firstIndex: number;
-  readonly lastIndex: number;
-}
-
-const THEKA_SPEEDS = [1, 2, 4];
-
-// Gharanas differ in a few bols of a theka.
-const MAX_THEKA_MISMATCH_SHARE = 0.2;
 
 const MIN_PALTA_GROUP_COUNT = 4;
 
-const getThekaStrokes = memoizeByIdentity((taal: Taal): ReadonlyMap<number, string> => {
-  const section = { ...createBlankSection(taal.id, 1, 1), layers: [taal.theka] };
-  const strokes = listStrokes(buildTimeline([section]), 0);
-  return new Map(strokes.map(({ tick, unit }) => [tick, getBolStroke(unit.value)]));
-});
-
-/** Whether the repeats lie in at least one whole cycle of the taal's theka, from any matra. */
-export function isTheka(
-  { strokes }: StrokeSequence,
-  { phrases }: TihaiReading,
-  taal: Taal,
-): boolean {
-  const theka = getThekaStrokes(taal);
-  const { firstIndex } = phrases[0];
-  const firstStroke = getItemAt(strokes, firstIndex);
-  if (firstStroke.unit.kind !== 'bol' || strokes.length < theka.size) return false;
-  const endIndex = getEndIndex(phrases[2]);
-  const repeats = strokes.slice(firstIndex, endIndex);
-  const cycles = [firstIndex, endIndex - theka.size].map((index) => {
-    const startIndex = clampNumber(index, 0, strokes.length - theka.size);
-    return strokes.slice(startIndex, startIndex + theka.size);
-  });
-
-  function matchesTheka(played: readonly Stroke[], speed: number, thekaTick: number): boolean {
-    let allowedMismatchCount = played.length * MAX_THEKA_MISMATCH_SHARE;
-    return played.every(({ tick, unit }) => {
-      const position = thekaTick + (tick - firstStroke.tick) * speed;
-      const expected = theka.get(wrapIndex(position, taal.matras * TICKS_PER_MATRA));
-      return expected === getBolStroke(unit.value) || --allowedMismatchCount >= 0;
-    });
-  }
-
-  /** A cycle with silences in it matches stroke by stroke, but takes longer than an avartan. */
-  const fitsAvartan = (cycle: readonly Stroke[], speed: number) =>
-    (getItemAt(cycle, -1).tick - getItemAt(cycle, 0).tick) * speed < taal.matras * TICKS_PER_MATRA;
-
-  return THEKA_SPEEDS.some((speed) =>
-    [...theka.keys()].some(
-      (thekaTick) =>
-        cycles.some(
-          (cycle) => fitsAvartan(cycle, speed) && matchesTheka(cycle, speed, thekaTick),
-        ) && matchesTheka(repeats, speed, thekaTick),
-    ),
-  );
-}
-
 /** The run around `index` in which each group of `groupSize` is the one before, moved equally. */
-function findMovingRun(degrees: StrokeSequence, index: number, groupSize: number): Run | null {
+function findMovingRun(
+  degrees: StrokeSequence,
+  index: number,
+  groupSize: number,
+): StrokeRun | null {
   const { values } = degrees;
   const getMove = (from: number) => (values[from + groupSize] ?? NaN) - (values[from] ?? NaN);
   const move = getMove(index);
@@ -91,7 +28,10 @@ function findMovingRun(degrees: StrokeSequence, index: number, groupSize: number
 }
 
 /** A wide seed reaches taar Sa in three groups, which makes a whole palta of only three. */
-function walksOctaveEvenly(sequence: StrokeSequence, { firstIndex, lastIndex }: Run): boolean {
+function walksOctaveEvenly(
+  sequence: StrokeSequence,
+  { firstIndex, lastIndex }: StrokeRun,
+): boolean {
   const pitches = sequence.values.slice(firstIndex, lastIndex + 1);
   const pulseTicks = measureInterval(sequence, firstIndex, firstIndex + 1);
   return (
@@ -107,8 +47,8 @@ function findPaltaExtent(
   sequence: StrokeSequence,
   degreeSequences: readonly StrokeSequence[],
   index: number,
-): Run | null {
-  const runs: Run[] = [];
+): StrokeRun | null {
+  const runs: StrokeRun[] = [];
   for (const degrees of degreeSequences) {
     const maxGroupSize = Math.min(MAX_SEED_LENGTH, degrees.values.length / 3);
     for (let groupSize = 1; groupSize <= maxGroupSize; groupSize++) {
