@@ -180,7 +180,8 @@ export function classifyBodies(
   return bodies.map((body, index) => {
     const { source, text, label, counts } = body;
     // दादरा is also three bols.
-    const mayBeTitle = countProseWords(counts) > 0 || countNoteWords(counts) === 1;
+    const mayBeTitle =
+      countProseWords(counts) > 0 || (counts.bol === 1 && /^\s*[\u0900-\u0963]+\s*$/.test(text));
     const details = mayBeTitle ? findNamedDetails(text) : {};
     if (
       Object.keys(details).length > 0 &&

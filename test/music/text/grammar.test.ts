@@ -29,6 +29,7 @@ test.each([
   ['Ti (Dha Ge) 2 times', 'Ti Dha Ge Dha Ge'],
   ['1 - S R\n2 - G m', 'S R G m'],
   ['Bhari: Dha Ge\nKhali: Ta Ke', 'Dha Ge Ta Ke'],
+  ['Ga\nMa(t)', 'G M'],
   ['Dha s s Dha', 'Dha - - Dha'],
   ['ता थेई तत', 'Ta Thei Tăt'],
   ['Sa Re Ga Ma.', 'S R G m'],
