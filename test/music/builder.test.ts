@@ -128,6 +128,11 @@ describe('finishing a part', () => {
     );
   });
 
+  test('a taan that ends in three equal notes is finished, not replaced', () => {
+    const { text } = runBuilder(buildComposition("S R G m P D N S' S' S'"));
+    expect(text).toMatch(/^S R G m P D N S' S' S' \S/);
+  });
+
   test('a selection is the phrase, and stays where it is', () => {
     const composition = buildComposition('S R G m P m G R');
     const selection = { layerIndex: 0, startIndex: 2, endIndex: 5 };

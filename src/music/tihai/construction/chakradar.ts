@@ -40,6 +40,8 @@ export function createChakradarClassifier(
   const kamaliOnsets = endsInThreeDhas(phrase) ? onsets.slice(-3) : null;
 
   return function classifyChakradar(placement: Placement): ChakradarForm {
+    // One stroke played three times is not an inner tihai.
+    if (onsets.length === 1) return 'chakradar';
     if (!kamaliOnsets && !isOnSam(sections, addTicks(placement.startTick, closingOnset))) {
       return 'chakradar';
     }

@@ -5,11 +5,12 @@ import {
   addTicks,
   getMatraTick,
   locateGridTick,
+  NO_DIVISION_REASON,
   TICKS_PER_MATRA,
   type GridTick,
 } from '../../model';
 import { measureToLanding, type Gaps } from './design';
-import { explainNoWay, findMovementFailure } from './refusal';
+import { findRequestFailure } from './refusal';
 import { changeRule, type BuildOptions, type BuildRequest } from './request';
 import { findLandingTick } from './solver';
 import { createWholeCandidate } from './variants';
@@ -100,12 +101,12 @@ export interface WayOffer {
 
 /** The ways for a request that has a phrase, or the reason that there are none. */
 export function offerWays(request: BuildRequest, previousWay: Way | null): Result<WayOffer> {
-  const failure = findMovementFailure(request);
+  const failure = findRequestFailure(request);
   if (failure) return failure;
   const keptWay = previousWay && keepStart(request, previousWay);
   const cursorTick = keptWay?.startTick ?? request.cursorTick;
   const ways = listWays({ ...request, cursorTick }, keptWay || cursorTick > 0 ? cursorTick : null);
   return ways[0]
     ? createSuccess({ ways, defaultWay: keptWay ?? ways[0] })
-    : createFailure(explainNoWay(request));
+    : createFailure(NO_DIVISION_REASON);
 }

@@ -10,12 +10,13 @@ import {
   getMatraTick,
   getPart,
   MAX_MATRA_COUNT,
+  NO_DIVISION_REASON,
   type Composition,
   type Section,
 } from '../../model';
 import type { WrittenTihai } from '../writing';
 import { buildTihai } from './build';
-import { explainNoWay, findMovementFailure } from './refusal';
+import { findRequestFailure } from './refusal';
 import { listRuleRequests, type BuildRequest } from './request';
 import { listCandidates } from './variants';
 import { findWayFrom, type Way } from './way';
@@ -63,11 +64,12 @@ function buildLineSections(
 /** Writes the sheet in place of the request's new part, and of the part before it if that is blank. */
 export const buildDrillSheet = memoizeByIdentity((request: BuildRequest): Result<DrillSheet> => {
   const { composition, layerIndex, target } = request;
-  const failure = findMovementFailure(request);
-  if (failure) return failure;
   const blank = getItemAt(getPart(composition.sections, request.partIndex).sections, 0);
-  const ways = listDrillWays(request, getTaal(blank.taalId).matras);
-  if (!ways) return createFailure(explainNoWay(request));
+  const { matras } = getTaal(blank.taalId);
+  const failure = findRequestFailure(request, matras);
+  if (failure) return failure;
+  const ways = listDrillWays(request, matras);
+  if (!ways) return createFailure(NO_DIVISION_REASON);
 
   const cursorPart = getPart(composition.sections, request.partIndex - 1);
   const replacesCursorPart = findWrittenRange(cursorPart.sections) === null;

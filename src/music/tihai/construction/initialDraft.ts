@@ -4,6 +4,7 @@ import {
   addTicks,
   convertCellsToSpans,
   convertToMatraInterval,
+  findWrittenRange,
   getLayerCells,
   getMatraTick,
   getPart,
@@ -34,7 +35,6 @@ import { findMovement } from './movement';
 import { proposePhrase } from './proposal';
 import { createBuildRequest, type BuildOptions } from './request';
 
-/** A taan often ends in shorter repeats by chance. It is to be finished, not replaced. */
 const MIN_DELIBERATE_NOTE_COUNT = 3;
 
 /** Blank time inside a phrase is written as rests. */
@@ -42,13 +42,13 @@ export function convertToPhrase(spans: readonly Span[]): Span[] {
   return trimPhrase(spans).map(({ unit, ticks }) => ({ unit: unit ?? REST, ticks }));
 }
 
-function isDeliberate(tihai: Tihai): boolean {
+/** A taan often ends in short or moving repeats by chance. It is to be finished, not replaced. */
+function isDeliberate(tihai: Tihai, part: Part): boolean {
   const noteCount = getItemAt(readTihaiSpans(tihai).phrases, 0).filter(isSoundSpan).length;
-  return (
-    tihai.source !== 'automatic' ||
-    tihai.verdict.tone === 'pass' ||
-    (noteCount >= MIN_DELIBERATE_NOTE_COUNT && !tihai.variation)
-  );
+  const opensPart =
+    tihai.start.matraIndex - part.startIndex === findWrittenRange(part.sections)?.startIndex;
+  if (tihai.source !== 'automatic' || tihai.verdict.tone === 'pass') return true;
+  return !tihai.variation && (opensPart || noteCount >= MIN_DELIBERATE_NOTE_COUNT);
 }
 
 /** The tihai under the cursor, else the one that closes the cursor's part and layer. */
@@ -162,7 +162,7 @@ export function createBuilderDraft(
     ? checkRange(composition, selection)
     : findCursorTihai(composition, part, cursor);
   // A tihai that runs on into the next part cannot be replaced without touching that part.
-  if (tihai && tihai.range.endTick <= getMatraTick(part.endIndex) && isDeliberate(tihai)) {
+  if (tihai && tihai.range.endTick <= getMatraTick(part.endIndex) && isDeliberate(tihai, part)) {
     return reopenTihai(tihai, part, defaults);
   }
   const request = createBuildRequest(composition, defaults);

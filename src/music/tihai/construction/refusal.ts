@@ -1,7 +1,7 @@
 // The reasons that a phrase has no way to land.
-import type { Failure } from '../../../utils/result';
+import { createFailure, type Failure } from '../../../utils/result';
 import { TOO_LONG_REASON } from '../../edits';
-import { addTicks, locateGridTick, NO_DIVISION_REASON } from '../../model';
+import { addTicks, locateGridTick } from '../../model';
 import { measureMaterial, measureToLanding } from './design';
 import { listMovedRepeats } from './movement';
 import type { BuildRequest } from './request';
@@ -14,12 +14,15 @@ export function findMovementFailure({ material, movement, raag }: BuildRequest):
   return repeats.ok ? null : repeats;
 }
 
-export function explainNoWay({ material, target, notesEndTick }: BuildRequest): string {
+/** Why `lineCount` tihais of the request cannot be written, where that is known without solving. */
+export function findRequestFailure(request: BuildRequest, lineCount = 1): Failure | null {
+  const { material, target, notesEndTick } = request;
   const lengths = measureMaterial(material, target.rule);
-  const minTick = addTicks(notesEndTick, measureToLanding(lengths, lengths.minGaps));
-  if (findLandingTick(target, minTick) !== null) return NO_DIVISION_REASON;
+  const minTick = addTicks(notesEndTick, lineCount * measureToLanding(lengths, lengths.minGaps));
+  if (findLandingTick(target, minTick) !== null) return findMovementFailure(request);
   const { taal } = locateGridTick(target.sections, minTick);
-  return target.landingMatra > taal.matras
-    ? `${taal.name} has no matra ${target.landingMatra}.`
-    : TOO_LONG_REASON;
+  const lacksAim = target.landingMatra > taal.matras;
+  return createFailure(
+    lacksAim ? `${taal.name} has no matra ${target.landingMatra}.` : TOO_LONG_REASON,
+  );
 }

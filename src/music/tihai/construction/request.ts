@@ -30,7 +30,7 @@ import type { Movement } from './movement';
 import type { LandingTarget } from './solver';
 
 export const DESTINATIONS = ['this-part', 'new-line', 'every-matra'] as const;
-export type Destination = (typeof DESTINATIONS)[number];
+type Destination = (typeof DESTINATIONS)[number];
 
 /** The user's choices, other than the start and the gaps. Options that are off keep their notes. */
 export interface BuildOptions extends PartLayer {
@@ -106,7 +106,10 @@ function prepareRequest(original: Composition, options: BuildOptions): Result<Bu
     const precedingSpans = readPrecedingSpans(part, layerIndex, replacedRange?.startTick);
     const notesEndTick = addTicks(getMatraTick(0), measureSpans(precedingSpans));
     const landingMatra = getAimMatra(composition, partIndex);
-    const hasGat = partIndex === 0 ? precedingSpans.length > 0 : findWrittenRange(getPart(withPart.sections, 0).sections) !== null;
+    const hasGat =
+      partIndex === 0
+        ? precedingSpans.length > 0
+        : findWrittenRange(getPart(withPart.sections, 0).sections) !== null;
     // A gat's mukhda has its own first note, so a tihai aimed at it ends just before.
     const endsAtMukhda = aim === 'mukhda' && hasGat && !options.hasAddedLanding;
     return {
