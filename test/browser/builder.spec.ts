@@ -1,6 +1,6 @@
 import type { AppDriver } from '../support/appDriver';
 import { expect, test } from '../support/browserTest';
-import { buildParts } from '../support/compositions';
+import { buildComposition, buildParts } from '../support/compositions';
 import { GAT_ENDING } from '../support/pieces';
 
 const GAT_TEXT = 'N DD P M G R .N R G - G R G M P D';
@@ -122,4 +122,16 @@ test('a farmaishi chakradar replaces the tihai after asking', async ({ app }) =>
   await tapButtons(app, 'Write to grid', 'Replace');
   await app.tapIds('checker-open');
   await expect(app.getById('checker-sheet')).toContainText(/farmaishi/i);
+});
+
+test('text pasted as a phrase keeps one part, and its headings leave the piece alone', async ({
+  app,
+}) => {
+  await app.openComposition(buildComposition(''));
+  await tapButtons(app, 'Build a tihai', 'Type or paste notation');
+  await app.getById('text-input').fill('Taal: Jhaptaal\nSthayi:\nG R S\nAntara:\nP D N');
+  await expect(app.getText(/keeps one/)).toBeVisible();
+  await tapButtons(app, 'Insert', 'Done', 'Write to grid');
+  await app.expectCells('G R S G R S G R S');
+  await expect(app.getCell(9)).toHaveAccessibleName('Matra 9, khali, Ga');
 });

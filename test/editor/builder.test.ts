@@ -1,6 +1,7 @@
 import { measureSpans, TICKS_PER_MATRA } from '../../src/music/model';
 import { writeBuiltTihai, writeDrillSheet } from '../../src/services/editor/commands/builder';
 import { deleteUnit, enterUnit, setDivision } from '../../src/services/editor/commands/keys';
+import { insertNote, removeNote } from '../../src/services/editor/commands/noteTools';
 import { getCursorDivision } from '../../src/services/editor/editorState';
 import { createPhraseEditor, groupPhraseUnits } from '../../src/services/editor/phraseEditor';
 import { openDraft, parsePhrase, solveDraft } from '../support/builderHarness';
@@ -72,7 +73,7 @@ describe('writing', () => {
 });
 
 describe('the phrase editor', () => {
-  /** `keys` has units, "/2" for a division, "<" for delete, "undo", and "@2.1" to tap a note. */
+  /** `keys` has units, "/2" for a division, "<" for delete, "+" and "−" for a note, "undo", and "@2.1" to tap a note. */
   function editPhrase(text, keys = '') {
     const editor = createPhraseEditor(
       createTestEditor().store.getState(),
@@ -82,6 +83,8 @@ describe('the phrase editor', () => {
     for (const key of keys.split(' ').filter(Boolean)) {
       const [number, noteNumber] = key.slice(1).split('.').map(Number);
       if (key === 'undo') editor.undo();
+      else if (key === '+') editor.dispatch(insertNote);
+      else if (key === '−') editor.dispatch(removeNote);
       else if (key === '<') editor.dispatch(deleteUnit);
       else if (key.startsWith('/')) editor.dispatch(setDivision(number));
       else if (key.startsWith('@')) {
@@ -102,6 +105,9 @@ describe('the phrase editor', () => {
     ['SR Gm P,', 'D', 'SR Gm PD', 3],
     ['SR Gm P,', '<', 'SR Gm', 2],
     ['SR Gm P,', '@1.2 G', 'SG Gm P', 2.5],
+    ['SR Gm P,', '@1.2 + N', 'SN RG mP', 3],
+    ['SR Gm P,', '@1.2 − −', 'Sm P', 1.5],
+    ['SR Gm', '@1.2 + N', 'SN RG m', 3],
     ['SR Gm P,', '- @3.1 D', 'SR Gm D', 3],
   ])('"%s" after "%s" is %s, lasting %d matras', (text, keys, expected, expectedMatras) => {
     const editor = editPhrase(text, keys);

@@ -62,7 +62,7 @@ export function EditorDock({ playback, onOpenSheet, children }: EditorDockProps)
           onPress: () => editor.updateView({ isKeypadOpen: false }),
         }}
       >
-        <CellEditor onOpenSheet={onOpenSheet} showsPosition />
+        <CellEditor onOpenSheet={onOpenSheet} />
       </Dock>
     </>
   );

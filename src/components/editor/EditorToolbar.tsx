@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useEditor, useEditorState } from '../../contexts/EditorContext';
 import type { EditorPlayback } from '../../hooks/useEditorPlayback';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { IconButton } from '../ui/IconButton';
+import { HistoryButtons } from './HistoryButtons';
 
 interface EditorToolbarProps {
   readonly playback: EditorPlayback;
@@ -13,28 +13,10 @@ interface EditorToolbarProps {
 }
 
 export function EditorToolbar({ playback, children }: EditorToolbarProps) {
-  const editor = useEditor();
-  const canUndo = useEditorState((state) => state.undoStack.length > 0);
-  const canRedo = useEditorState((state) => state.redoStack.length > 0);
   const isNarrow = useIsNarrow();
   return (
     <View style={[styles.toolbar, isNarrow && styles.narrow]}>
-      <IconButton
-        variant="bare"
-        icon="arrow-undo-outline"
-        label="Undo"
-        isRepeatable
-        disabled={!canUndo}
-        onPress={editor.undo}
-      />
-      <IconButton
-        variant="bare"
-        icon="arrow-redo-outline"
-        label="Redo"
-        isRepeatable
-        disabled={!canRedo}
-        onPress={editor.redo}
-      />
+      <HistoryButtons />
       {children}
       <IconButton
         variant="accent"

@@ -96,6 +96,7 @@ export {
   getMatraIndex,
   getMatraTick,
   isDivision,
+  SPEED_NAMES,
   TICKS_PER_MATRA,
   type Division,
   type GridRange,

@@ -56,6 +56,18 @@ export function getLaterTick<Position extends number>(
 export const DIVISIONS = [1, 2, 3, 4, 5, 6, 7, 8] as const;
 export type Division = (typeof DIVISIONS)[number];
 
+/** The name of each division as a speed. */
+export const SPEED_NAMES: Readonly<Record<Division, string>> = {
+  1: 'thah',
+  2: 'dugun',
+  3: 'tigun',
+  4: 'chaugun',
+  5: 'khand',
+  6: 'chhagun',
+  7: 'misra',
+  8: 'athgun',
+};
+
 export const DIVISION_RULE = `A matra divides into 1 to ${DIVISIONS.at(-1)}.`;
 
 export function isDivision(unitCount: number): unitCount is Division {

@@ -18,18 +18,12 @@ import { UnitSlots } from './UnitSlots';
 
 interface CellEditorProps {
   readonly onOpenSheet: (name: KeypadSheetName) => void;
-  /** Shows the cursor's position in the taal, as a button that starts a selection. */
-  readonly showsPosition?: boolean;
-  /** Takes the place of the matra's units, for a caller that shows those itself. */
+  /** Replaces the cursor's position and its matra's units, for a caller that shows those itself. */
   readonly tools?: ReactNode;
 }
 
 /** The units, division and keypad for the matra at the cursor. */
-export const CellEditor = memo(function CellEditor({
-  onOpenSheet,
-  showsPosition,
-  tools,
-}: CellEditorProps) {
+export const CellEditor = memo(function CellEditor({ onOpenSheet, tools }: CellEditorProps) {
   const editor = useEditor();
 
   useTapShieldOnMount();
@@ -40,13 +34,13 @@ export const CellEditor = memo(function CellEditor({
   const allowsBols = useEditorState((state) => state.composition.type === 'tihai');
   const kind = useEditorState((state) => state.keypadKind);
   const maxInlineSlotCount = (isNarrow ? 1 : 2) + (allowsBols ? 0 : 2);
-  const hasInlineSlots = !showsPosition || isShort || division <= maxInlineSlotCount;
+  const hasInlineSlots = isShort || division <= maxInlineSlotCount;
 
   return (
     <View style={{ gap: isShort ? KEY_GAP : spacing.small }}>
       <View style={[layout.row, styles.header]}>
-        {showsPosition && <CursorPosition />}
-        {tools ?? (hasInlineSlots && <UnitSlots />)}
+        {tools ?? <CursorPosition />}
+        {!tools && hasInlineSlots && <UnitSlots />}
         {allowsBols && (
           <SegmentedControl
             label="Keypad"
@@ -57,7 +51,7 @@ export const CellEditor = memo(function CellEditor({
           />
         )}
       </View>
-      {!hasInlineSlots && <UnitSlots fillsRow />}
+      {!tools && !hasInlineSlots && <UnitSlots fillsRow />}
       {isToolRowOpen ? <ToolRow /> : <DivisionRow />}
       <Keypad kind={kind} onOpenSheet={onOpenSheet} />
     </View>

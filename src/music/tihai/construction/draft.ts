@@ -32,7 +32,9 @@ export function changeOptions(draft: BuilderDraft, changes: Partial<BuildOptions
   const options = { ...draft.options, ...changes };
   if (isDeepEqual(options, draft.options)) return draft;
   const keepsStart = START_RESETTING_OPTIONS.every((name) => options[name] === draft.options[name]);
-  const previousWay = keepsStart ? (draft.chosenWay ?? draft.previousWay) : null;
+  // A new line does not inherit the start of the tihai that the builder was opened on.
+  const leavesSource = options.sourceRange && options.destination !== draft.options.destination;
+  const previousWay = keepsStart && !leavesSource ? (draft.chosenWay ?? draft.previousWay) : null;
   return { options, chosenWay: null, previousWay };
 }
 

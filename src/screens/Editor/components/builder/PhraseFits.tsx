@@ -8,6 +8,7 @@ import { layout } from '../../../../constants/layout';
 import {
   DIVISIONS,
   isDivision,
+  SPEED_NAMES,
   TICKS_PER_MATRA,
   type Division,
   type GridTick,
@@ -22,7 +23,6 @@ import {
 } from '../../../../music/tihai';
 import { formatCount } from '../../../../utils/numbers';
 import { capitalizeWord } from '../../../../utils/strings';
-import { SPEED_NAMES } from './describeWay';
 
 interface PhraseFitsProps {
   readonly request: BuildRequest;

@@ -1,7 +1,7 @@
 import {
   formatMatras,
   locateGridTick,
-  type Division,
+  SPEED_NAMES,
   type GridTick,
   type Ticks,
 } from '../../../../music/model';
@@ -13,17 +13,6 @@ import {
 } from '../../../../music/tihai';
 import { formatCount } from '../../../../utils/numbers';
 import { capitalizeWord } from '../../../../utils/strings';
-
-export const SPEED_NAMES: Readonly<Record<Division, string>> = {
-  1: 'thah',
-  2: 'dugun',
-  3: 'tigun',
-  4: 'chaugun',
-  5: 'khand',
-  6: 'chhagun',
-  7: 'misra',
-  8: 'athgun',
-};
 
 /** "sam" or "matra 9.5". */
 export function describeStart({ target }: BuildRequest, startTick: GridTick): string {
