@@ -15,8 +15,9 @@ import { styles } from '../styles/LibraryScreen.styles';
 import { LibraryItem } from './LibraryItem';
 
 const TYPE_FILTERS: readonly TypeFilter[] = ['all', ...COMPOSITION_TYPES];
-/** About one row beyond each edge of the viewport, since a search mounts all drawn rows at once. */
-const DRAW_DISTANCE = 100;
+const DRAW_DISTANCE = 500;
+/** Rows outside the viewport are drawn only once the filter has been unchanged for this long. */
+const OFFSCREEN_DRAW_DELAY_MS = 300;
 const HIGHLIGHT_DURATION_MS = 3000;
 
 interface CompositionListProps {
@@ -40,6 +41,13 @@ export function CompositionList({ summaries, addedId, onOpenMenu }: CompositionL
     () => filterSummaries(summaries, filter.query, filter.type),
     [summaries, filter],
   );
+
+  const [settledFilter, setSettledFilter] = useState<typeof filter | null>(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledFilter(filter), OFFSCREEN_DRAW_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [filter]);
 
   useEffect(() => {
     if (highlightedId === null) return;
@@ -91,7 +99,7 @@ export function CompositionList({ summaries, addedId, onOpenMenu }: CompositionL
           />
         )}
         initialScrollIndex={addedIndex > 0 ? addedIndex : undefined}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={filter === settledFilter ? DRAW_DISTANCE : 0}
         // Otherwise a new first item would be inserted above the viewport, out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
