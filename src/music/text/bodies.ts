@@ -179,9 +179,9 @@ export function classifyBodies(
 
   return bodies.map((body, index) => {
     const { source, text, label, counts } = body;
-    // दादरा is also three bols.
+    // A name alone may also read as notes, as Dhamar and दादरा do.
     const mayBeTitle =
-      countProseWords(counts) > 0 || (counts.bol === 1 && /^\s*[\u0900-\u0963]+\s*$/.test(text));
+      countProseWords(counts) > 0 || /^\p{L}[\p{Ll}\p{Lo}\p{M}]+$/u.test(text.trim());
     const details = mayBeTitle ? findNamedDetails(text) : {};
     if (
       Object.keys(details).length > 0 &&
