@@ -50,3 +50,8 @@ export function splitItems<Item>(
   });
   return groups;
 }
+
+/** Compares by identity, in order. */
+export function haveSameItems(left: readonly unknown[], right: readonly unknown[]): boolean {
+  return left.length === right.length && left.every((item, index) => item === right[index]);
+}

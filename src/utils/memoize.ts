@@ -1,3 +1,5 @@
+import { haveSameItems } from './arrays';
+
 /** Caches `compute` for each immutable `key` object, for as long as that object is reachable. */
 export function memoizeByIdentity<Key extends object, Value>(
   compute: (key: Key) => Value,
@@ -18,10 +20,7 @@ export function createDependencyCache<Value>() {
   const cache = new WeakMap<object, { dependencies: readonly unknown[]; value: Value }>();
   return (key: object, dependencies: readonly unknown[], compute: () => Value): Value => {
     const entry = cache.get(key);
-    const isCurrent =
-      entry?.dependencies.length === dependencies.length &&
-      entry.dependencies.every((dependency, index) => dependency === dependencies[index]);
-    if (isCurrent) return entry.value;
+    if (entry && haveSameItems(entry.dependencies, dependencies)) return entry.value;
     const value = compute();
     cache.set(key, { dependencies, value });
     return value;

@@ -100,6 +100,17 @@ describe('the steppers', () => {
     expect(checker.readPart(0)).toBe(GAT.slice(0, -2));
   });
 
+  test('that move is refused while the sthayi still fills matra 8', () => {
+    const composition = buildParts({
+      Sthayi: GAT,
+      Antara: startOnMatra(9, repeatPhrase('SR Gm P')),
+    });
+    const checker = openChecker(composition);
+    checker.stepField('start', -1);
+    expect(checker.dialogs[0].message).toBe('The part before this one is still playing there.');
+    expect(checker.getComposition()).toBe(composition);
+  });
+
   test('a tihai that outgrows its part lengthens that part alone', () => {
     const checker = openChecker(buildParts({ Tihai: PHRASE_END_TEXT, Gat: 'D N D P' }));
     checker.stepField('gap', 1);

@@ -76,7 +76,7 @@ function ExpertEditor() {
       <PartVerdictsContext value={partVerdicts}>
         <NotationGrid
           playhead={playback.playhead}
-          followsPlayhead={playback.isPanelOpen}
+          followsPlayhead={playback.followsPlayhead}
           tihaiMarks={marks}
           onPressSection={openSection}
         />

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { shallow } from 'zustand/vanilla/shallow';
 import { useEditor } from '../../contexts/EditorContext';
 import type { PartVerdicts } from '../../contexts/PartVerdictsContext';
@@ -45,7 +45,10 @@ export function useLiveVerdict(): LiveVerdict {
   const { store } = useEditor();
   const [liveVerdict, setLiveVerdict] = useState(UNCHECKED);
 
+  const isPainted = useDeferredValue(true, false);
+
   useEffect(() => {
+    if (!isPainted) return;
     function updateVerdict(): void {
       const updated = computeVerdict(store.getState());
       setLiveVerdict((current) => (shallow(current, updated) ? current : updated));
@@ -63,7 +66,7 @@ export function useLiveVerdict(): LiveVerdict {
       clearTimeout(timer);
       unsubscribe();
     };
-  }, [store]);
+  }, [store, isPainted]);
 
   return liveVerdict;
 }

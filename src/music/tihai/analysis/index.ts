@@ -11,12 +11,10 @@ export { getRaagVerdict } from './summary';
 export {
   CHECKER_VERSION,
   type CompositionAnalysis,
-  type PartAnalysis,
   type Tihai,
   type TihaiForm,
   type TihaiMarks,
   type Verdict,
-  type VerdictTone,
 } from './tihai';
 export {
   describeAim,
@@ -29,4 +27,3 @@ export {
   formatPhraseAndGap,
   formatPosition,
 } from './verdictText';
-export * from './legacy';

@@ -100,13 +100,16 @@ const getCachedDetection = createDependencyCache<Detection>();
 /** Reads a whole layer, and remembers the result until that layer's cells change. */
 export function readLayer(source: LayerSource): Detection {
   const { timeline, layerIndex, type, raagId, aimMatra } = source;
-  const dependencies = timeline.segments.flatMap(({ section, sectionOffset, matraCount }) => [
-    section.layers[layerIndex],
-    section.readings,
-    section.taalId,
-    sectionOffset,
-    matraCount,
-  ]);
+  const dependencies = timeline.segments.flatMap(
+    ({ section, startMatraIndex, sectionOffset, matraCount }) => [
+      startMatraIndex,
+      section.layers[layerIndex],
+      section.readings,
+      section.taalId,
+      sectionOffset,
+      matraCount,
+    ],
+  );
   return getCachedDetection(
     getItemAt(getItemAt(timeline.sections, 0).layers, layerIndex),
     [...dependencies, layerIndex, type, raagId, aimMatra],

@@ -1,6 +1,12 @@
-import { getItemAt } from '../../../utils/arrays';
-import { createDependencyCache } from '../../../utils/memoize';
-import { countLayers, getMatraTick, getPartAim, type Composition, type Part } from '../../model';
+import { getItemAt, haveSameItems } from '../../../utils/arrays';
+import {
+  countLayers,
+  getMatraTick,
+  getPartAim,
+  type Composition,
+  type Part,
+  type Section,
+} from '../../model';
 import { doReadingsOverlap } from '../detection';
 import { judgeReading, type TihaiSetting } from './judge';
 import { readLayer, readRunOn, type LayerSource } from './layer';
@@ -110,8 +116,41 @@ function joinLayers(
   };
 }
 
-const getCachedLayers = createDependencyCache<readonly LayerAnalysis[]>();
-const getCachedAnalysis = createDependencyCache<PartAnalysis>();
+interface CacheEntry extends Pick<Composition, 'type' | 'raagId' | 'landingMatra'> {
+  readonly part: Part;
+  readonly surroundings: PartSurroundings;
+  readonly layers: readonly LayerAnalysis[];
+  readonly analysis: PartAnalysis;
+}
+
+// Every key looks up every part here, so a hit allocates nothing.
+const entriesByFirstSection = new WeakMap<Section, CacheEntry>();
+
+function hasSameLayers(
+  entry: CacheEntry,
+  composition: Composition,
+  part: Part,
+  surroundings: PartSurroundings,
+): boolean {
+  return (
+    entry.type === composition.type &&
+    entry.raagId === composition.raagId &&
+    entry.landingMatra === composition.landingMatra &&
+    entry.surroundings.mukhdaMatra === surroundings.mukhdaMatra &&
+    entry.surroundings.hasGat === surroundings.hasGat &&
+    entry.part.partIndex === part.partIndex &&
+    entry.part.sectionIndex === part.sectionIndex &&
+    entry.part.startIndex === part.startIndex &&
+    haveSameItems(entry.part.sections, part.sections)
+  );
+}
+
+function hasSameNeighbours({ surroundings }: CacheEntry, { nextPart, runOns }: PartSurroundings) {
+  return (
+    haveSameItems(surroundings.nextPart?.sections ?? [], nextPart?.sections ?? []) &&
+    haveSameItems(surroundings.runOns, runOns)
+  );
+}
 
 /** An unchanged part returns the same object, and keeps its tihais when only the next part changes. */
 export function analyzePart(
@@ -119,25 +158,22 @@ export function analyzePart(
   part: Part,
   surroundings: PartSurroundings,
 ): PartAnalysis {
+  const firstSection = getItemAt(part.sections, 0);
+  const entry = entriesByFirstSection.get(firstSection);
+  const isCurrent = entry !== undefined && hasSameLayers(entry, composition, part, surroundings);
+  if (isCurrent && hasSameNeighbours(entry, surroundings)) return entry.analysis;
+
   const { type, raagId, landingMatra } = composition;
-  const { mukhdaMatra, hasGat, nextPart, runOns } = surroundings;
-  const { partIndex, sectionIndex, startIndex, sections } = part;
-  const layers = getCachedLayers(
-    getItemAt(sections, 0),
-    [
-      type,
-      raagId,
-      landingMatra,
-      mukhdaMatra,
-      hasGat,
-      partIndex,
-      sectionIndex,
-      startIndex,
-      ...sections,
-    ],
-    () => analyzeLayers(composition, part, surroundings),
-  );
-  return getCachedAnalysis(layers, [...(nextPart?.sections ?? []), ...runOns], () =>
-    joinLayers(composition, part, surroundings, layers),
-  );
+  const layers = isCurrent ? entry.layers : analyzeLayers(composition, part, surroundings);
+  const analysis = joinLayers(composition, part, surroundings, layers);
+  entriesByFirstSection.set(firstSection, {
+    type,
+    raagId,
+    landingMatra,
+    part,
+    surroundings,
+    layers,
+    analysis,
+  });
+  return analysis;
 }

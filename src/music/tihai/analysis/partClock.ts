@@ -4,7 +4,6 @@ import {
   addTicks,
   buildTimeline,
   convertToGridRange,
-  convertToGridTick,
   convertToTimelineTick,
   getCell,
   locateTick,
@@ -35,10 +34,6 @@ export function createPartClock(part: Part, laterSections: readonly Section[] = 
     startIndex,
     sectionIndex,
   };
-}
-
-export function placeTick({ timeline, startIndex }: PartClock, tick: PerformedTick): GridTick {
-  return addTicks(convertToGridTick(timeline, tick), startIndex * TICKS_PER_MATRA);
 }
 
 export function placeRange({ timeline, startIndex }: PartClock, range: PerformedRange): GridRange {

@@ -14,12 +14,10 @@ export {
   measureRange,
   measureSlips,
   measureTihai,
-  type Passage,
   type Segment,
   type Slip,
   type TihaiReading,
   type TihaiVariation,
 } from './reading';
 export { findRunOn } from './runOn';
-export { countGapStrokes } from './segments';
 export { mapRepeats, type RepeatIndex, type Triple } from './sequence';

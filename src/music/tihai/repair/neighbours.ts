@@ -1,6 +1,9 @@
 // The notes written just before and just after a tihai, in its own part and layer.
 import {
+  buildTimeline,
   convertCellsToSpans,
+  convertToTimelineTick,
+  findWrittenRange,
   getLayerCells,
   getMatraTick,
   getPart,
@@ -55,4 +58,25 @@ export function hasStrokesBefore(
   const { startTicks, readNotes } = readPartLayer(composition, tihai);
   const movedTicks = startTicks - (movesLeadIn ? measureSpans(findLeadIn(composition, tihai)) : 0);
   return shiftTicks < 0 && readNotes(movedTicks + shiftTicks, movedTicks).length > 0;
+}
+
+/**
+ * Whether `rewritten` starts the part before the previous one has ended. Parts cannot overlap, so
+ * it would then wait a whole avartan in silence.
+ */
+export function insertsSilentAvartan(
+  composition: Composition,
+  rewritten: Composition,
+  partIndex: number,
+): boolean {
+  function locateFirstMatra({ sections }: Composition) {
+    const part = getPart(sections, partIndex);
+    const gridTick = getMatraTick(
+      part.startIndex + (findWrittenRange(part.sections)?.startIndex ?? 0),
+    );
+    return { gridTick, performedTick: convertToTimelineTick(buildTimeline(sections), gridTick) };
+  }
+  const before = locateFirstMatra(composition);
+  const after = locateFirstMatra(rewritten);
+  return after.gridTick < before.gridTick && after.performedTick > before.performedTick;
 }

@@ -1,4 +1,4 @@
-import { getItemAt } from '../../../utils/arrays';
+import { getItemAt, subtractItems } from '../../../utils/arrays';
 import { getStartIndex, setPartAim } from '../../edits';
 import { TICKS_PER_MATRA, type Aim, type Composition, type LandingRule } from '../../model';
 import { createBol, describeSwara, setOrnaments } from '../../units';
@@ -14,6 +14,7 @@ import {
 import { isEvenlySpaced } from '../detection';
 import { createDraft } from './draft';
 import { listLandingShifts, proposeGaps, proposePhrases, proposeStarts } from './landingRepairs';
+import { insertsSilentAvartan } from './neighbours';
 import { tryProposal, type Proposal, type Repair } from './proposal';
 import { holdLandingRule } from './savedReading';
 import { listSlipRepairs } from './slipRepairs';
@@ -61,7 +62,7 @@ function proposeLandingStroke(tihai: Tihai): Proposal {
   const unit =
     opening.kind === 'swara' ? setOrnaments(opening, { meend: false }) : createBol('dha');
   return {
-    title: `Add ${unit.kind === 'swara' ? describeSwara(unit) : unit.value} on ${describeAim(tihai)}`,
+    title: `Add ${unit.kind === 'swara' ? describeSwara(unit) : 'Dha'} on ${describeAim(tihai)}`,
     detail: 'A landing stroke after the third phrase',
     draft: { ...createDraft(tihai), ending: [{ unit, ticks: TICKS_PER_MATRA }], landingRule: null },
   };
@@ -100,11 +101,21 @@ function listMissRepairs(composition: Composition, tihai: Tihai): Repair[] {
     ? ['phraseEnd', 'lastStroke']
     : ['lastStroke'];
   const shifts = listLandingShifts(tihai, tihai.heldRule ? [tihai.heldRule] : freeRules);
-  return [
+  const repairs = [
     shifts.flatMap((shift) => proposeStarts(composition, tihai, shift)),
     shifts.flatMap((shift) => proposeGaps(tihai, shift)),
     shifts.flatMap((shift) => proposePhrases(tihai, shift)),
   ].flatMap((proposals) => findLandingRepair(composition, tihai, proposals));
+  const delayed = repairs.filter((repair) =>
+    insertsSilentAvartan(composition, repair.composition, tihai.partIndex),
+  );
+  return [
+    ...subtractItems(repairs, delayed),
+    ...delayed.map((repair) => ({
+      ...repair,
+      detail: `${repair.detail}. It then waits an avartan after the part before it`,
+    })),
+  ];
 }
 
 function listStrokeRepairs(composition: Composition, tihai: Tihai): Repair[] {

@@ -11,6 +11,7 @@ import {
 import {
   describePosition,
   holdLandingRule,
+  insertsSilentAvartan,
   listNudges,
   locateShiftedStart,
   nudgeTihai,
@@ -63,8 +64,16 @@ function nudgeBy(tihai: Tihai, field: NudgeField, ticks: Ticks): Command {
 export function stepTihai(tihai: Tihai, field: NudgeField, direction: 1 | -1): Command {
   return (state) => {
     const [stepTicks = 0, ...largerSteps] = listNudges(tihai, field, direction);
-    const result = nudgeBy(tihai, field, stepTicks)(state);
-    if (result.ok) return result;
+    const requested = nudgeBy(tihai, field, stepTicks);
+    const result = requested(state);
+    if (result.ok) {
+      return insertsSilentAvartan(state.composition, result.value.composition, tihai.partIndex)
+        ? {
+            ...createFailure('The part before this one is still playing there.'),
+            alternatives: [{ label: 'Start there an avartan later', command: requested }],
+          }
+        : result;
+    }
     const nearestTicks = largerSteps.find((ticks) => nudgeBy(tihai, field, ticks)(state).ok);
     if (nearestTicks === undefined) return result;
     const value =
