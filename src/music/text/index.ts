@@ -7,7 +7,6 @@ export { isTextExport } from './exportLines';
 export { locateFailure, type TextRange } from './failure';
 export type { Insertion } from './insert';
 export { AS_WRITTEN, type Question } from './questions';
-export { readNotation } from './readNotation';
 export { readText, type TextInput, type TextReading } from './readText';
 export { readSwaraWord } from './swaraWord';
 export { writeNotation } from './write';

@@ -126,7 +126,7 @@ function formatSection(
 }
 
 /** Plain-text notation that `readText` reads back as the same piece, with no question. */
-export function writeNotation(composition: Composition, script: Script = 'latin'): string {
+export function writeNotation(composition: Composition, script: Script): string {
   const { sections, taalId, notes, startMatra, landingMatra } = composition;
   const kind = getNotationKind(sections);
   const writer = {
