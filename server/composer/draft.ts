@@ -6,7 +6,7 @@ import type { Preferences, Rated } from './preferences';
 import type { Random } from './random';
 
 /** Bounds the time of a request. A work of 1 is weighing one node of the graph for one slot. */
-export const DRAFTING_WORK = 120_000;
+export const DRAFTING_WORK = 100_000;
 /** For drawing, moving or rating one unit. */
 export const WORK_PER_UNIT = 40;
 const WORK_PER_ATTEMPT = 600;

@@ -15,6 +15,9 @@ import { listLineBeats, listStartMatras, selectFrame, type Frame } from './frame
 import { getLastPitch, type Part } from './lines';
 import { composeAntara, composeSthayi } from './parts';
 
+/** In a zigzag raag and a short taal, most antaras find no way down. */
+const ANTARA_ATTEMPT_COUNT = 4;
+
 interface Surmalika {
   readonly frame: Frame;
   readonly startMatra: number;
@@ -103,7 +106,10 @@ export function draftSurmalikas(context: ComposerContext): Draft[] {
     const startMatra = getItemAt(startMatras, attemptIndex % startMatras.length);
     const lines = listLineBeats(context.taal, frame, startMatra);
     const sthayi = composeSthayi(context, lines);
-    const antara = sthayi && composeAntara(context, lines);
-    return sthayi && antara && createDraft(context, { frame, startMatra, sthayi, antara });
+    for (let attempt = 0; sthayi && attempt < ANTARA_ATTEMPT_COUNT; attempt++) {
+      const antara = composeAntara(context, lines);
+      if (antara) return createDraft(context, { frame, startMatra, sthayi, antara });
+    }
+    return null;
   });
 }

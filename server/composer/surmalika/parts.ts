@@ -25,7 +25,12 @@ function pickMotifIndex(
       const { allowedSwaras } = getItemAt(slots, index + offset);
       return swara && (allowedSwaras?.has(swara.value) ?? true);
     });
-  return random.pickWeightedItem(indices, (index) => (fitsAt(index) ? 0.15 ** index : 0)) ?? 0;
+  // A motif that ends just before sam can seldom step to a resting swara.
+  const rateIndex = (index: number) =>
+    index + (getItemAt(slots, index + motif.length).allowedSwaras ? 1 : 0);
+  return (
+    random.pickWeightedItem(indices, (index) => (fitsAt(index) ? 0.15 ** rateIndex(index) : 0)) ?? 0
+  );
 }
 
 function planSthayiLine(

@@ -1,9 +1,11 @@
 // The three repeats of a tihai of swaras.
+import type { Raag } from '../../../src/music/catalog';
 import { stepSwara } from '../../../src/music/melody';
-import { getPitch, type Unit } from '../../../src/music/units';
+import { createSwara, getPitch, OCTAVES, type Unit } from '../../../src/music/units';
 import { getItemAt, repeatItem } from '../../../src/utils/arrays';
+import { memoizeByIdentity } from '../../../src/utils/memoize';
 import { sumNumbers } from '../../../src/utils/numbers';
-import { WORK_PER_UNIT, type ComposerContext } from '../draft';
+import type { ComposerContext } from '../draft';
 import { listSwaras } from '../melody/facts';
 import { sampleMelodies } from '../melody/sampler';
 import {
@@ -81,14 +83,21 @@ function sampleSteppingFigures(context: ComposerContext, shape: TihaiShape, dire
   return sampleMelodies(context, slots, STEPPING_SAMPLE_COUNT);
 }
 
-function stepPhrase(
-  { raag, budget }: ComposerContext,
-  phrase: readonly Unit[],
-  stepCount: number,
-): Unit[] | null {
-  budget.remainingWork -= phrase.length * WORK_PER_UNIT;
+/** The results of `stepSwara` by step count and pitch. One request moves thousands of notes. */
+const getStepTables = memoizeByIdentity((raag: Raag) => {
+  const swaras = OCTAVES.flatMap((octave) =>
+    [...raag.swaras].map((swara) => createSwara(swara, octave)),
+  );
+  const stepCounts = STEP_SIZES.flatMap((size) => [-2 * size, -size, size, 2 * size]);
+  const buildTable = (count: number) =>
+    new Map(swaras.map((swara) => [getPitch(swara), stepSwara(raag, swara, count)]));
+  return new Map(stepCounts.map((count) => [count, buildTable(count)]));
+});
+
+function stepPhrase(raag: Raag, phrase: readonly Unit[], stepCount: number): Unit[] | null {
+  const steppedByPitch = getStepTables(raag).get(stepCount);
   const units = phrase.map((unit) =>
-    unit.kind === 'swara' ? stepSwara(raag, unit, stepCount) : unit,
+    unit.kind === 'swara' ? (steppedByPitch?.get(getPitch(unit)) ?? null) : unit,
   );
   return units.every((unit) => unit !== null) ? units : null;
 }
@@ -113,7 +122,7 @@ function stepRepeats(
 ): Repeats | null {
   const phrases = [lastPhrase];
   for (const distance of [1, 2]) {
-    const phrase = stepPhrase(context, lastPhrase, -distance * stepCount);
+    const phrase = stepPhrase(context.raag, lastPhrase, -distance * stepCount);
     if (!phrase || !(context.preferences.phrase || isIdiomatic(context, phrase))) return null;
     phrases.unshift(phrase);
   }
