@@ -98,7 +98,7 @@ test.each(TAALS)('the theka of $id is not a tihai, however often it is played', 
   }
 });
 
-test.each(['S', 'SRG', 'SRSRG', 'SRGmP'])(
+test.each(['S', 'SRG', 'SRSRG', 'SRGSRGm'])(
   'no palta on the seed %s is green, in any raag',
   (seed) => {
     const greenRaags = RAAGS.filter(({ id: raagId }, index) => {

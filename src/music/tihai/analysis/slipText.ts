@@ -40,7 +40,7 @@ function nameUnits(units: readonly Stroke['unit'][]): string {
     .map((unit) =>
       unit.kind === 'swara' ? describeSwara(unit) : capitalizeWord(formatBolInLatin(unit.value)),
     );
-  return names.join(' ') + (units.length > MAX_NAMED_STROKE_COUNT ? '…' : '');
+  return names.join(' ') + (units.length > MAX_NAMED_STROKE_COUNT ? ' and more' : '');
 }
 
 function isDoubledStroke({ reading }: Tihai, { repeatIndex, actual }: Slip): boolean {

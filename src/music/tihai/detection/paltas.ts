@@ -1,11 +1,11 @@
 // Melodies that repeat a figure without being a tihai: a plain scale and a palta.
-import { memoizeByIdentity } from '../../../utils/memoize';
 import { MAX_SEED_LENGTH } from '../../model';
 import { TAAR_SA_PITCH } from '../../units';
 import { getEndIndex, type StrokeRun, type TihaiReading } from './reading';
 import { measureInterval, type StrokeSequence } from './sequence';
 
 const MIN_PALTA_GROUP_COUNT = 4;
+const MIN_LONG_SEED_LENGTH = 5;
 
 /** The run around `index` in which each group of `groupSize` is the one before, moved equally. */
 function findMovingRun(
@@ -27,7 +27,7 @@ function findMovingRun(
   return { firstIndex, lastIndex: lastIndex + groupSize };
 }
 
-/** A wide seed reaches taar Sa in three groups, which makes a whole palta of only three. */
+/** A wide seed reaches taar Sa in two or three groups, which then make a whole palta. */
 function walksOctaveEvenly(
   sequence: StrokeSequence,
   { firstIndex, lastIndex }: StrokeRun,
@@ -50,7 +50,7 @@ function findPaltaExtent(
 ): StrokeRun | null {
   const runs: StrokeRun[] = [];
   for (const degrees of degreeSequences) {
-    const maxGroupSize = Math.min(MAX_SEED_LENGTH, degrees.values.length / 3);
+    const maxGroupSize = Math.min(MAX_SEED_LENGTH, degrees.values.length / 2);
     for (let groupSize = 1; groupSize <= maxGroupSize; groupSize++) {
       for (const from of [index, index - groupSize]) {
         const run = findMovingRun(degrees, from, groupSize);
@@ -58,7 +58,8 @@ function findPaltaExtent(
         const groupCount = (run.lastIndex - run.firstIndex + 1) / groupSize;
         const isPalta =
           groupCount >= MIN_PALTA_GROUP_COUNT ||
-          (groupCount >= 3 && walksOctaveEvenly(sequence, run));
+          (groupCount >= (groupSize < MIN_LONG_SEED_LENGTH ? 3 : 2) &&
+            walksOctaveEvenly(sequence, run));
         if (isPalta) runs.push(run);
       }
     }
@@ -70,24 +71,14 @@ function findPaltaExtent(
   };
 }
 
-/** Steps among the pitches that are played, for a ladder that omits Sa in one octave only. */
-const rankPitches = memoizeByIdentity((sequence: StrokeSequence): StrokeSequence => {
-  const pitches = [...new Set(sequence.values)].sort((left, right) => left - right);
-  return { ...sequence, values: sequence.values.map((pitch) => pitches.indexOf(pitch)) };
-});
-
 /** Whether the repeats lie in a scale or palta, or across the turn from its ascent to its descent. */
 export function isScaleOrPalta(
   sequence: StrokeSequence,
   degreeSequences: readonly StrokeSequence[],
-  { phrases, variation }: TihaiReading,
+  { phrases }: TihaiReading,
 ): boolean {
-  if (degreeSequences.length === 0) return false;
-  // Ranks would close up the leap between repeats that move further, and make them look like a scale.
-  const movesByOneStep = variation?.kind === 'step' && Math.abs(variation.count) === 1;
-  const ladders = movesByOneStep ? [...degreeSequences, rankPitches(sequence)] : degreeSequences;
-  const opening = findPaltaExtent(sequence, ladders, phrases[0].firstIndex);
+  const opening = findPaltaExtent(sequence, degreeSequences, phrases[0].firstIndex);
   if (!opening) return false;
-  const ending = findPaltaExtent(sequence, ladders, getEndIndex(phrases[2]) - 1);
+  const ending = findPaltaExtent(sequence, degreeSequences, getEndIndex(phrases[2]) - 1);
   return ending !== null && ending.firstIndex <= opening.lastIndex + 1;
 }

@@ -50,13 +50,21 @@ export function createSequence(strokes: readonly Stroke[]): StrokeSequence {
   return { strokes, ticks: strokes.map(({ tick }) => tick), values, valueKind: 'pitch', shift: 0 };
 }
 
-const listDegreeTables = memoizeByIdentity((raag: Raag) =>
-  listScales(raag).map((scale) =>
-    Array.from({ length: OCTAVES.length * TAAR_SA_PITCH }, (_, offset) =>
-      getScaleDegree(scale, LOWEST_PITCH + offset),
-    ),
-  ),
-);
+const listDegreeTables = memoizeByIdentity((raag: Raag) => {
+  const pitches = Array.from(
+    { length: OCTAVES.length * TAAR_SA_PITCH },
+    (_, offset) => LOWEST_PITCH + offset,
+  );
+  const tables = listScales(raag).map((scale) =>
+    pitches.map((pitch) => getScaleDegree(scale, pitch)),
+  );
+  // An aroha such as Yaman's passes over madhya Sa and ends on taar Sa, so no octave repeats it.
+  const ladder = new Map(raag.ladderUp?.map((swara, degree) => [getPitch(swara), degree]));
+  if (ladder.size > 0 && !ladder.has(0)) {
+    tables.push(pitches.map((pitch) => ladder.get(pitch) ?? NaN));
+  }
+  return tables;
+});
 
 /** `sequence` in steps, once for each scale of `raag`. Empty if it has no swaras. */
 export function listDegreeSequences(sequence: StrokeSequence, raag: Raag): StrokeSequence[] {

@@ -36,6 +36,9 @@ function LandingRing({ tihai: { landing, reading } }: { readonly tihai: Tihai })
   const convertToTurn = (tick: PerformedTick) =>
     getCycleFraction(landing.location) +
     Math.min(0, tick - landingTick) / (taal.matras * TICKS_PER_MATRA);
+  // A tihai longer than an avartan spirals inward.
+  const hasRoomForName =
+    !isNarrow && convertToTurn(landingTick) - convertToTurn(reading.phrases[0].startTick) <= 1;
   return (
     <TaalRing
       size={isNarrow ? 128 : 152}
@@ -50,7 +53,7 @@ function LandingRing({ tihai: { landing, reading } }: { readonly tihai: Tihai })
       }}
     >
       <AppText variant="badge" isCentered allowFontScaling={false} style={styles.taalName}>
-        {isNarrow ? taal.matras : taal.name}
+        {hasRoomForName ? taal.name : taal.matras}
       </AppText>
     </TaalRing>
   );
