@@ -65,7 +65,7 @@ test('lengthening a part keeps the rows of later parts', () => {
   expect(after.startIndex).toBe(before.startIndex + 16);
 });
 
-test('an edit keeps the rows of other avartans', () => {
+test('an edit keeps every other row', () => {
   const edited = unwrapResult(
     writeCells(SURMALIKA, { partIndex: 0, layerIndex: 0, matraIndex: 9 }, parseCells('P')),
   );
@@ -73,7 +73,7 @@ test('an edit keeps the rows of other avartans', () => {
   const changed = layOutNotation(edited.sections, OPTIONS).rows.filter(
     ({ row }, index) => row !== before[index].row,
   );
-  expect(changed.map(({ startIndex }) => startIndex)).toEqual([0, 8]);
+  expect(changed.map(({ startIndex }) => startIndex)).toEqual([8]);
 });
 
 test('hit testing returns the matra whose box holds the point', () => {

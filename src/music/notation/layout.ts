@@ -65,7 +65,7 @@ function truncateRow(row: Row, columnCount: number): Row {
     : row;
 }
 
-/** While `options` keeps its identity, so does every row outside an edited avartan. */
+/** While `options` keeps its identity, so does every row that an edit leaves unchanged. */
 export function layOutNotation(
   sections: readonly Section[],
   options: LayoutOptions,

@@ -1,4 +1,5 @@
 // The rows of one section on screen. They hold no position in the piece, so they survive edits elsewhere.
+import isDeepEqual from 'fast-deep-equal';
 import { getItemAt } from '../../utils/arrays';
 import { getTaal } from '../catalog';
 import type { Section } from '../model';
@@ -53,11 +54,18 @@ function isAvartanCurrent(
   );
 }
 
-function layOutAvartan(matras: readonly Matra[], style: RowStyle): AvartanLayout {
+/** A row that equals its predecessor in `previous` keeps that identity, and so is not drawn again. */
+function layOutAvartan(
+  matras: readonly Matra[],
+  style: RowStyle,
+  previous?: AvartanLayout,
+): AvartanLayout {
   const measured = matras.map((matra) => measureMatra(matra, style));
-  const rows = breakRows(measured, style.width).map((rowMatras) =>
-    createRow(rowMatras, distributeWidths(rowMatras, style.width), style),
-  );
+  const rows = breakRows(measured, style.width).map((rowMatras, index) => {
+    const row = createRow(rowMatras, distributeWidths(rowMatras, style.width), style);
+    const previousRow = previous?.rows[index];
+    return previousRow && isDeepEqual(row, previousRow) ? previousRow : row;
+  });
   return { matras, rows };
 }
 
@@ -82,7 +90,7 @@ export function layOutSection(
     const avartan =
       cached && isAvartanCurrent(cached, section, contexts)
         ? cached
-        : layOutAvartan(listMatras(section, interval, contexts), style);
+        : layOutAvartan(listMatras(section, interval, contexts), style, cached);
     contexts = getContextsAfter(avartan.matras.at(-1), contexts.length);
     return avartan;
   });
