@@ -1,16 +1,10 @@
 import type { Taal } from '../../src/music/catalog';
-import type { Division } from '../../src/music/model';
+import { SPEED_NAMES, type Division } from '../../src/music/model';
 import { describeStartMatra } from '../../src/music/suggestion';
 
 export const DIVISION_NAMES: Record<Division, string> = {
+  ...SPEED_NAMES,
   1: 'one note to a matra',
-  2: 'dugun',
-  3: 'tigun',
-  4: 'chaugun',
-  5: 'khand',
-  6: 'chhagun',
-  7: 'misra',
-  8: 'athgun',
 };
 
 /** "starts on khali in dugun". */

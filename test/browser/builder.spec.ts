@@ -101,13 +101,15 @@ test('a reopened phrase is edited in the middle, and the checker repeats its sum
   await expect(app.getText('3 × 2.5 + 2 × 0.5 = 8.5')).toBeVisible();
 });
 
-test('closing by the button or the backdrop asks before it drops a keyed phrase', async ({
+test('no swipe, Close or tap on the backdrop drops a keyed phrase unasked', async ({
   app,
   page,
 }) => {
   await app.createComposition();
   await tapButtons(app, 'Build a tihai', 'Ga', 'Re', 'Sa', 'Close');
   await expect(app.getText('Phrase · 3 matras')).toBeVisible();
+  const handle = await app.findCenter(app.getById('sheet-handle'));
+  await app.dragFingers([[handle, { ...handle, y: handle.y + 400 }]]);
   await tapButtons(app, 'Close', 'Cancel');
   await page.mouse.click(200, 8);
   await app.tapButton('Discard');

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { Field } from '../../../../components/ui/Field';
 import { Notice } from '../../../../components/ui/Notice';
 import { Sheet, type SheetProps } from '../../../../components/ui/Sheet';
@@ -28,14 +28,15 @@ export function BuilderSheet({ onClose }: SheetProps) {
   // What sounds must be what the preview shows.
   useEffect(() => playback.stop, [playback.stop, built, drill, entry?.field]);
 
-  function requestClose(): void {
+  // The sheet rebuilds its swipe gesture whenever this changes.
+  const requestClose = useCallback(() => {
     if (!hasKeyedNotes) return onClose();
     showDialog({
       title: 'Discard this phrase?',
       message: 'It has not been written to the grid.',
       actions: [{ label: 'Discard', isDestructive: true, onPress: onClose }],
     });
-  }
+  }, [hasKeyedNotes, onClose, showDialog]);
 
   if (entry) {
     const isUntouched = options.phrase.length === 0 && !hasKeyedNotes && !entry.slotPlan;
