@@ -151,6 +151,7 @@ export function weighReading(
     (!context.isSurmalika || isReportedInSurmalika(reading, signs));
   const standsOut =
     isLong &&
+    (signs.lands || countFaults(reading) <= 1) &&
     (signs.lands || (reading.repeatCount === 3 && (signs.hasPause || !reading.variation)));
   if (!isAnchored && !standsOut) return null;
 

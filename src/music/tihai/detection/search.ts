@@ -4,6 +4,7 @@ import { growAlignment, listAlignments } from './alignment';
 import { createCollector, type Collector } from './collector';
 import type { DetectionContext } from './context';
 import type { TihaiReading } from './reading';
+import { isTremolo } from './rhythm';
 import {
   getPeriodRatio,
   linkOccurrences,
@@ -17,10 +18,11 @@ import { countMatches, findStrokeIndex, type StrokeSequence } from './sequence';
 import { MAX_SLIP_STROKE_COUNT } from './skips';
 import { listYatis } from './yati';
 
-const AGREEING_WORK_LIMIT = 20_000;
-const SLIP_WORK_LIMIT = 25_000;
+// The work allowed for one pass.
+const WORK_LIMIT = 25_000;
 const VARIATION_SEARCH_WORK = 60;
 const PAIR_SHARE_WORK = 3;
+const MIN_TREMOLO_COUNT = 16;
 
 // The share of a period over which two repeats must agree for a seed to be followed. It is below 1
 // where a tihai is likely to end, to allow for a played gap or a second slip.
@@ -98,6 +100,12 @@ export function searchReadings(
     collector.addWork(seeds.length + VARIATION_SEARCH_WORK);
   }
 
+  // In a long run of one stroke, every three strokes would be a seed, and no phrase ends.
+  const isInTremolo = (index: number) =>
+    index >= MIN_TREMOLO_COUNT &&
+    samePairLinks[index] === index - 1 &&
+    isTremolo(sequence, index - MIN_TREMOLO_COUNT, index + 1);
+
   function searchSlips(collector: Collector, index: number): void {
     const isLikelyEnd = likelyEnds.has(index);
     const links = isLikelyEnd ? sameStrokeLinks : samePairLinks;
@@ -113,16 +121,16 @@ export function searchReadings(
     collector.addWork(identical.length * (isLikelyEnd ? PAIR_SHARE_WORK : 1));
   }
 
-  function runPass(workLimit: number, searchEnd: typeof searchSlips): Collector {
-    const collector = createCollector(sequence, context, workLimit);
+  function runPass(searchEnd: typeof searchSlips): Collector {
+    const collector = createCollector(sequence, context, WORK_LIMIT);
     for (let index = values.length - 1; index >= 2 && !collector.isFinished(); index--) {
-      if (collector.advanceTo(index)) searchEnd(collector, index);
+      if (collector.advanceTo(index) && !isInTremolo(index)) searchEnd(collector, index);
     }
     return collector;
   }
 
-  const agreeing = runPass(AGREEING_WORK_LIMIT, searchAgreeingRepeats);
-  const slipped = runPass(SLIP_WORK_LIMIT, searchSlips);
+  const agreeing = runPass(searchAgreeingRepeats);
+  const slipped = runPass(searchSlips);
   return {
     readings: [...agreeing.readings, ...slipped.readings],
     isComplete: agreeing.isComplete(),
