@@ -17,6 +17,7 @@ const MUSIC_INTERNALS = {
   message: "Import from the music folder's index.",
 };
 const SIBLING_FOLDER_INTERNALS = { ...MUSIC_INTERNALS, regex: '^(\\.\\./)+(?!utils/)\\w+/' };
+const OTHER_FOLDER_INTERNALS = { ...MUSIC_INTERNALS, regex: '^(\\.\\./){2,}(?!utils/)\\w+/' };
 
 // Each of these works in the browser preview and under Jest, but not on a phone.
 const BROWSER_ONLY_GLOBALS = ['window', 'document', 'navigator', 'location', 'localStorage'];
@@ -119,6 +120,13 @@ module.exports = defineConfig([
       ],
       'no-restricted-globals': ['error', 'Date', 'performance', 'setTimeout', 'crypto'],
       'no-restricted-properties': ['error', { object: 'Math', property: 'random' }],
+    },
+  },
+  {
+    // The text reader's stages import each other's files.
+    files: ['src/music/text/*/*.ts'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [PLATFORM_MODULES, OTHER_FOLDER_INTERNALS] }],
     },
   },
   {

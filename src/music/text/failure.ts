@@ -1,5 +1,5 @@
 import type { Failure } from '../../utils/result';
-import { LINE_BREAK, normalizeText, type SourceLine } from './clean';
+import { LINE_BREAK, normalizeText, type SourceLine } from './clean/cleanLines';
 
 export interface TextFailure extends Failure {
   /** Absent when the failure is about the whole text. */

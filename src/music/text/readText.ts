@@ -3,18 +3,18 @@ import { getItemAt } from '../../utils/arrays';
 import { createFailure } from '../../utils/result';
 import { getRaag } from '../catalog';
 import type { Composition, PartAddress } from '../model';
-import { applyNotation, applyPhrase, type Outcome } from './apply';
-import { classifyBodies, detectKind, measureBodies } from './bodies';
-import { buildBolDictionary, type BolDictionary } from './bolDictionary';
-import type { NotationKind } from './cellText';
-import { draftLines } from './classify';
-import { cleanLines, type SourceLine } from './clean';
-import { findConventions } from './conventions';
-import { collectDetails } from './details';
-import { settleConventions, type Answers } from './questions';
-import { readLines, type NotationText } from './read';
-import { createWordCounter } from './wordClasses';
-import { createWordReader } from './words';
+import { classifyBodies, detectKind, measureBodies } from './classify/bodies';
+import { draftLines } from './classify/draftLines';
+import { createWordCounter } from './classify/wordClasses';
+import { cleanLines, type SourceLine } from './clean/cleanLines';
+import { findConventions } from './conventions/findConventions';
+import { settleConventions, type Answers } from './conventions/questions';
+import { applyNotation, applyPhrase, type Outcome } from './place/applyNotation';
+import { collectDetails } from './place/details';
+import { readLines, type NotationText } from './read/readLines';
+import { buildBolDictionary, type BolDictionary } from './words/bolDictionary';
+import type { NotationKind } from './words/cellText';
+import { createWordReader } from './words/wordReader';
 
 /** Where a text is pasted. */
 export interface TextTarget {

@@ -1,0 +1,87 @@
+// Stage 1: splits text into lines, and removes typography and the formatting of chats and lists.
+import { createFailure, createSuccess, type Result } from '../../../utils/result';
+import { TOO_LONG_REASON } from '../../edits';
+
+export interface SourceLine {
+  /** 1-based. */
+  readonly lineNumber: number;
+  /** The line as typed. */
+  readonly raw: string;
+  /** `raw` without its quote marks or chat stamp, for names that must keep their characters. */
+  readonly verbatim: string;
+  /** Normalised and without formatting. Leading spaces and tabs are kept, since they align columns. */
+  readonly text: string;
+}
+
+// Each is above what the largest composition exports.
+const MAX_TEXT_LENGTH = 2_000_000;
+const MAX_LINE_COUNT = 20_000;
+const MAX_WORD_COUNT = 60_000;
+
+export const LINE_BREAK = /\r\n|[\r\n\u2028\u2029]/;
+
+const INVISIBLE_CHARACTERS = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]|\uFE0F/g;
+const EMOJI = /[\u{1F300}-\u{1FAFF}\u2600-\u266C\u2700-\u27BF]/gu;
+const SUPERSCRIPT_LETTERS = /[\u02B0-\u02B8\u02E1-\u02E3\u1D2C-\u1D5B\u207F]+/g;
+
+// Unicode normalisation sorts a run of combining marks in quadratic time. No note has this many.
+const EXCESS_MARKS = /([\p{M}\uFF9E\uFF9F]{8})[\p{M}\uFF9E\uFF9F]+/gu;
+
+const QUOTE_PREFIX = /^[\u200E\u200F\uFEFF]*(?: {0,3}>{1,9}(?: |$)){0,9}/;
+// "[08/01/27, 10:15] Guruji: " or "08/01/27, 10:15 am - Guruji: ".
+const CHAT_STAMP =
+  /^(?:\[\d{1,4}[/.:-]\d[^\]]{3,28}\]|\d{1,4}[/.-][\d/.-]{3,8},? \d{1,2}:\d\d[^-]{0,8}-) [^:]{1,40}: /;
+const LIST_PREFIX = /^ {0,40}(?:[•◦▪‣●○■·]|\*(?= )|\(?[\d०-९]{1,3}\)|[\d०-९]{1,3}\.(?![\d०-९]))\t?/;
+const EMPHASIS =
+  /(^|[\s|(])(\*{1,3}|_{1,2}|`{1,3}|")(?![\s*]|\d+(?:[\s)]|$))(.{0,400}?\S)\2(?=$|[\s|:.,)])/g;
+const MARKUP = /^ {0,3}```[a-z]*$|```|<\/?(?:br|p|b|i) ?\/?>/g;
+
+/** Maps typographic variants to the characters that the word readers expect. Keeps long dashes. */
+function normalizeCharacters(text: string): string {
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(EXCESS_MARKS, '$1')
+    .replace(SUPERSCRIPT_LETTERS, '{$&}')
+    .replace(/[‘’′´ʼ]/g, "'")
+    .replace(/[^…]+/g, (run) => run.normalize('NFKC'))
+    .replace(/[“”]/g, '"')
+    .replace(/[‐‒–−ऽ]/g, '-')
+    .replace(/[।│¦]/g, '|')
+    .replace(/[॥‖]/g, '||')
+    .replaceAll('♯', '#')
+    .replaceAll('♭', '_');
+}
+
+/** Normalises a few words that are read without the other stages, such as a palta's seed. */
+export function normalizeText(text: string): string {
+  return normalizeCharacters(text).replaceAll('`', "'").replaceAll('—', '-');
+}
+
+function removeFormatting(line: string): string {
+  // Emphasis is removed twice, since bold may enclose italics.
+  return line
+    .replace(EMOJI, '')
+    .replace(MARKUP, '')
+    .replace(EMPHASIS, '$1$3')
+    .replace(EMPHASIS, '$1$3')
+    .replace(LIST_PREFIX, (prefix) => ' '.repeat(prefix.length))
+    .replaceAll('`', "'");
+}
+
+/** The lines of `text` that are not empty. */
+export function cleanLines(text: string): Result<SourceLine[]> {
+  if (text.length > MAX_TEXT_LENGTH) return createFailure(TOO_LONG_REASON);
+  const rawLines = text.split(LINE_BREAK, MAX_LINE_COUNT + 1);
+  const wordCount = text.split(/ +|[\s|/]/, MAX_WORD_COUNT + 1).length;
+  if (rawLines.length > MAX_LINE_COUNT || wordCount > MAX_WORD_COUNT) {
+    return createFailure(TOO_LONG_REASON);
+  }
+  return createSuccess(
+    rawLines.flatMap((raw, index) => {
+      const unquoted = raw.replace(QUOTE_PREFIX, '').replace(CHAT_STAMP, '');
+      const cleaned = removeFormatting(normalizeCharacters(unquoted));
+      if (cleaned.trim() === '') return [];
+      return { lineNumber: index + 1, raw, verbatim: unquoted.trim(), text: cleaned };
+    }),
+  );
+}

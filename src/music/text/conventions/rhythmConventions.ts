@@ -1,0 +1,93 @@
+// Conventions of dashes and commas, among swaras and bols alike.
+import { quoteExcerpt } from '../failure';
+import { UNIT_SEPARATOR } from '../words/bolWord';
+import { AS_WRITTEN, type Reading } from './questions';
+import { NOTE_PATTERN, type ConventionFinder } from './sample';
+
+const COMMA_BEFORE_NOTE = new RegExp(`,${NOTE_PATTERN.source}`, 'gi');
+const COMMA_AFTER_NOTE = new RegExp(`${NOTE_PATTERN.source},`, 'gi');
+
+/** A phone's keyboard turns two hyphens into a long dash. */
+const findLongDashes: ConventionFinder = ({ words }) => {
+  const example = words.find((word) => word.includes('—') && /[^—-]/.test(word));
+  if (!example) return null;
+  return {
+    prompt: `How long is the dash in ${quoteExcerpt(example)}?`,
+    readings: [
+      { id: AS_WRITTEN, label: 'One hold', rewriteWord: (word) => word.replaceAll('—', '-') },
+      {
+        id: 'twoUnits',
+        label: 'Two holds',
+        rewriteWord: (word) => (/[^—-]/.test(word) ? word.replaceAll('—', '--') : word),
+      },
+    ],
+  };
+};
+
+const findCommas: ConventionFinder = ({ words, kind }) => {
+  // Only rests come in runs.
+  const example = words.find((word) =>
+    /[\p{L}\p{M}\d'_#).],|,[\p{L}\d.({]/u.test(word.replace(/,{2,}/g, ' ')),
+  );
+  if (!example) return null;
+  const isPrefix = words.some((word) => /^-*,\p{L}/u.test(word));
+  const mandra: Reading = {
+    id: 'mandra',
+    label: 'Mandra',
+    rewriteWord: (word) => word.replace(isPrefix ? COMMA_BEFORE_NOTE : COMMA_AFTER_NOTE, '.$1$2'),
+  };
+  return {
+    prompt: `What is the comma in ${quoteExcerpt(example)}?`,
+    readings: [
+      { id: AS_WRITTEN, label: 'A rest' },
+      ...(kind === 'swara' ? [mandra] : []),
+      {
+        id: 'punctuation',
+        label: 'Punctuation',
+        isLenient: true,
+        rewriteWord: (word) => word.replaceAll(',', ' '),
+      },
+    ],
+  };
+};
+
+const findDashRuns: ConventionFinder = ({ words }) => {
+  const example = words.find((word) => /^[—-]{2,}[,.]?$/.test(word));
+  if (!example) return null;
+  return {
+    prompt: `How long is ${quoteExcerpt(example)}?`,
+    readings: [
+      { id: AS_WRITTEN, label: 'One matra' },
+      {
+        id: 'matraEach',
+        label: 'A matra each dash',
+        isLenient: true,
+        rewriteWord: (word) => (/^[—-]{2,}$/.test(word) ? [...word].join(' ') : word),
+      },
+    ],
+  };
+};
+
+/** "Sa-Re-Ga" has five units as written. It is asked about unless other words use the dash as a hold. */
+const findHyphens: ConventionFinder = ({ words }) => {
+  const hyphenated = words.filter((word) => word.includes('-') && /[^-]/.test(word));
+  const example = hyphenated.find((word) => word.split('-').length > 2);
+  if (!example || hyphenated.some((word) => /^-|--|-$/.test(word))) return null;
+  const replaceHyphens = (separator: string) => (word: string) =>
+    /[^-]/.test(word) ? word.replaceAll('-', separator) : word;
+  return {
+    prompt: `What are the dashes in ${quoteExcerpt(example)}?`,
+    readings: [
+      { id: AS_WRITTEN, label: 'Holds' },
+      {
+        id: 'matraEach',
+        label: 'Between matras',
+        isLenient: true,
+        rewriteWord: replaceHyphens(' '),
+      },
+      { id: 'oneMatra', label: 'Within one matra', rewriteWord: replaceHyphens(UNIT_SEPARATOR) },
+    ],
+  };
+};
+
+export const RHYTHM_FINDERS = [findCommas, findHyphens, findLongDashes, findDashRuns];
