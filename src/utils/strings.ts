@@ -14,3 +14,8 @@ export function collapseWhitespace(text: string): string {
 export function removeDiacritics(text: string): string {
   return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
 }
+
+/** The source of a regular expression that matches any of `patterns`. Their flags are not kept. */
+export function joinPatterns(patterns: readonly RegExp[]): string {
+  return patterns.map(({ source }) => source).join('|');
+}

@@ -1,11 +1,8 @@
 // The reader's stages in order: clean, classify lines, find the text's conventions, read, place.
-import { getItemAt } from '../../utils/arrays';
 import { createFailure } from '../../utils/result';
 import { getRaag } from '../catalog';
 import type { Composition, PartAddress } from '../model';
-import { classifyBodies, detectKind, measureBodies } from './classify/bodies';
-import { draftLines } from './classify/draftLines';
-import { createWordCounter } from './classify/wordClasses';
+import { classifyLines } from './classify/classifyLines';
 import { cleanLines, type SourceLine } from './clean/cleanLines';
 import { findConventions } from './conventions/findConventions';
 import { settleConventions, type Answers } from './conventions/questions';
@@ -14,7 +11,6 @@ import { collectDetails } from './place/details';
 import { readLines, type NotationText } from './read/readLines';
 import { buildBolDictionary, type BolDictionary } from './words/bolDictionary';
 import type { NotationKind } from './words/cellText';
-import { createWordReader } from './words/wordReader';
 
 /** Where a text is pasted. */
 export interface TextTarget {
@@ -47,40 +43,6 @@ export interface TextReading extends Outcome {
 
 const NO_FINDINGS = { questions: [], taken: [], warnings: [], skipped: [], newBols: [] };
 
-function classifyText(
-  sourceLines: readonly SourceLine[],
-  input: TextInput,
-  target: TextTarget,
-  dictionary: BolDictionary,
-) {
-  const countWords = createWordCounter(dictionary);
-  const { drafts, isExport } = draftLines(sourceLines, input.skippedLines ?? [], countWords);
-  const bodies = measureBodies(
-    drafts.filter((draft) => draft.type === 'body'),
-    countWords,
-  );
-  const declaredKind = drafts.find((draft) => draft.type === 'kind')?.kind;
-  const textKind = declaredKind ?? detectKind(bodies, target.keypadKind);
-  const kind =
-    target.composition.type === 'tihai' ? (input.kind ?? textKind) : (declaredKind ?? 'swara');
-
-  const readWord = createWordReader(
-    { kind, dictionary, scale: getRaag(target.composition.raagId) },
-    [],
-  );
-  const bodyLines = classifyBodies(bodies, { kind, isReadable: (word) => readWord(word).ok });
-  let bodyIndex = 0;
-  const lines = drafts
-    .flatMap((draft) => (draft.type === 'body' ? getItemAt(bodyLines, bodyIndex++) : draft))
-    .filter(({ type }) => !(input.isPhrase && type === 'details'));
-  return {
-    lines,
-    kind,
-    isExport,
-    hasForbiddenBols: textKind === 'bol' && target.composition.type !== 'tihai',
-  };
-}
-
 function listLayerCells({ sections }: NotationText) {
   return sections.flatMap(({ layers }) => layers.map(({ cells }) => cells));
 }
@@ -110,18 +72,26 @@ export function readText(input: TextInput, target: TextTarget): TextReading {
   }
 
   const dictionary = buildBolDictionary(customBols);
-  const { lines, kind, isExport, hasForbiddenBols } = classifyText(
-    sourceLines.value,
-    input,
-    target,
+  const {
+    kind,
+    isExport,
+    hasForbiddenBols,
+    lines: allLines,
+  } = classifyLines(sourceLines.value, {
     dictionary,
-  );
+    scale: getRaag(target.composition.raagId),
+    skippedLines: input.skippedLines ?? [],
+    allowsBols: target.composition.type === 'tihai',
+    chosenKind: input.kind,
+    preferredKind: target.keypadKind,
+  });
+  const lines = isPhrase ? allLines.filter(({ type }) => type !== 'details') : allLines;
   const skipped = lines.flatMap((line) => (line.type === 'skipped' ? line.source : []));
   const details = collectDetails(lines);
   const context = { kind, dictionary, scale: getRaag(details.raagId ?? target.composition.raagId) };
 
   const { readings, questions } = settleConventions(
-    findConventions(lines, context),
+    findConventions(lines, context, answers),
     answers,
     (trial) => {
       const read = readLines(lines, context, trial);

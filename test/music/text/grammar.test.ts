@@ -75,7 +75,7 @@ test.each([
 
 test.each([
   ['S R\nG Q', 'Line 2, “Q”: “Q” is not a swara.'],
-  ['S R\nS* R* G*', 'Line 2, “S*”'],
+  ['S R\nS% R% G%', 'Line 2, “S%”'],
   ['Sa Re\nGaaa Maaa', 'Line 2, “Gaaa”'],
   ['dha ge\ntakdum dhilang', '“takdum” is not a known bol'],
   ['Raag Yaman: N R G Maaa', 'Line 1, “Maaa”'],

@@ -24,6 +24,13 @@ test.each([
   ['1 Dha Ge\n2 Dha Ti', ['1 Dha Ge 2 Dha Ti', 'Dha Ge Dha Ti']],
   ['DhaTete', ['DhaTete', 'DhaTeṬe']],
   ['tirakitataka', ['TirakitaTăKa', 'TiRaKiṬaTăKa']],
+  ['तिट कत गदि', ['TiṬa Kăt GaDi', 'TiṬa KaTă GaDi']],
+  ['dha-ge na', ['Dha-Ge Na', 'Dha Ge Na', 'DhaGe Na']],
+  ['D N* S', ["D N' S", 'D .N S', 'D n S']],
+  ['G... R', ['G R', 'G - R']],
+  ['G _ R', ['G - R', 'G , R', 'G R']],
+  ['Dha . Ge .', ['Dha - Ge -', 'Dha , Ge ,', 'Dha Ge']],
+  ['Garima\nS R G', ['GRm S R G', 'S R G']],
   ['तिटकत', ['TiṬaKăt', 'TiṬaKaTă']],
 ])('%j offers %j', (text, expected) => {
   expect(listOfferedNotes(text)).toEqual(expected);

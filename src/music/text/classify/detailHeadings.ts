@@ -1,4 +1,5 @@
 // Reads the raag, taal, title, tempo and start from headings.
+import { joinPatterns } from '../../../utils/strings';
 import { foldSpelling, RAAGS, TAALS, type Raag, type Taal } from '../../catalog';
 import { LAYAS, MAX_TEMPO_BPM, MAX_TITLE_LENGTH, MIN_TEMPO_BPM } from '../../model';
 import { OCTAVES } from '../../units';
@@ -26,9 +27,18 @@ const LAYA_PATTERNS = {
   drut: /drut|द्रुत/i,
 };
 
+const TITLE_KEY = /title|name|शीर्षक/i;
+const DETAIL_KEYS = [
+  /r[aā]+ga?|राग/,
+  /t[aā]+la?|ताल/,
+  /laya?|लय|tempo|bpm/,
+  /base octave/,
+  /lands on|start(?:s|ing)? (?:on|from|at)/,
+  new RegExp(`(?:${TITLE_KEY.source})(?= ?[:-])`),
+];
 // Groups: the key, then the value.
-const DETAIL_HEADING =
-  /^(r[aā]+ga?|राग|t[aā]+la?|ताल|laya?|लय|tempo|bpm|base octave|lands on|start(?:s|ing)? (?:on|from|at)|(?:title|name|शीर्षक)(?= ?[:-]))[\s:=—-]+(.+)$/i;
+const DETAIL_HEADING = new RegExp(`^(${joinPatterns(DETAIL_KEYS)})[\\s:=—-]+(.+)$`, 'i');
+const TEMPO_PHRASE = /[\d०-९.]+ ?bpm|(?:tempo|bpm|laya?|लय)[\s:=-]+[\d०-९]+/i;
 
 function indexByName(entries: readonly (Raag | Taal)[]): ReadonlyMap<string, string> {
   return new Map(
@@ -83,9 +93,7 @@ export function findNamedDetails(text: string, maxWordCount = MAX_TITLE_WORD_COU
 
 function readTempo(text: string): DetailHeading {
   const laya = LAYAS.find((candidate) => LAYA_PATTERNS[candidate].test(text));
-  const tempoBpm = findNumber(
-    /[\d०-९.]+ ?bpm|(?:tempo|bpm|laya?|लय)[\s:=-]+[\d०-९]+/i.exec(text)?.[0] ?? '',
-  );
+  const tempoBpm = findNumber(TEMPO_PHRASE.exec(text)?.[0] ?? '');
   const details = { ...(laya && { laya }) };
   if (tempoBpm === undefined) return { details };
   return tempoBpm >= MIN_TEMPO_BPM && tempoBpm <= MAX_TEMPO_BPM
@@ -106,7 +114,7 @@ export function readDetailHeading(text: string): DetailHeading | null {
   const heading = text.slice(0, MAX_HEADING_LENGTH);
   const [, key, value] = DETAIL_HEADING.exec(heading) ?? [];
   if (!key || !value) return null;
-  if (/title|name|शीर्षक/i.test(key)) {
+  if (TITLE_KEY.test(key)) {
     return { details: { title: truncateText(value, MAX_TITLE_LENGTH) } };
   }
   if (/^base/i.test(key)) {
@@ -122,17 +130,11 @@ export function readDetailHeading(text: string): DetailHeading | null {
   if ((heading.match(/[\p{L}\p{M}]{4,}/gu)?.length ?? 0) > MAX_TITLE_WORD_COUNT) return null;
   const tempo = readTempo(heading);
   const details = { ...findNamedDetails(heading, Infinity), ...tempo.details };
-  if (RAAG_KEYWORD.test(key) && !details.raagId) {
-    return {
-      details,
-      warning: `${quoteExcerpt(value)} is not a raag that Aamad knows, so the piece’s own is used.`,
-    };
-  }
-  if (TAAL_KEYWORD.test(key) && !details.taalId) {
-    return {
-      details,
-      warning: `${quoteExcerpt(value)} is not a taal that Aamad knows, so the piece’s own is used.`,
-    };
-  }
+  const warnUnknown = (noun: string) => ({
+    details,
+    warning: `${quoteExcerpt(value)} is not a ${noun} that Aamad knows, so the piece’s own is used.`,
+  });
+  if (RAAG_KEYWORD.test(key) && !details.raagId) return warnUnknown('raag');
+  if (TAAL_KEYWORD.test(key) && !details.taalId) return warnUnknown('taal');
   return { ...tempo, details };
 }

@@ -1,14 +1,21 @@
-// Stage 2: separates the headings from the body of each line. `bodies.ts` classifies the bodies.
+// Separates the headings from the body of each line. `bodies.ts` classifies the bodies.
 import { capitalizeWord } from '../../../utils/strings';
 import { MAX_SECTION_NAME_LENGTH } from '../../model';
 import type { SourceLine } from '../clean/cleanLines';
 import type { Body } from './bodies';
 import { findNamedDetails, findTaalId, readDetailHeading, truncateText } from './detailHeadings';
 import { findExportStart, readExportLine, readKindHeading } from './exportLines';
-import { findLabel, hasRepeatedNoteRows, isRowLabel, type LabelledText } from './labels';
+import {
+  findLabel,
+  findLabelBeforeNotes,
+  hasRepeatedNoteRows,
+  isRowLabel,
+  type LabelledText,
+} from './labels';
 import type { TextLine } from './lines';
 import {
   createSectionLine,
+  findMatraPosition,
   readHashSection,
   readLayerLabel,
   readSectionLabel,
@@ -17,7 +24,7 @@ import { markTableRows, type TableAwareLine } from './tables';
 import { findLabelRole } from './vocabulary';
 import { countProseWords, isAllNotes, type WordCounter } from './wordClasses';
 
-type LineDraft = TextLine | Body;
+export type LineDraft = TextLine | Body;
 
 const MAX_NAME_WORD_COUNT = 6;
 const MAX_RULE_LENGTH = 200;
@@ -28,18 +35,6 @@ function createBodies(source: TableAwareLine, text: string): Body[] {
   if (text.trim() === '') return [];
   const isIndentedLine = !text.trim().includes('\t') && text.trim().includes(' ');
   return [{ type: 'body', source, text, isTable: Boolean(source.isTableRow) && !isIndentedLine }];
-}
-
-/** The notes after the last other word of `text`, unless that word makes them a remark, as "Vadi:" does. */
-function findTrailingNotes(text: string, countWords: WordCounter): string {
-  const words = text.split(' ');
-  const lastIndex = words.findLastIndex((word) => countProseWords(countWords(word)) > 0);
-  const notes = words
-    .slice(lastIndex + 1)
-    .join(' ')
-    .replace(/^[-—] /, '');
-  const isRemark = findLabelRole(words[lastIndex]?.replace(':', '') ?? '') === 'remark';
-  return lastIndex > 0 && !isRemark && isAllNotes(countWords(notes)) ? notes : '';
 }
 
 /** Reads "Raag: Yaman", and the notes that may follow, as in "Raag Yaman: .N R G". */
@@ -57,21 +52,28 @@ function readDetailLine(
   const { details, warning } = heading;
   if (!warning && Object.keys(details).length === 0) return [{ type: 'skipped', source }];
   const line: TextLine = { type: 'details', source, details, warning };
-  if (labelled && readDetailHeading(labelled.label)) {
-    return [line, ...createBodies(source, labelled.rest)];
-  }
-  return details.raagId || details.taalId
-    ? [line, ...createBodies(source, findTrailingNotes(text, countWords))]
-    : [line];
+  const isLabelHeading = labelled && readDetailHeading(labelled.label);
+  const notes = (isLabelHeading ? labelled : findLabelBeforeNotes(text, countWords))?.rest;
+  return [line, ...createBodies(source, notes ?? '')];
 }
 
-function readLabelledLine(source: TableAwareLine, label: string, rest: string): LineDraft[] {
+function readLabelledLine(
+  source: TableAwareLine,
+  { label, rest }: LabelledText,
+  countWords: WordCounter,
+): LineDraft[] {
   const bodies = createBodies(source, rest);
   const layer = readLayerLabel(source, label);
   if (layer) return [layer, ...bodies];
 
+  const matra = findMatraPosition(label);
+  if (matra && countProseWords(countWords(rest)) === 0) {
+    const labels = [{ type: 'word', text: String(matra), column: 0 } as const];
+    return [...bodies, { type: 'guide', source, labels, labelKind: 'number' }];
+  }
+
   const heading = readSectionLabel(label);
-  const role = findLabelRole(heading.name.replace(/\(.*/, ''));
+  const role = findLabelRole(heading.name);
   if (role === 'remark' || role === 'guideRow') return [{ type: 'skipped', source }];
   const name = role === 'songPart' ? capitalizeWord(heading.name.toLowerCase()) : heading.name;
   const section = createSectionLine(source, { ...heading, name }, role === 'songPart');
@@ -79,13 +81,13 @@ function readLabelledLine(source: TableAwareLine, label: string, rest: string): 
 
   const details: TextLine = { type: 'details', source, details: findNamedDetails(name) };
   if (findTaalId(label)) return [details, ...bodies];
-  // Any other label names a part only if notes follow it.
-  if (bodies.length > 0) return [details, ...bodies.map((body) => ({ ...body, label: section }))];
-  const isSentence =
-    name.length > MAX_SECTION_NAME_LENGTH || name.split(' ').length > MAX_NAME_WORD_COUNT;
-  if (!isSentence) return [details, section];
+  const isSentence = name.split(' ').length > MAX_NAME_WORD_COUNT;
   const shortName = truncateText(name, MAX_SECTION_NAME_LENGTH).trim();
-  return [details, { type: 'caption', source, heading: { ...heading, name: shortName } }];
+  const caption: TextLine = { type: 'caption', source, heading: { ...heading, name: shortName } };
+  if (bodies.length === 0) return [details, isSentence || name !== shortName ? caption : section];
+  // Any other label names a part only if notes follow it.
+  const bodyLabel = isSentence ? { ...caption, source: { ...source, verbatim: label } } : section;
+  return [details, ...bodies.map((body) => ({ ...body, label: bodyLabel }))];
 }
 
 function draftLine(
@@ -118,7 +120,7 @@ function draftLine(
     ];
   }
   return labelled
-    ? readLabelledLine(source, labelled.label, labelled.rest)
+    ? readLabelledLine(source, labelled, countWords)
     : createBodies(source, source.text);
 }
 

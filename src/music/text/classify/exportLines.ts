@@ -1,6 +1,7 @@
 // Recognises Aamad's own text export, and reads the lines that must come back character for character.
 import { COMPOSED_TYPES, MAX_TITLE_LENGTH } from '../../model';
 import type { SourceLine } from '../clean/cleanLines';
+import { isSavedReadingLine } from '../savedReadings';
 import { NOTATION_KINDS } from '../words/cellText';
 import { truncateText } from './detailHeadings';
 import type { TextLine } from './lines';
@@ -75,6 +76,8 @@ export function readExportLine(source: SourceLine): TextLine[] | null {
     const title = truncateText(value.trim(), MAX_TITLE_LENGTH);
     return title ? [{ type: 'details', source, details: { title } }] : [];
   }
+
+  if (isSavedReadingLine(source.verbatim)) return [{ type: 'savedReading', source }];
 
   const text = source.text.trim();
   if (/^[^#:]*\|$/.test(text)) {

@@ -56,4 +56,3 @@ export function findLabelKind(
   const numbersVibhags = fallCount <= 1 && Math.max(...numbers) <= LONGEST_TAAL_LENGTH;
   return labels.length > 1 && (areConsecutiveMatras(labels) || numbersVibhags) ? 'number' : null;
 }
-

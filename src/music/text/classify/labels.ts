@@ -1,8 +1,10 @@
 // Finds the label at the start of a line.
 import { collapseWhitespace } from '../../../utils/strings';
 import type { SourceLine } from '../clean/cleanLines';
+import { findNamedDetails, findTaalId } from './detailHeadings';
 import { listGuideLabels } from './guideLabels';
-import { readSectionLabel } from './sectionHeadings';
+import { isPhrase } from './remarks';
+import { findMatraPosition, readSectionLabel } from './sectionHeadings';
 import { findLabelRole } from './vocabulary';
 import { countProseWords, isAllNotes, type WordCounter } from './wordClasses';
 
@@ -13,11 +15,18 @@ export interface LabelledText {
 
 const MAX_LABEL_LENGTH = 200;
 
-// A colon before "||" is a repeat sign.
-const COLON_LABEL = /^([^:|\t]{1,200}):(?!\|\||\|(?:$| ?[x×]))(?:-+(?=\s|$)|[-—]| -$)?\t?/;
-// A part's word with its number and brackets, then a dash, a bracket or the end of the line.
-const BARE_LABEL =
-  /^([\p{L}\p{M}]{2,12}(?:[ -]?[\d०-९]+)?(?: ?\([^()]{1,80}\))?)(?: ?[-—]+(?=\s|$|\p{L})|[.)](?=\s|$)|$|(?= ))\t?/u;
+// A label, then ":", ":-" or "=". A colon before "||" is a repeat sign.
+const COLON_LABEL = /^([^:=|\t]{1,200})[:=](?!\|\||\|(?:$| ?[x×]))(?:-+(?=\s|$)|[-—]| -$)?\t?/;
+// "Taan", "Taan-2" or "Taan 2 (from 9)".
+const NUMBERED_WORD = /[\p{L}\p{M}]{2,12}(?:[ -]?[\d०-९]+)?(?: ?\([^()]{1,80}\))?/u;
+// A dash, a full stop, a bracket, a space or the end of the line.
+const LABEL_ENDING = / ?[-—]+(?=\s|$|\p{L})|[.)](?=\s|$)|$|(?= )/u;
+const BARE_LABEL = new RegExp(`^(${NUMBERED_WORD.source})(?:${LABEL_ENDING.source})\t?`, 'u');
+
+// "[Antara]", "(Antara)", "--- Antara ---" or "|| Antara ||".
+const DECORATED_LABEL = /^[-=~|[( ]{1,20}(.*?)[-=~|\]) ]{1,20}$/;
+
+const TAAL_PROPERTY_LABEL = /^(?:taa?li|khaa?li|vibhag|ताली|खाली|विभाग)/i;
 
 function findColonLabel(text: string, countWords: WordCounter): LabelledText | null {
   const [prefix, typedLabel = ''] = COLON_LABEL.exec(text) ?? [];
@@ -27,25 +36,59 @@ function findColonLabel(text: string, countWords: WordCounter): LabelledText | n
   return isRunOfNotes ? null : { label, rest: text.slice(prefix.length) };
 }
 
-/** "Tihai from 9th matra" or "Starts from khali". */
-function findStartLabel(text: string): LabelledText | null {
-  if (text.length > MAX_LABEL_LENGTH) return null;
-  const label = text.trimEnd();
+function isPartLabel(label: string): boolean {
+  const role = findLabelRole(label);
+  return role === 'songPart' || role === 'part' || /^layer ?\d/i.test(label);
+}
+
+/** "Tihai from 9th matra", "खाली से" or "This one starts from khali". */
+function isStartLabel(label: string): boolean {
   const { name, start } = readSectionLabel(label);
-  return start && (name === '' || findLabelRole(name)) ? { label, rest: '' } : null;
+  return (
+    start !== undefined && (name === '' || Boolean(findLabelRole(name)) || / start/i.test(label))
+  );
+}
+
+function findWholeLineLabel(text: string): LabelledText | null {
+  if (text.length > MAX_LABEL_LENGTH) return null;
+  const label = text.trimEnd().replace(DECORATED_LABEL, '$1');
+  const isPart = !/[(\t]|^layer/i.test(label) && isPartLabel(label);
+  return isPart || isStartLabel(label) ? { label, rest: '' } : null;
 }
 
 function findBareLabel(text: string, countWords: WordCounter): LabelledText | null {
   const [prefix = '', label = ''] = BARE_LABEL.exec(text) ?? [];
-  const role = findLabelRole(label.replace(/\(.*/, ''));
   const rest = text.slice(prefix.length);
-  const isHeading = role === 'songPart' || role === 'part' || /^layer ?\d/i.test(label);
-  return isHeading && countProseWords(countWords(rest)) === 0 ? { label, rest } : null;
+  return isPartLabel(label) && countProseWords(countWords(rest)) === 0 ? { label, rest } : null;
+}
+
+/** A heading that runs into its notes: "Teentaal - Dha Dhin" or "Tihai from 9 G R S". */
+export function findLabelBeforeNotes(text: string, countWords: WordCounter): LabelledText | null {
+  if (countProseWords(countWords(text)) === 0) return null;
+  const words = text.split(' ');
+  const endIndex = words.findLastIndex((word) => countProseWords(countWords(word)) > 0) + 1;
+  const splitAt = (index: number) => ({
+    label: words.slice(0, index).join(' '),
+    rest: words
+      .slice(index)
+      .join(' ')
+      .replace(/^[-—] /, ''),
+  });
+  const withNumber = splitAt(endIndex + 1);
+  if (withNumber.label.length > MAX_LABEL_LENGTH) return null;
+  const { label, rest } = isStartLabel(withNumber.label) ? withNumber : splitAt(endIndex);
+  // "Teentaal ka" is a title, though ka is a bol.
+  if (!isAllNotes(countWords(rest)) || !isPhrase(rest)) return null;
+  const { raagId, taalId } = findNamedDetails(label);
+  return raagId || taalId || isStartLabel(label) || isPartLabel(label) ? { label, rest } : null;
 }
 
 export function findLabel(text: string, countWords: WordCounter): LabelledText | null {
   return (
-    findColonLabel(text, countWords) ?? findStartLabel(text) ?? findBareLabel(text, countWords)
+    findColonLabel(text, countWords) ??
+    findBareLabel(text, countWords) ??
+    findWholeLineLabel(text) ??
+    findLabelBeforeNotes(text, countWords)
   );
 }
 
@@ -65,9 +108,8 @@ export function isRowLabel(
 ): boolean {
   const role = findLabelRole(label);
   if (role !== 'guideRow') return role === 'noteRow' && hasNoteRows;
-  if (isAllNotes(countWords(rest))) return !/^(?:matra|beat) ?\d|^(?:taa?la?|ताल)$/i.test(label);
+  if (isAllNotes(countWords(rest))) return !findMatraPosition(label) && !findTaalId(rest);
   // "Tali: 1 5 13" and "Vibhag: 4 4 4 4" describe the taal, not the line.
-  const isAboutTaal =
-    /^(?:taa?li|khaa?li|vibhag|ताली|खाली|विभाग)/i.test(label) && !/[x×]/i.test(rest);
+  const isAboutTaal = TAAL_PROPERTY_LABEL.test(label) && !/[x×]/i.test(rest);
   return !isAboutTaal && (listGuideLabels(rest, false)?.length ?? 0) > 1;
 }

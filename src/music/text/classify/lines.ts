@@ -45,8 +45,10 @@ export interface MusicLine {
   readonly isTable?: boolean;
   /** A line of Aamad's own export, which has one reading. */
   readonly isExact?: boolean;
-  /** Set when the line reads as notes, but may be this instead. */
+  /** What the line may be instead of notes. */
   readonly alternative?: 'words' | 'numbers';
+  /** For a line that mixes notes with a remark, the tokens of its notes. */
+  readonly noteTokens?: readonly Token[];
 }
 
 /** A row of taal markers or matra numbers. */
@@ -68,6 +70,7 @@ export type TextLine =
       | { readonly type: 'layer'; readonly layerIndex: number; readonly start?: StartPosition }
       // A sentence that ends in a colon: a title above the notes, and a part's heading among them.
       | { readonly type: 'caption'; readonly heading: SectionHeading }
+      | { readonly type: 'savedReading' }
       | { readonly type: 'skipped' }
       | { readonly type: 'invalid'; readonly reason: string }
     ));

@@ -9,32 +9,46 @@ type Attributes = Omit<SectionHeading, 'name'>;
 
 const MAX_HEADING_LENGTH = 400;
 
-const MATRA_SOURCE = String.raw`(?:the )?(?:matra |beat )?(sam|khali|mukhda|[\d०-९]{1,4})(?:st|nd|rd|th)?(?: matra| beat)?`;
+// "sam", "matra 9", "the 9th beat" or "९वीं मात्रा". The group is the name or the number.
+const MATRA_SOURCE = String.raw`(?:the )?(?:matra |beat )?(sam|सम|khaa?li|खाली|mukhda|[\d०-९]{1,4})(?:st|nd|rd|th| ?वीं?)?(?: matra| beat| मात्रा)?`;
+const KHALI = /khaa?li|खाली/i;
 const START_ATTRIBUTE = new RegExp(
   String.raw`^(?:from|start(?:s|ing)?(?: on| from| at)?) ${MATRA_SOURCE}(?: of avartan (\d{1,2}))?$`,
   'i',
 );
-const ORDINAL_START_ATTRIBUTE =
-  /^(\d{1,2})(?:st|nd|rd|th) (?:matra|beat)(?: se)?$|^([\d०-९]{1,2}) ?(?:वीं )?(?:मात्रा )?से$/i;
+const HINDI_START_SOURCE = `${MATRA_SOURCE} (?:se|से)(?: shuru| शुरू)?`;
+const HINDI_START_ATTRIBUTE = new RegExp(`^${HINDI_START_SOURCE}$`, 'i');
+// "Matra 9" or "9th beat", unlike the length "9 matra".
+const MATRA_POSITION = /^(?:(?:matra|beat) ?\d{1,2}|\d{1,2}(?:st|nd|rd|th) (?:matra|beat))$/i;
 const AIM_ATTRIBUTE = new RegExp(String.raw`^(?:to|lands on) ${MATRA_SOURCE}$`, 'i');
 
+// Groups: the name, then the attributes. "Taan (from 9)", "Taan from 9" or "तान ९ से".
+const LABEL_FORMS = [
+  /^([^(]*)\((.*)\)$/,
+  /^(|.*? )((?:from|start\w*) .*)$/i,
+  new RegExp(`^(|.*? )(${HINDI_START_SOURCE})$`, 'i'),
+];
 // Groups: the taal, then the name.
 const HASH_SECTION_HEADING = /^#+\s*section\b\s*(?:\((.*?)\)(?=\s*(?::|$)))?\s*:?\s*(.*)$/i;
 // Groups: the number, then the attributes.
 const LAYER_LABEL = /^#*\s*layer\s*(\d+)\s*(?:\((.*)\))?$/i;
 
+export function findMatraPosition(text: string): number | undefined {
+  return MATRA_POSITION.test(text) ? findNumber(text) : undefined;
+}
+
 function readAttribute(text: string): Attributes | null {
   if (text === 'continued') return {};
-  const [, startText, avartan = '1'] = START_ATTRIBUTE.exec(text) ?? [];
+  const [, startText, avartan = '1'] =
+    START_ATTRIBUTE.exec(text) ?? HINDI_START_ATTRIBUTE.exec(text) ?? [];
   if (startText && !/mukhda/i.test(startText)) {
-    const matra = /khali/i.test(startText) ? 'khali' : (findNumber(startText) ?? 1);
+    const matra = KHALI.test(startText) ? 'khali' : (findNumber(startText) ?? 1);
     return { start: { matra, avartan: Math.max(1, Number(avartan)) } };
   }
-  if (ORDINAL_START_ATTRIBUTE.test(text)) {
-    return { start: { matra: findNumber(text) ?? 1, avartan: 1 } };
-  }
+  const matra = findMatraPosition(text);
+  if (matra) return { start: { matra, avartan: 1 } };
   const aimText = AIM_ATTRIBUTE.exec(text)?.[1];
-  if (aimText && !/khali/i.test(aimText)) {
+  if (aimText && !KHALI.test(aimText)) {
     return { aim: /mukhda/i.test(aimText) ? 'mukhda' : (findNumber(aimText) ?? 1) };
   }
   const avartans = Number(/^(\d+) avartans?$/i.exec(text)?.[1]);
@@ -57,8 +71,7 @@ export function readAttributes(list = '') {
 
 /** Splits a label into a name and attributes. Other words in brackets stay in the name. */
 export function readSectionLabel(label: string): SectionHeading {
-  const [, name = label, list] =
-    /^([^(]*)\((.*)\)$/.exec(label) ?? /^(|.*? )((?:from|start\w*) .*)$/i.exec(label) ?? [];
+  const [, name = label, list] = LABEL_FORMS.map((form) => form.exec(label)).find(Boolean) ?? [];
   const { attributes, remarks } = readAttributes(list);
   if (remarks.length === 0) return { ...attributes, name: name.trim() };
   const hasAttributes = Object.keys(attributes).length > 0;

@@ -1,10 +1,13 @@
 // Finds tables, and rewrites their rows to one form: an optional "label:", then cells between tabs.
 import type { SourceLine } from '../clean/cleanLines';
+import { areConsecutiveMatras, listGuideLabels } from './guideLabels';
 import { findLabelRole } from './vocabulary';
 
 export interface TableAwareLine extends SourceLine {
   readonly isTableRow?: boolean;
 }
+
+const MIN_NUMBERED_CELL_COUNT = 7;
 
 /** Groups consecutive lines that agree on `isMember`. */
 function groupLines(
@@ -47,9 +50,19 @@ function hasEmptyMatraCell({ text }: SourceLine): boolean {
   );
 }
 
+/** "1 | 2 | 3 | …" makes each bar a cell's border. Fewer numbers may count vibhags. */
+function isMatraNumberRow({ text }: SourceLine): boolean {
+  const cells = splitMarkdownCells(text);
+  return (
+    cells.length >= MIN_NUMBERED_CELL_COUNT &&
+    cells.every((cell) => /^[\d०-९]{1,2}$/.test(cell.trim())) &&
+    areConsecutiveMatras(listGuideLabels(text, false) ?? [])
+  );
+}
+
 function convertMarkdown(rows: readonly SourceLine[]): readonly SourceLine[] {
   const hasDelimiter = isDelimiterRow(rows[1]);
-  if (!hasDelimiter && !rows.some(hasEmptyMatraCell)) return rows;
+  if (!hasDelimiter && !rows.some(hasEmptyMatraCell) && !rows.some(isMatraNumberRow)) return rows;
   return rows
     .filter((_, index) => !(hasDelimiter && index === 1))
     .map((row) => ({

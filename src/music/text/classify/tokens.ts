@@ -17,33 +17,45 @@ export type Token =
 export const MAX_WORD_LENGTH = 240;
 
 const STRAY_COUNT_REASON = 'Put a count at the end of its line, or after brackets, as in ( … )x3.';
+const VARIANT_WORD_REASON = 'Mark the swara itself, as in Re(k), Ma(t) or Ni♮.';
 const PARTIAL_MATRA_REASON = 'A repeat holds whole matras. Put a space before and after it.';
 
 const COUNT_SOURCE = String.raw`\s{0,9}[x×*]\s{0,9}[\d०-९]+`;
+const STRAY_COUNT = /^\(?[x×][\d०-९]*\)?$/i;
 
-// Groups: a word, a closing, a bar. Brackets with no space inside and no count after
-// them, as in "Re(k)" and "(P)", belong to their word.
+// Brackets with no space inside and no count after them, as in "Re(k)" and "(P)", belong to their word.
+const WORD_PART_SOURCE = [
+  String.raw`[^\s|/():]`,
+  String.raw`:(?!\|)`,
+  String.raw`\([kt]\)`,
+  String.raw`\((?:[^\s|/()]|\([kt]\)){1,24}\)(?!${COUNT_SOURCE})`,
+].join('|');
+const WORD_SOURCE = `(?:${WORD_PART_SOURCE}){1,${MAX_WORD_LENGTH + 1}}`;
+const CLOSING_SOURCE = String.raw`(?:\)|:\|{1,2})(?:${COUNT_SOURCE})?`;
+
+// Groups: a word, a closing, a bar. A match with none of them is an opening, "||:" or "(".
 const TOKEN_PATTERN = new RegExp(
-  [
-    String.raw`\|{1,2}:`,
-    String.raw`((?:[^\s|/():]|:(?!\|)|\([kt]\)|\((?:[^\s|/()]|\([kt]\)){1,24}\)(?!${COUNT_SOURCE})){1,${MAX_WORD_LENGTH + 1}})`,
-    String.raw`((?:\)|:\|{1,2})(?:${COUNT_SOURCE})?)`,
-    String.raw`([|/])|\(`,
-  ].join('|'),
+  String.raw`\|{1,2}:|(${WORD_SOURCE})|(${CLOSING_SOURCE})|([|/])|\(`,
   'gi',
 );
 
-// "x3", "(x3)", "3x" or "3 times" at the end of a line.
+// "x3", "(x3)" or "3x" at the end of a line.
 const LINE_REPEAT =
-  /(?:(?<![:|])\|{1,2} ?|\s)[([]?(?:[x×*] ?[\d०-९]+|[\d०-९]+ ?(?:[x×]|times|baar|बार))[)\]]?[\s|.]*$/i;
+  /(?:(?<![:|])\|{1,2} ?|\s)[([]?(?:[x×*] ?[\d०-९]+|[\d०-९]+ ?[x×])[)\]]?[\s|.]*$/i;
 const MAX_LINE_REPEAT_LENGTH = 24;
 
-// ") 3 times" and "[S R]x3" are other spellings of "( … )x3".
-const COUNT_IN_WORDS = /(?<!\([kt])([)\]}]) ?([\d०-९]{1,4}) ?(?:[x×]|times|baar|बार)(?!\S)/gi;
+// ") 3x" and "[S R]x3" are other spellings of "( … )x3".
+const REVERSED_COUNT = /(?<!\([kt])([)\]}]) ?([\d०-९]{1,4}) ?[x×](?!\S)/gi;
 const OTHER_REPEAT_BRACKETS = new RegExp(
   String.raw`[[{]([^[\]{} ]{1,80} [^[\]{}]{1,400})[\]}](?=${COUNT_SOURCE})`,
   'gi',
 );
+
+// Keyboards hide the bar, so a lone I or l stands in for it.
+const BAR_SUBSTITUTE = /(?<= )(?:I{1,2}|l{1,2})(?= |$)/g;
+const KOMAL_IN_BRACKETS = / ?\((?:komal|कोमल)\)/gi;
+const TIVRA_IN_BRACKETS = / ?\((?:tivra|teevra|तीव्र)\)/gi;
+export const VARIANT_WORD = /komal|tivra|teevra|shuddh|कोमल|तीव्र|शुद्ध/i;
 
 /** Reads the first number in `text`, in either script's digits. */
 export function findNumber(text: string): number | undefined {
@@ -57,16 +69,20 @@ export function listWords(tokens: readonly Token[]): WordToken[] {
   return tokens.filter((token) => token.type === 'word');
 }
 
+function findTokenError({ 0: token, index }: RegExpExecArray, text: string): string | null {
+  if (STRAY_COUNT.test(token)) return STRAY_COUNT_REASON;
+  if (VARIANT_WORD.test(token)) return VARIANT_WORD_REASON;
+  const opensInsideWord = token === '(' && /[^\s|/(:]/.test(text[index - 1] ?? '');
+  const closesInsideWord =
+    /^(?:\)|:\|).*\d/.test(token) && /[^\s|/),.:]/.test(text[index + token.length] ?? '');
+  return opensInsideWord || closesInsideWord ? PARTIAL_MATRA_REASON : null;
+}
+
 function splitTokens(text: string, getColumn: (index: number) => number): Token[] {
   return Array.from(text.matchAll(TOKEN_PATTERN), (match): Token => {
     const [token, word, closing, bar] = match;
-    if (/^[x×][\d०-९]*$/i.test(token)) {
-      return { type: 'invalid', text: token, reason: STRAY_COUNT_REASON };
-    }
-    const touchesWord =
-      (token === '(' && /[^\s|/(:]/.test(text[match.index - 1] ?? '')) ||
-      (/\d/.test(closing ?? '') && /[^\s|/),.:]/.test(text[match.index + token.length] ?? ''));
-    if (touchesWord) return { type: 'invalid', text: token, reason: PARTIAL_MATRA_REASON };
+    const reason = findTokenError(match, text);
+    if (reason) return { type: 'invalid', text: token, reason };
     if (word) return { type: 'word', text: word, column: getColumn(match.index) };
     if (!closing) return { type: bar ? 'bar' : 'open' };
     const defaultCount = closing.startsWith(':') ? 2 : 0;
@@ -94,9 +110,19 @@ function findLineRepeat(text: string): string | undefined {
   return followsClosing && /^\s[x×*]/i.test(suffix) ? undefined : suffix;
 }
 
+function normalizeSigns(text: string): string {
+  return text
+    .replaceAll(';', ' ')
+    .replace(BAR_SUBSTITUTE, '|')
+    .replace(KOMAL_IN_BRACKETS, '(k)')
+    .replace(TIVRA_IN_BRACKETS, '(t)')
+    .replace(REVERSED_COUNT, '$1x$2')
+    .replace(OTHER_REPEAT_BRACKETS, '($1)');
+}
+
 /** `firstColumn` is where `text` begins in its line. Each cell of a table ends with a bar. */
 export function tokenizeMusic(typed: string, firstColumn: number, isTable: boolean): Token[] {
-  const text = typed.replace(COUNT_IN_WORDS, '$1x$2').replace(OTHER_REPEAT_BRACKETS, '($1)');
+  const text = normalizeSigns(typed);
   const tokenize = (music: string) =>
     isTable ? splitCells(music) : splitTokens(music, (index) => firstColumn + index);
   const suffix = findLineRepeat(text.trimEnd());

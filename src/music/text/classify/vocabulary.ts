@@ -17,9 +17,10 @@ const PART_WORDS = new Set([
   ...SONG_PART_WORDS,
   ...buildWordSet(`taan tihai tehai tukda tukra toda tora palta alankar kaida kayda qaida rela paran
     chakradar chakkardar mukhda mukhra gat theka laggi uthan aamad tatkar alap aroh aroha avroh avaroh
-    avroha avaroha pakad dugun tigun chaugun variation part exercise
+    avroha avaroha arohi avrohi pakad dugun tigun chaugun variation part exercise
+    taans tihais paltas
     तान तिहाई टुकड़ा तोड़ा पलटा अलंकार कायदा रेला परन चक्रदार मुखड़ा ठेका लग्गी आमद आलाप आरोह अवरोह पकड़
-    दुगुन तिगुन चौगुन मांझा संचारी आभोग`),
+    तानें आरोही अवरोही दुगुन तिगुन चौगुन मांझा संचारी आभोग`),
 ]);
 
 const NOTE_ROW_WORDS = buildWordSet(
@@ -30,12 +31,12 @@ const GUIDE_ROW_WORDS = buildWordSet(`matra matras beat beats count counts taal 
   marker markers vibhag khali sam खाली मात्रा ताल ताली चिन्ह चिह्न विभाग`);
 
 const REMARK_WORDS = buildWordSet(`thaat vadi samvadi nyas nyasa varjit jati time composer by source
-  date type scale key pitch lyric lyrics word words sahitya
+  date type scale key pitch lyric lyrics word words sahitya division divisions claps
   थाट वादी संवादी सम्वादी जाति समय शब्द`);
 
 const TITLE_WORDS =
   buildWordSet(`in the of for and or with raag raga laya vilambit madhya drut bandish khayal geet
-  surmalika swarmalika tabla kathak sitar lesson class practice composition taans tihais paltas
+  surmalika swarmalika tabla kathak sitar lesson class practice composition
   राग लय विलंबित मध्य द्रुत बंदिश गीत स्वरमालिका में`);
 
 const VOCABULARY = new Set([
@@ -67,9 +68,15 @@ export function isVocabulary(word: string): boolean {
   );
 }
 
-/** The role of a label that is one known word, with or without a number: "Taan 2", "Matra". */
+const ORDINAL_SOURCE = String.raw`\d{1,2}(?:st|nd|rd|th)|first|second|third|last|(?:पहल|दूसर|तीसर)[ाी]`;
+const NUMBERED_WORD = new RegExp(
+  String.raw`^(?:(?:${ORDINAL_SOURCE}) )?([\p{L}\p{M}]+)(?: (?:no|नं)\.?)?[\s\d०-९#-]*$`,
+  'iu',
+);
+
+/** The role of a label that is one known word, with or without a number: "Taan 2", "2nd taan", "Matra". */
 export function findLabelRole(label: string): LabelRole | undefined {
-  const [, word] = /^([\p{L}\p{M}]+)[\s\d०-९-]*$/u.exec(label.trim()) ?? [];
+  const [, word] = NUMBERED_WORD.exec(label.replace(/\(.*/, '').trim()) ?? [];
   if (!word || isSpelledAsBols(word)) return undefined;
   const key = foldSpelling(word);
   return ROLES.find(([, words]) => words.has(key))?.[0];

@@ -1,6 +1,8 @@
 // Stage 1: splits text into lines, and removes typography and the formatting of chats and lists.
 import { createFailure, createSuccess, type Result } from '../../../utils/result';
+import { joinPatterns } from '../../../utils/strings';
 import { TOO_LONG_REASON } from '../../edits';
+import { normalizeRepeatCounts } from './repeatCounts';
 
 export interface SourceLine {
   /** 1-based. */
@@ -31,9 +33,19 @@ const QUOTE_PREFIX = /^[\u200E\u200F\uFEFF]*(?: {0,3}>{1,9}(?: |$)){0,9}/;
 // "[08/01/27, 10:15] Guruji: " or "08/01/27, 10:15 am - Guruji: ".
 const CHAT_STAMP =
   /^(?:\[\d{1,4}[/.:-]\d[^\]]{3,28}\]|\d{1,4}[/.-][\d/.-]{3,8},? \d{1,2}:\d\d[^-]{0,8}-) [^:]{1,40}: /;
-const LIST_PREFIX = /^ {0,40}(?:[•◦▪‣●○■·]|\*(?= )|\(?[\d०-९]{1,3}\)|[\d०-९]{1,3}\.(?![\d०-९]))\t?/;
+const LIST_MARKERS = [
+  /[•◦▪‣●○■·]|\*(?= )/, // a bullet
+  /\(?[\d०-९]{1,3}\)/, // 1) or (1)
+  /(?:[a-f]|\(?[ivx]{1,4})\)(?= (?![x×*]))/, // a) or (ii)
+  /(?:[\d०-९]{1,3}|[ivx]{1,4})\.(?![\d०-९])/, // 1. or ii.
+  /\d\u20E3/, // a keycap emoji
+];
+// "(0)" is khali's marker.
+const LIST_PREFIX = new RegExp(`^ {0,40}(?!\\([0०x]\\))(?:${joinPatterns(LIST_MARKERS)})\t?`);
+// Groups: the character before, the delimiter, the text. "*3" is a repeat's count.
 const EMPHASIS =
   /(^|[\s|(])(\*{1,3}|_{1,2}|`{1,3}|")(?![\s*]|\d+(?:[\s)]|$))(.{0,400}?\S)\2(?=$|[\s|:.,)])/g;
+const ARROW = /[→⇒➔➜➡]|(?<= )[-=]>(?= )/g;
 const MARKUP = /^ {0,3}```[a-z]*$|```|<\/?(?:br|p|b|i) ?\/?>/g;
 
 /** Maps typographic variants to the characters that the word readers expect. Keeps long dashes. */
@@ -60,6 +72,7 @@ export function normalizeText(text: string): string {
 function removeFormatting(line: string): string {
   // Emphasis is removed twice, since bold may enclose italics.
   return line
+    .replace(ARROW, ' ')
     .replace(EMOJI, '')
     .replace(MARKUP, '')
     .replace(EMPHASIS, '$1$3')
@@ -79,7 +92,7 @@ export function cleanLines(text: string): Result<SourceLine[]> {
   return createSuccess(
     rawLines.flatMap((raw, index) => {
       const unquoted = raw.replace(QUOTE_PREFIX, '').replace(CHAT_STAMP, '');
-      const cleaned = removeFormatting(normalizeCharacters(unquoted));
+      const cleaned = normalizeRepeatCounts(removeFormatting(normalizeCharacters(unquoted)));
       if (cleaned.trim() === '') return [];
       return { lineNumber: index + 1, raw, verbatim: unquoted.trim(), text: cleaned };
     }),

@@ -4,12 +4,20 @@ import { formatBolInLatin } from '../../units';
 import { quoteExcerpt } from '../failure';
 import { findBol, splitBolRun, type BolDictionary, type BolPiece } from '../words/bolDictionary';
 import { findPhraseAt } from '../words/bolPhrases';
-import { describeBols, listBolReadings, lowerBolCase } from '../words/bolWord';
+import {
+  describeBols,
+  listBolReadings,
+  lowerBolCase,
+  OPEN_FORMS,
+  readBolWord,
+} from '../words/bolWord';
 import { formatCellText } from '../words/cellText';
 import { AS_WRITTEN, createRewrite } from './questions';
 import { removeFullStop, type ConventionFinder } from './sample';
 
 const CAPITALISED_RUN = /\p{Lu}\p{Ll}+/gu;
+// Letters in which no capital marks each bol: lower case, Devanagari, all capitals or a long run.
+const UNDELIMITED_BOLS = /(?:^|\P{L})\p{Ll}|[\u0900-\u0963]|\p{Lu}{2}|\p{Ll}{5}/u;
 
 /** Brackets round one matra stand for the arc under it. */
 const findPunctuation: ConventionFinder = ({ words }) =>
@@ -68,7 +76,7 @@ const findCompounds: ConventionFinder = ({ words, dictionary, scale }) => {
   };
   // Earlier conventions may lower a word's case, or split it at its punctuation.
   const candidates = words
-    .filter((word) => /(?:^|\P{L})\p{Ll}|[\u0900-\u0963]|\p{Lu}{2}|\p{Ll}{5}/u.test(word))
+    .filter((word) => UNDELIMITED_BOLS.test(word))
     .flatMap((word) =>
       word.includes('—') ? [word.replaceAll('—', '-'), word.replaceAll('—', '--')] : word,
     )
@@ -91,4 +99,46 @@ const findCompounds: ConventionFinder = ({ words, dictionary, scale }) => {
   };
 };
 
-export const BOL_FINDERS = [findPunctuation, findCapitalisedPhrases, findCompounds];
+/** Kathak's "a thei" spells aa with one letter. */
+const findShortAa: ConventionFinder = ({ words }) =>
+  words.some((word) => /^thei/i.test(word))
+    ? createRewrite({ rewriteWord: (word) => word.replace(/^a$/i, 'Aa') })
+    : null;
+
+/** कत is one stroke in a theka, and two between other pairs: "तिट कत गदि गन". */
+const findClosedBols: ConventionFinder = ({ words, wordsByLine, dictionary, scale }) => {
+  if (!words.some((word) => OPEN_FORMS.has(word))) return null;
+  const pairs = new Set(
+    words.filter((word) => {
+      const units = readBolWord(word.replace(/[,.]$/, ''), dictionary, scale);
+      return units.ok && units.value.length === 2;
+    }),
+  );
+  const example = wordsByLine.flat().find((word, index, allWords) => {
+    if (!OPEN_FORMS.has(word)) return false;
+    const neighbours = [allWords[index - 1], allWords[index + 1]].flatMap((other) => other ?? []);
+    // A Latin typist who writes "tita" would also write "kata".
+    const dropsVowels = neighbours.some((other) => !/[aeiou,.-]$/.test(other));
+    return dropsVowels && neighbours.every((other) => pairs.has(other));
+  });
+  if (!example) return null;
+  const openWord = (word: string) => {
+    const bols = OPEN_FORMS.get(word);
+    return bols ? formatCellText(bols, 'bol') : word;
+  };
+  return {
+    prompt: `How is ${quoteExcerpt(example)} played?`,
+    readings: [
+      { id: AS_WRITTEN, label: 'One stroke' },
+      { id: 'twoStrokes', label: `Two: ${openWord(example)}`, rewriteWord: openWord },
+    ],
+  };
+};
+
+export const BOL_FINDERS = [
+  findPunctuation,
+  findShortAa,
+  findCapitalisedPhrases,
+  findCompounds,
+  findClosedBols,
+];

@@ -3,9 +3,9 @@ import { listMusicLines, type TextLine } from '../classify/lines';
 import { moveMarksAfterNames } from '../words/swaraWord';
 import type { WordContext } from '../words/wordReader';
 import { BOL_FINDERS } from './bolConventions';
-import { LINE_FINDERS } from './lineConventions';
+import { findWordLines, LINE_FINDERS } from './lineConventions';
 import { OCTAVE_FINDERS } from './octaveConventions';
-import { createRewrite, type Convention } from './questions';
+import { AS_WRITTEN, createRewrite, type Answers, type Convention } from './questions';
 import { RHYTHM_FINDERS } from './rhythmConventions';
 import { createSample } from './sample';
 import { findTivraApostrophes, SWARA_FINDERS } from './swaraConventions';
@@ -24,8 +24,18 @@ const FINDERS = {
   bol: [...LINE_FINDERS, ...RHYTHM_FINDERS, ...BOL_FINDERS],
 };
 
-export function findConventions(lines: readonly TextLine[], context: WordContext): Convention[] {
+export function findConventions(
+  lines: readonly TextLine[],
+  context: WordContext,
+  answers: Answers,
+): Convention[] {
   const typedLines = listMusicLines(lines).filter(({ isExact }) => !isExact);
-  const sample = createSample(typedLines, context);
-  return FINDERS[context.kind].flatMap((findConvention) => findConvention(sample) ?? []);
+  const wordLines = findWordLines(typedLines);
+  // The marks in a line of lyrics say nothing about the notes.
+  const certainLines = typedLines.filter(({ alternative }) => alternative !== 'words');
+  const skipsWords =
+    wordLines && answers[wordLines.prompt] !== AS_WRITTEN && certainLines.length > 0;
+  const sample = createSample(skipsWords ? certainLines : typedLines, context);
+  const conventions = FINDERS[context.kind].map((findConvention) => findConvention(sample));
+  return [wordLines, ...conventions].filter((convention) => convention !== null);
 }

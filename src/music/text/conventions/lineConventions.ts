@@ -1,10 +1,10 @@
-// Conventions of whole lines: lyrics, counts, bullets and table cells.
+// Conventions of whole lines: lyrics, remarks, counts, bullets and table cells.
 import { repeatItem } from '../../../utils/arrays';
 import type { MusicLine } from '../classify/lines';
 import { listWords, type Token } from '../classify/tokens';
 import { quoteExcerpt } from '../failure';
 import { UNIT_SEPARATOR } from '../words/bolWord';
-import { AS_WRITTEN } from './questions';
+import { AS_WRITTEN, type Convention } from './questions';
 import { mapWords, type ConventionFinder } from './sample';
 
 const LINE_NUMBER = /^[\d०-९]{1,2}-*/;
@@ -14,14 +14,45 @@ function skipLines(alternative: MusicLine['alternative']) {
   return (line: MusicLine) => (line.alternative === alternative ? null : line);
 }
 
-const findWordLines: ConventionFinder = ({ lines }) => {
+export function findWordLines(lines: readonly MusicLine[]): Convention | null {
   const example = lines.find(({ alternative }) => alternative === 'words');
   if (!example) return null;
   return {
     prompt: `Is a line like ${quoteExcerpt(example.source.text)} notes?`,
     readings: [
       { id: AS_WRITTEN, label: 'Notes' },
-      { id: 'skip', label: 'Words: skip it', rewriteLine: skipLines('words') },
+      {
+        id: 'skip',
+        label: 'Words: skip it',
+        needsConfirmation: true,
+        isLenient: true,
+        rewriteLine: skipLines('words'),
+      },
+    ],
+  };
+}
+
+const findRemarks: ConventionFinder = ({ lines }) => {
+  const example = lines.find(({ noteTokens }) => noteTokens);
+  if (!example?.noteTokens) return null;
+  const notes = listWords(example.noteTokens).map(({ text }) => text);
+  return {
+    prompt: `A line like ${quoteExcerpt(example.source.text)} has notes and words. What goes in?`,
+    readings: [
+      {
+        id: 'notesOnly',
+        label: `Only ${quoteExcerpt(notes.join(' '))}`,
+        needsConfirmation: true,
+        rewriteLine: (line) => ({ ...line, tokens: line.noteTokens ?? line.tokens }),
+      },
+      { id: AS_WRITTEN, label: 'All of it, as bols' },
+      {
+        id: 'skip',
+        label: 'Nothing: skip it',
+        needsConfirmation: true,
+        isLenient: lines.some(({ noteTokens, alternative }) => !noteTokens && !alternative),
+        rewriteLine: (line) => (line.noteTokens ? null : line),
+      },
     ],
   };
 };
@@ -128,7 +159,7 @@ const findSpacedCells: ConventionFinder = ({ lines }) => {
 };
 
 export const LINE_FINDERS = [
-  findWordLines,
+  findRemarks,
   findNumberLines,
   findBullets,
   findLineNumbers,

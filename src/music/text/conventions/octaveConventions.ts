@@ -1,12 +1,13 @@
-// Conventions that decide a swara's octave: dots, leading apostrophes and capitals.
+// Conventions that decide a swara's octave: dots, leading apostrophes, capitals and improvised marks.
 import { getPitch, TAAR_SA_PITCH } from '../../units';
 import { quoteExcerpt } from '../failure';
 import { readSwaraWord, type Scale } from '../words/swaraWord';
 import { AS_WRITTEN, createRewrite, type Reading } from './questions';
-import { NOTE_PATTERN, removeFullStop, type ConventionFinder, type Sample } from './sample';
+import { isMa, NOTE_PATTERN, removeFullStop, type ConventionFinder, type Sample } from './sample';
 
 const NOTE_BEFORE_DOT = new RegExp(`${NOTE_PATTERN.source}\\.`, 'gi');
 const NOTE_AFTER_APOSTROPHE = new RegExp(`'${NOTE_PATTERN.source}`, 'gi');
+const NOTE_BEFORE_SYMBOL = new RegExp(`${NOTE_PATTERN.source}[*^"]`, 'gi');
 const DOT_INSIDE_WORD = /[\p{L}\p{M}_#]\.\p{L}/u;
 const DOT_ENDING_NOTE = /[\p{L}\p{M}_#)]\.(?![\p{L}.])/u;
 const DOT_STARTING_NOTE = /(?:^|[-,({[>'])\.\p{L}/u;
@@ -119,4 +120,32 @@ const findCapitalSa: ConventionFinder = ({ notes }) => {
   };
 };
 
-export const OCTAVE_FINDERS = [findLeadingApostrophes, findDots, findCapitalSa];
+/** "S*", "S^" or a double quote. One symbol is asked about, and any other is refused. */
+const findImprovisedMarks: ConventionFinder = ({ words }) => {
+  const [example] = words.join(' ').match(NOTE_BEFORE_SYMBOL) ?? [];
+  if (!example) return null;
+  const rewriteMarked = (rewrite: (note: string) => string) => (word: string) =>
+    word.replace(NOTE_BEFORE_SYMBOL, (marked) =>
+      marked.at(-1) === example.at(-1) ? rewrite(marked.slice(0, -1)) : marked,
+    );
+  return {
+    prompt: `What is the mark in ${quoteExcerpt(example)}?`,
+    readings: [
+      { id: 'taar', label: 'Taar', rewriteWord: rewriteMarked((note) => `${note}'`) },
+      { id: 'mandra', label: 'Mandra', rewriteWord: rewriteMarked((note) => `.${note}`) },
+      {
+        id: 'variant',
+        label: 'Komal or tivra',
+        needsConfirmation: true,
+        rewriteWord: rewriteMarked((note) => note + (isMa(note) ? '#' : '_')),
+      },
+    ],
+  };
+};
+
+export const OCTAVE_FINDERS = [
+  findLeadingApostrophes,
+  findDots,
+  findCapitalSa,
+  findImprovisedMarks,
+];

@@ -9,6 +9,8 @@ export const AS_WRITTEN = 'asWritten';
 export interface ReadingOption {
   readonly id: string;
   readonly label: string;
+  /** A guess or a loss of text, so it is asked about even as the only option. */
+  readonly needsConfirmation?: boolean;
 }
 
 /** One meaning of a mark, as a rewrite into Aamad's own grammar. */
@@ -42,7 +44,7 @@ export function createRewrite(rewrite: Pick<Reading, 'rewriteLine' | 'rewriteWor
   return { prompt: '', readings: [{ id: AS_WRITTEN, label: '', ...rewrite }] };
 }
 
-/** Picks the answered one of `options`, or the first. There is a question only if there is a choice. */
+/** Picks the answered one of `options`, or the first. There is a question only if there is something to choose or confirm. */
 export function chooseOption<Option extends ReadingOption>(
   prompt: string,
   options: readonly Option[],
@@ -56,7 +58,7 @@ export function chooseOption<Option extends ReadingOption>(
   };
   return {
     option: answered ?? getItemAt(options, 0),
-    questions: options.length > 1 ? [question] : [],
+    questions: options.length > 1 || options[0]?.needsConfirmation ? [question] : [],
   };
 }
 

@@ -1,11 +1,17 @@
-// Conventions of dashes and commas, among swaras and bols alike.
+// Conventions of dashes, commas, ellipses and lone symbols, among swaras and bols alike.
+import type { MusicLine } from '../classify/lines';
 import { quoteExcerpt } from '../failure';
 import { UNIT_SEPARATOR } from '../words/bolWord';
 import { AS_WRITTEN, type Reading } from './questions';
-import { NOTE_PATTERN, type ConventionFinder } from './sample';
+import { mapWords, NOTE_PATTERN, type ConventionFinder } from './sample';
 
 const COMMA_BEFORE_NOTE = new RegExp(`,${NOTE_PATTERN.source}`, 'gi');
 const COMMA_AFTER_NOTE = new RegExp(`${NOTE_PATTERN.source},`, 'gi');
+const COMMA_TOUCHING_NOTE = /[\p{L}\p{M}\d'_#).],|,[\p{L}\d.({]/u;
+const ELLIPSIS = /\.{2,}$|…+/g;
+
+// "Sa-Re" and "dha-ge", unlike the grammar's own "S-R" and "Dha-Ge".
+const JOINED_SYLLABLES = { swara: /[aei]'?-\p{L}/u, bol: /^\p{L}{2,4}-\p{Ll}{2,4}$/u };
 
 /** A phone's keyboard turns two hyphens into a long dash. */
 const findLongDashes: ConventionFinder = ({ words }) => {
@@ -27,7 +33,7 @@ const findLongDashes: ConventionFinder = ({ words }) => {
 const findCommas: ConventionFinder = ({ words, kind }) => {
   // Only rests come in runs.
   const example = words.find((word) =>
-    /[\p{L}\p{M}\d'_#).],|,[\p{L}\d.({]/u.test(word.replace(/,{2,}/g, ' ')),
+    COMMA_TOUCHING_NOTE.test(word.replace(/,{2,}/g, ' ')),
   );
   if (!example) return null;
   const isPrefix = words.some((word) => /^-*,\p{L}/u.test(word));
@@ -69,9 +75,11 @@ const findDashRuns: ConventionFinder = ({ words }) => {
 };
 
 /** "Sa-Re-Ga" has five units as written. It is asked about unless other words use the dash as a hold. */
-const findHyphens: ConventionFinder = ({ words }) => {
+const findHyphens: ConventionFinder = ({ words, kind }) => {
   const hyphenated = words.filter((word) => word.includes('-') && /[^-]/.test(word));
-  const example = hyphenated.find((word) => word.split('-').length > 2);
+  const example = hyphenated.find(
+    (word) => word.split('-').length > 2 || JOINED_SYLLABLES[kind].test(word),
+  );
   if (!example || hyphenated.some((word) => /^-|--|-$/.test(word))) return null;
   const replaceHyphens = (separator: string) => (word: string) =>
     /[^-]/.test(word) ? word.replaceAll('-', separator) : word;
@@ -90,4 +98,44 @@ const findHyphens: ConventionFinder = ({ words }) => {
   };
 };
 
-export const RHYTHM_FINDERS = [findCommas, findHyphens, findLongDashes, findDashRuns];
+/** "S _ R _" or "Dha . Dha". A dot that only ends lines is a full stop. */
+const findLoneSymbols: ConventionFinder = ({ words, wordsByLine }) => {
+  const isInsideLine = (symbol: string) =>
+    wordsByLine.some((line) => line.slice(0, -1).includes(symbol));
+  const symbol = words.find((word) => /^[_*]$/.test(word) || (word === '.' && isInsideLine(word)));
+  if (!symbol) return null;
+  const replaceWith = (replacement: string) => (line: MusicLine) =>
+    mapWords(line, (word) => (word === symbol ? replacement : word));
+  return {
+    prompt: `What is the “${symbol}” that stands alone?`,
+    readings: [
+      { id: 'hold', label: 'A hold', rewriteLine: replaceWith('-') },
+      { id: 'rest', label: 'A rest', rewriteLine: replaceWith(',') },
+      { id: 'punctuation', label: 'Punctuation', rewriteLine: replaceWith('') },
+    ],
+  };
+};
+
+const findEllipses: ConventionFinder = ({ words }) => {
+  const example = words.find((word) => word.search(ELLIPSIS) > 0);
+  if (!example) return null;
+  // Dots that stand alone mean "and so on", and are refused.
+  const replaceWith = (replacement: string) => (word: string) =>
+    word.search(ELLIPSIS) > 0 ? word.replace(ELLIPSIS, replacement) : word;
+  return {
+    prompt: `What are the dots in ${quoteExcerpt(example)}?`,
+    readings: [
+      { id: 'punctuation', label: 'Punctuation', rewriteWord: replaceWith(' ') },
+      { id: 'hold', label: 'A matra’s hold', rewriteWord: replaceWith(' - ') },
+    ],
+  };
+};
+
+export const RHYTHM_FINDERS = [
+  findCommas,
+  findEllipses,
+  findHyphens,
+  findLongDashes,
+  findDashRuns,
+  findLoneSymbols,
+];

@@ -20,10 +20,14 @@ export type ConventionFinder = (sample: Sample) => Convention | null;
 /** Groups: a swara's name, then its marks. */
 export const NOTE_PATTERN = new RegExp(`(${NAME_SOURCE})(${MARK_SOURCE}*)`, 'gi');
 
+export function isMa(name: string): boolean {
+  return /^[mम]/i.test(name);
+}
+
 export function createSample(lines: readonly MusicLine[], context: WordContext): Sample {
   const isSwaras = context.kind === 'swara';
-  const wordsByLine = lines.map(({ tokens }) =>
-    listWords(tokens).map(({ text }) => (isSwaras ? moveMarksAfterNames(text) : text)),
+  const wordsByLine = lines.map(({ tokens, noteTokens = tokens }) =>
+    listWords(noteTokens).map(({ text }) => (isSwaras ? moveMarksAfterNames(text) : text)),
   );
   const words = [...new Set(wordsByLine.flat())];
   const noteTexts = isSwaras ? new Set(words.join(' ').match(NOTE_PATTERN)) : [];

@@ -4,9 +4,9 @@ import { SWARA_INFO, type Swara } from '../../units';
 import type { MusicLine } from '../classify/lines';
 import { listWords } from '../classify/tokens';
 import { quoteExcerpt } from '../failure';
-import { readSwaraWord, SHUDDHA_MARK, type Scale } from '../words/swaraWord';
+import { listVariants, readSwaraWord, SHUDDHA_MARK, type Scale } from '../words/swaraWord';
 import { AS_WRITTEN, createRewrite } from './questions';
-import { mapWords, NOTE_PATTERN, type ConventionFinder } from './sample';
+import { isMa, mapWords, NOTE_PATTERN, type ConventionFinder } from './sample';
 
 const BRACKETS_BEFORE_NOTE = /\(((?![kt]\))(?:[^()]|\([kt]\))+)\)(?=\.?\p{L})/giu;
 
@@ -14,10 +14,6 @@ const SMALL_SYLLABLE = /^(?:re|ga|ma|dha|ni)$/;
 
 function isLetter(name: string): boolean {
   return /^[a-z]$/i.test(name);
-}
-
-function isMa(name: string): boolean {
-  return /^[mम]/i.test(name);
 }
 
 /** Sa and Pa have no komal form, so their small letters have one meaning. */
@@ -37,7 +33,7 @@ function rewriteNotes(rewrite: (name: string, marks: string) => string) {
 }
 
 function hasVariantMark(marks: string): boolean {
-  return /[^'\u0307\u0323]/.test(marks.replace(/\u0902|\u093c/g, ''));
+  return listVariants(marks).length > 0;
 }
 
 /** A Latin S stands in for the avagraha, ऽ. */

@@ -70,7 +70,8 @@ function alignGuide(row: NoteRow, guide: GuideLine): Alignment[] {
     ]),
   ];
   const atStart = [{ labelIndex: 0, offset: firstOffset }];
-  if (labels.length === row.words.length) return atStart;
+  const isInline = guide.source.lineNumber === row.source.lineNumber;
+  if (isInline || labels.length === row.words.length) return atStart;
   if (labels.length === groupOffsets.length && labels.length > 1) {
     // The first group may be the end of a vibhag.
     const samIndex = labels.findIndex((label) => normalizeLabel(label) === 'X');

@@ -7,6 +7,7 @@ import {
   countContentMatras,
   layOutSection,
   padLayers,
+  saveReading,
   spliceSections,
   updateSectionHeading,
   writeCells,
@@ -18,6 +19,9 @@ import {
   getPart,
   getPartCell,
   listParts,
+  listReadings,
+  moveReading,
+  TICKS_PER_MATRA,
   replaceSections,
   type Cell,
   type Composition,
@@ -34,6 +38,7 @@ export interface PlacedSection {
   readonly taalId: string;
   /** Each begins on sam, with blanks before its first note. */
   readonly layers: readonly (readonly Cell[])[];
+  readonly readings: Section['readings'];
   /** The text does not say where it starts. */
   readonly isFromCursor: boolean;
 }
@@ -96,30 +101,42 @@ export function writeAtCursor(
   );
 }
 
-function buildSections({ heading, taalId, layers }: PlacedSection, layerCount: number): Section[] {
+function buildSections(
+  { heading, taalId, layers, readings }: PlacedSection,
+  layerCount: number,
+): Section[] {
   const matraCount = Math.max(
     countContentMatras({ layers }),
     (heading?.avartans ?? 0) * getTaal(taalId).matras,
   );
-  const section = { name: heading?.name ?? '', aim: heading?.aim ?? null, taalId, layers };
+  const section = {
+    name: heading?.name ?? '',
+    aim: heading?.aim ?? null,
+    taalId,
+    layers,
+    readings,
+  };
   return padLayers(layOutSection(section, matraCount), layerCount);
 }
 
 function fillPart(
   composition: Composition,
   part: Part,
-  { heading, layers }: PlacedSection,
+  { heading, layers, readings }: PlacedSection,
 ): Result<Progress> {
   const { partIndex, sectionIndex, startIndex } = part;
-  const { name, aim } = getItemAt(part.sections, 0);
+  const section = getItemAt(part.sections, 0);
+  const placedReadings = listReadings([{ ...section, readings }]).map((reading) =>
+    moveReading(reading, startIndex * TICKS_PER_MATRA),
+  );
   const headed = updateSectionHeading(composition, sectionIndex, {
-    name: name || (heading?.name ?? ''),
-    aim: heading?.aim ?? aim,
+    name: section.name || (heading?.name ?? ''),
+    aim: heading?.aim ?? section.aim,
   });
   return mapResult(
     writeLayers(headed, { partIndex, layerIndex: 0, matraIndex: startIndex }, layers),
     (written) => ({
-      composition: written.composition,
+      composition: placedReadings.reduce(saveReading, written.composition),
       partIndex,
     }),
   );

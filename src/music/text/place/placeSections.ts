@@ -3,10 +3,11 @@ import { getItemAt, repeatItem } from '../../../utils/arrays';
 import { createSuccess, type Result } from '../../../utils/result';
 import { getTaal, type Taal } from '../../catalog';
 import { getStartMatra } from '../../edits';
-import type { Cell, Composition, PartAddress } from '../../model';
+import type { Cell, Composition, PartAddress, SavedReading } from '../../model';
 import type { TextDetails } from '../classify/lines';
 import { AS_WRITTEN, chooseOption, type Answers, type Question } from '../conventions/questions';
 import type { SectionText } from '../read/readLines';
+import { parseSavedReading } from '../savedReadings';
 import { findPreparedPart, isUnprepared, locateInPart } from './destination';
 import type { PlacedSection } from './insert';
 import { findLayerStart, type StartedLayer } from './starts';
@@ -130,6 +131,25 @@ function alignLayers({ layers, defaultStart }: StartedSection, optionIndex: numb
   };
 }
 
+function placeSection(section: StartedSection, optionIndex: number) {
+  const { text, taal } = section;
+  const aligned = alignLayers(section, optionIndex);
+  const warnings = section.layers.flatMap((layer) => layer.warnings);
+  if (text.heading?.name && text.taalId && text.taalId !== taal.id) {
+    warnings.unshift(
+      `${text.heading.name} stays in ${taal.name}, though the text says ${getTaal(text.taalId).name}.`,
+    );
+  }
+  const readings: SavedReading[] = [];
+  for (const { verbatim, lineNumber } of text.savedReadingLines) {
+    const reading = parseSavedReading(verbatim, aligned.layers, taal);
+    if (reading) readings.push(reading);
+    else
+      warnings.push(`Line ${lineNumber} no longer fits its notes, so that tihai is read afresh.`);
+  }
+  return { placed: { heading: text.heading, taalId: taal.id, readings, ...aligned }, warnings };
+}
+
 export function placeSections(
   texts: readonly SectionText[],
   context: PlacementContext,
@@ -138,21 +158,10 @@ export function placeSections(
   const started = startSections(texts, context);
   if (!started.ok) return started;
   const { option, questions } = askStart(started.value, answers);
-  const warnings = started.value.flatMap(({ text, taal, layers }) => [
-    ...(text.heading?.name && text.taalId && text.taalId !== taal.id
-      ? [
-          `${text.heading.name} stays in ${taal.name}, though the text says ${getTaal(text.taalId).name}.`,
-        ]
-      : []),
-    ...layers.flatMap((layer) => layer.warnings),
-  ]);
+  const results = started.value.map((section) => placeSection(section, option.optionIndex));
   return createSuccess({
-    sections: started.value.map((section) => ({
-      heading: section.text.heading,
-      taalId: section.taal.id,
-      ...alignLayers(section, option.optionIndex),
-    })),
+    sections: results.map(({ placed }) => placed),
     questions,
-    warnings,
+    warnings: results.flatMap(({ warnings }) => warnings),
   });
 }

@@ -35,8 +35,8 @@ function followGuides(layer: LayerText, taal: Taal): StartedLayer {
   for (const row of layer.rows) {
     pendingRows.push(row);
     if (!row.guide) continue;
-    const isGuideAbove = row.guide.source.lineNumber < row.source.lineNumber;
-    const guidedRows = pendingRows.splice(0).slice(isGuideAbove ? -1 : 0);
+    const isGuideBelow = row.guide.source.lineNumber > row.source.lineNumber;
+    const guidedRows = pendingRows.splice(0).slice(isGuideBelow ? 0 : -1);
     const addedCount = cells.length - layer.cells.length;
     const rowStarts = listGuidedStarts(guidedRows, row.guide, taal).map((start) =>
       wrapIndex(start - addedCount, taal.matras),

@@ -17,7 +17,12 @@ import { listWords } from '../classify/tokens';
 import type { SourceLine } from '../clean/cleanLines';
 import type { Reading } from '../conventions/questions';
 import { createLineFailure, type TextFailure, type TextResult } from '../failure';
-import { createExactWordReader, createWordReader, type WordContext, type WordReader } from '../words/wordReader';
+import {
+  createExactWordReader,
+  createWordReader,
+  type WordContext,
+  type WordReader,
+} from '../words/wordReader';
 import { appendLine, createLayerText, findUnclosedRepeat, type LayerText } from './layerText';
 
 export interface SectionText {
@@ -26,6 +31,7 @@ export interface SectionText {
   /** The heading's line, which is listed as skipped if no notes follow it. Null if it may stay blank. */
   readonly source: SourceLine | null;
   readonly layers: LayerText[];
+  readonly savedReadingLines: SourceLine[];
   /** The taal that the text last named. */
   taalId?: string;
   start?: StartPosition;
@@ -79,6 +85,7 @@ function beginSection(
     heading,
     source,
     layers: [],
+    savedReadingLines: [],
     taalId: heading.taalId ?? previous.taalId,
     start: heading.start,
   });
@@ -100,7 +107,7 @@ function applyLabel(
 }
 
 /** A raag, taal or start applies to the notes below it. */
-function applyDetails(
+function applyDetailLine(
   state: ReaderState,
   { raagId, taalId, startMatra }: TextDetails,
   source: SourceLine,
@@ -109,13 +116,13 @@ function applyDetails(
     state.readWord = createWordReader({ ...state.context, scale: getRaag(raagId) }, state.readings);
   }
   const section = getItemAt(state.sections, -1);
+  const start = startMatra ? { matra: startMatra, avartan: 1 } : undefined;
   if (countSectionCells(section) > 0) {
-    return taalId && taalId !== section.taalId
-      ? beginSection(state, { name: '', taalId }, source)
-      : null;
+    const beginsSection = start || (taalId && taalId !== section.taalId);
+    return beginsSection ? beginSection(state, { name: '', taalId, start }, source) : null;
   }
   section.taalId = taalId ?? section.taalId;
-  if (startMatra && section.heading) section.start = { matra: startMatra, avartan: 1 };
+  if (start && section.heading) section.start = start;
   return null;
 }
 
@@ -168,7 +175,7 @@ function applyLine(state: ReaderState, line: TextLine): TextFailure | null {
       state.skipped.push(line.source);
       return null;
     case 'details':
-      return applyDetails(state, line.details, line.source);
+      return applyDetailLine(state, line.details, line.source);
     case 'invalid':
       return createLineFailure(line.source, line.source.verbatim, line.reason);
     case 'layer': {
@@ -176,11 +183,23 @@ function applyLine(state: ReaderState, line: TextLine): TextFailure | null {
       state.layer.start ??= line.start;
       return failure;
     }
+    case 'savedReading':
+      getItemAt(state.sections, -1).savedReadingLines.push(line.source);
+      return null;
     case 'guide':
       attachGuide(state, line);
       return null;
     default:
       return null;
+  }
+}
+
+/** "Starts from 9" with no notes below it describes the notes above. */
+function applyTrailingStart(sections: readonly SectionText[]): void {
+  const last = getItemAt(sections, -1);
+  const previous = sections.at(-2);
+  if (previous && !last.heading?.name && last.source && countSectionCells(last) === 0) {
+    previous.start ??= last.start;
   }
 }
 
@@ -204,7 +223,7 @@ export function readLines(
     tableWidth: measureTableWidth(lines),
     readWord: createWordReader(context, readings),
     readExactWord: createExactWordReader(context.kind),
-    sections: [{ heading: null, source: null, layers: [layer] }],
+    sections: [{ heading: null, source: null, layers: [layer], savedReadingLines: [] }],
     skipped: [],
     leadingGuideKinds: new Set(),
     earlierMatraCount: 0,
@@ -216,6 +235,7 @@ export function readLines(
   const failure = findUnclosedRepeat(state.layer);
   if (failure) return failure;
 
+  applyTrailingStart(state.sections);
   const isKept = (section: SectionText) =>
     countSectionCells(section) > 0 || (section.heading !== null && !section.source);
   const sections = state.sections.filter(isKept);

@@ -47,6 +47,8 @@ const CLIPPED_PAIRS: ReadonlyMap<string, readonly string[]> = new Map(
     nag: ['nă', 'ga'],
     nak: ['nă', 'ka'],
     tak: ['tă', 'ka'],
+    tuk: ['tă', 'ka'],
+    tik: ['ti', 'ka'],
     tir: ['ti', 'ra'],
     tit: ['ti', 'ṭa'],
     trak: ['tra', 'ka'],

@@ -40,7 +40,7 @@ const COMMON_DIVISIONS = new Set([1, 2, 3, 4, 6, 8]);
 const BINARY_DIVISIONS = new Set([1, 2, 4, 8]);
 
 /** Spellings that are one closed bol or two open ones. */
-const OPEN_FORMS = new Map(
+export const OPEN_FORMS = new Map(
   [
     { spellings: ['कत', 'kat'], bols: ['ka', 'tă'] },
     { spellings: ['धिन', 'dhin'], bols: ['dhĭ', 'nă'] },

@@ -1,5 +1,6 @@
 import { memoizeByIdentity } from '../../../utils/memoize';
 import { createFailure, createSuccess, mapResult, type Result } from '../../../utils/result';
+import { joinPatterns } from '../../../utils/strings';
 import type { Raag } from '../../catalog';
 import {
   createSwara,
@@ -35,17 +36,21 @@ const SYLLABLE_BY_SPELLING = new Map(
 
 /** Regular expression sources, for use with the `i` flag. */
 export const NAME_SOURCE = `(?:${[...SYLLABLE_BY_SPELLING.keys()].join('|')}|[srgmpdn])`;
-export const MARK_SOURCE = String.raw`(?:['_#♮\u0301\u0307\u030d\u0323\u0331\u0332\u0902\u093c\u0951\u0952]|\([kt]\))`;
 
 export const SHUDDHA_MARK = '♮';
 
+// An apostrophe, a dot above, or the anusvara.
 const TAAR_MARKS = /'|\u0307|\u0902/g;
+// A dot below, or the nukta.
 const MANDRA_MARKS = /\u0323|\u093c/g;
+// After the typed forms come printed ones: a line below for komal, and a stroke above for tivra.
 const VARIANT_MARKS = [
-  { variant: 'komal', pattern: /[_k]|\u0331|\u0332|\u0952/i },
-  { variant: 'tivra', pattern: /[#t]|\u0301|\u030d|\u0951/i },
+  { variant: 'komal', pattern: /_|\(k\)|\u0331|\u0332|\u0952/i },
+  { variant: 'tivra', pattern: /#|\(t\)|\u0301|\u030d|\u0951/i },
   { variant: 'shuddha', pattern: new RegExp(SHUDDHA_MARK) },
 ];
+
+export const MARK_SOURCE = `(?:${joinPatterns([TAAR_MARKS, MANDRA_MARKS, ...VARIANT_MARKS.map(({ pattern }) => pattern)])})`;
 
 // Groups: kan, opening bracket, mandra prefix, name, marks, closing bracket, meend.
 // Any other character matches on its own.
@@ -53,6 +58,11 @@ const TOKEN_PATTERN = new RegExp(
   String.raw`(?:\{([^{}]*)\})?(\()?(\.|^'|·')?(${NAME_SOURCE})(${MARK_SOURCE}*)(\))?(>)?|[^]`,
   'giu',
 );
+
+const ASCII_TEXT = /^[ -~]*$/;
+const VOWEL_WITH_MACRON = /([aei])\u0304/gi;
+const MARKS_BEFORE_VOWEL_SIGN = /((?:\u093c|\u0951|\u0952)+)([\u093e-\u0947])/g;
+const MARKS_INSIDE_SYLLABLE = /[\u0300-\u036f](?:[haei]|[\u0300-\u036f])*/gi;
 
 const IGNORED_CHARACTERS = '[]·';
 const KHATKA_RULE =
@@ -70,15 +80,17 @@ const REASONS_BY_CHARACTER: Readonly<Record<string, string>> = {
 
 /** Decomposes printed marks and moves them to the end of their syllable: "Ṡa" becomes "Sa" and a dot. */
 export function moveMarksAfterNames(word: string): string {
-  if (/^[ -~]*$/.test(word)) return word;
+  if (ASCII_TEXT.test(word)) return word;
   return word
     .normalize('NFD')
-    .replace(/([aei])\u0304/gi, '$1')
-    .replace(/((?:\u093c|\u0951|\u0952)+)([\u093e-\u0947])/g, '$2$1')
-    .replace(
-      /[\u0300-\u036f](?:[haei]|[\u0300-\u036f])*/gi,
-      (run) => run.replace(/[^a-z]/gi, '') + run.replace(/[a-z]/gi, ''),
-    );
+    .replace(VOWEL_WITH_MACRON, '$1')
+    .replace(MARKS_BEFORE_VOWEL_SIGN, '$2$1')
+    .replace(MARKS_INSIDE_SYLLABLE, (run) => run.replace(/[^a-z]/gi, '') + run.replace(/[a-z]/gi, ''));
+}
+
+/** Which of komal, tivra and shuddha `marks` name. */
+export function listVariants(marks: string): string[] {
+  return VARIANT_MARKS.filter(({ pattern }) => pattern.test(marks)).map(({ variant }) => variant);
 }
 
 function listForms(syllable: string): Swara[] {
@@ -112,9 +124,7 @@ function readSwara(
   const taarCount = marks.match(TAAR_MARKS)?.length ?? 0;
   const mandraCount = (marks.match(MANDRA_MARKS)?.length ?? 0) + Number(hasMandraPrefix);
   if (taarCount + mandraCount > 1) return createFailure('A swara takes only one octave mark.');
-  const variants = VARIANT_MARKS.filter(({ pattern }) => pattern.test(marks)).map(
-    (mark) => mark.variant,
-  );
+  const variants = listVariants(marks);
   if (variants.length > 1) {
     return createFailure(`A swara cannot be both ${variants.join(' and ')}.`);
   }

@@ -7,6 +7,7 @@ import { findWrittenRange, type Aim, type Cell, type Composition, type Section }
 import { formatMarker, packEvenly, type Script } from '../../notation';
 import type { Unit } from '../../units';
 import { EXPORT_SIGNATURE, quoteText } from '../classify/exportLines';
+import { formatSavedReading } from '../savedReadings';
 import { BLANK_WORD, formatCellText, getNotationKind } from '../words/cellText';
 
 interface Writer {
@@ -98,7 +99,7 @@ function formatSection(
   pieceTaalId: string,
   writer: Writer,
 ): string[] {
-  const { name, taalId, aim, avartans, layers } = section;
+  const { name, taalId, aim, avartans, layers, readings } = section;
   const taal = getTaal(taalId);
   const { startIndex, endIndex } = findWrittenRange([section]) ?? { startIndex: 0, endIndex: 0 };
   const lines = formatHeading(name === '' || PLAIN_NAME.test(name) ? name : quoteText(name), [
@@ -122,7 +123,7 @@ function formatSection(
     }
     lines.push(...formatLayer(cells, taal, writer));
   });
-  return ['', ...lines];
+  return ['', ...lines, ...readings.map((reading) => formatSavedReading(reading, layers, taal))];
 }
 
 /** Plain-text notation that `readText` reads back as the same piece, with no question. */
