@@ -17,9 +17,9 @@ export interface TextRange {
 const MAX_QUOTE_LENGTH = 30;
 
 /** Quotes the start of `text` for a message. */
-export function quoteExcerpt(text: string): string {
+export function quoteExcerpt(text: string, maxLength = MAX_QUOTE_LENGTH): string {
   const excerpt = text.trim().replace(/\s+/g, ' ');
-  return `“${excerpt.length > MAX_QUOTE_LENGTH ? `${excerpt.slice(0, MAX_QUOTE_LENGTH)}…` : excerpt}”`;
+  return `“${excerpt.length > maxLength ? `${excerpt.slice(0, maxLength).trimEnd()}…` : excerpt}”`;
 }
 
 export function createLineFailure(source: SourceLine, word: string, reason: string): TextFailure {

@@ -9,6 +9,7 @@ import { mapWords, type ConventionFinder } from './sample';
 
 const LINE_NUMBER = /^[\d०-९]{1,2}-*/;
 const MAX_VIBHAG_LENGTH = 8;
+const MAX_CHIP_QUOTE_LENGTH = 18;
 
 function skipLines(alternative: MusicLine['alternative']) {
   return (line: MusicLine) => (line.alternative === alternative ? null : line);
@@ -18,12 +19,12 @@ export function findWordLines(lines: readonly MusicLine[]): Convention | null {
   const example = lines.find(({ alternative }) => alternative === 'words');
   if (!example) return null;
   return {
-    prompt: `Is a line like ${quoteExcerpt(example.source.text)} notes?`,
+    prompt: `${quoteExcerpt(example.source.text)} looks like words. Skip lines like it?`,
     readings: [
-      { id: AS_WRITTEN, label: 'Notes' },
+      { id: AS_WRITTEN, label: 'No, it is notes' },
       {
         id: 'skip',
-        label: 'Words: skip it',
+        label: 'Skip it',
         needsConfirmation: true,
         isLenient: true,
         rewriteLine: skipLines('words'),
@@ -41,7 +42,7 @@ const findRemarks: ConventionFinder = ({ lines }) => {
     readings: [
       {
         id: 'notesOnly',
-        label: `Only ${quoteExcerpt(notes.join(' '))}`,
+        label: `Only ${quoteExcerpt(notes.join(' '), MAX_CHIP_QUOTE_LENGTH)}`,
         needsConfirmation: true,
         rewriteLine: (line) => ({ ...line, tokens: line.noteTokens ?? line.tokens }),
       },

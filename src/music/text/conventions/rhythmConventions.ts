@@ -32,9 +32,7 @@ const findLongDashes: ConventionFinder = ({ words }) => {
 
 const findCommas: ConventionFinder = ({ words, kind }) => {
   // Only rests come in runs.
-  const example = words.find((word) =>
-    COMMA_TOUCHING_NOTE.test(word.replace(/,{2,}/g, ' ')),
-  );
+  const example = words.find((word) => COMMA_TOUCHING_NOTE.test(word.replace(/,{2,}/g, ' ')));
   if (!example) return null;
   const isPrefix = words.some((word) => /^-*,\p{L}/u.test(word));
   const mandra: Reading = {

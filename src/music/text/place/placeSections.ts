@@ -144,8 +144,9 @@ function placeSection(section: StartedSection, optionIndex: number) {
   for (const { verbatim, lineNumber } of text.savedReadingLines) {
     const reading = parseSavedReading(verbatim, aligned.layers, taal);
     if (reading) readings.push(reading);
-    else
+    else {
       warnings.push(`Line ${lineNumber} no longer fits its notes, so that tihai is read afresh.`);
+    }
   }
   return { placed: { heading: text.heading, taalId: taal.id, readings, ...aligned }, warnings };
 }

@@ -85,7 +85,10 @@ export function moveMarksAfterNames(word: string): string {
     .normalize('NFD')
     .replace(VOWEL_WITH_MACRON, '$1')
     .replace(MARKS_BEFORE_VOWEL_SIGN, '$2$1')
-    .replace(MARKS_INSIDE_SYLLABLE, (run) => run.replace(/[^a-z]/gi, '') + run.replace(/[a-z]/gi, ''));
+    .replace(
+      MARKS_INSIDE_SYLLABLE,
+      (run) => run.replace(/[^a-z]/gi, '') + run.replace(/[a-z]/gi, ''),
+    );
 }
 
 /** Which of komal, tivra and shuddha `marks` name. */
