@@ -44,6 +44,8 @@ test.each([
   ['a) S R\nb) G m', 'S R G m'],
   ['i. S R\nii. G m', 'S R G m'],
   ['(S R\nd)x2', 'S R d S R d'],
+  ['=> S R \\- G', 'S R - G'],
+  ['Class (4:15-5:30)\nS R', 'S R'],
   ['Sa → Re; Ga', 'S R G'],
   ['S R G m I P', 'S R G m P'],
   ['Sa Re (komal) Ma (tivra)', 'S r M'],

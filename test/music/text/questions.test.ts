@@ -27,6 +27,7 @@ test.each([
   ['तिट कत गदि', ['TiṬa Kăt GaDi', 'TiṬa KaTă GaDi']],
   ['dha-ge na', ['Dha-Ge Na', 'Dha Ge Na', 'DhaGe Na']],
   ['D N* S', ["D N' S", 'D .N S', 'D n S']],
+  ['G R - twice', ['G R - G R -', 'G R G R']],
   ['G... R', ['G R', 'G - R']],
   ['G _ R', ['G - R', 'G , R', 'G R']],
   ['Dha . Ge .', ['Dha - Ge -', 'Dha , Ge ,', 'Dha Ge']],

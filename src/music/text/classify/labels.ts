@@ -17,6 +17,7 @@ const MAX_LABEL_LENGTH = 200;
 
 // A label, then ":", ":-" or "=". A colon before "||" is a repeat sign.
 const COLON_LABEL = /^([^:=|\t]{1,200})[:=](?!\|\||\|(?:$| ?[x×]))(?:-+(?=\s|$)|[-—]| -$)?\t?/;
+const CLOCK_TIME = /^\d:\d\d\W*(?:\d+:|[ap]m|$)/i;
 // "Taan", "Taan-2" or "Taan 2 (from 9)".
 const NUMBERED_WORD = /[\p{L}\p{M}]{2,12}(?:[ -]?[\d०-९]+)?(?: ?\([^()]{1,80}\))?/u;
 // A dash, a full stop, a bracket, a space or the end of the line.
@@ -30,7 +31,7 @@ const TAAL_PROPERTY_LABEL = /^(?:taa?li|khaa?li|vibhag|ताली|खाली
 
 function findColonLabel(text: string, countWords: WordCounter): LabelledText | null {
   const [prefix, typedLabel = ''] = COLON_LABEL.exec(text) ?? [];
-  if (!prefix) return null;
+  if (!prefix || CLOCK_TIME.test(text.slice(typedLabel.length - 1))) return null;
   const label = collapseWhitespace(typedLabel);
   const isRunOfNotes = /^\D+ \D+$/.test(label) && isAllNotes(countWords(label));
   return isRunOfNotes ? null : { label, rest: text.slice(prefix.length) };

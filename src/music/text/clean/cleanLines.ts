@@ -45,7 +45,8 @@ const LIST_PREFIX = new RegExp(`^ {0,40}(?!\\([0०x]\\))(?:${joinPatterns(LIST_
 // Groups: the character before, the delimiter, the text. "*3" is a repeat's count.
 const EMPHASIS =
   /(^|[\s|(])(\*{1,3}|_{1,2}|`{1,3}|")(?![\s*]|\d+(?:[\s)]|$))(.{0,400}?\S)\2(?=$|[\s|:.,)])/g;
-const ARROW = /[→⇒➔➜➡]|(?<= )[-=]>(?= )/g;
+const ARROW = /[→⇒➔➜➡]|(?<!\S)[-=]>(?!\S)/g;
+const MARKDOWN_ESCAPE = /\\(?=[-.()[\]#*_|~])/g;
 const MARKUP = /^ {0,3}```[a-z]*$|```|<\/?(?:br|p|b|i) ?\/?>/g;
 
 /** Maps typographic variants to the characters that the word readers expect. Keeps long dashes. */
@@ -72,6 +73,7 @@ export function normalizeText(text: string): string {
 function removeFormatting(line: string): string {
   // Emphasis is removed twice, since bold may enclose italics.
   return line
+    .replace(MARKDOWN_ESCAPE, '')
     .replace(ARROW, ' ')
     .replace(EMOJI, '')
     .replace(MARKUP, '')

@@ -8,6 +8,7 @@ import { mapWords, NOTE_PATTERN, type ConventionFinder } from './sample';
 const COMMA_BEFORE_NOTE = new RegExp(`,${NOTE_PATTERN.source}`, 'gi');
 const COMMA_AFTER_NOTE = new RegExp(`${NOTE_PATTERN.source},`, 'gi');
 const COMMA_TOUCHING_NOTE = /[\p{L}\p{M}\d'_#).],|,[\p{L}\d.({]/u;
+const DASH_BEFORE_COUNT = / [-—] x[\d०-९]{1,4}[ .]{0,9}$/;
 const ELLIPSIS = /\.{2,}$|…+/g;
 
 // "Sa-Re" and "dha-ge", unlike the grammar's own "S-R" and "Dha-Ge".
@@ -129,7 +130,30 @@ const findEllipses: ConventionFinder = ({ words }) => {
   };
 };
 
-export const RHYTHM_FINDERS = [
+/** "G R S - 3 times". Before a typed "x3", the dash is the grammar's own hold. */
+function hasDashBeforeCount({ source }: MusicLine): boolean {
+  return DASH_BEFORE_COUNT.test(source.text) && !/x ?[\d०-९]/i.test(source.raw);
+}
+
+const findDashesBeforeCounts: ConventionFinder = ({ lines }) => {
+  const example = lines.find(hasDashBeforeCount);
+  if (!example) return null;
+  const removeLastWord = (line: MusicLine) =>
+    mapWords(line, (word, index, wordCount) => (index === wordCount - 1 ? '' : word));
+  return {
+    prompt: `What is the dash before the count in ${quoteExcerpt(example.source.verbatim)}?`,
+    readings: [
+      { id: AS_WRITTEN, label: 'A hold' },
+      {
+        id: 'punctuation',
+        label: 'Punctuation',
+        rewriteLine: (line) => (hasDashBeforeCount(line) ? removeLastWord(line) : line),
+      },
+    ],
+  };
+};
+
+export const RHYTHM_FINDERS = [findDashesBeforeCounts,
   findCommas,
   findEllipses,
   findHyphens,
