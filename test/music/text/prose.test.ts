@@ -46,6 +46,7 @@ test.each([
   ['(S R\nd)x2', 'S R d S R d'],
   ['=> S R \\- G', 'S R - G'],
   ['Class (4:15-5:30)\nS R', 'S R'],
+  ['Dha Ge\nTirakita', 'Dha Ge Tirakita'],
   ['Sa → Re; Ga', 'S R G'],
   ['S R G m I P', 'S R G m P'],
   ['Sa Re (komal) Ma (tivra)', 'S r M'],

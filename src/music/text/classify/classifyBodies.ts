@@ -1,5 +1,6 @@
 // Decides whether the body of each line is notes, a guide row or words.
 import { clampNumber } from '../../../utils/numbers';
+import { BUNDLED_BOLS } from '../../units';
 import type { NotationKind } from '../words/cellText';
 import { isMostlyNotes, type Body, type MeasuredBody } from './bodies';
 import { findNamedDetails } from './detailHeadings';
@@ -113,7 +114,9 @@ function couldBeName(
 ): boolean {
   const isAtEdge = index === 0 || index === bodies.length - 1;
   const neighbour = bodies[index - 1] ?? bodies[index + 1];
-  return isAtEdge && PROPER_NOUN.test(text.trim()) && countMatraWords(neighbour?.text ?? '') > 1;
+  const word = text.trim();
+  const isProperNoun = PROPER_NOUN.test(word) && !BUNDLED_BOLS.has(word.toLowerCase());
+  return isAtEdge && isProperNoun && countMatraWords(neighbour?.text ?? '') > 1;
 }
 
 function classifyWords(body: MeasuredBody, index: number, context: BodyContext): TextLine {

@@ -153,7 +153,8 @@ const findDashesBeforeCounts: ConventionFinder = ({ lines }) => {
   };
 };
 
-export const RHYTHM_FINDERS = [findDashesBeforeCounts,
+export const RHYTHM_FINDERS = [
+  findDashesBeforeCounts,
   findCommas,
   findEllipses,
   findHyphens,

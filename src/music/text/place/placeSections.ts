@@ -6,7 +6,7 @@ import { getStartMatra } from '../../edits';
 import type { Cell, Composition, PartAddress, SavedReading } from '../../model';
 import type { TextDetails } from '../classify/lines';
 import { AS_WRITTEN, chooseOption, type Answers, type Question } from '../conventions/questions';
-import type { SectionText } from '../read/readLines';
+import type { SectionText } from '../read/sectionText';
 import { parseSavedReading } from '../savedReadings';
 import { findPreparedPart, isUnprepared, locateInPart } from './destination';
 import type { PlacedSection } from './insert';

@@ -9,7 +9,6 @@ import {
   type GuideLine,
   type MusicLine,
   type SectionHeading,
-  type StartPosition,
   type TextDetails,
   type TextLine,
 } from '../classify/lines';
@@ -24,18 +23,7 @@ import {
   type WordReader,
 } from '../words/wordReader';
 import { appendLine, createLayerText, findUnclosedRepeat, type LayerText } from './layerText';
-
-export interface SectionText {
-  /** Null for notes that precede any heading. */
-  readonly heading: SectionHeading | null;
-  /** The heading's line, which is listed as skipped if no notes follow it. Null if it may stay blank. */
-  readonly source: SourceLine | null;
-  readonly layers: LayerText[];
-  readonly savedReadingLines: SourceLine[];
-  /** The taal that the text last named. */
-  taalId?: string;
-  start?: StartPosition;
-}
+import { applyTrailingStart, countSectionCells, type SectionText } from './sectionText';
 
 export interface NotationText {
   readonly sections: readonly SectionText[];
@@ -58,10 +46,6 @@ interface ReaderState {
   pendingGuide?: GuideLine;
   /** The matras in all sections before the current one. */
   earlierMatraCount: number;
-}
-
-function countSectionCells({ layers }: SectionText): number {
-  return Math.max(...layers.map(({ cells }) => cells.length));
 }
 
 function switchLayer(state: ReaderState, layerIndex: number): TextFailure | null {
@@ -191,15 +175,6 @@ function applyLine(state: ReaderState, line: TextLine): TextFailure | null {
       return null;
     default:
       return null;
-  }
-}
-
-/** "Starts from 9" with no notes below it describes the notes above. */
-function applyTrailingStart(sections: readonly SectionText[]): void {
-  const last = getItemAt(sections, -1);
-  const previous = sections.at(-2);
-  if (previous && !last.heading?.name && last.source && countSectionCells(last) === 0) {
-    previous.start ??= last.start;
   }
 }
 
