@@ -12,6 +12,7 @@ test.each([
   ['(S)n D', ['(S)n D', '{S}n D']],
   ['S R G M', ['S R G M', 'S R G m']],
   ['G -- R', ['G -- R', 'G - - R']],
+  ['S/G R/m', ['S G R m', 'SG Rm']],
   ['S—R', ['S-R', 'S--R']],
   ['Sa-Re-Ga', ['S-R-G', 'S R G', 'SRG']],
   ['- S R\n- G m', ['- S R - G m', 'S R G m']],

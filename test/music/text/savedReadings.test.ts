@@ -23,7 +23,17 @@ test('the export describes a saved reading in one line', () => {
   );
 });
 
-test.each(SCRIPTS)('any saved reading survives the %s export', (script) => {
+test('the export omits the P and G of the builder', () => {
+  const [reading] = listReadings(HELD_LESSON.sections);
+  const built = saveReading(LESSON, {
+    ...reading,
+    shape: { ...reading.shape, source: 'builder' },
+    landingRule: null,
+  });
+  expect(writeNotation(built, 'latin')).toBe(writeNotation(LESSON, 'latin'));
+});
+
+test.each(SCRIPTS)('any reading that the user set survives the %s export', (script) => {
   const anyTicks = fc.integer({ min: 1, max: 7000 }).map((count) => count * 14);
   const anyShape = fc.record({
     source: fc.constantFrom('user', 'builder'),
@@ -38,6 +48,7 @@ test.each(SCRIPTS)('any saved reading survives the %s export', (script) => {
       fc.option(anyShape),
       anyRule,
       (startTick, lengthTicks, shape, landingRule) => {
+        fc.pre(landingRule !== null || shape?.source === 'user');
         const piece = saveReading(LESSON, {
           layerIndex: 0,
           startTick,

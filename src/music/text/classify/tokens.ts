@@ -10,7 +10,8 @@ export interface WordToken {
 export type Token =
   | WordToken
   | { readonly type: 'emptyCell'; readonly column: number }
-  | { readonly type: 'bar' | 'open' }
+  | { readonly type: 'bar'; readonly isInsideWord?: boolean }
+  | { readonly type: 'open' }
   | { readonly type: 'invalid'; readonly text: string; readonly reason: string }
   | { readonly type: 'close'; readonly text: string; readonly repeatCount: number };
 
@@ -84,7 +85,13 @@ function splitTokens(text: string, getColumn: (index: number) => number): Token[
     const reason = findTokenError(match, text);
     if (reason) return { type: 'invalid', text: token, reason };
     if (word) return { type: 'word', text: word, column: getColumn(match.index) };
-    if (!closing) return { type: bar ? 'bar' : 'open' };
+    if (bar) {
+      return {
+        type: 'bar',
+        isInsideWord: /\S\/\S/.test(text.substring(match.index - 1, match.index + 2)),
+      };
+    }
+    if (!closing) return { type: 'open' };
     const defaultCount = closing.startsWith(':') ? 2 : 0;
     return { type: 'close', text: closing, repeatCount: findNumber(closing) ?? defaultCount };
   });

@@ -1,5 +1,6 @@
 // Conventions of dashes, commas, ellipses and lone symbols, among swaras and bols alike.
 import type { MusicLine } from '../classify/lines';
+import type { Token } from '../classify/tokens';
 import { quoteExcerpt } from '../failure';
 import { UNIT_SEPARATOR } from '../words/bolWord';
 import { AS_WRITTEN, type Reading } from './questions';
@@ -153,7 +154,43 @@ const findDashesBeforeCounts: ConventionFinder = ({ lines }) => {
   };
 };
 
+/** A slash that joins notes and leaves one of them alone in its bar, as in "S/G", is seldom a bar. */
+function hasJoiningSlash({ source }: MusicLine): boolean {
+  const isSingleWord = (segment: string) => /^\S+$/.test(segment.trim());
+  return /\S\/\S/.test(source.text) && source.text.split('/').some(isSingleWord);
+}
+
+const findJoiningSlashes: ConventionFinder = ({ lines }) => {
+  const example = lines.find(hasJoiningSlash);
+  if (!example) return null;
+  return {
+    prompt: `What is the slash in ${quoteExcerpt(example.source.verbatim)}?`,
+    readings: [
+      { id: AS_WRITTEN, label: 'A bar' },
+      {
+        id: 'oneMatra',
+        label: 'It joins notes in one matra',
+        rewriteLine: (line) => ({ ...line, tokens: joinAtSlashes(line.tokens) }),
+      },
+    ],
+  };
+};
+
+function joinAtSlashes(tokens: readonly Token[]): Token[] {
+  const joined: Token[] = [];
+  for (const token of tokens) {
+    const [word, bar] = joined.slice(-2);
+    if (token.type === 'word' && word?.type === 'word' && bar?.type === 'bar' && bar.isInsideWord) {
+      joined.splice(-2, 2, { ...word, text: word.text + UNIT_SEPARATOR + token.text });
+    } else {
+      joined.push(token);
+    }
+  }
+  return joined;
+}
+
 export const RHYTHM_FINDERS = [
+  findJoiningSlashes,
   findDashesBeforeCounts,
   findCommas,
   findEllipses,

@@ -123,7 +123,15 @@ function formatSection(
     }
     lines.push(...formatLayer(cells, taal, writer));
   });
-  return ['', ...lines, ...readings.map((reading) => formatSavedReading(reading, layers, taal))];
+  // The builder's own P and G would add a line to every tihai that a student reads.
+  const chosenReadings = readings.filter(
+    ({ shape, landingRule }) => landingRule !== null || shape?.source === 'user',
+  );
+  return [
+    '',
+    ...lines,
+    ...chosenReadings.map((reading) => formatSavedReading(reading, layers, taal)),
+  ];
 }
 
 /** Plain-text notation that `readText` reads back as the same piece, with no question. */
