@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useOverlays } from '../contexts/OverlayContext';
 import { useRuntime } from '../contexts/RuntimeContext';
 import type { PlayRequest, Progress } from '../music/sound';
-import type { PlaybackOutcome } from '../services/playback/pump';
+import type { PlaybackOutcome } from '../services/playback/scheduler';
 
 /** The fractional matraIndex that is sounding, or null. Updating it does not render React. */
 export type Playhead = SharedValue<number | null>;

@@ -103,7 +103,7 @@ test('the playhead is interpolated between readings', async () => {
 test.each([
   ['before the next track is added', 0],
   ['after more tracks are added', 100],
-])('a playlist that ran dry carries on in place when its event arrives %s', async (_, delayMs) => {
+])('playback resumes in place after an underrun when its event arrives %s', async (_, delayMs) => {
   const tracks = recordTracks();
   await startPlayback();
   jest.advanceTimersByTime(150);

@@ -18,7 +18,7 @@ async function summarize(composition) {
 
 beforeEach(() => jest.useFakeTimers());
 
-describe('the index heals', () => {
+describe('the index is rebuilt', () => {
   test('when it is corrupt', async () => {
     const app = await startWith(GAT_ENDING, PALTA);
     editIndexRows(app.storage, () => '{"summ');

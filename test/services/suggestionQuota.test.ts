@@ -26,7 +26,7 @@ test('the eleventh request in an hour is not sent', async () => {
   expect(sendRequest).not.toHaveBeenCalled();
 });
 
-test('the count survives a restart', async () => {
+test('the count persists across a restart', async () => {
   const storage = createMemoryStorage();
   await launchQuota(storage, 10);
   expect((await launchQuota(storage)).getBlockedUntil()).toBe(Date.now() + HOUR_MS);

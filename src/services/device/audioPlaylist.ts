@@ -33,7 +33,7 @@ export function createTrackPlaylist(firstTrack: Track, listener: PlaylistListene
     interruptionTimer = undefined;
   }
 
-  /** A playlist that has run dry ignores a track that was added before this event arrived. */
+  /** After an underrun the playlist ignores a track that was added before this event arrived. */
   function handleFinish(playedTrackCount: number): void {
     cancelInterruption();
     hasSounded = false;

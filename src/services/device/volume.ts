@@ -9,7 +9,7 @@ export const observeMuted: BooleanObserver = (listener) => {
     if (type === 'music') listener(volume === 0);
   }
   VolumeManager.getVolume().then(reportVolume, () => listener(false));
-  // The event's own value is used, because getVolume can be stale after an event on iOS.
+  // The event's own value is used, because getVolume can return the old one after an event on iOS.
   const subscription = VolumeManager.addVolumeListener(reportVolume);
   return () => subscription.remove();
 };

@@ -1,4 +1,4 @@
-// Each summary is compared with its record once a launch. That repairs what a cut write or an
+// Each summary is compared with its record once a launch. That repairs what an interrupted write or an
 // older release left in the index, and finds a damaged record before it is opened.
 import isDeepEqual from 'fast-deep-equal';
 import type { Unsubscribe } from '../appServices';

@@ -70,7 +70,7 @@ export function createChunkQueue(stream: AudioStream, performance: Performance, 
   }
 
   /** Keeps the chunk that holds `outputSample`. */
-  function forgetBefore(outputSample: number): void {
+  function removeChunksBefore(outputSample: number): void {
     chunks = chunks.slice(findChunkIndex(outputSample));
   }
 
@@ -78,7 +78,7 @@ export function createChunkQueue(stream: AudioStream, performance: Performance, 
     enqueueChunk,
     replaceAfter,
     locateSample,
-    forgetBefore,
+    removeChunksBefore,
     getEndSample: () => nextStart.outputSample,
   };
 }

@@ -9,19 +9,19 @@ import {
 import type { AppServices, Unsubscribe } from '../appServices';
 import type { AudioStream } from './audioOutput';
 import {
-  createPump,
-  PUMP_INTERVAL_MS,
+  createScheduler,
+  SCHEDULER_INTERVAL_MS,
   type PlaybackOutcome,
-  type Pump,
-  type PumpSource,
+  type Scheduler,
+  type SchedulerSource,
   type SoundRequest,
-} from './pump';
+} from './scheduler';
 
 interface Playback {
   readonly onEnd: (outcome: PlaybackOutcome) => void;
   readonly releaseWakeLock: Unsubscribe;
   stream?: AudioStream;
-  pump?: Pump;
+  scheduler?: Scheduler;
   timer?: ReturnType<typeof setTimeout>;
 }
 
@@ -49,25 +49,27 @@ export function createPlayer({
     playback.stream?.close();
   }
 
-  function runPump(playback: Playback, pump: Pump): void {
+  function runScheduler(playback: Playback, scheduler: Scheduler): void {
     try {
-      const outcome = pump.runStep();
+      const outcome = scheduler.runStep();
       if (outcome) endPlayback(playback, outcome);
-      else playback.timer = setTimeout(() => runPump(playback, pump), PUMP_INTERVAL_MS);
+      else {
+        playback.timer = setTimeout(() => runScheduler(playback, scheduler), SCHEDULER_INTERVAL_MS);
+      }
     } catch {
       endPlayback(playback, 'failed');
     }
   }
 
-  async function startStream(playback: Playback, source: PumpSource): Promise<void> {
+  async function startStream(playback: Playback, source: SchedulerSource): Promise<void> {
     const stream = await audio.openStream({
       onInterrupted: () => endPlayback(playback, 'stopped'),
       onError: () => endPlayback(playback, 'failed'),
     });
     if (playback !== current) return stream.close();
     playback.stream = stream;
-    playback.pump = createPump(stream, source);
-    runPump(playback, playback.pump);
+    playback.scheduler = createScheduler(stream, source);
+    runScheduler(playback, playback.scheduler);
   }
 
   function stop(): void {
@@ -97,7 +99,7 @@ export function createPlayer({
   }
 
   function estimateProgress(): Progress | null {
-    return current?.pump?.estimateProgress() ?? null;
+    return current?.scheduler?.estimateProgress() ?? null;
   }
 
   return { store, play, stop, estimateProgress };

@@ -1,4 +1,4 @@
-// A backup holds stored rows. Each is decoded when it is restored, so one bad row spoils no other.
+// A backup holds stored rows. Each is decoded when it is restored, so an invalid row affects no other.
 import { format } from 'date-fns/format';
 import { z } from 'zod';
 import { createFailure, createSuccess, type Result } from '../../utils/result';

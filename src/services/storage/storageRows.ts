@@ -7,7 +7,7 @@ const READ_ATTEMPT_COUNT = 3;
 
 /**
  * "damaged" was read but is invalid. "unreadable" means that storage failed: the row may be
- * healthy, so it must not be overwritten or treated as missing.
+ * valid, so it must not be overwritten or treated as missing.
  */
 export type RowResult<Value> =
   | { readonly status: 'found'; readonly value: Value }

@@ -1,4 +1,4 @@
-import isEqual from 'fast-deep-equal';
+import isDeepEqual from 'fast-deep-equal';
 import {
   convertSecondsToSamples,
   countSamples,
@@ -21,7 +21,7 @@ export interface SoundRequest extends PlayRequest {
   readonly tonic: Tonic;
 }
 
-export interface PumpSource {
+export interface SchedulerSource {
   /** The first request and its performance. */
   readonly request: SoundRequest;
   readonly performance: Performance;
@@ -29,7 +29,7 @@ export interface PumpSource {
   readonly getBank: (tonic: Tonic) => SampleBank;
 }
 
-export const PUMP_INTERVAL_MS = 100;
+export const SCHEDULER_INTERVAL_MS = 100;
 
 /** Queued in one step: before the start, after an underrun and after a change. */
 const MIN_QUEUED_SAMPLES = convertSecondsToSamples(1.5);
@@ -41,7 +41,7 @@ const COMMITTED_SAMPLES = convertSecondsToSamples(0.3);
 const STALL_TIMEOUT_MS = 3000;
 
 /** Keeps `stream` filled with what `getRequest` currently asks for. */
-export function createPump(stream: AudioStream, source: PumpSource) {
+export function createScheduler(stream: AudioStream, source: SchedulerSource) {
   const { getRequest, getBank } = source;
   const clock = createAudioClock();
   const queue = createChunkQueue(stream, source.performance, getBank(source.request.tonic));
@@ -50,19 +50,19 @@ export function createPump(stream: AudioStream, source: PumpSource) {
   function fillQueue(playedSamples: number): void {
     if (queue.getEndSample() - playedSamples < TARGET_QUEUED_SAMPLES) queue.enqueueChunk();
     while (queue.getEndSample() - playedSamples < MIN_QUEUED_SAMPLES) queue.enqueueChunk();
-    queue.forgetBefore(playedSamples);
+    queue.removeChunksBefore(playedSamples);
     stream.play();
   }
 
-  /** Call every PUMP_INTERVAL_MS. Returns null while the playback goes on. */
+  /** Call every SCHEDULER_INTERVAL_MS. Returns null while the playback goes on. */
   function runStep(): PlaybackOutcome | null {
     clock.recordReading(stream.countPlayedSamples());
-    if (clock.getIdleReadCount() > STALL_TIMEOUT_MS / PUMP_INTERVAL_MS) return 'failed';
+    if (clock.getIdleReadCount() > STALL_TIMEOUT_MS / SCHEDULER_INTERVAL_MS) return 'failed';
     const playedSamples = clock.estimateSamples();
 
     const request = getRequest();
     // Only a running clock shows which chunks have not begun.
-    if (clock.isRunning() && !isEqual(request, queuedRequest)) {
+    if (clock.isRunning() && !isDeepEqual(request, queuedRequest)) {
       const next = planPerformance({ ...request, entryMatraIndex: undefined });
       if (!next) return 'empty';
       queue.replaceAfter(playedSamples + COMMITTED_SAMPLES, next, getBank(request.tonic));
@@ -83,4 +83,4 @@ export function createPump(stream: AudioStream, source: PumpSource) {
   return { runStep, estimateProgress };
 }
 
-export type Pump = ReturnType<typeof createPump>;
+export type Scheduler = ReturnType<typeof createScheduler>;
