@@ -85,7 +85,6 @@ export function createGuidedSession(
       loops: stepIndex,
       startedAt,
       durationSec,
-      cleanBpm: tempos[stepIndex - 1],
       patternKey: getPatternKey(palta),
     });
   }

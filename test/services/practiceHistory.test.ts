@@ -18,7 +18,6 @@ test.each([
   ['a last step that is cut short by the target', { endBpm: 85 }, 80],
   ['one clean loop', { endBpm: 70, loops: 1 }, 60],
   ['a false start', { startBpm: 120, endBpm: 120, loops: 0 }, null],
-  ['a session that records it', { cleanBpm: 70 }, 70],
 ])('the clean tempo of %s', (_, overrides, expected) => {
   expect(getCleanBpm(buildSession('palta', overrides))).toBe(expected);
 });
@@ -33,17 +32,17 @@ test('sessions are listed oldest first after a restart', async () => {
 
 describe('Best', () => {
   test('is the highest clean tempo of any session', async () => {
-    const app = await startWithSessions({ id: 'fast', cleanBpm: 110 }, {});
+    const app = await startWithSessions({ id: 'fast', startBpm: 90, endBpm: 120 }, {});
     expect(app.getBestBpm()).toBe(110);
   });
 
   test('is recomputed when its session is deleted', async () => {
-    const app = await startWithSessions({ id: 'fast', cleanBpm: 110 }, {});
+    const app = await startWithSessions({ id: 'fast', startBpm: 90, endBpm: 120 }, {});
     await app.library.deleteSession({ id: 'fast', compositionId: app.id });
     expect(app.getBestBpm()).toBe(80);
   });
 
-  test('survives a change of title or tempo', async () => {
+  test('is kept after a change of title or tempo', async () => {
     const app = await startWithSessions({});
     await app.saveChanges(app.id, { title: 'Evening riyaz', tempoBpm: 100 });
     expect(app.getBestBpm()).toBe(80);

@@ -63,7 +63,8 @@ test('a session that reaches 90 ends there, and was clean at 80', () => {
     session.confirmCleanLoop();
   }
   expect(session.store.getState().isFinished).toBe(true);
-  expect(session.getSavedSession()).toMatchObject({ startBpm: 60, endBpm: 90, cleanBpm: 80 });
+  expect(session.getSavedSession()).toMatchObject({ startBpm: 60, endBpm: 90 });
+  expect(getCleanBpm(session.getSavedSession())).toBe(80);
 });
 
 test('a false start has no clean tempo', () => {

@@ -20,7 +20,7 @@ function createInjector(failingIndex, failsLater) {
   return { shouldFail, hasInjected: () => calls.length > failingIndex };
 }
 
-/** Everything a user would find after a healthy launch on `rows`. */
+/** Everything a user would find after a launch without failures on `rows`. */
 async function readContents(rows) {
   const app = await startFailing(rows, failNothing);
   await app.runBackgroundWork();
@@ -77,7 +77,7 @@ describe('after a failure at any read or write', () => {
     [
       'logging a session',
       (app) => {
-        app.library.saveSession(buildSession(paltaId, { id: 'fast', cleanBpm: 110 }));
+        app.library.saveSession(buildSession(paltaId, { id: 'fast', startBpm: 90, endBpm: 120 }));
         return app.writeQueue.flush();
       },
     ],
@@ -122,7 +122,7 @@ describe('after a failure at any read or write', () => {
     await target.saveChanges(tihaiId, { title: 'Newer here' });
     await target.library.deleteComposition(source.ids[1]);
     await source.saveChanges(paltaId, { raagId: 'yaman' });
-    source.library.saveSession(buildSession(paltaId, { id: 'yaman', cleanBpm: 70 }));
+    source.library.saveSession(buildSession(paltaId, { id: 'yaman', endBpm: 80, loops: 2 }));
     source.settings.update({ tonic: 'D' });
     const { text } = await source.backUp();
     const restore = (app) => app.restoreText(text);

@@ -13,9 +13,7 @@ export function getPatternKey({ raagId, paltaSpec }: Composition): string {
 }
 
 /** The highest tempo confirmed clean, or null. Three clean loops from 60 in steps of 10 give 80. */
-export function getCleanBpm(session: PracticeSession): number | null {
-  const { cleanBpm, startBpm, endBpm, stepBpm, loops } = session;
-  if (cleanBpm !== undefined) return cleanBpm;
+export function getCleanBpm({ startBpm, endBpm, stepBpm, loops }: PracticeSession): number | null {
   return loops > 0 ? Math.min(endBpm, startBpm + (loops - 1) * stepBpm) : null;
 }
 

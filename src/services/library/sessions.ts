@@ -17,8 +17,6 @@ export const sessionSchema = z.object({
   loops: z.int().min(0),
   startedAt: z.iso.datetime(),
   durationSec: z.int().min(0),
-  /** The highest tempo confirmed clean. Read it with `getCleanBpm`, which covers its absence. */
-  cleanBpm: tempoSchema.optional(),
   /** From `getPatternKey`. While absent, the session belongs to the palta's stored pattern. */
   patternKey: z.string().max(MAX_PATTERN_KEY_LENGTH).optional(),
 });
