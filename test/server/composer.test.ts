@@ -149,9 +149,18 @@ test.each([
   ['use S r g', 'Could not be met here: your phrase.'],
   ['from matra 40', 'Could not be met here: from matra 40.'],
   ['99 cycles', 'Could not be met here: 99 cycles.'],
+  ['bols without Pa', 'As you asked: bols, without Pa.'],
   ['purple', 'Not understood: “purple”.'],
 ])('the explanation for %j says "%s"', (hint, expected) => {
   expect(composeSuggestions({ hint })[0].explanation).toContain(expected);
+});
+
+test('a surmalika meets a hint against what only a tihai has', () => {
+  const [{ explanation }] = composeSuggestions({
+    type: 'surmalika',
+    hint: 'no chakradar, no steps',
+  });
+  expect(explanation).toContain('As you asked: no chakradar, no stepping.');
 });
 
 test('a request for 99 cycles in chaugun gets three surmalikas of bounded length', () => {

@@ -23,7 +23,7 @@ function weighNode(slot: Slot, { swara, pitch, isHold }: MelodyNode): number {
 
 /**
  * A row for each slot and a column for each node, holding the total weight of the valid paths
- * from there to the last slot. A walk that follows these weights never meets a dead end.
+ * onward from there. A walk that follows these weights always reaches the last slot.
  */
 function computePathWeights(nodes: readonly MelodyNode[], slots: readonly Slot[]): Float64Array {
   const weights = new Float64Array(slots.length * nodes.length);

@@ -4,8 +4,8 @@ import {
   createSwara,
   describeSwara,
   getPitch,
+  hasOtherForm,
   SWARA_INFO,
-  type Swara,
   type SwaraUnit,
 } from '../../../src/music/units';
 import { getItemAt } from '../../../src/utils/arrays';
@@ -65,13 +65,6 @@ function listOpenings(raag: Raag, phrase: readonly SwaraUnit[]): Figure[] {
       (swaras) => new Set(swaras.map(getPitch)).size >= MIN_LENGTH && !isBareRun(raag, swaras),
     )
     .map((swaras) => ({ swaras, source: 'pakad', isExcerpt: true }));
-}
-
-/** Whether `swaras` has another form of `swara`, as m is of M. */
-function hasOtherForm(swaras: Iterable<Swara>, swara: Swara): boolean {
-  return [...swaras].some(
-    (other) => other !== swara && SWARA_INFO[other].syllable === SWARA_INFO[swara].syllable,
-  );
 }
 
 function rateFigure(raag: Raag, figure: Figure): Signature | null {

@@ -79,6 +79,8 @@ function createDraft(context: ComposerContext, surmalika: Surmalika): Draft {
       ...frame.traits,
       ...measureMelody(notation, context.preferences),
       startMatra,
+      isChakradar: false,
+      isStepping: false,
       register: classifyRegister(sthayiSwaras),
     },
     cost: rateSurmalika(context, surmalika),

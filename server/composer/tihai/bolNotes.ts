@@ -67,7 +67,12 @@ export function composeBolNotes(
   return {
     leadIn: leadIn.flat(),
     phrases: repeatItem([...body.flat(), ...cadence], 3),
-    traits: { kind: 'bol', isStepping: false, phrase: preferences.phrase },
+    traits: {
+      kind: 'bol',
+      isStepping: false,
+      phrase: preferences.phrase,
+      omittedSwaras: preferences.omittedSwaras,
+    },
     // Figures that fill whole matras are easier to speak and to play.
     cost:
       stutterCount +

@@ -75,7 +75,7 @@ function sampleSignaturePhrase(context: ComposerContext, shape: TihaiShape, dire
   return sampleMelodies(context, slots, 1);
 }
 
-/** Several plain figures, since few survive being moved. The lead-in holds the signature. */
+/** Several plain figures, since few stay idiomatic when moved. The lead-in holds the signature. */
 function sampleSteppingFigures(context: ComposerContext, shape: TihaiShape, direction: number) {
   const endPitch = REGISTER_PITCHES[context.preferences.register ?? 'middle'] + 5 * direction;
   const slots = traceContour([endPitch - 3 * direction, endPitch], shape.phraseLength);

@@ -7,6 +7,7 @@ import {
   createSwara,
   describeSwara,
   formatToken,
+  hasOtherForm,
   SWARA_INFO,
   type Swara,
   type SwaraUnit,
@@ -16,10 +17,9 @@ import type { SeedShape } from './pattern';
 /** "Ni", or "shuddha Ni" where the raag has another Ni. */
 function nameSwara(raag: Raag, swara: Swara): string {
   const { syllable, variant } = SWARA_INFO[swara];
-  const hasOtherForm = [...raag.swaras].some(
-    (other) => other !== swara && SWARA_INFO[other].syllable === syllable,
-  );
-  return hasOtherForm ? `${variant} ${syllable}` : describeSwara(createSwara(swara));
+  return hasOtherForm(raag.swaras, swara)
+    ? `${variant} ${syllable}`
+    : describeSwara(createSwara(swara));
 }
 
 function nameSwaras(raag: Raag, swaras: readonly Swara[], conjunction: string): string {

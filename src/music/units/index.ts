@@ -14,6 +14,7 @@ export {
   describeSwara,
   findSwaraAtPitch,
   getPitch,
+  hasOtherForm,
   SWARA_INFO,
   TAAR_SA_PITCH,
   transposeSwara,

@@ -47,6 +47,13 @@ export function transposeSwara(
   return setOrnaments({ ...swara, ...transposed }, { kan });
 }
 
+/** Whether `swaras` has another form of `swara`, as m is of M. */
+export function hasOtherForm(swaras: Iterable<Swara>, swara: Swara): boolean {
+  return [...swaras].some(
+    (other) => other !== swara && SWARA_INFO[other].syllable === SWARA_INFO[swara].syllable,
+  );
+}
+
 /** The spoken name: "Pa", "komal Ni" or "taar Sa". */
 export function describeSwara({ value, octave }: SwaraUnit): string {
   const { syllable, variant } = SWARA_INFO[value];
