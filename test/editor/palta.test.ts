@@ -1,36 +1,48 @@
-import { generatePalta } from '../../src/music/palta';
-import { changeDetails } from '../../src/services/editor/commands/details';
-import { replacePalta } from '../../src/services/editor/commands/palta';
-import { unwrapResult } from '../support/compositions';
+import { changeRaag } from '../../src/services/editor/commands/palta';
 import { createTestEditor } from '../support/editorHarness';
-import { PALTA } from '../support/pieces';
-
-function regenerateInKafi(editor) {
-  const composition = { ...editor.getComposition(), raagId: 'kafi' };
-  editor.dispatch(
-    replacePalta(unwrapResult(generatePalta(composition, PALTA.paltaSpec)).composition),
-  );
-}
+import { PALTA, SURMALIKA } from '../support/pieces';
 
 test.each([
   ['Bilawal palta', 'Kafi palta'],
   ['Morning riyaz', 'Morning riyaz'],
-])('generating in another raag turns the title "%s" into "%s"', (title, expected) => {
+])('a change of raag turns the title "%s" into "%s"', (title, expected) => {
   const editor = createTestEditor({ ...PALTA, title });
-  regenerateInKafi(editor);
+  editor.dispatch(changeRaag('kafi'));
   expect(editor.getComposition().title).toBe(expected);
 });
 
-test('a raag changed under Details does not count as an edit', () => {
+test('an unedited palta follows its raag without a question', () => {
   const editor = createTestEditor(PALTA);
-  editor.dispatch(changeDetails({ raagId: 'kafi' }));
-  regenerateInKafi(editor);
-  expect([editor.dialogs, editor.readLayer().slice(0, 7)]).toEqual([[], 'SRg Rgm']);
+  editor.dispatch(changeRaag('kafi'));
+  expect(editor.dialogs).toEqual([]);
+  expect(editor.readLayer()).toBe("SRg Rgm gmP mPD PDn DnS' S'nD nDP DPm Pmg mgR gRS");
 });
 
-test('generating again asks before replacing an edited step', () => {
+test('a palta keeps its shape through a raag with another ladder', () => {
+  const editor = createTestEditor(PALTA);
+  editor.dispatch(changeRaag('yaman'));
+  editor.dispatch(changeRaag(PALTA.raagId));
+  expect(editor.getComposition()).toEqual(PALTA);
+});
+
+test('a change of raag asks before replacing an edited step', () => {
   const editor = createTestEditor(PALTA);
   editor.pressKeys('@2 P');
-  regenerateInKafi(editor);
+  editor.dispatch(changeRaag('kafi'));
   expect(editor.dialogs).toMatchObject([{ title: 'Replace your edits?' }]);
+});
+
+test('choosing the same raag leaves an edited palta alone', () => {
+  const editor = createTestEditor(PALTA);
+  editor.pressKeys('@2 P');
+  const edited = editor.getComposition();
+  editor.dispatch(changeRaag(PALTA.raagId));
+  expect(editor.dialogs).toEqual([]);
+  expect(editor.getComposition()).toBe(edited);
+});
+
+test('a change of raag keeps the notes of a surmalika', () => {
+  const editor = createTestEditor(SURMALIKA);
+  editor.dispatch(changeRaag('kafi'));
+  expect(editor.getComposition()).toEqual({ ...SURMALIKA, raagId: 'kafi' });
 });

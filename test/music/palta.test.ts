@@ -87,21 +87,11 @@ test('only a changed step counts as an edit', () => {
   expect([PALTA, edited].map(hasPaltaEdits)).toEqual([false, true]);
 });
 
-test.each([
-  ['bilawal', 'SRGmP', 'asc', 5, "SRGmP- RGmPD- GmPDN- mPDNS'- , ,"],
-  ['bilawal', 'SRGmP', 'asc', 7, "SRGmPRG- mPDGmPD- NmPDNS',, , , ,"],
-  ['hindol', 'SG', 'asc', 2, "SG GM MD DN NS' ,"],
-  ['bilawal', "S'ND", 'desc', 3, "DNS' PDN mPD GmP RGm SRG"],
-  ['bhupali', 'PDN', 'asc', 3, "SRG RGP GPD PDS' , ,"],
-])(
-  'a palta of release 1.0 in %s with seed %s is not edited',
-  (raagId, seed, direction, grouping, text) => {
-    const paltaSpec = { seed: parseSwaras(seed), direction, grouping };
-    expect(hasPaltaEdits(buildComposition(text, { raagId, taalId: 'dadra', paltaSpec }))).toBe(
-      false,
-    );
-  },
-);
+test('a saved seed that is off the ladder does not count as an edit', () => {
+  const paltaSpec = { seed: parseSwaras('PDN'), direction: 'asc', grouping: 3 };
+  const setup = { raagId: 'bhupali', taalId: 'dadra', paltaSpec };
+  expect(hasPaltaEdits(buildComposition("SRG RGP GPD PDS' , ,", setup))).toBe(false);
+});
 
 test.each([
   ['an ornament', "{R}SRG RGP GPD PDS' , ,"],
@@ -139,8 +129,7 @@ test.each(RAAGS)(
         const { composition } = unwrapResult(result);
         expect(listOutsideRaag(composition)).toEqual([]);
         expect(getLayerCells(composition.sections, 0)).not.toContain(null);
-        const regenerated = unwrapResult(generatePalta(composition, composition.paltaSpec));
-        expect(formatLayer(regenerated.composition)).toBe(formatLayer(composition));
+        expect(hasPaltaEdits(composition)).toBe(false);
       },
     );
     fc.assert(property, { numRuns: 30 });

@@ -9,6 +9,7 @@ import {
   changeStartMatra,
   type Details,
 } from '../../services/editor/commands/details';
+import { changeRaag } from '../../services/editor/commands/palta';
 import { MatraStepper } from '../fields/MatraStepper';
 import { SoundFields } from '../fields/SoundFields';
 import { usePicker } from '../fields/usePicker';
@@ -30,7 +31,7 @@ export function DetailsSheet({ onClose }: SheetProps) {
     updateDetails({ title: text.trim() || initialTitle });
   }
 
-  const picker = usePicker(composition, updateDetails);
+  const picker = usePicker(composition, ({ raagId }) => editor.dispatch(changeRaag(raagId)));
   return (
     picker.sheet ?? (
       <Sheet title="Details" onClose={onClose}>

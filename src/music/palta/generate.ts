@@ -1,10 +1,11 @@
 import { chunkItems, repeatItem } from '../../utils/arrays';
 import { wrapIndex } from '../../utils/numbers';
-import { createFailure, createSuccess, type Result } from '../../utils/result';
-import { getRaag, getTaal, TAALS, type Taal } from '../catalog';
+import { createFailure, createSuccess, type Failure, type Result } from '../../utils/result';
+import { getRaag, getTaal, TAALS, type Raag, type Taal } from '../catalog';
 import { layOutSection } from '../edits';
 import { replaceSections, type Cell, type Composition, type PaltaSpec } from '../model';
 import { REST, type SwaraUnit, type Unit } from '../units';
+import { getAscendingLadder } from './ladder';
 import { analyzeSeed, fitSeed, listPaltaSwaras } from './pattern';
 import { listRemarks } from './remarks';
 
@@ -19,14 +20,20 @@ export interface Palta {
   readonly remarks: readonly string[];
 }
 
-export function groupIntoCells(swaras: readonly SwaraUnit[], grouping: number): Unit[][] {
+function groupIntoCells(swaras: readonly SwaraUnit[], grouping: number): Unit[][] {
   return chunkItems<Unit>(swaras, grouping).map((group) =>
     group.concat(repeatItem(REST, grouping - group.length)),
   );
 }
 
-export function padToAvartans(cells: readonly Cell[], taalId: string): Cell[] {
+function padToAvartans(cells: readonly Cell[], taalId: string): Cell[] {
   return cells.concat(repeatItem([REST], wrapIndex(-cells.length, getTaal(taalId).matras)));
+}
+
+function createRangeFailure(raag: Raag): Failure {
+  return createFailure(
+    `In ${raag.name} this seed runs beyond the three octaves. Try a narrower one.`,
+  );
 }
 
 /**
@@ -39,12 +46,7 @@ export function generatePalta(composition: Composition, typedSpec: PaltaSpec): R
   const typedShape = analyzeSeed(typedSpec.seed, raag);
   const seed = fitSeed(raag, typedShape);
   const swaras = seed && listPaltaSwaras(raag, analyzeSeed(seed, raag), typedSpec.direction);
-  if (!swaras) {
-    return createFailure(
-      `In ${raag.name} this seed runs beyond the three octaves. Try a narrower one.`,
-    );
-  }
-
+  if (!swaras) return createRangeFailure(raag);
   const paltaSpec = { ...typedSpec, seed };
   const cells = groupIntoCells(swaras, paltaSpec.grouping);
   const sections = layOutSection({ name: '', taalId, layers: [padToAvartans(cells, taalId)] });
@@ -58,6 +60,20 @@ export function generatePalta(composition: Composition, typedSpec: PaltaSpec): R
     matraCount: cells.length,
     remarks: listRemarks(raag, typedShape, paltaSpec, swaras),
   });
+}
+
+/** Generates `spec` in `raagId`. The seed keeps its shape in ladder steps, from the new ladder's foot. */
+export function movePaltaToRaag(
+  composition: Composition,
+  spec: PaltaSpec,
+  raagId: string,
+): Result<Palta> {
+  const raag = getRaag(raagId);
+  const shape = analyzeSeed(spec.seed, getRaag(composition.raagId));
+  const seed = fitSeed(raag, { ...shape, anchorIndex: getAscendingLadder(raag).footIndex });
+  return seed
+    ? generatePalta({ ...composition, raagId }, { ...spec, seed })
+    : createRangeFailure(raag);
 }
 
 /** The longest taal that `matraCount` matras fill exactly. */

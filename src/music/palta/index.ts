@@ -1,5 +1,12 @@
 export { hasPaltaEdits } from './edited';
-export { findExactTaal, generatePalta, MAX_GROUPING, MIN_GROUPING, type Palta } from './generate';
+export {
+  findExactTaal,
+  generatePalta,
+  MAX_GROUPING,
+  MIN_GROUPING,
+  movePaltaToRaag,
+  type Palta,
+} from './generate';
 export {
   createResumePlan,
   findLastNotePosition,

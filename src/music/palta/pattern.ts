@@ -32,13 +32,11 @@ function locateSeed(seed: Seed, { pitches }: Ladder) {
   return { positions, offLadderSwaras };
 }
 
-/** The anchor is the seed's first note if that is at one of `openingPitches`, else its lowest. */
-export function analyzeRisingSeed(
-  seed: Seed,
-  ladder: Ladder,
-  openingPitches: readonly number[],
-): SeedShape {
+/** The anchor is the seed's first note if that is Sa or the ladder's foot, else its lowest. */
+function analyzeRisingSeed(seed: Seed, raag: Raag): SeedShape {
+  const ladder = getAscendingLadder(raag);
   const { positions, offLadderSwaras } = locateSeed(seed, ladder);
+  const openingPitches = [0, getItemAt(ladder.pitches, ladder.footIndex)];
   const anchor = openingPitches.includes(getPitch(getItemAt(seed, 0)))
     ? getItemAt(positions, 0)
     : Math.min(...positions);
@@ -50,20 +48,20 @@ export function analyzeRisingSeed(
   };
 }
 
-export function analyzeSeed(seed: Seed, raag: Raag): SeedShape {
-  const ascending = getAscendingLadder(raag);
-  const pitches = seed.map(getPitch);
-  if (pitches[0] !== TAAR_SA_PITCH || Math.min(...pitches) === TAAR_SA_PITCH) {
-    const footPitch = getItemAt(ascending.pitches, ascending.footIndex);
-    return analyzeRisingSeed(seed, ascending, [0, footPitch]);
-  }
+function analyzeFallingSeed(seed: Seed, raag: Raag): SeedShape {
   const { positions, offLadderSwaras } = locateSeed(seed, getDescendingLadder(raag));
   return {
     steps: positions.map((position) => getItemAt(positions, 0) - position),
-    anchorIndex: ascending.footIndex,
+    anchorIndex: getAscendingLadder(raag).footIndex,
     isFalling: true,
     offLadderSwaras,
   };
+}
+
+export function analyzeSeed(seed: Seed, raag: Raag): SeedShape {
+  const pitches = seed.map(getPitch);
+  const fallsFromTaarSa = pitches[0] === TAAR_SA_PITCH && Math.min(...pitches) < TAAR_SA_PITCH;
+  return fallsFromTaarSa ? analyzeFallingSeed(seed, raag) : analyzeRisingSeed(seed, raag);
 }
 
 /** Null if a note leaves the three octaves. */

@@ -1,5 +1,5 @@
 import { countMatras, type Composition, type PracticePlan } from '../../../music/model';
-import { getPracticePlan, hasPaltaEdits } from '../../../music/palta';
+import { getPracticePlan, hasPaltaEdits, movePaltaToRaag } from '../../../music/palta';
 import { createSuccess, mapResult } from '../../../utils/result';
 import type { Command } from '../command';
 import { changeDetails } from './details';
@@ -23,6 +23,17 @@ export function replacePalta(palta: Composition): Command {
         confirmLabel: 'Replace',
       }),
     }));
+  };
+}
+
+/** A generated palta is generated again in the new raag. Any other piece keeps its notes. */
+export function changeRaag(raagId: string): Command {
+  return (state) => {
+    const { composition } = state;
+    if (raagId === composition.raagId) return createSuccess({ composition });
+    if (!composition.paltaSpec) return changeDetails({ raagId })(state);
+    const palta = movePaltaToRaag(composition, composition.paltaSpec, raagId);
+    return palta.ok ? replacePalta(palta.value.composition)(state) : palta;
   };
 }
 
