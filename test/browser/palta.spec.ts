@@ -1,4 +1,5 @@
 import { expect, test } from '../support/browserTest';
+import { buildSections } from '../support/compositions';
 import { PALTA } from '../support/pieces';
 
 const FAST_PALTA = { ...PALTA, tempoBpm: 360 };
@@ -30,7 +31,7 @@ test('the start, step and target are remembered after a restart', async ({ app, 
     .toMatchObject([{ practicePlan: { stepBpm: 9 } }]);
   await page.reload();
   await app.tapIds('library-item');
-  await expect(app.getText(/^\+?\d+ BPM$/)).toHaveText(['62 BPM', '89 BPM', '+9 BPM']);
+  await expect(app.getText(/^(\d+ BPM|\+\d+)$/)).toHaveText(['62 BPM', '89 BPM', '+9']);
 });
 
 test('a false start cannot be confirmed, and is not progress', async ({ app }) => {
@@ -76,4 +77,11 @@ test('the next row of notes is in view on a small phone', async ({ app, page }) 
       .filter({ visible: true })
       .last(),
   ).toBeInViewport({ ratio: 1 });
+});
+
+test('the first row comes into view again before a long palta repeats', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openComposition({ ...FAST_PALTA, sections: buildSections('SRG '.repeat(18), 'dadra') });
+  await app.tapButton('Start practice');
+  await expect(app.getById('loop-first-row')).toBeInViewport({ ratio: 0.9 });
 });

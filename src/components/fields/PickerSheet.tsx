@@ -60,7 +60,7 @@ export function PickerSheet({ field, selectedId, onSelect, onClose }: PickerShee
   // The rows below the fold render after the sheet has opened.
   const maxRowCount = useDeferredValue(items.length, FIRST_PAINT_ROW_COUNT);
   const matchesQuery = createSearchMatcher(query);
-  const matches = sortRecentFirst(items, recentIds).filter((item) =>
+  const matches = sortRecentFirst(items, [selectedId, ...recentIds]).filter((item) =>
     matchesQuery(buildSearchKey(item)),
   );
 

@@ -18,6 +18,8 @@ import { PlayheadBox } from './PlayheadBox';
 import { useNotationLayout } from './useNotationLayout';
 
 const HEADING_HEIGHT = 20;
+// No cell is tapped here, so eight matras can share a row inside a card.
+const MIN_COLUMN_WIDTH = 40;
 
 interface NotationPreviewProps {
   readonly composition: Composition;
@@ -45,6 +47,7 @@ function PreviewRows({
   const layout = useNotationLayout(sections, {
     width,
     headingHeight,
+    minColumnWidth: MIN_COLUMN_WIDTH,
     script,
     window: range,
     shownRanges,

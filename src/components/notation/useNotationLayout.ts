@@ -19,6 +19,8 @@ interface NotationFrame extends LayoutFilter {
   readonly width: number;
   readonly zoom?: number;
   readonly headingHeight: number;
+  /** Before scaling. Defaults to a touch target. */
+  readonly minColumnWidth?: number;
   /** Defaults to the app's setting. */
   readonly script?: Script;
 }
@@ -29,7 +31,14 @@ export function useNotationLayout(
   frame: NotationFrame,
 ): NotationLayout {
   const [defaultScript] = useSetting('script');
-  const { width, headingHeight, zoom = 1, script = defaultScript, ...filter } = frame;
+  const {
+    width,
+    headingHeight,
+    zoom = 1,
+    minColumnWidth = TOUCH_TARGET,
+    script = defaultScript,
+    ...filter
+  } = frame;
   const scale = zoom * clampNumber(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
   // The layout caches its rows by the identity of these options.
   const options = useMemo(
@@ -39,9 +48,9 @@ export function useNotationLayout(
       scale,
       headingHeight,
       minFontSize: MIN_NOTATION_FONT_SIZE * scale,
-      minColumnWidth: TOUCH_TARGET * scale,
+      minColumnWidth: minColumnWidth * scale,
     }),
-    [width, script, scale, headingHeight],
+    [width, script, scale, headingHeight, minColumnWidth],
   );
   return layOutNotation(sections, options, filter);
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { SoundFields } from '../../components/fields/SoundFields';
 import { usePicker } from '../../components/fields/usePicker';
 import { Button } from '../../components/ui/Button';
+import { FormScrollView } from '../../components/ui/FormScrollView';
 import { Header } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
@@ -43,7 +44,7 @@ export function NewCompositionScreen({ navigation, route }: ScreenProps<'NewComp
   return (
     <Screen overlay={picker.sheet}>
       <Header title="New composition" />
-      <ScrollView contentContainerStyle={layout.form}>
+      <FormScrollView contentContainerStyle={layout.form}>
         <ModeChoice value={setup.mode} onChange={(mode) => updateSetup({ mode })} />
         {setup.mode !== 'palta' && (
           <SegmentedControl
@@ -57,7 +58,7 @@ export function NewCompositionScreen({ navigation, route }: ScreenProps<'NewComp
         {picker.raagField}
         {picker.taalField}
         <SoundFields value={setup} onChange={updateSetup} />
-      </ScrollView>
+      </FormScrollView>
       <View style={layout.footer}>
         <Button label="Create" testID="create" isProminent onPress={openEditor} />
       </View>

@@ -1,10 +1,11 @@
+import { View } from 'react-native';
 import { TempoField } from '../../../components/fields/TempoField';
 import { Button } from '../../../components/ui/Button';
+import { Chip } from '../../../components/ui/Chip';
 import { Dock } from '../../../components/ui/Dock';
-import { InlineField } from '../../../components/ui/Field';
 import { Notice } from '../../../components/ui/Notice';
 import { Stepper } from '../../../components/ui/Stepper';
-import { Toggle } from '../../../components/ui/Toggle';
+import { layout } from '../../../constants/layout';
 import type { PracticePlan } from '../../../music/model';
 import {
   createResumePlan,
@@ -25,13 +26,22 @@ export function PracticePanel({ plan, lastCleanBpm, onChange, onStart }: Practic
   const footer = (
     <>
       {problem !== null && <Notice tone="warning" message={problem} />}
-      <Button
-        label="Start practice"
-        icon="play"
-        isProminent
-        disabled={problem !== null}
-        onPress={onStart}
-      />
+      <View style={layout.row}>
+        <Chip
+          role="switch"
+          label="Metronome"
+          isSelected={plan.hasMetronome}
+          onPress={() => onChange({ hasMetronome: !plan.hasMetronome })}
+        />
+        <Button
+          label="Start practice"
+          icon="play"
+          isProminent
+          disabled={problem !== null}
+          onPress={onStart}
+          style={layout.fill}
+        />
+      </View>
     </>
   );
   return (
@@ -55,28 +65,25 @@ export function PracticePanel({ plan, lastCleanBpm, onChange, onStart }: Practic
         tempoBpm={plan.targetBpm}
         onChange={(targetBpm) => onChange({ targetBpm })}
       />
-      <Stepper
-        label="Step"
-        value={plan.stepBpm}
-        valueText={`+${plan.stepBpm} BPM`}
-        minimum={1}
-        maximum={MAX_STEP_BPM}
-        onChange={(stepBpm) => onChange({ stepBpm })}
-      />
-      <Stepper
-        label="Loops"
-        value={plan.loopCount}
-        minimum={1}
-        maximum={MAX_LOOP_COUNT}
-        onChange={(loopCount) => onChange({ loopCount })}
-      />
-      <InlineField label="Metronome">
-        <Toggle
-          label="Metronome"
-          value={plan.hasMetronome}
-          onChange={(hasMetronome) => onChange({ hasMetronome })}
+      <View style={layout.wrapRow}>
+        <Stepper
+          isCompact
+          label="Step"
+          value={plan.stepBpm}
+          valueText={`+${plan.stepBpm}`}
+          minimum={1}
+          maximum={MAX_STEP_BPM}
+          onChange={(stepBpm) => onChange({ stepBpm })}
         />
-      </InlineField>
+        <Stepper
+          isCompact
+          label="Loops"
+          value={plan.loopCount}
+          minimum={1}
+          maximum={MAX_LOOP_COUNT}
+          onChange={(loopCount) => onChange({ loopCount })}
+        />
+      </View>
     </Dock>
   );
 }

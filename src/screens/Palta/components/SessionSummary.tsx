@@ -34,7 +34,7 @@ export function SessionSummary({ record, plan, practice, onDone }: SessionSummar
   const hasReachedTarget = tempoBpm === plan.targetBpm;
   return (
     <>
-      <ScrollView contentContainerStyle={layout.form}>
+      <ScrollView tabIndex={0} contentContainerStyle={layout.form}>
         <EmptyState
           icon={hasReachedTarget ? 'trophy' : 'checkmark-done'}
           color={colors.sam}

@@ -24,6 +24,7 @@ function TempoPlot({ sessions }: TempoChartProps) {
   const recent = sessions.slice(-MAX_POINT_COUNT);
   const minBpm = Math.min(...recent.map((session) => session.startBpm));
   const maxBpm = Math.max(minBpm + 10, ...recent.map((session) => session.cleanBpm));
+  const [firstDay, lastDay] = [0, -1].map((index) => formatDay(getItemAt(recent, index).startedAt));
   const right = width - PLOT.right;
   const getY = (tempoBpm: number) =>
     PLOT.bottom - ((tempoBpm - minBpm) / (maxBpm - minBpm)) * (PLOT.bottom - PLOT.top);
@@ -67,10 +68,10 @@ function TempoPlot({ sessions }: TempoChartProps) {
           <Circle key={index} {...point} r={4} fill={colors.sam} />
         ))}
         <SvgText {...LABEL_PROPS} x={PLOT.left} y={HEIGHT - 6}>
-          {formatDay(getItemAt(recent, 0).startedAt)}
+          {firstDay === lastDay ? 'Start' : firstDay}
         </SvgText>
         <SvgText {...LABEL_PROPS} x={right} y={HEIGHT - 6} textAnchor="end">
-          {formatDay(getItemAt(recent, -1).startedAt)}
+          {lastDay}
         </SvgText>
       </Svg>
     </View>

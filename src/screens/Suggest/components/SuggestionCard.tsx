@@ -35,7 +35,8 @@ function TihaiSum({ tihai }: { readonly tihai: Tihai }) {
       <AppText variant="control" color={colors.pass}>
         {tihai.verdict.label}
       </AppText>
-      &ensp;{equation + remark}
+      &ensp;<AppText variant="control">{equation}</AppText>
+      {remark}
     </AppText>
   );
 }
