@@ -127,6 +127,17 @@ test('a failed save is shown until a retry stores the edit', async ({ app, page 
   expect((await app.readStoredRows('comp:'))[0].sections[0].layers[0][0]).toBe('P');
 });
 
+test('the picker lists the current raag first', async ({ app, page }) => {
+  await app.launch();
+  await app.tapIds('mode-expert', 'raag-picker');
+  await expect(
+    page
+      .getByRole('dialog')
+      .getByTestId(/^raag-/)
+      .first(),
+  ).toContainText('Bilawal thaat');
+});
+
 test('a tempo outside the laya shows a hint', async ({ app }) => {
   await app.launch(buildStorageRows([], { defaultTempoBpm: 200 }));
   await app.tapIds('mode-expert');

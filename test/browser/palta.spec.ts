@@ -66,6 +66,21 @@ test('resuming is offered from the clean tempo until its session is deleted', as
   await expect(app.getText('Last time')).toBeHidden();
 });
 
+test('every practice setting fits a small phone, under two rows of notes', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openComposition(PALTA);
+  for (const locator of [
+    app.getCell(7),
+    app.getButton('Increase Loops'),
+    app.getSwitch('Metronome'),
+  ]) {
+    await expect(locator).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('the next row of notes is in view on a small phone', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.openComposition(PALTA);

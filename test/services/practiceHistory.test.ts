@@ -59,6 +59,12 @@ describe('Best', () => {
     expect(app.getBestBpm()).toBeNull();
   });
 
+  test('is kept by another seed that generates the same notes', async () => {
+    const app = await startWithSessions({});
+    await app.saveChanges(app.id, changeSpec({ seed: parseSwaras('Srg') }));
+    expect(app.getBestBpm()).toBe(80);
+  });
+
   test('returns with its pattern', async () => {
     const app = await startWithSessions({});
     await app.saveChanges(app.id, { raagId: 'yaman' });

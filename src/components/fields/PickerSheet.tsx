@@ -38,9 +38,9 @@ interface PickerSheetProps extends SheetProps {
   readonly onSelect: (id: string) => void;
 }
 
-function sortRecentFirst(items: readonly (Raag | Taal)[], recentIds: readonly string[]) {
-  const recentItems = recentIds.flatMap((id) => items.filter((item) => item.id === id));
-  return [...new Set([...recentItems, ...items])];
+function moveToFront(items: readonly (Raag | Taal)[], ids: readonly string[]) {
+  const firstItems = ids.flatMap((id) => items.filter((item) => item.id === id));
+  return [...new Set([...firstItems, ...items])];
 }
 
 const ItemDetails = memo(function ItemDetails({ item }: { readonly item: Raag | Taal }) {
@@ -60,7 +60,7 @@ export function PickerSheet({ field, selectedId, onSelect, onClose }: PickerShee
   // The rows below the fold render after the sheet has opened.
   const maxRowCount = useDeferredValue(items.length, FIRST_PAINT_ROW_COUNT);
   const matchesQuery = createSearchMatcher(query);
-  const matches = sortRecentFirst(items, [selectedId, ...recentIds]).filter((item) =>
+  const matches = moveToFront(items, [selectedId, ...recentIds]).filter((item) =>
     matchesQuery(buildSearchKey(item)),
   );
 

@@ -7,6 +7,7 @@ export {
   movePaltaToRaag,
   type Palta,
 } from './generate';
+export { getUsedSeed } from './pattern';
 export {
   createResumePlan,
   findLastNotePosition,

@@ -105,6 +105,11 @@ export function fitSeed(raag: Raag, shape: SeedShape): SwaraUnit[] | null {
   return buildGroup(ladder, startIndex, shape.steps, direction);
 }
 
+/** The seed that a palta in `raag` is generated from, when `seed` is typed. */
+export function getUsedSeed(seed: Seed, raag: Raag): Seed {
+  return fitSeed(raag, analyzeSeed(seed, raag)) ?? seed;
+}
+
 /** Every note of the palta in order. Null if one leaves the three octaves. */
 export function listPaltaSwaras(
   raag: Raag,

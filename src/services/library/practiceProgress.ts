@@ -1,5 +1,7 @@
 // Which tempos and sessions count as progress on a palta.
+import { getRaag } from '../../music/catalog';
 import type { Composition } from '../../music/model';
+import { getUsedSeed } from '../../music/palta';
 import { formatToken } from '../../music/units';
 import type { KeyValueStore } from '../appServices';
 import { readRecord } from './records';
@@ -9,7 +11,8 @@ import { readSessions, writeSession, type PracticeSession } from './sessions';
 export function getPatternKey({ raagId, paltaSpec }: Composition): string {
   if (!paltaSpec) return raagId;
   const { seed, direction, grouping } = paltaSpec;
-  return [raagId, seed.map(formatToken).join(' '), direction, grouping].join('|');
+  const usedSeed = getUsedSeed(seed, getRaag(raagId));
+  return [raagId, usedSeed.map(formatToken).join(' '), direction, grouping].join('|');
 }
 
 /** The highest tempo confirmed clean, or null. Three clean loops from 60 in steps of 10 give 80. */

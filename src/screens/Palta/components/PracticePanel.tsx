@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TempoField } from '../../../components/fields/TempoField';
 import { Button } from '../../../components/ui/Button';
 import { Chip } from '../../../components/ui/Chip';
@@ -6,6 +6,7 @@ import { Dock } from '../../../components/ui/Dock';
 import { Notice } from '../../../components/ui/Notice';
 import { Stepper } from '../../../components/ui/Stepper';
 import { layout } from '../../../constants/layout';
+import { spacing } from '../../../constants/theme';
 import type { PracticePlan } from '../../../music/model';
 import {
   createResumePlan,
@@ -39,7 +40,7 @@ export function PracticePanel({ plan, lastCleanBpm, onChange, onStart }: Practic
           isProminent
           disabled={problem !== null}
           onPress={onStart}
-          style={layout.fill}
+          style={styles.startButton}
         />
       </View>
     </>
@@ -87,3 +88,5 @@ export function PracticePanel({ plan, lastCleanBpm, onChange, onStart }: Practic
     </Dock>
   );
 }
+
+const styles = StyleSheet.create({ startButton: { flex: 1, paddingHorizontal: spacing.hair } });
