@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { TempoField } from '../../../components/fields/TempoField';
+import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
-import { Chip } from '../../../components/ui/Chip';
 import { Dock } from '../../../components/ui/Dock';
 import { Notice } from '../../../components/ui/Notice';
 import { Stepper } from '../../../components/ui/Stepper';
+import { Toggle } from '../../../components/ui/Toggle';
 import { layout } from '../../../constants/layout';
 import { spacing } from '../../../constants/theme';
 import type { PracticePlan } from '../../../music/model';
@@ -28,12 +29,14 @@ export function PracticePanel({ plan, lastCleanBpm, onChange, onStart }: Practic
     <>
       {problem !== null && <Notice tone="warning" message={problem} />}
       <View style={layout.row}>
-        <Chip
-          role="switch"
-          label="Metronome"
-          isSelected={plan.hasMetronome}
-          onPress={() => onChange({ hasMetronome: !plan.hasMetronome })}
-        />
+        <View style={layout.center}>
+          <AppText variant="label">Metronome</AppText>
+          <Toggle
+            label="Metronome"
+            value={plan.hasMetronome}
+            onChange={(hasMetronome) => onChange({ hasMetronome })}
+          />
+        </View>
         <Button
           label="Start practice"
           icon="play"
