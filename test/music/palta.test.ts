@@ -76,6 +76,10 @@ test('a seed can be typed as syllables', () => {
   expect(unwrapResult(readSeed('Sa, Re, Ga', getRaag('bhairavi')))).toEqual(parseSwaras('Srg'));
 });
 
+test.each(['{R}S G', 'S> G', '(S) G', 'S - G'])('the seed %s is refused', (text) => {
+  expect(readSeed(text, getRaag('bilawal')).reason).toContain('no holds or ornaments');
+});
+
 test('twelve matras fill ektaal exactly', () => {
   expect(findExactTaal(12).id).toBe('ektaal');
 });

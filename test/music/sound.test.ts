@@ -224,3 +224,12 @@ test('a WAV file has a 44-byte PCM header before its samples', () => {
     wav.readInt16LE(46),
   ]).toEqual(['WAVEfmt ', 22_050, 4, -2]);
 });
+
+test.each([
+  ['yaman', 'Pa', 165],
+  ['malkauns', 'Ma', 146.7],
+])('the drone in %s sounds mandra %s', (raagId, _, expectedHz) => {
+  const accompaniment = { ...NO_ACCOMPANIMENT, drone: true };
+  const samples = renderSeconds(planText(', , ,', { raagId, accompaniment }), 1, 0.5);
+  expect(findPeakFrequency(samples, 155)).toBeCloseTo(expectedHz, 0);
+});

@@ -90,6 +90,12 @@ describe('a restore on a new device', () => {
     });
   });
 
+  test('does not take the date of the last backup', async () => {
+    const text = editBackup((json) => (json.settings.lastBackupAt = json.createdAt));
+    const { settings } = await restoreOnNewDevice(text);
+    expect(settings.store.getState().lastBackupAt).toBeNull();
+  });
+
   test('holds 1,000 pieces', async () => {
     const text = editBackup((json) => {
       json.records = Array.from({ length: 1000 }, (_, id) => ({ ...json.records[0], id: `${id}` }));
@@ -142,6 +148,24 @@ describe('a restore over a library', () => {
     await source.saveChanges(tihaiId, { title: 'Newer' });
     await app.restoreText((await source.backUp()).text);
     expect(app.listTitles()).toEqual(source.listTitles());
+  });
+
+  test('clears the cached copy of a piece that it updates', async () => {
+    const app = await restoreOnNewDevice();
+    await app.library.openRecord(tihaiId);
+    await source.saveChanges(tihaiId, { title: 'Newer' });
+    await app.restoreText((await source.backUp()).text);
+    expect(app.library.getCachedRecord(tihaiId)).toBeNull();
+  });
+
+  test('keeps an edit that is not saved yet, even against a later copy', async () => {
+    const app = await restoreOnNewDevice();
+    app.storage.shouldFail = failWrites;
+    await app.saveChanges(tihaiId, { title: 'Unsaved' });
+    jest.setSystemTime(Date.now() + 60_000);
+    await source.saveChanges(tihaiId, { title: 'Later' });
+    const report = await app.restoreText((await source.backUp()).text);
+    expect(report.recordCounts).toMatchObject({ newerHere: 1, failed: 0 });
   });
 
   test('brings back a deleted piece', async () => {
