@@ -130,7 +130,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.js', 'test/**'],
+    files: ['*.js', 'dev/*.js', 'test/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
 ]);
