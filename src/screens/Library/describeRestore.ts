@@ -31,6 +31,8 @@ export function describeRestore(
   if (conflicts.length + problems.length === 0) {
     return { toast: additions[0] ?? 'You already have everything in this backup.' };
   }
-  const title = problems.length > 0 ? 'Couldn’t restore everything' : 'Backup restored';
+  const hasChanges = additions.length > 0 || records.updated > 0;
+  const successTitle = hasChanges ? 'Backup restored' : 'Nothing new to restore';
+  const title = problems.length > 0 ? 'Couldn’t restore everything' : successTitle;
   return { dialog: { title, message: [...additions, ...conflicts, ...problems].join('\n') } };
 }
