@@ -30,6 +30,8 @@ interface NotationPreviewProps {
   /** Defaults to the app's setting. */
   readonly script?: Script;
   readonly playhead?: Playhead;
+  /** The container's expected width. Without it, the notes appear only after a layout event. */
+  readonly initialWidth?: number;
 }
 
 function PreviewRows({
@@ -76,8 +78,12 @@ function PreviewRows({
 }
 
 /** Read-only notation that fills its container's width. */
-export function NotationPreview({ maxMatraCount = 96, ...props }: NotationPreviewProps) {
-  const [width, setWidth] = useState(0);
+export function NotationPreview({
+  maxMatraCount = 96,
+  initialWidth = 0,
+  ...props
+}: NotationPreviewProps) {
+  const [width, setWidth] = useState(initialWidth);
   const { sections, taalId } = props.composition;
   const { startIndex, endIndex } = props.range ??
     findWrittenRange(sections) ?? { startIndex: 0, endIndex: getTaal(taalId).matras };

@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState } from 'react';
+import { startTransition, useDeferredValue, useEffect, useRef, useState } from 'react';
 import {
   useWindowDimensions,
   type LayoutChangeEvent,
@@ -21,12 +21,18 @@ export function useGridScroll() {
   const [contentHeight, setContentHeight] = useState(0);
   const [bandIndex, setBandIndex] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height / 2);
-  // The first paint has one band of rows. The others mount while the screen slides in.
+  // The first paint has one band of rows, and the viewport fills while the screen slides in.
   const isFirstPaint = useDeferredValue(false, true);
+  const [overscan, setOverscan] = useState(0);
   const mountedTop = bandIndex * BAND_HEIGHT - OVERSCAN;
   const mountedBottom = isFirstPaint
     ? BAND_HEIGHT
-    : bandIndex * BAND_HEIGHT + viewportHeight + OVERSCAN;
+    : bandIndex * BAND_HEIGHT + viewportHeight + overscan;
+
+  // The rows below the viewport mount last.
+  useEffect(() => {
+    if (!isFirstPaint) startTransition(() => setOverscan(OVERSCAN));
+  }, [isFirstPaint]);
 
   function scrollTo(offset: number, isAnimated: boolean): void {
     const y = clampNumber(offset, 0, Math.max(0, contentHeight - viewportHeight));

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { memo, type Ref } from 'react';
 import {
   PixelRatio,
   Platform,
@@ -30,7 +30,7 @@ function scaleTextStyle(style: StyleProp<TextStyle>, scale: number): TextStyle {
   };
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color,
   isCentered,
@@ -68,7 +68,7 @@ export function AppText({
       style={isScaleFixed ? scaleTextStyle(textStyle, maxScale) : textStyle}
     />
   );
-}
+});
 
 const variants = StyleSheet.create({
   hero: { fontFamily: fonts.extraBold, fontSize: 52, lineHeight: 60, color: colors.text },

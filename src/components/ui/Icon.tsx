@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { colors } from '../../constants/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -12,6 +13,6 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the label. */
-export function Icon({ name, size = 22, color = colors.text }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, color = colors.text }: IconProps) {
   return <Ionicons aria-hidden name={name} size={size} color={color} />;
-}
+});

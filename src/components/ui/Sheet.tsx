@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../constants/layout';
-import { colors, spacing } from '../../constants/theme';
+import { colors, MAX_COLUMN_WIDTH, spacing } from '../../constants/theme';
 import { Backdrop } from './Backdrop';
 import { FormScrollView } from './FormScrollView';
 import { GRABBER_HEIGHT } from './Grabber';
@@ -31,6 +31,11 @@ interface SheetFrameProps extends SheetProps {
   readonly isFullHeight?: boolean;
   /** Pass false while `onClose` may keep the sheet open. */
   readonly canSwipeClosed?: boolean;
+}
+
+/** The width of a sheet's content, known before the first layout event. */
+export function useSheetContentWidth(): number {
+  return Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH) - 2 * spacing.notation;
 }
 
 /** A bottom sheet, open while mounted. Pass it to Screen's `overlay`. */

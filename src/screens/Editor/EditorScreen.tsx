@@ -10,7 +10,6 @@ import { Dock } from '../../components/ui/Dock';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { useEditor } from '../../contexts/EditorContext';
-import { PartVerdictsContext } from '../../contexts/PartVerdictsContext';
 import { useEditorPlayback } from '../../hooks/useEditorPlayback';
 import type { ScreenProps } from '../../navigation/routes';
 import { BuilderSheet } from './components/builder/BuilderSheet';
@@ -19,15 +18,13 @@ import { EditorHeader } from './components/EditorHeader';
 import { LayersSheet } from './components/LayersSheet';
 import { SectionSheet } from './components/SectionSheet';
 import { VerdictPill } from './components/VerdictPill';
-import { useLiveVerdict } from './useLiveVerdict';
+import { LiveVerdictProvider } from './LiveVerdictProvider';
 
 type SheetName = CommonSheetName | 'checker' | 'builder' | 'layers' | 'section';
 
 function ExpertEditor() {
   const editor = useEditor();
-
   const playback = useEditorPlayback();
-  const { marks, partVerdicts, ...verdict } = useLiveVerdict();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
 
   const openSection = useCallback(
@@ -71,16 +68,13 @@ function ExpertEditor() {
           testID="builder-open"
           onPress={() => setSheetName('builder')}
         />
-        <VerdictPill verdict={verdict} onPress={() => setSheetName('checker')} />
+        <VerdictPill onPress={() => setSheetName('checker')} />
       </EditorToolbar>
-      <PartVerdictsContext value={partVerdicts}>
-        <NotationGrid
-          playhead={playback.playhead}
-          followsPlayhead={playback.followsPlayhead}
-          tihaiMarks={marks}
-          onPressSection={openSection}
-        />
-      </PartVerdictsContext>
+      <NotationGrid
+        playhead={playback.playhead}
+        followsPlayhead={playback.followsPlayhead}
+        onPressSection={openSection}
+      />
       <EditorDock playback={playback} onOpenSheet={setSheetName}>
         <Dock>
           <Button
@@ -100,7 +94,9 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
     <RecordLoader id={route.params.id}>
       {(record) => (
         <StoredEditorProvider record={record}>
-          <ExpertEditor />
+          <LiveVerdictProvider>
+            <ExpertEditor />
+          </LiveVerdictProvider>
         </StoredEditorProvider>
       )}
     </RecordLoader>

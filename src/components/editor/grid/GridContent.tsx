@@ -1,13 +1,13 @@
-import { useCallback } from 'react';
+import { use, useCallback } from 'react';
 import { View } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { useEditor, useEditorState } from '../../../contexts/EditorContext';
+import { LiveVerdictContext } from '../../../contexts/LiveVerdictContext';
 import { useRuntime } from '../../../contexts/RuntimeContext';
 import type { Playhead } from '../../../hooks/usePlayback';
 import { getRaag } from '../../../music/catalog';
 import { getCellRange, getSectionTitle, type CellAddress } from '../../../music/model';
 import { listShownRanges } from '../../../music/notation';
-import type { TihaiMarks } from '../../../music/tihai';
 import { getItemAt } from '../../../utils/arrays';
 import { NotationRows } from '../../notation/NotationRows';
 import { PlayheadBox } from '../../notation/PlayheadBox';
@@ -25,7 +25,6 @@ export interface GridProps {
   readonly playhead: Playhead;
   /** Whether the grid scrolls to the sounding matra. Defaults to true. */
   readonly followsPlayhead?: boolean;
-  readonly tihaiMarks?: readonly TihaiMarks[];
   /** Shows the section headings and the buttons that extend the piece, and folds blank rows. */
   readonly onPressSection?: (sectionIndex: number) => void;
 }
@@ -37,13 +36,14 @@ interface GridContentProps extends GridProps {
 
 /** The rows near the viewport, with the cursor, the selection and the playhead. */
 export function GridContent(props: GridContentProps) {
-  const { playhead, followsPlayhead = true, tihaiMarks, onPressSection, scroll, drag } = props;
+  const { playhead, followsPlayhead = true, onPressSection, scroll, drag } = props;
   const editor = useEditor();
   const composition = useEditorState((state) => state.composition);
   const cursor = useEditorState((state) => state.cursor);
   const selection = useEditorState((state) => state.selection);
   const zoom = useEditorState((state) => state.zoom);
   const isKeypadOpen = useEditorState((state) => state.isKeypadOpen);
+  const { marks, partVerdicts } = use(LiveVerdictContext);
   const { playHaptic } = useRuntime().services;
   const { retainedRanges, setPartFolded } = useRowFolding();
 
@@ -84,7 +84,7 @@ export function GridContent(props: GridContentProps) {
       <NotationRows
         rows={rows}
         raag={getRaag(composition.raagId)}
-        tihaiMarks={tihaiMarks}
+        tihaiMarks={marks}
         onPressCell={pressCell}
       >
         <PlayheadBox
@@ -111,6 +111,7 @@ export function GridContent(props: GridContentProps) {
               taalId={getItemAt(sections, sectionIndex).taalId}
               avartans={getItemAt(sections, sectionIndex).avartans}
               rowTop={top}
+              verdict={partVerdicts.get(sectionIndex)}
               onPress={onPressSection}
             />
           ))}

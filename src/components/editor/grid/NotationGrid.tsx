@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -11,7 +11,7 @@ import { useLongPressDrag } from './useLongPressDrag';
 import { usePinchZoom } from './usePinchZoom';
 
 /** The grid's scrolling and gestures. It does not subscribe to the notes, so a key skips it. */
-export function NotationGrid(props: GridProps) {
+export const NotationGrid = memo(function NotationGrid(props: GridProps) {
   const editor = useEditor();
   const { onPressSection } = props;
   const zoom = useEditorState((state) => state.zoom);
@@ -51,7 +51,7 @@ export function NotationGrid(props: GridProps) {
       </View>
     </GestureDetector>
   );
-}
+});
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },

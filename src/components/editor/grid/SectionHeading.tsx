@@ -1,11 +1,11 @@
-import { memo, use } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../../constants/layout';
 import { colors, TOUCH_TARGET } from '../../../constants/theme';
 import { useEditorState } from '../../../contexts/EditorContext';
-import { PartVerdictsContext } from '../../../contexts/PartVerdictsContext';
 import { getTaal } from '../../../music/catalog';
 import type { Section } from '../../../music/model';
+import type { Verdict } from '../../../music/tihai';
 import { formatCount } from '../../../utils/numbers';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
@@ -18,6 +18,7 @@ interface SectionHeadingProps extends Pick<Section, 'name' | 'taalId' | 'avartan
   readonly sectionIndex: number;
   /** The top of the section's first row. */
   readonly rowTop: number;
+  readonly verdict?: Verdict | null;
   readonly onPress: (sectionIndex: number) => void;
 }
 
@@ -27,9 +28,9 @@ export const SectionHeading = memo(function SectionHeading({
   avartans,
   sectionIndex,
   rowTop,
+  verdict,
   onPress,
 }: SectionHeadingProps) {
-  const verdict = use(PartVerdictsContext).get(sectionIndex);
   const hasOwnTaal = useEditorState((state) => state.composition.taalId !== taalId);
   const summary = `${getTaal(taalId).name} · ${formatCount(avartans, 'avartan')}`;
   return (

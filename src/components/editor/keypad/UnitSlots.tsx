@@ -48,10 +48,11 @@ export function UnitSlots({ fillsRow }: { readonly fillsRow?: boolean }) {
       Math.max(0, contentWidth - viewportWidth),
     ),
   );
+  const isOverflowing = contentWidth > viewportWidth;
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: scrollOffset });
-  }, [scrollOffset]);
+    if (isOverflowing) scrollViewRef.current?.scrollTo({ x: scrollOffset });
+  }, [isOverflowing, scrollOffset]);
 
   return (
     <ScrollView

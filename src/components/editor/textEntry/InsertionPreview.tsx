@@ -4,6 +4,7 @@ import type { Insertion } from '../../../music/text';
 import { formatCount } from '../../../utils/numbers';
 import { NotationPreview } from '../../notation/NotationPreview';
 import { Field } from '../../ui/Field';
+import { useSheetContentWidth } from '../../ui/Sheet';
 
 const FIRST_CELL_COUNT = 8;
 const MAX_CELL_COUNT = 96;
@@ -15,6 +16,7 @@ const MemoizedPreview = memo(NotationPreview);
 export function InsertionPreview({ insertion }: { readonly insertion: Insertion }) {
   const [cellCount, setCellCount] = useState(FIRST_CELL_COUNT);
   const { composition, range } = useDeferredValue(insertion);
+  const width = useSheetContentWidth();
 
   useEffect(() => {
     const timer = setTimeout(
@@ -31,6 +33,7 @@ export function InsertionPreview({ insertion }: { readonly insertion: Insertion 
       <MemoizedPreview
         composition={composition}
         range={range}
+        initialWidth={width}
         maxMatraCount={Math.ceil(cellCount / countLayers(composition.sections))}
       />
     </Field>

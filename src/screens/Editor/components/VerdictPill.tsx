@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { TONES } from '../../../components/ui/Badge';
@@ -5,19 +6,14 @@ import { Icon } from '../../../components/ui/Icon';
 import { Touchable } from '../../../components/ui/Touchable';
 import { layout } from '../../../constants/layout';
 import { radii, spacing, TOUCH_TARGET } from '../../../constants/theme';
+import { LiveVerdictContext } from '../../../contexts/LiveVerdictContext';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
-import type { Verdict } from '../../../music/tihai';
 
 // The unit in "1 matra late", which a narrow toolbar has no room for.
 const MATRA_UNIT = / matras?(?= [a-z])/;
 
-export function VerdictPill({
-  verdict,
-  onPress,
-}: {
-  readonly verdict: Verdict;
-  readonly onPress: () => void;
-}) {
+export function VerdictPill({ onPress }: { readonly onPress: () => void }) {
+  const verdict = use(LiveVerdictContext);
   const { color, fill, icon } = TONES[verdict.tone];
   const isNarrow = useIsNarrow();
   const lines = verdict.label.replace(' · ', '\n');

@@ -1,6 +1,7 @@
 import { memo, useDeferredValue } from 'react';
 import { NotationPreview } from '../../../../components/notation/NotationPreview';
 import { AppText } from '../../../../components/ui/AppText';
+import { useSheetContentWidth } from '../../../../components/ui/Sheet';
 import type { Playhead } from '../../../../hooks/usePlayback';
 import { findWrittenRange, getPart, type MatraInterval } from '../../../../music/model';
 import {
@@ -33,14 +34,19 @@ interface TihaiPreviewProps {
 export const TihaiPreview = memo(function TihaiPreview({ built, playhead }: TihaiPreviewProps) {
   const tihai = findCheckedTihai(built);
   const range = getPreviewRange(built);
-  const deferredCount = useDeferredValue(range.endIndex - range.startIndex, 0);
+  const shownCount = useDeferredValue(
+    clampNumber(range.endIndex - range.startIndex, FIRST_PAINT_MATRA_COUNT, MAX_SHOWN_MATRA_COUNT),
+    FIRST_PAINT_MATRA_COUNT,
+  );
+  const width = useSheetContentWidth();
   const sum = tihai && describeSum(tihai);
   return (
     <>
       <NotationPreview
         composition={built.composition}
         range={range}
-        maxMatraCount={clampNumber(deferredCount, FIRST_PAINT_MATRA_COUNT, MAX_SHOWN_MATRA_COUNT)}
+        initialWidth={width}
+        maxMatraCount={shownCount}
         tihaiMarks={tihai ? [tihai.marks] : []}
         playhead={playhead}
       />
