@@ -78,6 +78,7 @@ describe('+ Note', () => {
     ['fills the padding of the last matra', "SR mP DN S'-", 0, "SR Gm PD NS'"],
     ['opens a slot mid-matra', 'S- Rm PD', 1, 'S- RG mP D'],
     ['moves whole matras', 'R m P -', 0, 'R G m P -'],
+    ['moves whole matras with their own divisions', 'S R m PD N', 0, 'S G R m PD N'],
     ['stops at a blank', 'SR mP ~ ~ N', 0, 'SR Gm P ~ N'],
   ])('%s', (_, text, unitIndex, expected) => {
     const editor = createEditorAt(text, 1, unitIndex);
@@ -97,6 +98,7 @@ describe('− Note', () => {
   test.each([
     ['closes the gap', 'SR RG mP', 'SR Gm P-'],
     ['frees a last matra that has only padding left', 'SR RG m-', 'SR Gm'],
+    ['moves whole matras with their own divisions', 'S R Gm P D', 'S Gm P D'],
     ['stops at a blank', 'S R G ~ N', 'S G ~ ~ N'],
   ])('%s', (_, text, expected) => {
     const editor = createEditorAt(text, 1);

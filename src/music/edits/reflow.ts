@@ -29,6 +29,11 @@ function listRunCells({ sections }: Composition, address: PartAddress): Cell[] {
   return following.includes(null) ? following.slice(0, following.indexOf(null)) : following;
 }
 
+/** True when the first unit of `run` fills its matra, so the later cells move with their divisions. */
+function startsWithWholeMatra(run: readonly Cell[]): boolean {
+  return run[0]?.length === 1;
+}
+
 /** Writes `spans` over `run`. Each matra keeps its division where that still holds its notes. */
 function rewriteRun(
   composition: Composition,
@@ -55,6 +60,7 @@ function rewriteRun(
 /** Inserts a sustain before the unit at `address`, for the next key to fill. */
 export function insertUnitAt(composition: Composition, address: UnitTarget): Result<Composition> {
   const run = listRunCells(composition, address);
+  if (startsWithWholeMatra(run)) return writeCells(composition, address, [[SUSTAIN], ...run]);
   const spans = convertCellsToSpans(run);
   spans.splice(address.unitIndex, 0, { ...getItemAt(spans, address.unitIndex), unit: SUSTAIN });
   return rewriteRun(composition, address, run, spans);
@@ -62,6 +68,7 @@ export function insertUnitAt(composition: Composition, address: UnitTarget): Res
 
 export function removeUnitAt(composition: Composition, address: UnitTarget): Result<Composition> {
   const run = listRunCells(composition, address);
+  if (startsWithWholeMatra(run)) return writeCells(composition, address, [...run.slice(1), null]);
   const spans = convertCellsToSpans(run).filter((_, index) => index !== address.unitIndex);
   return rewriteRun(composition, address, run, spans);
 }
