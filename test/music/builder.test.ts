@@ -31,6 +31,11 @@ function getRefusalReason(composition, options) {
   return offerWays(unwrapResult(request), null).reason;
 }
 
+const GAT_AND_TAAN = buildParts(
+  { Gat: `${'~ '.repeat(8)}N D P M G R .N R G - G R G M P D`, Taan: 'GM DN DP MG RG MP MG RS' },
+  { raagId: 'yaman' },
+);
+
 describe('ways to land', () => {
   test('the first way for a three-matra phrase is a bedam from khali', () => {
     expect(runBuilder(BLANK, { phrase: GRS }).text).toBe('~ ~ ~ ~ ~ ~ ~ ~ G R S G R S G R S');
@@ -126,6 +131,18 @@ describe('finishing a part', () => {
     expect('NDPMGRSNRGMPMGR').toMatch(
       new RegExp(`${way.phrase.map(({ unit }) => unit.value).join('')}$`),
     );
+  });
+
+  test('a proposed phrase still starts straight after the notes when the aim changes', () => {
+    const { way, tihai } = runBuilder(GAT_AND_TAAN, { partIndex: 1, aim: 'mukhda' });
+    expect(getStartMatra(way)).toBe(9);
+    expect(tihai.verdict.tone).toBe('pass');
+  });
+
+  test('a keyed phrase is written as keyed, even if it cannot start straight after the notes', () => {
+    const phrase = parsePhrase('PM GR S,');
+    const { way } = runBuilder(GAT_AND_TAAN, { partIndex: 1, aim: 'mukhda', phrase });
+    expect(way.phrase).toEqual(phrase);
   });
 
   test('a taan that ends in three equal notes is finished, not replaced', () => {

@@ -29,7 +29,8 @@ export interface BuilderDraft {
 const START_RESETTING_OPTIONS = ['isChakradar', 'aim', 'sourceRange'] as const;
 
 export function changeOptions(draft: BuilderDraft, changes: Partial<BuildOptions>): BuilderDraft {
-  const options = { ...draft.options, ...changes };
+  const isPhraseProposed = draft.options.isPhraseProposed && changes.phrase === undefined;
+  const options = { ...draft.options, ...changes, isPhraseProposed };
   if (isDeepEqual(options, draft.options)) return draft;
   const keepsStart = START_RESETTING_OPTIONS.every((name) => options[name] === draft.options[name]);
   // A new line does not inherit the start of the tihai that the builder was opened on.
@@ -108,7 +109,12 @@ export function offerWays(request: BuildRequest, previousWay: Way | null): Resul
   const keptWay = previousWay && keepStart(request, previousWay);
   const cursorTick = keptWay?.startTick ?? request.cursorTick;
   const ways = listWays({ ...request, cursorTick }, keptWay || cursorTick > 0 ? cursorTick : null);
+  // A proposed phrase changes its head or speed by default, to leave no silence after the notes.
+  const continuousWay =
+    request.isPhraseProposed && request.notesEndTick > 0
+      ? ways.find(({ startTick }) => startTick === cursorTick)
+      : undefined;
   return ways[0]
-    ? createSuccess({ ways, defaultWay: keptWay ?? ways[0] })
+    ? createSuccess({ ways, defaultWay: keptWay ?? continuousWay ?? ways[0] })
     : createFailure(NO_DIVISION_REASON);
 }

@@ -147,6 +147,7 @@ export function createBuilderDraft(
     phrase: selection
       ? convertToPhrase(convertCellsToSpans(getRangeCells(sections, selection)))
       : [],
+    isPhraseProposed: false,
     movement: 'same',
     isChakradar: false,
     opening: [],
@@ -166,7 +167,9 @@ export function createBuilderDraft(
     return reopenTihai(tihai, part, defaults);
   }
   const request = createBuildRequest(composition, defaults);
-  const phrase =
-    defaults.phrase.length === 0 && request.ok ? proposePhrase(request.value) : defaults.phrase;
-  return { options: { ...defaults, phrase }, chosenWay: null, previousWay: null };
+  const options =
+    defaults.phrase.length === 0 && request.ok
+      ? { ...defaults, phrase: proposePhrase(request.value), isPhraseProposed: true }
+      : defaults;
+  return { options, chosenWay: null, previousWay: null };
 }

@@ -37,6 +37,8 @@ export interface BuildOptions extends PartLayer {
   readonly destination: Destination;
   readonly aim: Aim;
   readonly phrase: readonly Span[];
+  /** True until the user changes the phrase that the builder took from the part's last notes. */
+  readonly isPhraseProposed: boolean;
   readonly movement: Movement;
   readonly isChakradar: boolean;
   readonly opening: readonly Span[];
@@ -57,6 +59,7 @@ export interface BuildRequest extends PartLayer {
   readonly isNewPart: boolean;
   readonly raag: Raag;
   readonly material: TihaiMaterial;
+  readonly isPhraseProposed: boolean;
   readonly movement: Movement;
   readonly target: LandingTarget;
   /** The layer from the part's start to the end of the notes that the tihai follows. */
@@ -119,6 +122,7 @@ function prepareRequest(original: Composition, options: BuildOptions): Result<Bu
       isNewPart,
       raag: getRaag(composition.raagId),
       material: getMaterial(options),
+      isPhraseProposed: options.isPhraseProposed,
       movement: canMoveRepeats(options) ? options.movement : 'same',
       target: {
         sections: part.sections,
