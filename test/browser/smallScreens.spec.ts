@@ -31,6 +31,18 @@ test('a small phone does not truncate the header', async ({ app }) => {
   expect(overflows).toEqual([false, false]);
 });
 
+test('in landscape, every row of the keypad is in view', async ({ app, page }) => {
+  await page.setViewportSize(LANDSCAPE);
+  await app.openComposition(GAT_ENDING);
+  for (const control of [
+    app.getButton(/^Select from/),
+    app.getById('division-8'),
+    app.getById('key-rest'),
+  ]) {
+    await expect(control).toBeInViewport(WHOLE);
+  }
+});
+
 test("in landscape, a sheet's focused field stays above the keyboard", async ({ app, page }) => {
   await page.setViewportSize(LANDSCAPE);
   await app.openComposition(GAT_ENDING);

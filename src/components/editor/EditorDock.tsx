@@ -56,7 +56,7 @@ export function EditorDock({ playback, onOpenSheet, children }: EditorDockProps)
       <KeypadTabs playback={playback} />
       <Dock
         key="keypad"
-        startsAtEnd
+        isKeypad
         collapse={{
           label: 'Hide keypad',
           onPress: () => editor.updateView({ isKeypadOpen: false }),

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../constants/layout';
 import { spacing, TOUCH_TARGET } from '../../constants/theme';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { useIsShort } from '../../hooks/useIsShort';
 import { Grabber, GRABBER_HEIGHT } from './Grabber';
 import { Touchable } from './Touchable';
@@ -15,16 +16,18 @@ interface DockProps {
   /** Fixed below the scrolling content. */
   readonly footer?: ReactNode;
   readonly collapse?: { readonly label: string; readonly onPress: () => void };
-  /** For the keypad: if it overflows a short window, its last rows are the ones in view. */
-  readonly startsAtEnd?: boolean;
+  /** The keypad fills the width in landscape. If it overflows, its last rows are the ones in view. */
+  readonly isKeypad?: boolean;
 }
 
 /** A non-modal panel below the grid. It scrolls when the window is too short for it. */
-export function Dock({ children, footer, collapse, startsAtEnd }: DockProps) {
+export function Dock({ children, footer, collapse, isKeypad }: DockProps) {
   const scrollRef = useRef<ScrollView>(null);
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const isShort = useIsShort();
+  const isLandscape = useIsPhoneLandscape();
+  const contentStyle = [!(isKeypad && isLandscape) && layout.column, styles.content];
   const maxHeight = isShort ? windowHeight - insets.top - MIN_HEIGHT_ABOVE_DOCK : '64%';
   const paddingBottom = Math.max(insets.bottom, isShort ? spacing.hair : spacing.medium);
   return (
@@ -43,15 +46,15 @@ export function Dock({ children, footer, collapse, startsAtEnd }: DockProps) {
       <ScrollView
         ref={scrollRef}
         onLayout={() => {
-          if (startsAtEnd && isShort) scrollRef.current?.scrollToEnd({ animated: false });
+          if (isKeypad && isShort) scrollRef.current?.scrollToEnd({ animated: false });
         }}
         alwaysBounceVertical={false}
         style={layout.fitContent}
-        contentContainerStyle={[layout.column, styles.content]}
+        contentContainerStyle={contentStyle}
       >
         {children}
       </ScrollView>
-      {footer && <View style={[layout.column, styles.content, styles.footer]}>{footer}</View>}
+      {footer && <View style={[contentStyle, styles.footer]}>{footer}</View>}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { spacing } from '../../../constants/theme';
 import { useEditor, useEditorState } from '../../../contexts/EditorContext';
 import { useTapShieldOnMount } from '../../../contexts/TapShieldContext';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { useIsPhoneLandscape } from '../../../hooks/useIsPhoneLandscape';
 import { useIsShort } from '../../../hooks/useIsShort';
 import { NOTATION_KINDS } from '../../../music/text';
 import { getCursorDivision } from '../../../services/editor/editorState';
@@ -29,18 +30,21 @@ export const CellEditor = memo(function CellEditor({ onOpenSheet, tools }: CellE
   useTapShieldOnMount();
   const isNarrow = useIsNarrow();
   const isShort = useIsShort();
+  const isLandscape = useIsPhoneLandscape();
   const isToolRowOpen = useEditorState((state) => state.isToolRowOpen);
   const division = useEditorState(getCursorDivision);
   const allowsBols = useEditorState((state) => state.composition.type === 'tihai');
   const kind = useEditorState((state) => state.keypadKind);
   const maxInlineSlotCount = (isNarrow ? 1 : 2) + (allowsBols ? 0 : 2);
   const hasInlineSlots = isShort || division <= maxInlineSlotCount;
+  const optionRow = isToolRowOpen ? <ToolRow /> : <DivisionRow />;
 
   return (
     <View style={{ gap: isShort ? KEY_GAP : spacing.small }}>
       <View style={[layout.row, styles.header]}>
         {tools ?? <CursorPosition />}
         {!tools && hasInlineSlots && <UnitSlots />}
+        {isLandscape && <View style={styles.inlineOptionRow}>{optionRow}</View>}
         {allowsBols && (
           <SegmentedControl
             label="Keypad"
@@ -52,7 +56,7 @@ export const CellEditor = memo(function CellEditor({ onOpenSheet, tools }: CellE
         )}
       </View>
       {!tools && !hasInlineSlots && <UnitSlots fillsRow />}
-      {isToolRowOpen ? <ToolRow /> : <DivisionRow />}
+      {!isLandscape && optionRow}
       <Keypad kind={kind} onOpenSheet={onOpenSheet} />
     </View>
   );
@@ -60,4 +64,6 @@ export const CellEditor = memo(function CellEditor({ onOpenSheet, tools }: CellE
 
 const styles = StyleSheet.create({
   header: { justifyContent: 'space-between' },
+  // A fixed width keeps the division keys still while the number of slots changes.
+  inlineOptionRow: { width: '48%' },
 });

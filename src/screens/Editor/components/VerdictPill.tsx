@@ -12,11 +12,16 @@ import { useIsNarrow } from '../../../hooks/useIsNarrow';
 // The unit in "1 matra late", which a narrow toolbar has no room for.
 const MATRA_UNIT = / matras?(?= [a-z])/;
 
+/** The mukhda's labels are too long for one line of a phone's toolbar. */
+function shortenLabel(label: string): string {
+  return label.replace('Lands on the mukhda', 'On mukhda').replace('the mukhda', 'mukhda');
+}
+
 export function VerdictPill({ onPress }: { readonly onPress: () => void }) {
   const verdict = use(LiveVerdictContext);
   const { color, fill, icon } = TONES[verdict.tone];
   const isNarrow = useIsNarrow();
-  const lines = verdict.label.replace(' · ', '\n');
+  const lines = shortenLabel(verdict.label).replace(' · ', '\n');
   return (
     <View style={styles.slot}>
       <Touchable
