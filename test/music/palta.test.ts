@@ -158,3 +158,13 @@ test.each([
 test('a target at the start tempo is explained', () => {
   expect(findPlanProblem({ startBpm: 90, targetBpm: 90 })).toContain('above 90 BPM');
 });
+
+test('a format 1 palta in fives, with its held notes, does not count as edited', () => {
+  const stored = buildComposition("SRmRS- RmPmR- mPDPm- PDS'DP- , ,", {
+    type: 'palta',
+    raagId: 'durga',
+    taalId: 'dadra',
+    paltaSpec: { seed: parseSwaras('SRmRS'), direction: 'asc', grouping: 5 },
+  });
+  expect(hasPaltaEdits(stored)).toBe(false);
+});
