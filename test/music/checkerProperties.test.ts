@@ -91,6 +91,13 @@ test('a planted slip is located at least 99 times in 100', () => {
   );
 });
 
+test('a planted slip with notes on both sides is located at least 9 times in 10', () => {
+  const trials = createTrials(SEED);
+  expect(
+    measureRate(RUN_COUNT, () => trials.locatesPlantedSlip(true, true)),
+  ).toBeGreaterThanOrEqual(0.9);
+});
+
 test.each(TAALS)('the theka of $id is not a tihai, however often it is played', (taal) => {
   for (const cycleCount of [1, 2, 3, 4]) {
     const cells = [...repeatItem(taal.theka, cycleCount).flat(), taal.theka[0]];

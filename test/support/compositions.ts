@@ -34,7 +34,7 @@ export function parseCells(text: string): Cell[] {
     .filter(Boolean)
     .map((word) => {
       if (word === '~') return null;
-      return /[aeiou]/.test(word) ? parseBolCells(word)[0] : parseSwaraCells(word)[0];
+      return /[aeiou1-9]/.test(word) ? parseBolCells(word)[0] : parseSwaraCells(word)[0];
     });
 }
 

@@ -57,8 +57,9 @@ export function createTrials(seed: number) {
    * Plants a wrong, dropped or doubled stroke, and returns whether the checker names that slot or an
    * equal stroke next to it. The tihai's own first and last strokes are only made wrong, because
    * dropping or doubling one of them leaves a true tihai with a played gap or a note beside it.
+   * `hasSequel` adds random strokes after the tihai.
    */
-  function locatesPlantedSlip(hasLeadIn: boolean): boolean {
+  function locatesPlantedSlip(hasLeadIn: boolean, hasSequel = false): boolean {
     const line = createTihai(hasLeadIn);
     const { alphabet, phrase, gap, leadIn, tokens } = line;
     const index =
@@ -71,9 +72,10 @@ export function createTrials(seed: number) {
       run.every((other) => other === token),
     );
     const planted = isOutermost ? wrong : pickItem([wrong, [], [token, token]]);
+    const sequel = hasSequel ? pickTokens(alphabet, pickCount(2, 8)) : [];
     const { tihais, offset, convertToSlot } = checkLine({
       ...line,
-      tokens: tokens.toSpliced(index, 1, ...planted),
+      tokens: [...tokens.toSpliced(index, 1, ...planted), ...sequel],
     });
 
     const slips = tihais.at(-1)?.reading.slips;

@@ -7,4 +7,4 @@ export {
   type DirectionHint,
   type OutsideRaagFinding,
 } from './raagCheck';
-export { getScaleDegree, listScales, stepSwara } from './steps';
+export { getScaleDegree, listScales, stepSwara, type Scale } from './steps';

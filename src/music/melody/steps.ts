@@ -24,7 +24,7 @@ function listSetScales(swaras: ReadonlySet<Swara>): Scale[] {
   return bySwara.length === byLetter.length ? [byLetter] : [byLetter, bySwara];
 }
 
-/** Every way in which steps are counted in `raag`. The first is the one that `stepSwara` uses. */
+/** Every way in which steps are counted in `raag`. The first is the default of `stepSwara`. */
 export const listScales = memoizeByIdentity((raag: Raag): readonly Scale[] => {
   const ladders = [raag.ladderUp ?? raag.aroha, raag.ladderDown ?? raag.avaroha];
   const scales = [
@@ -42,21 +42,25 @@ export function getScaleDegree(scale: Scale, pitch: number): number {
   return stepIndex < 0 ? NaN : Math.floor(pitch / SWARAS.length) * scale.length + stepIndex;
 }
 
-function stepPitch(raag: Raag, pitch: number, stepCount: number): number {
-  const scale = getItemAt(listScales(raag), 0);
+function stepPitch(raag: Raag, scale: Scale, pitch: number, stepCount: number): number {
   const degree = getScaleDegree(scale, pitch) + stepCount;
   // A letter that the raag omits counts as the one below it.
-  if (Number.isNaN(degree)) return stepPitch(raag, pitch - 1, stepCount);
-  const forms = getItemAt(scale, wrapIndex(degree, scale.length)).filter((swara) =>
-    raag.swaras.has(swara),
-  );
+  if (Number.isNaN(degree)) return stepPitch(raag, scale, pitch - 1, stepCount);
+  const step = getItemAt(scale, wrapIndex(degree, scale.length));
+  const forms = step.filter((swara) => raag.swaras.has(swara));
   const line = stepCount > 0 ? raag.aroha : raag.avaroha;
-  const swara = line.find(({ value }) => forms.includes(value))?.value ?? getItemAt(forms, 0);
+  const swara =
+    line.find(({ value }) => forms.includes(value))?.value ?? forms[0] ?? getItemAt(step, 0);
   return Math.floor(degree / scale.length) * SWARAS.length + SWARAS.indexOf(swara);
 }
 
 /** Moves `swara` and its kan by `stepCount` steps. Returns null if any leaves the three octaves. */
-export function stepSwara(raag: Raag, swara: SwaraUnit, stepCount: number): SwaraUnit | null {
+export function stepSwara(
+  raag: Raag,
+  swara: SwaraUnit,
+  stepCount: number,
+  scale = getItemAt(listScales(raag), 0),
+): SwaraUnit | null {
   if (stepCount === 0) return swara;
-  return transposeSwara(swara, (pitch) => stepPitch(raag, pitch, stepCount));
+  return transposeSwara(swara, (pitch) => stepPitch(raag, scale, pitch, stepCount));
 }

@@ -17,12 +17,16 @@ import { convertToClockRange, createPartClock } from './partClock';
 import { getMelodyVerdict, getTihaiPieceVerdict } from './summary';
 import type { CompositionAnalysis, PartAnalysis, Tihai, Verdict } from './tihai';
 
+// The work of some 60 highly repetitive layers. Past it, only parts that are quick to read are judged.
+const PIECE_WORK_LIMIT = 1_500_000;
+
 const PALTA_PART: PartAnalysis = {
   tihais: [],
   runOns: [],
   verdict: null,
   taalCheck: null,
   isComplete: true,
+  work: 0,
 };
 
 function opensWithGat(
@@ -42,14 +46,17 @@ export const analyzeComposition = memoizeByIdentity(
     const tihais: Tihai[] = [];
     let hasGat = opensWithGat(composition, undefined);
     let runOns: readonly Tihai[] = [];
+    let work = 0;
     for (const part of allParts) {
+      const isOverBudget = work > PIECE_WORK_LIMIT;
       const nextPart = allParts[part.partIndex + 1];
       const analysis: PartAnalysis =
         composition.type === 'palta'
           ? PALTA_PART
-          : analyzePart(composition, part, { mukhdaMatra, hasGat, nextPart, runOns });
+          : analyzePart(composition, part, { mukhdaMatra, hasGat, nextPart, runOns, isOverBudget });
       if (part.partIndex === 0) hasGat = opensWithGat(composition, analysis);
       runOns = analysis.runOns;
+      work += analysis.work;
       parts.push(analysis);
       tihais.push(...analysis.tihais);
     }
@@ -85,7 +92,7 @@ export function checkRange(composition: Composition, range: MatraRange): Tihai |
   });
   // Selecting notes asks about them, so a surmalika's caution about chance repeats does not apply.
   const { readings, fallback } = readLayerRange(
-    { ...setting, type: 'tihai', layerIndex, timeline: clock.timeline },
+    { ...setting, type: 'tihai', layerIndex, timeline: clock.timeline, isOverBudget: false },
     convertToClockRange(clock, convertToTickRange(range)),
   );
   const reading = readings.at(-1) ?? fallback;

@@ -5,7 +5,7 @@ export { listFindings, type Finding } from './findings';
 export { getLandingTick, judgeReading, measureLanding } from './judge';
 export { lineUpRepeats, type LineupCell } from './lineup';
 export { locateClockTick } from './partClock';
-export { describeSlip, getExpectedUnit } from './slipText';
+export { describeSlip, getExpectedUnit, nameUnits } from './slipText';
 export { readTihaiSpans, type TihaiSpans } from './spans';
 export { getRaagVerdict } from './summary';
 export {

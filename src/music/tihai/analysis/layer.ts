@@ -39,6 +39,7 @@ export interface LayerSource {
   readonly type: CompositionType;
   readonly raagId: string;
   readonly aimMatra: number;
+  readonly isOverBudget: boolean;
 }
 
 /** Includes the avartan after the last, where a phrase may end or a repair may land. */
@@ -55,12 +56,19 @@ function listAimTicks({ segments }: Timeline, aimMatra: number): Set<number> {
   return aimTicks;
 }
 
-function createContext({ timeline, type, raagId, aimMatra }: LayerSource): DetectionContext {
+function createContext({
+  timeline,
+  type,
+  raagId,
+  aimMatra,
+  isOverBudget,
+}: LayerSource): DetectionContext {
   return {
     raag: getRaag(raagId),
     aimTicks: listAimTicks(timeline, aimMatra),
     locateTick: (tick) => locateTick(timeline, tick),
     isSurmalika: type === 'surmalika',
+    isOverBudget,
   };
 }
 
@@ -99,7 +107,7 @@ const getCachedDetection = createDependencyCache<Detection>();
 
 /** Reads a whole layer, and remembers the result until that layer's cells change. */
 export function readLayer(source: LayerSource): Detection {
-  const { timeline, layerIndex, type, raagId, aimMatra } = source;
+  const { timeline, layerIndex, type, raagId, aimMatra, isOverBudget } = source;
   const dependencies = timeline.segments.flatMap(
     ({ section, startMatraIndex, sectionOffset, matraCount }) => [
       startMatraIndex,
@@ -112,7 +120,7 @@ export function readLayer(source: LayerSource): Detection {
   );
   return getCachedDetection(
     getItemAt(getItemAt(timeline.sections, 0).layers, layerIndex),
-    [...dependencies, layerIndex, type, raagId, aimMatra],
+    [...dependencies, layerIndex, type, raagId, aimMatra, isOverBudget],
     () => readLayerRange(source, { startTick: FIRST_PERFORMED_TICK, endTick: timeline.endTick }),
   );
 }

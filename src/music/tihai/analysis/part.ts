@@ -1,4 +1,5 @@
 import { getItemAt, haveSameItems } from '../../../utils/arrays';
+import { sumNumbers } from '../../../utils/numbers';
 import {
   countLayers,
   getMatraTick,
@@ -23,6 +24,7 @@ export interface PartSurroundings {
   readonly nextPart: Part | undefined;
   /** The previous part's tihais that run on into this one. */
   readonly runOns: readonly Tihai[];
+  readonly isOverBudget: boolean;
 }
 
 export function getPartSetting(
@@ -48,6 +50,7 @@ interface LayerAnalysis {
   readonly tihais: readonly Tihai[];
   readonly fallbacks: readonly Tihai[];
   readonly isComplete: boolean;
+  readonly work: number;
 }
 
 function analyzeLayers(
@@ -56,14 +59,15 @@ function analyzeLayers(
   surroundings: PartSurroundings,
 ): LayerAnalysis[] {
   const partSetting = getPartSetting(composition, part, surroundings);
+  const { isOverBudget } = surroundings;
   const clock = createPartClock(part);
   return Array.from({ length: countLayers(part.sections) }, (_, layerIndex) => {
     const setting = { ...partSetting, layerIndex, clock };
-    const source = { ...setting, type: composition.type, timeline: clock.timeline };
-    const { readings, fallback, isComplete } = readLayer(source);
+    const source = { ...setting, type: composition.type, timeline: clock.timeline, isOverBudget };
+    const { readings, fallback, isComplete, work } = readLayer(source);
     const tihais = readings.map((reading) => judgeReading(setting, reading));
     const fallbacks = fallback ? [judgeReading(setting, fallback)] : [];
-    return { source, setting, tihais, fallbacks, isComplete };
+    return { source, setting, tihais, fallbacks, isComplete, work };
   });
 }
 
@@ -113,6 +117,7 @@ function joinLayers(
     taalCheck,
     verdict: getPartVerdict(tihais, taalCheck),
     isComplete: layers.every((layer) => layer.isComplete),
+    work: sumNumbers(layers.map((layer) => layer.work)),
   };
 }
 
@@ -138,6 +143,7 @@ function hasSameLayers(
     entry.landingMatra === composition.landingMatra &&
     entry.surroundings.mukhdaMatra === surroundings.mukhdaMatra &&
     entry.surroundings.hasGat === surroundings.hasGat &&
+    entry.surroundings.isOverBudget === surroundings.isOverBudget &&
     entry.part.partIndex === part.partIndex &&
     entry.part.sectionIndex === part.sectionIndex &&
     entry.part.startIndex === part.startIndex &&

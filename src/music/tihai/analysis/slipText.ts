@@ -21,7 +21,7 @@ const MAX_NAMED_STROKE_COUNT = 4;
 
 /** A unit of the slip's model repeat, as the slipped repeat should have it where the repeats move. */
 export function getExpectedUnit<Source extends Unit>(
-  { variation, raagId }: Tihai,
+  { variation, raagId, reading }: Tihai,
   { repeatIndex, modelIndex }: Slip,
   unit: Source,
 ): Source | SwaraUnit {
@@ -29,12 +29,12 @@ export function getExpectedUnit<Source extends Unit>(
   const count = variation.count * (repeatIndex - modelIndex);
   const moved =
     variation.kind === 'step'
-      ? stepSwara(getRaag(raagId), unit, count)
+      ? stepSwara(getRaag(raagId), unit, count, reading.scale)
       : transposeSwara(unit, (pitch) => pitch + count * TAAR_SA_PITCH);
   return moved ?? unit;
 }
 
-function nameUnits(units: readonly Stroke['unit'][]): string {
+export function nameUnits(units: readonly Stroke['unit'][]): string {
   const names = units
     .slice(0, MAX_NAMED_STROKE_COUNT)
     .map((unit) =>

@@ -12,7 +12,7 @@ import type { InnerTihai, TihaiReading, TihaiVariation } from '../detection';
 import type { PartClock } from './partClock';
 
 /** Raise this whenever a verdict can change for the same notes, so that stored verdicts are redone. */
-export const CHECKER_VERSION = 2;
+export const CHECKER_VERSION = 3;
 
 /** Green, amber, red, and no tihai. */
 export type VerdictTone = 'pass' | 'warning' | 'fail' | 'neutral';
@@ -96,8 +96,10 @@ export interface PartAnalysis {
   /** The part's badge; null when it has none. */
   readonly verdict: Verdict | null;
   readonly taalCheck: TaalCheck | null;
-  /** False when a layer is so long or repetitive that only its end was read. */
+  /** False when a layer is so long or repetitive that it was not read in full. */
   readonly isComplete: boolean;
+  /** The cost of searching its layers, which counts towards the limit for the piece. */
+  readonly work: number;
 }
 
 export interface CompositionAnalysis {

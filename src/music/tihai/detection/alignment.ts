@@ -26,7 +26,6 @@ export interface Alignment extends Block {
   readonly keepsTime: boolean;
 }
 
-const MAX_BLOCK_COUNT = 12;
 const FREE_SLIP_COST = 4;
 
 // The first slip can often be explained in more than one way. Later ones take the best alone,
@@ -91,10 +90,14 @@ function isPlausible({ blocks, slipCost }: Alignment): boolean {
 }
 
 /** `alignment` itself, and each longer one that steps over further slips in `direction`. */
-function listExtensions(alignment: Alignment, direction: Direction): Alignment[] {
+function listExtensions(
+  alignment: Alignment,
+  direction: Direction,
+  maxSlipCount: number,
+): Alignment[] {
   const { sequence, blocks } = alignment;
   const freeCounts = countFreeStrokes(sequence, alignment, direction);
-  if (blocks.length === MAX_BLOCK_COUNT || freeCounts.includes(0)) return [alignment];
+  if (blocks.length > maxSlipCount || freeCounts.includes(0)) return [alignment];
   const edges = getEdges(alignment, direction);
   const branchCount = blocks.length === 1 ? FIRST_SLIP_BRANCH_COUNT : 1;
   const extensions = listSkips(sequence, edges, direction, freeCounts)
@@ -114,7 +117,10 @@ function listExtensions(alignment: Alignment, direction: Direction): Alignment[]
     .filter(isPlausible)
     .sort((left, right) => scoreAlignment(right) - scoreAlignment(left))
     .filter((extended, rank) => rank < branchCount || extended.keepsTime);
-  return [alignment, ...extensions.flatMap((extended) => listExtensions(extended, direction))];
+  return [
+    alignment,
+    ...extensions.flatMap((extended) => listExtensions(extended, direction, maxSlipCount)),
+  ];
 }
 
 function growBackwards(sequence: StrokeSequence, seed: Triple<number>): Alignment {
@@ -128,8 +134,12 @@ export function growAlignment(sequence: StrokeSequence, seed: Triple<number>): A
 }
 
 /** The ways to line up three repeats, slips included, in which the strokes at `seed` correspond. */
-export function listAlignments(sequence: StrokeSequence, seed: Triple<number>): Alignment[] {
-  return listExtensions(growBackwards(sequence, seed), -1).flatMap((alignment) =>
-    listExtensions(growOuterBlock(alignment, 1), 1),
+export function listAlignments(
+  sequence: StrokeSequence,
+  seed: Triple<number>,
+  maxSlipCount: number,
+): Alignment[] {
+  return listExtensions(growBackwards(sequence, seed), -1, maxSlipCount).flatMap((alignment) =>
+    listExtensions(growOuterBlock(alignment, 1), 1, maxSlipCount),
   );
 }

@@ -98,6 +98,7 @@ export function createCollector(
       if (covering && index <= covering.phrases[0].firstIndex) covering = undefined;
       return !covering || index >= covering.phrases[2].firstIndex - 1;
     },
+    getWork: () => work,
     isComplete: () => work < workLimit || covering?.phrases[0].firstIndex === 0,
   };
 }

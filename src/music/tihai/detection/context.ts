@@ -9,4 +9,6 @@ export interface DetectionContext {
   readonly locateTick: (tick: PerformedTick) => TickLocation;
   /** Chance repeats are common in a surmalika, so fewer are reported. */
   readonly isSurmalika: boolean;
+  /** Whether the parts before this one have used up the work allowed for the piece. */
+  readonly isOverBudget: boolean;
 }

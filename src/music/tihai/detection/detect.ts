@@ -2,15 +2,19 @@
 // that share notes.
 import type { Stroke } from '../../model';
 import type { DetectionContext } from './context';
+import { findContourRepeats } from './contour';
 import { findCyclicLine } from './cycles';
-import { weighBuilderReading, weighReading, type Candidate } from './evidence';
+import { weighBuilderReading, weighContourReading, weighReading, type Candidate } from './evidence';
+import { isKaidaFigure } from './kaidas';
 import { isScaleOrPalta } from './paltas';
 import {
   containsRun,
   countFaults,
   doReadingsOverlap,
+  doRepeatsAgree,
   getClosingStroke,
   getStrokeRun,
+  isMelodic,
   type StrokeRun,
   type TihaiReading,
 } from './reading';
@@ -25,6 +29,8 @@ export interface Detection {
   readonly fallback: TihaiReading | null;
   /** False when the search stopped before the first stroke. */
   readonly isComplete: boolean;
+  /** The cost of the search, in the units of collector.ts. */
+  readonly work: number;
 }
 
 /** Whether `kept`, which ranks higher, accounts for the notes of `candidate`. */
@@ -33,23 +39,23 @@ function hidesCandidate(kept: Candidate, candidate: Candidate): boolean {
   const keptEndTick = getClosingStroke(kept.reading).tick;
   const [, second, third] = candidate.reading.phrases;
   // A closing tihai often takes its phrase from the end of the line before it.
-  if (candidate.closesOnLanding && (!kept.isAnchored || keptEndTick < second.startTick)) {
+  if (candidate.closesOnLanding && (kept.role !== 'tihai' || keptEndTick < second.startTick)) {
     return false;
   }
-  if (kept.isAnchored || !candidate.isAnchored) return true;
+  if (kept.role === 'tihai' || candidate.role !== 'tihai') return true;
 
   // A tihai that misses in mid-line still hides the weaker ones whose repeats all begin inside it.
   const [inner, outer] = [getStrokeRun(kept.reading), getStrokeRun(candidate.reading)];
   const isSurrounded = outer.firstIndex < inner.firstIndex && containsRun(outer, inner);
   return (
-    kept.strength > candidate.strength &&
+    (kept.strength > candidate.strength || !doRepeatsAgree(candidate.reading)) &&
     countFaults(kept.reading) <= Math.max(1, countFaults(candidate.reading)) &&
     third.startTick <= keptEndTick &&
     !isSurrounded
   );
 }
 
-/** `findExercise` gives the strokes of the theka, scale or palta that a reading lies in. */
+/** `findExercise` gives the strokes of the theka, kaida, scale or palta that a reading lies in. */
 function keepStrongest(
   candidates: readonly Candidate[],
   findExercise: (reading: TihaiReading) => StrokeRun | null,
@@ -81,6 +87,13 @@ export function detectTihais(
     return reading ? { shape, reading } : [];
   });
 
+  const contourReading =
+    search.isComplete && findContourRepeats(sequence, degreeSequences, context);
+  const isExerciseFigure = (reading: TihaiReading) =>
+    isMelodic(reading)
+      ? isScaleOrPalta(sequence, degreeSequences, reading)
+      : isKaidaFigure(sequence, reading, context);
+
   const kept = keepStrongest(
     [
       ...saved
@@ -90,10 +103,11 @@ export function detectTihais(
         )
         .map(({ reading }) => weighBuilderReading(reading)),
       ...search.readings.flatMap((reading) => weighReading(sequence, reading, context) ?? []),
+      ...(contourReading ? [weighContourReading(contourReading)] : []),
     ],
     (reading) =>
       findCyclicLine(sequence, reading, context) ??
-      (isScaleOrPalta(sequence, degreeSequences, reading) ? getStrokeRun(reading) : null),
+      (isExerciseFigure(reading) ? getStrokeRun(reading) : null),
   );
   const detected = kept.map(({ reading }) => reading);
   const userReadings = saved
@@ -105,11 +119,12 @@ export function detectTihais(
   return {
     readings: [
       ...userReadings,
-      ...remaining.filter(({ isAnchored }) => isAnchored).map(({ reading }) => reading),
+      ...remaining.filter(({ role }) => role === 'tihai').map(({ reading }) => reading),
     ].sort((left, right) => left.lastStroke.tick - right.lastStroke.tick),
     fallback: context.isSurmalika
       ? null
-      : (remaining.find(({ isAnchored }) => !isAnchored)?.reading ?? null),
+      : (remaining.find(({ role }) => role === 'fallback')?.reading ?? null),
     isComplete: search.isComplete,
+    work: search.work,
   };
 }

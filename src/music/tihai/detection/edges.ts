@@ -1,7 +1,9 @@
 // A slip in a phrase's first or last stroke has no shared stroke beyond it, so the alignment stops
 // short. These rules decide whether the strokes next to it are phrase, gap, lead-in or what follows.
+import { getItemAt } from '../../../utils/arrays';
 import { countFreeStrokes, getEdges, type Alignment, type Block } from './alignment';
 import type { DetectionContext } from './context';
+import { isDha } from './landingStroke';
 import {
   countPairMatches,
   listOtherRepeats,
@@ -81,7 +83,7 @@ function findPlayedGap(boundary: Boundary): PlayedGap | null {
 
 /** The third repeat ends on another stroke, or stops before the others do. */
 function findEndingSlip(boundary: Boundary, gap: PlayedGap): Triple<number> | null {
-  const { freeCounts, landsAfter } = boundary;
+  const { sequence, edges, freeCounts, landsAfter } = boundary;
   const isAttached = gap.attachment > 0;
   if (gap.hasOuterStroke) {
     const isFinalStroke = freeCounts[2] === 1;
@@ -90,10 +92,12 @@ function findEndingSlip(boundary: Boundary, gap: PlayedGap): Triple<number> | nu
       : landsAfter(gap.distance) || isFinalStroke || isAttached;
     return isPhraseEnding ? [1, 1, 1] : null;
   }
-  // Bols in the gap are common, and the third phrase then ends without them.
-  if (!gap.isSwara || freeCounts[2] > 0) return null;
-  if (isAttached) return freeCounts;
-  const isUnfinished = gap.strokeCount === 1 && gap.attachment === 0 && landsAfter(gap.distance);
+  if (freeCounts[2] > 0) return null;
+  const isSingle = gap.strokeCount === 1;
+  // Bols in the gap are common after Dha, and so is one bol after a phrase that leads up to it.
+  const isUnfinished = gap.isSwara
+    ? isAttached || (isSingle && gap.attachment === 0 && landsAfter(gap.distance))
+    : isAttached && (!isSingle || landsAfter(0)) && !isDha(getItemAt(sequence.strokes, edges[2]));
   return isUnfinished ? freeCounts : null;
 }
 
@@ -116,30 +120,55 @@ function findOpeningSlip(boundary: Boundary, gap: PlayedGap): Triple<number> | n
   return gap.isSwara && isAttached ? [0, 1, 1] : null;
 }
 
-/** A repeat's edge stroke is played twice, which lengthens one gap or delays the whole tihai. */
-function findDoubledStroke(boundary: Boundary): Triple<number> | null {
+/** The repeat with one more stroke in its gap, which makes that gap the longer. */
+function findLengthenedRepeat(boundary: Boundary): RepeatIndex | null {
   const { sequence, edges, direction, freeCounts, outerIndex } = boundary;
   const measureGap = (index: RepeatIndex) =>
     measureInterval(sequence, edges[index], edges[index] + direction * (freeCounts[index] + 1));
-  const isDoubled = (index: RepeatIndex) =>
-    sequence.values[edges[index]] === sequence.values[edges[index] + direction];
-
   const [left, right] = listOtherRepeats(outerIndex);
-  if (measureGap(left) === measureGap(right)) {
-    const opensTwice = direction < 0 && !boundary.hasOtherSlip && isDoubled(0);
-    return opensTwice && boundary.landsAfter(-measureReach(boundary, 0, 1)) ? [1, 0, 0] : null;
-  }
   const [longer, shorter] = measureGap(left) > measureGap(right) ? [left, right] : [right, left];
   const fillsExcess = measureReach(boundary, longer, 1) <= measureGap(longer) - measureGap(shorter);
-  return freeCounts[longer] === freeCounts[shorter] + 1 && isDoubled(longer) && fillsExcess
-    ? mapRepeats((index) => (index === longer ? 1 : 0))
-    : null;
+  return freeCounts[longer] === freeCounts[shorter] + 1 && fillsExcess ? longer : null;
+}
+
+/** Whether one stroke adjoins the outer repeat at its pulse, after a pause or as the last of all. */
+function hasLoneOuterStroke(boundary: Boundary): boolean {
+  const { sequence, edges, direction, freeCounts, outerIndex } = boundary;
+  const pulseTicks = measureInterval(sequence, edges[outerIndex], edges[outerIndex] - direction);
+  const followsPause = direction < 0 && measureReach(boundary, outerIndex, 2) > 2 * pulseTicks;
+  const isLone = freeCounts[outerIndex] === 1 || followsPause;
+  return isLone && measureReach(boundary, outerIndex, 1) <= pulseTicks;
+}
+
+/** The next stroke of the repeat at `repeatIndex`, if it is that repeat's edge stroke again. */
+function findDoubledStroke(
+  { sequence, edges, direction }: Boundary,
+  repeatIndex: RepeatIndex | null,
+): Triple<number> | null {
+  if (repeatIndex === null) return null;
+  const edgeIndex = edges[repeatIndex];
+  if (sequence.values[edgeIndex] !== sequence.values[edgeIndex + direction]) return null;
+  return mapRepeats((index) => (index === repeatIndex ? 1 : 0));
+}
+
+/** A doubled stroke without which the tihai would land. */
+function findStrayStroke(boundary: Boundary): Triple<number> | null {
+  const { direction, outerIndex, hasOtherSlip, landsAfter } = boundary;
+  const repeatIndex =
+    findLengthenedRepeat(boundary) ?? (hasLoneOuterStroke(boundary) ? outerIndex : null);
+  if (hasOtherSlip || repeatIndex === null) return null;
+  const followsLanding = repeatIndex === 2 && direction > 0;
+  const delayTicks = followsLanding ? 0 : measureReach(boundary, repeatIndex, 1);
+  return landsAfter(-delayTicks) ? findDoubledStroke(boundary, repeatIndex) : null;
 }
 
 function findMinoritySlip(boundary: Boundary): Triple<number> | null {
   const gap = findPlayedGap(boundary);
   const findOuterSlip = boundary.direction < 0 ? findOpeningSlip : findEndingSlip;
-  return findDoubledStroke(boundary) ?? (gap && findOuterSlip(boundary, gap));
+  return (
+    findDoubledStroke(boundary, findLengthenedRepeat(boundary)) ??
+    (gap && findOuterSlip(boundary, gap))
+  );
 }
 
 /** The first and last stroke of each repeat, including those that differ. */
@@ -147,7 +176,7 @@ export function findPhraseExtent(alignment: Alignment, { aimTicks }: DetectionCo
   const { sequence } = alignment;
   let extent: Block = alignment;
   // Both ends compete for the strokes in the gaps, so the surer rule goes first at both.
-  for (const findCounts of [findMajorityStrokes, findMinoritySlip]) {
+  for (const findCounts of [findStrayStroke, findMajorityStrokes, findMinoritySlip]) {
     for (const direction of [1, -1] as const) {
       const edges = getEdges(extent, direction);
       if (edges !== getEdges(alignment, direction)) continue;

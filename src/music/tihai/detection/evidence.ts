@@ -6,16 +6,17 @@ import { isDha } from './landingStroke';
 import {
   countFaults,
   doRepeatsAgree,
-  getClosingStroke,
   getEndIndex,
+  getPeriodTicks,
+  getStrokeRun,
   hasAddedLanding,
-  isEvenlySpaced,
-  measureSlips,
+  isMelodic,
   type TihaiReading,
 } from './reading';
 import { hasPause, isTremolo } from './rhythm';
 import { countGapStrokes } from './segments';
-import type { StrokeSequence } from './sequence';
+import { measureInterval, type StrokeSequence } from './sequence';
+import { getRankBonus, readSigns, type Signs } from './signs';
 import { EXTRA_FAULT_COST, isWellFormed, measureStrength } from './strength';
 
 export interface Candidate {
@@ -24,73 +25,42 @@ export interface Candidate {
   readonly strength: number;
   /** `strength`, with the preferences that decide between readings of the same notes. */
   readonly rank: number;
-  /** False for one that is reported only when its part has no other tihai. */
-  readonly isAnchored: boolean;
+  /** A fallback is reported only when its part has no other tihai. A figure only hides weaker readings. */
+  readonly role: 'tihai' | 'fallback' | 'figure';
   readonly closesOnLanding: boolean;
-}
-
-/** The signs, beside repetition, that the notes are meant as a tihai. */
-interface Signs {
-  readonly opens: boolean;
-  readonly closes: boolean;
-  readonly lands: boolean;
-  readonly hasPause: boolean;
 }
 
 /** Three identical strokes played three times are just enough, with no other sign. */
 const MIN_EVIDENCE = 6;
 const SIGN_EVIDENCE = 2;
-const MIN_LONG_PHRASE_COUNT = 3;
-
-// Each outweighs all those after it, and only the first outweighs a coincidence.
-const RANK_BONUSES = {
-  isRepairable: 3 / 2,
-  pause: 1 / 4,
-  opensAndLands: 1 / 8,
-  closes: 1 / 16,
-  lands: 1 / 32,
-  endsOnOwnStroke: 1 / 64,
-};
-
-function readSigns(
-  sequence: StrokeSequence,
-  reading: TihaiReading,
-  context: DetectionContext,
-): Signs {
-  const { phrases, lastStroke } = reading;
-  return {
-    opens: phrases[0].firstIndex === 0,
-    closes: lastStroke === sequence.strokes.at(-1),
-    lands:
-      context.aimTicks.has(lastStroke.tick) ||
-      (isEvenlySpaced(reading) && context.aimTicks.has(phrases[2].endTick)),
-    hasPause: hasPause(reading),
-  };
-}
+export const MIN_LONG_PHRASE_COUNT = 3;
+const MAX_FIGURE_TICKS = 2 * TICKS_PER_MATRA;
+const NEAR_MISS_TICKS = 2 * TICKS_PER_MATRA;
 
 /** `strength`, less what ordinary melody produces by itself. */
 function discountChance(sequence: StrokeSequence, reading: TihaiReading, strength: number): number {
   const { phrases, sharedCount, variation } = reading;
   if (sharedCount === 1 || isTremolo(sequence, phrases[0].firstIndex, getEndIndex(phrases[2]))) {
-    return Math.min(strength, getClosingStroke(reading).unit.kind === 'swara' ? 1 : 2);
+    return Math.min(strength, isMelodic(reading) ? 1 : 2);
   }
-  if (!variation) return strength;
   const isSlight = sharedCount < MIN_LONG_PHRASE_COUNT;
-  const irregularityCount = countFaults(reading) + sumNumbers(countGapStrokes(phrases));
+  if (!variation) return strength - (isSlight && isMelodic(reading) && !hasPause(reading) ? 1 : 0);
+  // Pauses mark long phrases out, so a fault gives the search no extra freedom.
+  const irregularityCount =
+    (hasPause(reading) && !isSlight ? 0 : countFaults(reading)) +
+    sumNumbers(countGapStrokes(phrases));
   return strength - 1 - (isSlight ? 2 : 0) - EXTRA_FAULT_COST * irregularityCount;
 }
 
-/** A taan often plays a figure twice, begins it again and moves on. That is not a tihai with a slip. */
-function isPassingPattern(
+/** A taan often varies a figure, or begins it a third time and moves on. That is not a slip. */
+function isLooseRepetition(
   reading: TihaiReading,
   { opens, closes, lands, hasPause }: Signs,
 ): boolean {
-  if (closes) return false;
+  if (closes) return countFaults(reading) > 1 && !(opens || lands || hasPause);
   const { phrases, slips, variation } = reading;
   const hasPlayedGap = sumNumbers(countGapStrokes(phrases)) > 0;
-  if (hasPlayedGap) {
-    return !(lands && doRepeatsAgree(reading) && getClosingStroke(reading).unit.kind === 'bol');
-  }
+  if (hasPlayedGap) return !lands || !doRepeatsAgree(reading) || isMelodic(reading);
   if (hasPause) return false;
   if (doRepeatsAgree(reading)) {
     return reading.sharedCount < (opens || isDha(reading.lastStroke) ? 2 : MIN_LONG_PHRASE_COUNT);
@@ -114,22 +84,26 @@ function isReportedInSurmalika(reading: TihaiReading, { lands, closes }: Signs):
   return closes && isLong && reading.slips.length === 0 && !reading.variation;
 }
 
-function getRankBonus(reading: TihaiReading, signs: Signs, { aimTicks }: DetectionContext): number {
-  // A variation that misses is more often a slip beside a lead-in.
-  const needsNoRepair =
-    reading.slips.length === 0 && (!reading.variation || (signs.opens && signs.lands));
-  const slipTicks = measureSlips(reading.slips);
-  const landsOnceRepaired =
-    aimTicks.has(reading.lastStroke.tick - slipTicks) ||
-    (slipTicks !== 0 && aimTicks.has(reading.phrases[2].endTick - slipTicks));
-  return (
-    (needsNoRepair || landsOnceRepaired ? RANK_BONUSES.isRepairable : 0) +
-    (signs.hasPause ? RANK_BONUSES.pause : 0) +
-    (signs.opens && signs.lands ? RANK_BONUSES.opensAndLands : 0) +
-    (signs.closes ? RANK_BONUSES.closes : 0) +
-    (signs.lands ? RANK_BONUSES.lands : 0) +
-    (hasAddedLanding(reading) ? 0 : RANK_BONUSES.endsOnOwnStroke)
-  );
+function isNearAim({ lastStroke }: TihaiReading, { aimTicks }: DetectionContext): boolean {
+  return [...aimTicks].some((aimTick) => Math.abs(aimTick - lastStroke.tick) <= NEAR_MISS_TICKS);
+}
+
+/** A taan or rela often plays a short figure three times, far from the aim, and runs straight on. */
+function isPassingFigure(
+  sequence: StrokeSequence,
+  reading: TihaiReading,
+  signs: Signs,
+  context: DetectionContext,
+): boolean {
+  if (signs.closes || signs.lands || signs.hasPause) return false;
+  const closingIndex = getStrokeRun(reading).lastIndex;
+  const comesToRest =
+    measureInterval(sequence, closingIndex, closingIndex + 1) >
+    measureInterval(sequence, closingIndex - 1, closingIndex);
+  const isSubstantial =
+    reading.phraseTicks > MAX_FIGURE_TICKS &&
+    (signs.opens || reading.sharedCount > MIN_LONG_PHRASE_COUNT);
+  return !comesToRest && !isSubstantial && !isNearAim(reading, context);
 }
 
 /** Returns null when the repetition could well be chance. */
@@ -142,17 +116,18 @@ export function weighReading(
   const signs = readSigns(sequence, reading, context);
   const isLong = reading.sharedCount >= MIN_LONG_PHRASE_COUNT;
   const isTrill =
-    reading.phraseTicks < TICKS_PER_MATRA && !(signs.closes && (signs.opens || isLong));
-  if (isTrill || isPassingPattern(reading, signs)) return null;
+    getPeriodTicks(reading) < TICKS_PER_MATRA && !(signs.closes && (signs.opens || isLong));
+  if (isTrill || isLooseRepetition(reading, signs)) return null;
 
   const isSetOff = signs.opens || signs.hasPause;
   const isAnchored =
     (signs.closes || (signs.lands && (isSetOff || isPlainTihai(reading)))) &&
     (!context.isSurmalika || isReportedInSurmalika(reading, signs));
-  const standsOut =
-    isLong &&
-    (signs.lands || countFaults(reading) <= 1) &&
-    (signs.lands || (reading.repeatCount === 3 && (signs.hasPause || !reading.variation)));
+  const isRegular =
+    countFaults(reading) <= 1 &&
+    reading.repeatCount === 3 &&
+    (signs.hasPause || !reading.variation);
+  const standsOut = isLong && (signs.lands || isRegular);
   if (!isAnchored && !standsOut) return null;
 
   const strength = measureStrength(sequence, reading);
@@ -164,13 +139,19 @@ export function weighReading(
     SIGN_EVIDENCE * countedSigns.filter(Boolean).length -
     (hasAddedLanding(reading) ? 1 : 0);
   if (evidence < MIN_EVIDENCE) return null;
+  const midLineRole = isPassingFigure(sequence, reading, signs, context) ? 'figure' : 'fallback';
   return {
     reading,
     strength,
     rank: strength + getRankBonus(reading, signs, context),
-    isAnchored,
+    role: isAnchored ? 'tihai' : midLineRole,
     closesOnLanding: signs.closes && signs.lands,
   };
+}
+
+/** Repeats that share only a contour give way to any other reading. */
+export function weighContourReading(reading: TihaiReading): Candidate {
+  return { reading, strength: 0, rank: 0, role: 'tihai', closesOnLanding: true };
 }
 
 /** The builder's reading gives way only to one much stronger, such as a chakradar made from it. */
@@ -178,5 +159,5 @@ export function weighBuilderReading(reading: TihaiReading): Candidate {
   const periodCount = reading.phrases[1].firstIndex - reading.phrases[0].firstIndex;
   // Just above the strength of clean repeats twice as long.
   const strength = 4 * periodCount + 1;
-  return { reading, strength, rank: strength, isAnchored: true, closesOnLanding: false };
+  return { reading, strength, rank: strength, role: 'tihai', closesOnLanding: false };
 }

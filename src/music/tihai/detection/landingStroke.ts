@@ -1,3 +1,4 @@
+import { getItemAt } from '../../../utils/arrays';
 import type { Stroke, Ticks } from '../../model';
 import { getBolStroke } from '../../units';
 import type { DetectionContext } from './context';
@@ -19,9 +20,11 @@ export function findLandingStroke(
   const nextStroke = strokes[getEndIndex(phrases[2])];
   if (!nextStroke || nextStroke.tick > phrases[2].endTick + gapTicks) return closingStroke;
   const isFinalStroke = nextStroke === strokes.at(-1);
-  // A lone Dha after phrases that end otherwise is meant as the landing, even when it is late.
+  // A Dha after phrases that end otherwise is meant as the landing, even when it is late. So is
+  // one that completes phrases which only seem to open on Dha because the lead-in ends on it.
+  const mayOpenOnLeadIn = phrases[0].firstIndex > 0 && isDha(getItemAt(phrases[0].strokes, 0));
   const isAdded = aimTicks.has(closingStroke.tick)
-    ? isFinalStroke && isDha(nextStroke) && !isDha(closingStroke)
+    ? (isFinalStroke || mayOpenOnLeadIn) && isDha(nextStroke) && !isDha(closingStroke)
     : isFinalStroke || aimTicks.has(nextStroke.tick);
   return isAdded ? nextStroke : closingStroke;
 }

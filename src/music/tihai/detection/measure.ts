@@ -45,18 +45,21 @@ function listPhraseRanges(alignment: Alignment, extent: Block): Triple<Performed
   const startTicks = [...opening.ticks];
   const lastTicks = [...ending.ticks];
   startTicks[0] = getStroke(extent.firstIndices[0]).tick;
+  if (ending.surplusCounts[2] > 0) lastTicks[2] = getStroke(extent.lastIndices[2]).tick;
   const measureLink = (gapIndex: number): Ticks =>
     getItemAt(startTicks, gapIndex + 1) - getItemAt(lastTicks, gapIndex);
 
   // A stroke dropped or doubled beside a gap changes the length of its phrase, not of the gap.
   for (const gapIndex of [0, 1]) {
-    const excessTicks = measureLink(gapIndex) - measureLink(1 - gapIndex);
+    const measureExcess = () => measureLink(gapIndex) - measureLink(1 - gapIndex);
     const explainsExcess = (edge: typeof opening, repeatIndex: number) =>
-      excessTicks * getItemAt(edge.surplusCounts, repeatIndex) > 0;
+      measureExcess() * getItemAt(edge.surplusCounts, repeatIndex) > 0;
+    if (explainsExcess(opening, gapIndex + 1)) {
+      const delayTicks = Math.min(-measureExcess(), opening.reachTicks);
+      startTicks[gapIndex + 1] = addTicks(getItemAt(startTicks, gapIndex + 1), delayTicks);
+    }
     if (explainsExcess(ending, gapIndex)) {
-      lastTicks[gapIndex] = addTicks(getItemAt(lastTicks, gapIndex), excessTicks);
-    } else if (explainsExcess(opening, gapIndex + 1) && -excessTicks <= opening.reachTicks) {
-      startTicks[gapIndex + 1] = addTicks(getItemAt(startTicks, gapIndex + 1), -excessTicks);
+      lastTicks[gapIndex] = addTicks(getItemAt(lastTicks, gapIndex), measureExcess());
     }
   }
 

@@ -1,7 +1,7 @@
 // Melodies that repeat a figure without being a tihai: a plain scale and a palta.
 import { MAX_SEED_LENGTH } from '../../model';
 import { TAAR_SA_PITCH } from '../../units';
-import { getEndIndex, type StrokeRun, type TihaiReading } from './reading';
+import { getEndIndex, type Passage, type StrokeRun, type TihaiReading } from './reading';
 import { measureInterval, type StrokeSequence } from './sequence';
 
 const MIN_PALTA_GROUP_COUNT = 4;
@@ -71,12 +71,32 @@ function findPaltaExtent(
   };
 }
 
+/** S R S, S R G R S, S R G m G R S: each group turns back one step later than the one before. */
+function isWideningPalta(
+  { values }: StrokeSequence,
+  { phrases, variation }: TihaiReading,
+): boolean {
+  const isPalindrome = (phrase: Passage) => {
+    const pitches = values.slice(phrase.firstIndex, getEndIndex(phrase));
+    return pitches.every((pitch, index) => pitch === pitches.at(-index - 1));
+  };
+  // Three groups with nothing before them are a srotovaha or gopuchha.
+  return (
+    variation !== null &&
+    'phraseLengths' in variation &&
+    phrases[0].firstIndex > 0 &&
+    phrases.every(isPalindrome)
+  );
+}
+
 /** Whether the repeats lie in a scale or palta, or across the turn from its ascent to its descent. */
 export function isScaleOrPalta(
   sequence: StrokeSequence,
   degreeSequences: readonly StrokeSequence[],
-  { phrases }: TihaiReading,
+  reading: TihaiReading,
 ): boolean {
+  const { phrases } = reading;
+  if (isWideningPalta(sequence, reading)) return true;
   const opening = findPaltaExtent(sequence, degreeSequences, phrases[0].firstIndex);
   if (!opening) return false;
   const ending = findPaltaExtent(sequence, degreeSequences, getEndIndex(phrases[2]) - 1);

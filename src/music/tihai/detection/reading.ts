@@ -1,6 +1,7 @@
 // A tihai as it is read from the notes of one layer, before it is judged.
 import { getItemAt } from '../../../utils/arrays';
 import { sumNumbers } from '../../../utils/numbers';
+import type { Scale } from '../../melody';
 import type { PerformedRange, SavedShape, Stroke, Ticks } from '../../model';
 import type { RepeatIndex, Triple } from './sequence';
 
@@ -40,6 +41,8 @@ export interface TihaiReading {
   /** How many strokes of a phrase all three repeats share. */
   readonly sharedCount: number;
   readonly variation: TihaiVariation | null;
+  /** The scale in which the repeats move by steps, if they do. */
+  readonly scale?: Scale;
   /** The third phrase's last stroke, or a landing stroke added after it. */
   readonly lastStroke: Stroke;
   /** More than 3 when the phrase is also played just before or after. */
@@ -53,6 +56,11 @@ export function measureTihai(phraseTicks: Ticks, gapTicks: Ticks): Ticks {
 
 export function measureRange({ startTick, endTick }: PerformedRange): Ticks {
   return endTick - startTick;
+}
+
+/** From the start of the first phrase to the start of the second. */
+export function getPeriodTicks({ phrases }: Pick<TihaiReading, 'phrases'>): Ticks {
+  return phrases[1].startTick - phrases[0].startTick;
 }
 
 export function listGapRanges({ phrases }: TihaiReading): [PerformedRange, PerformedRange] {
@@ -88,6 +96,10 @@ export function doRepeatsAgree(reading: TihaiReading): boolean {
 
 export function getClosingStroke({ phrases }: Pick<TihaiReading, 'phrases'>): Stroke {
   return getItemAt(phrases[2].strokes, -1);
+}
+
+export function isMelodic(reading: TihaiReading): boolean {
+  return getClosingStroke(reading).unit.kind === 'swara';
 }
 
 export function hasAddedLanding(reading: TihaiReading): boolean {

@@ -24,6 +24,9 @@ import {
 /** A saved shape, with the range of the notes that it covers. */
 export type PlacedShape = SavedShape & PerformedRange;
 
+type TihaiShape = Pick<TihaiReading, 'source' | 'phraseTicks' | 'gapTicks'> &
+  Pick<PerformedRange, 'startTick'>;
+
 /** The runs of strokes that are alike and equally far into each phrase. */
 function listTimedBlocks(sequence: StrokeSequence, phrases: Segment): Block[] {
   const blocks: Block[] = [];
@@ -66,7 +69,7 @@ function listMovedSequences(sequences: readonly StrokeSequence[], [first, second
 export function applyShape(
   sequence: StrokeSequence,
   degreeSequences: readonly StrokeSequence[],
-  { source, startTick, phraseTicks, gapTicks }: PlacedShape,
+  { source, startTick, phraseTicks, gapTicks }: TihaiShape,
   context: DetectionContext,
 ): TihaiReading | null {
   const phrases = mapRepeats((repeatIndex) => {

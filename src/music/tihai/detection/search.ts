@@ -3,6 +3,7 @@
 import { growAlignment, listAlignments } from './alignment';
 import { createCollector, type Collector } from './collector';
 import type { DetectionContext } from './context';
+import { MIN_LONG_PHRASE_COUNT } from './evidence';
 import type { TihaiReading } from './reading';
 import { isTremolo } from './rhythm';
 import {
@@ -20,9 +21,12 @@ import { listYatis } from './yati';
 
 // The work allowed for one pass.
 const WORK_LIMIT = 25_000;
+const OVER_BUDGET_WORK_LIMIT = 2_000;
 const VARIATION_SEARCH_WORK = 60;
 const PAIR_SHARE_WORK = 3;
 const MIN_TREMOLO_COUNT = 16;
+const MAX_SLIP_COUNT = 11;
+const MAX_MID_LINE_SLIP_COUNT = 1;
 
 // The share of a period over which two repeats must agree for a seed to be followed. It is below 1
 // where a tihai is likely to end, to allow for a played gap or a second slip.
@@ -36,6 +40,7 @@ interface SearchResult {
   readonly readings: readonly TihaiReading[];
   /** False when the search for repeats that agree ran out of work before the first stroke. */
   readonly isComplete: boolean;
+  readonly work: number;
 }
 
 /** Where a tihai is likely to end: on or just before the last stroke and each aimed matra. */
@@ -66,6 +71,12 @@ function isEven(seed: Seed): boolean {
 function getMinShareAtLikelyEnd(seed: Seed): number {
   if (seed.sequence.shift !== 0) return 1;
   return isEven(seed) ? EVEN_PAIR_SHARE : UNEVEN_PAIR_SHARE;
+}
+
+/** Short phrases are not reported there, and repeats that go on agreeing end on a later stroke. */
+function canEndInMidLine({ sequence, indices }: Seed): boolean {
+  const periodCount = Math.min(indices[1] - indices[0], indices[2] - indices[1]);
+  return periodCount >= MIN_LONG_PHRASE_COUNT && countMatches(sequence, indices, 1, 1) === 0;
 }
 
 /** `degreeSequences` are `sequence` in steps, in which repeats that move are found. */
@@ -110,19 +121,17 @@ export function searchReadings(
     const isLikelyEnd = likelyEnds.has(index);
     const links = isLikelyEnd ? sameStrokeLinks : samePairLinks;
     const identical = listIdenticalSeeds(sequence, links, index, MAX_SLIP_STROKE_COUNT);
-    // Elsewhere, repeats that go on agreeing were found from a later stroke.
     const seeds = isLikelyEnd
       ? rankSeeds([...identical, ...listAllMovingSeeds(index)], getMinShareAtLikelyEnd)
-      : rankSeeds(
-          identical.filter(({ indices }) => countMatches(sequence, indices, 1, 1) === 0),
-          () => 1,
-        );
-    collector.addSeeds(seeds, (seed) => listAlignments(seed.sequence, seed.indices));
+      : rankSeeds(identical.filter(canEndInMidLine), () => 1);
+    const maxSlipCount = isLikelyEnd ? MAX_SLIP_COUNT : MAX_MID_LINE_SLIP_COUNT;
+    collector.addSeeds(seeds, (seed) => listAlignments(seed.sequence, seed.indices, maxSlipCount));
     collector.addWork(identical.length * (isLikelyEnd ? PAIR_SHARE_WORK : 1));
   }
 
   function runPass(searchEnd: typeof searchSlips): Collector {
-    const collector = createCollector(sequence, context, WORK_LIMIT);
+    const workLimit = context.isOverBudget ? OVER_BUDGET_WORK_LIMIT : WORK_LIMIT;
+    const collector = createCollector(sequence, context, workLimit);
     for (let index = values.length - 1; index >= 2 && !collector.isFinished(); index--) {
       if (collector.advanceTo(index) && !isInTremolo(index)) searchEnd(collector, index);
     }
@@ -131,8 +140,14 @@ export function searchReadings(
 
   const agreeing = runPass(searchAgreeingRepeats);
   const slipped = runPass(searchSlips);
+  const work = agreeing.getWork() + slipped.getWork();
+  // So short a search can find a clean inner tihai and miss the slip around it.
+  if (context.isOverBudget && !(agreeing.isComplete() && slipped.isComplete())) {
+    return { readings: [], isComplete: false, work };
+  }
   return {
     readings: [...agreeing.readings, ...slipped.readings],
     isComplete: agreeing.isComplete(),
+    work,
   };
 }

@@ -108,7 +108,7 @@ export function measurePairShare(seed: Seed): number {
   const { sequence, indices } = seed;
   const periodCount = Math.min(indices[1] - indices[0], indices[2] - indices[1]);
   const surplusCount = indices[2] - indices[0] - 2 * periodCount;
-  if (surplusCount > periodCount + 1 || getPeriodRatio(seed) > MAX_PERIOD_RATIO) return 0;
+  if (surplusCount > periodCount + 2 || getPeriodRatio(seed) > MAX_PERIOD_RATIO) return 0;
   const limit = Math.min(SAMPLED_STROKE_COUNT, periodCount) - 1;
   let bestCount = 0;
   for (const pair of REPEAT_PAIRS) {

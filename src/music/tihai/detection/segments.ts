@@ -5,6 +5,7 @@ import { TAAR_SA_PITCH } from '../../units';
 import { countSharedStrokes, type Block } from './alignment';
 import {
   getEndIndex,
+  getPeriodTicks,
   measureRange,
   type Passage,
   type Segment,
@@ -24,7 +25,7 @@ import {
 
 type Comparison = Pick<
   TihaiReading,
-  'phrases' | 'segments' | 'slips' | 'sharedCount' | 'variation' | 'repeatCount'
+  'phrases' | 'segments' | 'slips' | 'sharedCount' | 'variation' | 'scale' | 'repeatCount'
 >;
 
 export function readPassage(sequence: StrokeSequence, range: PerformedRange): Passage {
@@ -82,7 +83,7 @@ function listBlockCuts({ strokes }: StrokeSequence, phrases: Segment, block: Blo
 
 /** Counts the three phrases and the copies of any of them that continue their period. */
 function countRepeats(sequence: StrokeSequence, phrases: Segment): number {
-  const periodTicks = phrases[1].startTick - phrases[0].startTick;
+  const periodTicks = getPeriodTicks({ phrases });
   const periodCount = phrases[1].firstIndex - phrases[0].firstIndex;
   const hasCopyAt = (origin: Passage, periodOffset: number) => {
     const copy = {
@@ -134,6 +135,7 @@ export function comparePhrases(
     slips,
     sharedCount: countSharedStrokes(blocks),
     variation: getMovement(sequence),
+    scale: sequence.scale,
     repeatCount: sequence.shift === 0 ? countRepeats(sequence, phrases) : 3,
   };
 }

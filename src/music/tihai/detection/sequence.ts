@@ -2,7 +2,7 @@
 // NaN, which equals nothing.
 import { memoizeByIdentity } from '../../../utils/memoize';
 import type { Raag } from '../../catalog';
-import { getScaleDegree, listScales } from '../../melody';
+import { getScaleDegree, listScales, type Scale } from '../../melody';
 import type { Stroke, Ticks } from '../../model';
 import { getBolStroke, getPitch, OCTAVES, TAAR_SA_PITCH } from '../../units';
 
@@ -22,6 +22,8 @@ export interface StrokeSequence {
   readonly values: readonly number[];
   /** Whether the values of swaras are semitones or steps of a scale. */
   readonly valueKind: 'pitch' | 'degree';
+  /** The scale whose steps they are, unless it differs between octaves. */
+  readonly scale?: Scale;
   /** How much the values rise from one repeat to the next. */
   readonly shift: number;
 }
@@ -55,13 +57,14 @@ const listDegreeTables = memoizeByIdentity((raag: Raag) => {
     { length: OCTAVES.length * TAAR_SA_PITCH },
     (_, offset) => LOWEST_PITCH + offset,
   );
-  const tables = listScales(raag).map((scale) =>
-    pitches.map((pitch) => getScaleDegree(scale, pitch)),
-  );
+  const tables: { scale?: Scale; degrees: number[] }[] = listScales(raag).map((scale) => ({
+    scale,
+    degrees: pitches.map((pitch) => getScaleDegree(scale, pitch)),
+  }));
   // An aroha such as Yaman's passes over madhya Sa and ends on taar Sa, so no octave repeats it.
   const ladder = new Map(raag.ladderUp?.map((swara, degree) => [getPitch(swara), degree]));
   if (ladder.size > 0 && !ladder.has(0)) {
-    tables.push(pitches.map((pitch) => ladder.get(pitch) ?? NaN));
+    tables.push({ degrees: pitches.map((pitch) => ladder.get(pitch) ?? NaN) });
   }
   return tables;
 });
@@ -69,8 +72,9 @@ const listDegreeTables = memoizeByIdentity((raag: Raag) => {
 /** `sequence` in steps, once for each scale of `raag`. Empty if it has no swaras. */
 export function listDegreeSequences(sequence: StrokeSequence, raag: Raag): StrokeSequence[] {
   if (!sequence.strokes.some(({ unit }) => unit.kind === 'swara')) return [];
-  return listDegreeTables(raag).map((degrees) => ({
+  return listDegreeTables(raag).map(({ scale, degrees }) => ({
     ...sequence,
+    scale,
     valueKind: 'degree',
     values: sequence.values.map((pitch) => degrees[pitch - LOWEST_PITCH] ?? NaN),
   }));

@@ -15,6 +15,8 @@ import {
 /** The most strokes that one slip can involve: a whole matra in the finest division. */
 export const MAX_SLIP_STROKE_COUNT = 8;
 
+const COMPOUND_STROKE_COUNT = 4;
+
 interface Skip {
   /** How many strokes each repeat steps over. */
   readonly counts: Triple<number>;
@@ -31,9 +33,11 @@ export function getSlipCost(
   const countDifference = Math.abs(expectedCount - actualCount);
   const replacementCost = Math.max(1, Math.min(expectedCount, actualCount));
   if (keepsTime && expectedCount === 0) return actualCount + 1;
-  if (keepsTime) return replacementCost + (countDifference > 1 ? 1 : 0);
-  // A dropped stroke is still shared by two repeats, so it costs less than an added one.
-  return replacementCost + Math.floor(countDifference / 2) + (actualCount < expectedCount ? 0 : 1);
+  const isDropped = actualCount < expectedCount;
+  const isOneUnit = keepsTime || (isDropped && countDifference <= COMPOUND_STROKE_COUNT);
+  if (isOneUnit) return replacementCost + (countDifference > 1 ? 1 : 0);
+  // Dropped strokes are still shared by two repeats, so they cost less than added ones.
+  return replacementCost + Math.floor(countDifference / 2) + (isDropped ? 0 : 1);
 }
 
 function doValuesAgree(sequence: StrokeSequence, indices: Triple<number>): boolean {

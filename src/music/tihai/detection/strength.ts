@@ -4,8 +4,8 @@ import { sumNumbers } from '../../../utils/numbers';
 import {
   countFaults,
   doRepeatsAgree,
-  getClosingStroke,
   hasUnequalGaps,
+  isMelodic,
   listGapRanges,
   measureSlips,
   type TihaiReading,
@@ -90,10 +90,10 @@ function countSlippedStrokes({ slips }: TihaiReading): number {
 /** Rules out readings that are mostly gap or mostly slip, and lines that cycle with variations. */
 export function isWellFormed(reading: TihaiReading): boolean {
   const { phrases, slips, sharedCount, repeatCount, variation } = reading;
-  const isMelody = getClosingStroke(reading).unit.kind === 'swara';
   return (
-    Math.max(...countGapStrokes(phrases)) <= (isMelody ? sharedCount / 2 : sharedCount) &&
+    Math.max(...countGapStrokes(phrases)) <= (isMelodic(reading) ? sharedCount / 2 : sharedCount) &&
     sumSlipCosts(reading) <= sharedCount &&
+    slips.every((slip) => measureSlips([slip]) < reading.phraseTicks) &&
     (repeatCount === 3 || doRepeatsAgree(reading)) &&
     countSlippedStrokes(reading) <=
       sharedCount * (MAX_SLIPPED_SHARES[slips.length] ?? MAX_SLIPPED_SHARE) &&

@@ -1,10 +1,18 @@
 // Gopuchha and srotovaha: each phrase is the one before with the same length taken out or put in.
 import { getItemAt } from '../../../utils/arrays';
-import { addTicks } from '../../model';
+import { addTicks, TICKS_PER_MATRA } from '../../model';
 import { getEdges, type Block } from './alignment';
 import type { DetectionContext } from './context';
 import { findLandingStroke } from './landingStroke';
-import { measureRange, type TihaiReading } from './reading';
+import {
+  getClosingStroke,
+  hasAddedLanding,
+  isMelodic,
+  listGapRanges,
+  measureRange,
+  type TihaiReading,
+} from './reading';
+import { hasPause } from './rhythm';
 import { comparePhrases, readPassage } from './segments';
 import {
   countPairMatches,
@@ -18,6 +26,7 @@ import { MAX_SLIP_STROKE_COUNT } from './skips';
 
 const MIN_PHRASE_STROKE_COUNT = 1;
 const MAX_YATI_STROKE_COUNT = 32;
+const MAX_GAP_EXCESS_TICKS = TICKS_PER_MATRA;
 
 function countStrokes({ firstIndices, lastIndices }: Block, repeatIndex: RepeatIndex): number {
   return lastIndices[repeatIndex] - firstIndices[repeatIndex] + 1;
@@ -86,6 +95,43 @@ function listSharedBlocks(sequence: StrokeSequence, extent: Block): Block[] | nu
   ].filter((block) => countStrokes(block, 0) > 0);
 }
 
+/** Whether the notes are better explained as a taan, or as equal phrases with a slip. */
+function hasOtherExplanation(
+  { strokes }: StrokeSequence,
+  reading: TihaiReading,
+  { aimTicks }: DetectionContext,
+): boolean {
+  const { phrases, segments, lastStroke } = reading;
+  const [sharesOpening, sharesEnding] = [0, -1].map((segmentIndex) =>
+    getItemAt(segments, segmentIndex).every((passage) => passage.strokes.length > 0),
+  );
+  const [firstGap, secondGap] = listGapRanges(reading);
+  const gapExcessTicks = Math.abs(measureRange(firstGap) - measureRange(secondGap));
+  if (gapExcessTicks > MAX_GAP_EXCESS_TICKS) return true;
+
+  // Any notes that follow can pose as the ending of the third phrase, or as its landing stroke.
+  const hasSequel = lastStroke !== strokes.at(-1);
+  if (hasSequel && (!sharesEnding || hasAddedLanding(reading))) return true;
+
+  // Taans widen a figure from within, so such phrases must be set off, and end on the aim.
+  const closingTick = getClosingStroke(reading).tick;
+  if (sharesOpening && sharesEnding) {
+    const isSetOff = phrases[0].firstIndex === 0 || hasPause(reading);
+    const concludes = !hasSequel && aimTicks.has(closingTick);
+    if (!isSetOff || (isMelodic(reading) && !concludes)) return true;
+  }
+
+  // Any lead-in can pose as the long first phrase, when in fact the third dropped its opening.
+  const growthTicks = measureRange(phrases[1]) - measureRange(phrases[0]);
+  const adjoinsLeadIn = strokes[phrases[0].firstIndex - 1]?.endTick === phrases[0].startTick;
+  return (
+    growthTicks < 0 &&
+    !sharesOpening &&
+    adjoinsLeadIn &&
+    [closingTick, lastStroke.tick].some((tick) => aimTicks.has(tick - growthTicks))
+  );
+}
+
 function readYati(
   sequence: StrokeSequence,
   extent: Block,
@@ -93,13 +139,19 @@ function readYati(
 ): TihaiReading | null {
   const { strokes } = sequence;
   const { firstIndices, lastIndices } = extent;
-  const linkTicks = measureInterval(sequence, lastIndices[0], firstIndices[1]);
-  if (linkTicks !== measureInterval(sequence, lastIndices[1], firstIndices[2])) return null;
+  const spans = mapRepeats((index) =>
+    measureInterval(sequence, firstIndices[index], lastIndices[index]),
+  );
+  if (spans[0] === spans[1] || spans[1] - spans[0] !== spans[2] - spans[1]) return null;
   const blocks = listSharedBlocks(sequence, extent);
   if (!blocks) return null;
 
   const closingStroke = getItemAt(strokes, lastIndices[2]);
-  const closingTicks = Math.min(closingStroke.endTick - closingStroke.tick, linkTicks);
+  const closingTicks = Math.min(
+    closingStroke.endTick - closingStroke.tick,
+    measureInterval(sequence, lastIndices[0], firstIndices[1]),
+    measureInterval(sequence, lastIndices[1], firstIndices[2]),
+  );
   const phrases = mapRepeats((index) =>
     readPassage(sequence, {
       startTick: getItemAt(strokes, firstIndices[index]).tick,
@@ -107,30 +159,18 @@ function readYati(
     }),
   );
   const phraseLengths = mapRepeats((index) => measureRange(phrases[index]));
-  const growthTicks = phraseLengths[1] - phraseLengths[0];
-  if (growthTicks === 0 || growthTicks !== phraseLengths[2] - phraseLengths[1]) return null;
-
-  const gapTicks = linkTicks - closingTicks;
-  const lastStroke = findLandingStroke(sequence, phrases, gapTicks, context);
-  // Any notes that follow can pose as the ending of the third phrase.
-  const endingsDiffer = blocks.at(-1)?.lastIndices !== lastIndices;
-  if (endingsDiffer && lastStroke !== strokes.at(-1)) return null;
-  // Any lead-in can pose as the long first phrase, when in fact the third dropped its opening.
-  const couldBeLeadIn =
-    growthTicks < 0 &&
-    blocks[0]?.firstIndices !== firstIndices &&
-    strokes[firstIndices[0] - 1]?.endTick === phrases[0].startTick;
-  if (couldBeLeadIn && context.aimTicks.has(lastStroke.tick - growthTicks)) return null;
-  return {
+  const gapTicks = phrases[1].startTick - phrases[0].endTick;
+  const reading: TihaiReading = {
     ...comparePhrases(sequence, phrases, blocks),
     source: 'automatic',
     phraseTicks: phraseLengths[1],
     gapTicks,
     slips: [],
-    variation: { kind: growthTicks < 0 ? 'gopuchha' : 'srotovaha', phraseLengths },
-    lastStroke,
+    variation: { kind: spans[1] < spans[0] ? 'gopuchha' : 'srotovaha', phraseLengths },
+    lastStroke: findLandingStroke(sequence, phrases, gapTicks, context),
     repeatCount: 3,
   };
+  return hasOtherExplanation(sequence, reading, context) ? null : reading;
 }
 
 /** The shrinking and growing tihais whose third phrase ends on the stroke at `lastIndex`. */

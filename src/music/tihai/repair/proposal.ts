@@ -23,6 +23,26 @@ export interface Proposal {
   readonly removedUnits?: readonly Unit[];
 }
 
+/** The verdict after a repair, worded to follow "It". */
+export function describeOutcome({ status, verdict }: Tihai): string {
+  const label = verdict.label.toLowerCase();
+  switch (status) {
+    case 'lands':
+    case 'meetsMukhda':
+    case 'noLandingStroke':
+      return label;
+    case 'misses':
+    case 'extraRepeat':
+      return `is then ${label}`;
+    case 'repeatsDiffer':
+      return 'still has repeats that differ';
+    case 'unequalGaps':
+      return 'still has gaps that differ';
+    case 'phraseTooShort':
+      return 'then has a phrase under one matra';
+  }
+}
+
 /** Writes a proposal and checks the result. Returns null if it cannot be written, or would cost a note. */
 export function tryProposal(
   composition: Composition,

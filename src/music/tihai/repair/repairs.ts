@@ -1,7 +1,13 @@
 import { getItemAt, subtractItems } from '../../../utils/arrays';
 import { getStartIndex, setPartAim } from '../../edits';
-import { TICKS_PER_MATRA, type Aim, type Composition, type LandingRule } from '../../model';
-import { createBol, describeSwara, setOrnaments } from '../../units';
+import {
+  TICKS_PER_MATRA,
+  type Aim,
+  type Composition,
+  type LandingRule,
+  type Stroke,
+} from '../../model';
+import { createBol, isSoundUnit, setOrnaments } from '../../units';
 import {
   analyzeComposition,
   describeAim,
@@ -9,13 +15,14 @@ import {
   getMukhdaMatra,
   judgeReading,
   measureLanding,
+  nameUnits,
   type Tihai,
 } from '../analysis';
-import { isEvenlySpaced } from '../detection';
+import { isDha, isEvenlySpaced } from '../detection';
 import { createDraft } from './draft';
 import { listLandingShifts, proposeGaps, proposePhrases, proposeStarts } from './landingRepairs';
 import { insertsSilentAvartan } from './neighbours';
-import { tryProposal, type Proposal, type Repair } from './proposal';
+import { describeOutcome, tryProposal, type Proposal, type Repair } from './proposal';
 import { holdLandingRule } from './savedReading';
 import { listSlipRepairs } from './slipRepairs';
 
@@ -44,25 +51,27 @@ function offerOtherAims(composition: Composition, tihai: Tihai): Repair[] {
   return aims.flatMap((aim) => {
     const aimMatra = aim === 'mukhda' ? mukhdaMatra : aim;
     const setting = { ...tihai, aim, aimMatra, aimsAtMukhda: aim === 'mukhda' };
-    const { verdict } = judgeReading(setting, tihai.reading);
-    if (verdict.tone === 'fail') return [];
+    const outcome = judgeReading(setting, tihai.reading);
+    if (outcome.verdict.tone === 'fail') return [];
     const position = aim === 'mukhda' ? `, on ${describeMatra(aimMatra)}` : '';
     return {
       ...NO_NOTE_CHANGES,
       title: 'Aim there',
-      detail: `It ${verdict.label.toLowerCase()}${position}. No note changes`,
+      detail: `It ${describeOutcome(outcome)}${position}. No note changes`,
       composition: setPartAim(composition, tihai.partIndex, aim),
     };
   });
 }
 
 /** Dha after bols; after swaras, the note on which a fourth repeat would begin. */
-function proposeLandingStroke(tihai: Tihai): Proposal {
-  const opening = getItemAt(tihai.reading.phrases[2].strokes, 0).unit;
-  const unit =
-    opening.kind === 'swara' ? setOrnaments(opening, { meend: false }) : createBol('dha');
+function getDefaultLandingUnit({ reading }: Tihai): Stroke['unit'] {
+  const opening = getItemAt(reading.phrases[2].strokes, 0).unit;
+  return opening.kind === 'swara' ? setOrnaments(opening, { meend: false }) : createBol('dha');
+}
+
+function proposeLandingStroke(tihai: Tihai, unit: Stroke['unit']): Proposal {
   return {
-    title: `Add ${unit.kind === 'swara' ? describeSwara(unit) : 'Dha'} on ${describeAim(tihai)}`,
+    title: `Add ${nameUnits([unit])} on ${describeAim(tihai)}`,
     detail: 'A landing stroke after the third phrase',
     draft: { ...createDraft(tihai), ending: [{ unit, ticks: TICKS_PER_MATRA }], landingRule: null },
   };
@@ -73,7 +82,7 @@ function countGreenTihais(composition: Composition, partIndex: number): number {
   return tihais.filter(({ verdict }) => verdict.tone === 'pass').length;
 }
 
-/** The first of `proposals` that lands without spoiling another tihai of the part. */
+/** The first of `proposals` that lands among the part's other notes, and spoils no other tihai. */
 function findLandingRepair(
   composition: Composition,
   tihai: Tihai,
@@ -85,12 +94,7 @@ function findLandingRepair(
     if (!attempt || attempt.outcome.verdict.tone === 'fail') continue;
     const { repair, outcome } = attempt;
     const expectedCount = greenCount + (outcome.verdict.tone === 'pass' ? 1 : 0);
-    if (
-      greenCount === 0 ||
-      countGreenTihais(repair.composition, tihai.partIndex) >= expectedCount
-    ) {
-      return [repair];
-    }
+    if (countGreenTihais(repair.composition, tihai.partIndex) >= expectedCount) return [repair];
   }
   return [];
 }
@@ -126,9 +130,13 @@ function listStrokeRepairs(composition: Composition, tihai: Tihai): Repair[] {
       title: `Put the last stroke on ${describeAim(tihai)}`,
       draft: { ...proposal.draft, landingRule: null },
     }));
-  return [moves, [proposeLandingStroke(tihai)]].flatMap((proposals) =>
-    findLandingRepair(composition, tihai, proposals),
-  );
+  // A stroke that follows the first two phrases is the likeliest thing to be missing.
+  const gapUnit = createDraft(tihai).gaps[0]?.[0]?.unit;
+  const groups =
+    gapUnit && isSoundUnit(gapUnit) && !isDha(tihai.reading.lastStroke)
+      ? [[proposeLandingStroke(tihai, gapUnit)], moves]
+      : [moves, [proposeLandingStroke(tihai, getDefaultLandingUnit(tihai))]];
+  return groups.flatMap((proposals) => findLandingRepair(composition, tihai, proposals));
 }
 
 /** The ways to make `tihai` green, best first. Each has been written and checked. */

@@ -8,11 +8,15 @@ import {
   type Composition,
   type PerformedRange,
   type Span,
+  type Ticks,
 } from '../../model';
 import { describePosition, describeSlip, getExpectedUnit, type Tihai } from '../analysis';
-import { hasUnequalGaps, type RepeatIndex } from '../detection';
+import { doRepeatsAgree, hasUnequalGaps, type RepeatIndex } from '../detection';
+import { measureClosingStroke } from '../writing';
 import { createDraft, joinDraft, setDraftGap, type TihaiDraft } from './draft';
-import { tryProposal, type Proposal, type Repair } from './proposal';
+import { describeOutcome, tryProposal, type Proposal, type Repair } from './proposal';
+
+type SlipProposal = Required<Omit<Proposal, 'detail'>>;
 
 const TONE_RANKS = { pass: 0, warning: 1, fail: 2, neutral: 3 };
 
@@ -45,24 +49,43 @@ function undoSlips(tihai: Tihai, draft: TihaiDraft): TihaiDraft {
   return { ...draft, phrases: repaired };
 }
 
-function describeOutcome({ status, verdict }: Tihai): string {
-  const label = verdict.label.toLowerCase();
-  return status === 'misses' ? `is then ${label}` : label;
+/** Takes `ticks` from the end of the third phrase, so that they count as gap in the other two. */
+function shortenClosingStroke(draft: TihaiDraft, ticks: Ticks): TihaiDraft {
+  const { phrases, shape } = draft;
+  const third = getItemAt(phrases, 2);
+  return {
+    ...draft,
+    phrases: [...phrases.slice(0, 2), sliceSpans(third, 0, measureSpans(third) - ticks)],
+    ending: [],
+    shape: shape && {
+      ...shape,
+      phraseTicks: shape.phraseTicks - ticks,
+      gapTicks: shape.gapTicks + ticks,
+    },
+  };
 }
 
-/** Tries keeping the start and keeping the end, and returns whichever is judged better. */
-function tryBothAnchors(
-  composition: Composition,
-  tihai: Tihai,
-  proposal: Omit<Proposal, 'detail'>,
-) {
+/** `draft` keeping its start, keeping its end and, where a held closing stroke allows, keeping both. */
+function listPlacements(tihai: Tihai, draft: TihaiDraft, addedTicks: Ticks): TihaiDraft[] {
+  if (addedTicks === 0) return [draft];
+  const canKeepBoth =
+    tihai.aimsAtMukhda &&
+    !tihai.hasAddedLanding &&
+    addedTicks > 0 &&
+    addedTicks < measureClosingStroke(getItemAt(draft.phrases, 2));
+  return [
+    draft,
+    ...(canKeepBoth ? [shortenClosingStroke(draft, addedTicks)] : []),
+    { ...draft, shiftTicks: -addedTicks },
+  ];
+}
+
+/** Returns the placement of `proposal` that is judged best. */
+function tryPlacements(composition: Composition, tihai: Tihai, proposal: SlipProposal) {
   const addedTicks =
     measureSpans(joinDraft(proposal.draft)) - measureSpans(joinDraft(createDraft(tihai)));
-  const [best] = [...new Set([0, -addedTicks])]
-    .flatMap((shiftTicks) => {
-      const draft = { ...proposal.draft, shiftTicks };
-      return tryProposal(composition, tihai, { ...proposal, draft, detail: '' }) ?? [];
-    })
+  const [best] = listPlacements(tihai, proposal.draft, addedTicks)
+    .flatMap((draft) => tryProposal(composition, tihai, { ...proposal, draft, detail: '' }) ?? [])
     .sort(
       (left, right) =>
         TONE_RANKS[left.outcome.verdict.tone] - TONE_RANKS[right.outcome.verdict.tone],
@@ -79,7 +102,19 @@ function tryBothAnchors(
   ];
 }
 
-function listGapProposals(draft: TihaiDraft): Omit<Proposal, 'detail'>[] {
+function proposeMatchingRepeats(tihai: Tihai): SlipProposal {
+  const { slips } = tihai.reading;
+  return {
+    title:
+      slips.length === 1
+        ? describeSlip(tihai, getItemAt(slips, 0)).repairTitle
+        : `Make the repeats match in ${formatCount(slips.length, 'place')}`,
+    draft: undoSlips(tihai, createDraft(tihai)),
+    removedUnits: slips.flatMap(({ actual }) => actual.strokes.map(({ unit }) => unit)),
+  };
+}
+
+function proposeEqualGaps(draft: TihaiDraft): SlipProposal[] {
   return draft.gaps.map((gap, gapIndex) => {
     const gapTicks = measureSpans(gap);
     return {
@@ -90,23 +125,23 @@ function listGapProposals(draft: TihaiDraft): Omit<Proposal, 'detail'>[] {
   });
 }
 
+/** Each proposal undoes every fault, as a stroke is often dropped together with its pause. */
+function listSlipProposals(tihai: Tihai): SlipProposal[] {
+  const { reading } = tihai;
+  if (doRepeatsAgree(reading)) return [];
+  if (reading.slips.length === 0) return proposeEqualGaps(createDraft(tihai));
+  const matching = proposeMatchingRepeats(tihai);
+  if (!hasUnequalGaps(reading)) return [matching];
+  return proposeEqualGaps(matching.draft).map(({ title, draft, removedUnits }) => ({
+    title: `${matching.title}, and ${title.toLowerCase()}`,
+    draft,
+    removedUnits: [...matching.removedUnits, ...removedUnits],
+  }));
+}
+
 export function listSlipRepairs(composition: Composition, tihai: Tihai): Repair[] {
-  const { slips } = tihai.reading;
-  const draft = createDraft(tihai);
-  const proposals = hasUnequalGaps(tihai.reading) ? listGapProposals(draft) : [];
-  const [firstSlip] = slips;
-  if (firstSlip) {
-    proposals.unshift({
-      title:
-        slips.length === 1
-          ? describeSlip(tihai, firstSlip).repairTitle
-          : `Make the repeats match in ${formatCount(slips.length, 'place')}`,
-      draft: undoSlips(tihai, draft),
-      removedUnits: slips.flatMap(({ actual }) => actual.strokes.map(({ unit }) => unit)),
-    });
-  }
-  return proposals
-    .flatMap((proposal) => tryBothAnchors(composition, tihai, proposal))
+  return listSlipProposals(tihai)
+    .flatMap((proposal) => tryPlacements(composition, tihai, proposal))
     .sort((left, right) => left.rank - right.rank)
     .map(({ repair }) => repair);
 }
