@@ -55,6 +55,7 @@ export function useGridScroll() {
     scrollViewRef,
     viewportHeight,
     contentHeight,
+    isFirstPaint,
     layoutWindow: isFirstPaint ? FIRST_PAINT_WINDOW : ALL_MATRAS,
     isRowMounted: ({ row, top }: PlacedRow) => top + row.height > mountedTop && top < mountedBottom,
     getOffset: () => offsetRef.current,

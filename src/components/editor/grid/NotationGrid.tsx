@@ -44,7 +44,8 @@ export const NotationGrid = memo(function NotationGrid(props: GridProps) {
               contentContainerStyle={styles.content}
             >
               <GridContent {...props} scroll={scroll} drag={drag} />
-              {onPressSection && <GridFooter />}
+              {/* The first paint lays out only the start of the piece, so the footer would move. */}
+              {onPressSection && !scroll.isFirstPaint && <GridFooter />}
             </ScrollView>
           </GestureDetector>
         </Animated.View>

@@ -13,7 +13,7 @@ import { Icon, type IconName } from '../../ui/Icon';
 import { Touchable, type TouchableProps } from '../../ui/Touchable';
 
 export const KEY_GAP = 4.5;
-export const KEY_HEIGHT = 46;
+const KEY_HEIGHT = 46;
 const SHORT_KEY_HEIGHT = 36;
 
 export function useKeyHeight(): number {

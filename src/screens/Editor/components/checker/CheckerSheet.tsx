@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { AppText } from '../../../../components/ui/AppText';
 import { Notice } from '../../../../components/ui/Notice';
 import { Sheet, type SheetProps } from '../../../../components/ui/Sheet';
@@ -22,6 +23,8 @@ export function CheckerSheet({
   const page = useCheckerPage();
   const { composition, tihai, selection } = page;
   const isTihaiPiece = composition.type === 'tihai';
+  // A tihai's verdict is painted first. The controls below it mount while the sheet slides in.
+  const showsControls = useDeferredValue(true, tihai === null);
 
   function jumpTo(address: UnitAddress): void {
     editor.moveCursor(address);
@@ -44,15 +47,26 @@ export function CheckerSheet({
       ) : (
         <TihaiPager {...page} />
       )}
-      {tihai && <TihaiReport composition={composition} tihai={tihai} onJump={jumpTo} />}
-      {!tihai && isTihaiPiece && <NoTihai {...page} onOpenBuilder={onOpenBuilder} />}
-      {!page.isComplete && (
-        <Notice message="This part is so long that only its end was read. Select any earlier tihai to check it." />
+      {tihai && (
+        <TihaiReport
+          composition={composition}
+          tihai={tihai}
+          showsControls={showsControls}
+          onJump={jumpTo}
+        />
       )}
-      {isTihaiPiece && <OutsideRaagList composition={composition} onJump={jumpTo} />}
-      {(isTihaiPiece || tihai) && <ReadingControls {...page} />}
-      {tihai && <Glossary />}
-      {!isTihaiPiece && <RaagCard raagId={composition.raagId} />}
+      {!tihai && isTihaiPiece && <NoTihai {...page} onOpenBuilder={onOpenBuilder} />}
+      {showsControls && (
+        <>
+          {!page.isComplete && (
+            <Notice message="This part is so long that only its end was read. Select any earlier tihai to check it." />
+          )}
+          {isTihaiPiece && <OutsideRaagList composition={composition} onJump={jumpTo} />}
+          {(isTihaiPiece || tihai) && <ReadingControls {...page} />}
+          {tihai && <Glossary />}
+          {!isTihaiPiece && <RaagCard raagId={composition.raagId} />}
+        </>
+      )}
     </Sheet>
   );
 }
