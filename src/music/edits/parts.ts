@@ -16,16 +16,18 @@ import {
 import { replacePart } from './grow';
 import { spliceSections, updateSectionHeading } from './sections';
 
-const ANTARA_NAMES = new Map([
+const FOLLOWING_PART_NAMES = new Map([
   ['sthayi', 'Antara'],
   ['स्थायी', 'अंतरा'],
+  ['gat', 'Taan 1'],
+  ['गत', 'तान 1'],
 ]);
 
-/** An unused name: Antara after Sthayi, Taan 4 after Taan 3, and otherwise Tihai 2. */
+/** An unused name: Antara after Sthayi, Taan 1 after Gat, Taan 4 after Taan 3, otherwise Tihai 2. */
 function getNextPartName(sections: readonly Section[], previousName: string): string {
   const usedNames = new Set(sections.map(({ name }) => name));
-  const antaraName = ANTARA_NAMES.get(previousName.trim().toLowerCase());
-  if (antaraName && !usedNames.has(antaraName)) return antaraName;
+  const followingName = FOLLOWING_PART_NAMES.get(previousName.trim().toLowerCase());
+  if (followingName && !usedNames.has(followingName)) return followingName;
 
   const hasRoomForDigit = previousName.length < MAX_SECTION_NAME_LENGTH;
   const numbered = hasRoomForDigit ? /^(|.*\D)(\d{1,4})$/.exec(previousName.trim()) : null;

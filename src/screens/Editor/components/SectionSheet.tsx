@@ -12,7 +12,7 @@ import { Stepper } from '../../../components/ui/Stepper';
 import { TextField } from '../../../components/ui/TextField';
 import { layout } from '../../../constants/layout';
 import { useEditor } from '../../../contexts/EditorContext';
-import { MAX_AVARTAN_COUNT, MAX_SECTION_NAME_LENGTH } from '../../../music/model';
+import { MAX_AVARTAN_COUNT, MAX_SECTION_NAME_LENGTH, type Section } from '../../../music/model';
 import {
   changeAvartanCount,
   changeTaal,
@@ -24,7 +24,11 @@ import {
 import { locateCursor } from '../../../services/editor/editorState';
 import { getItemAt } from '../../../utils/arrays';
 
-const USUAL_NAMES = ['Sthayi', 'Antara', 'Gat', 'Taan 1', 'Manjha', 'Tihai'];
+/** The taan is numbered after those in `precedingSections`. */
+function listUsualNames(precedingSections: readonly Section[]): string[] {
+  const taanCount = precedingSections.filter(({ name }) => name.startsWith('Taan')).length;
+  return ['Sthayi', 'Antara', 'Gat', `Taan ${taanCount + 1}`, 'Manjha', 'Tihai'];
+}
 
 /** Options for the section that holds the cursor. */
 export function SectionSheet({ onClose }: SheetProps) {
@@ -66,7 +70,7 @@ export function SectionSheet({ onClose }: SheetProps) {
         onChangeText={changeName}
       />
       <ScrollRow>
-        {USUAL_NAMES.map((name) => (
+        {listUsualNames(sections.slice(0, sectionIndex)).map((name) => (
           <Chip
             key={name}
             role="radio"
