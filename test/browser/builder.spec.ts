@@ -137,3 +137,11 @@ test('text pasted as a phrase keeps one part, and its headings leave the piece a
   await app.expectCells('G R S G R S G R S');
   await expect(app.getCell(9)).toHaveAccessibleName('Matra 9, khali, Ga');
 });
+
+test("a chakradar's opening starts at the phrase's speed", async ({ app }) => {
+  await app.openComposition(GAT_ENDING);
+  await app.tapIds('builder-open');
+  await app.getRadio('Chakradar').click();
+  await app.tapButton('Edit opening');
+  await expect(app.getRadio('2')).toBeChecked();
+});

@@ -4,6 +4,7 @@ import {
   convertCellsToSpans,
   createComposition,
   getLayerCells,
+  isDivision,
   isSoundSpan,
   measureSpans,
   packSpans,
@@ -65,6 +66,12 @@ function findEndCursor(cells: readonly Cell[], endTicks: Ticks): CursorTarget {
 
 function getCells({ sections }: Composition): Cell[] {
   return getLayerCells(sections, 0);
+}
+
+/** The division of the phrase's first matra, or the keypad's while the phrase is empty. */
+export function getFirstDivision(state: EditorState): Division {
+  const unitCount = getCells(state.composition)[0]?.length ?? 0;
+  return isDivision(unitCount) ? unitCount : getCursorDivision(state);
 }
 
 function measureToCursor(state: EditorState): Ticks {

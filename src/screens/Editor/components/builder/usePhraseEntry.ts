@@ -9,7 +9,8 @@ import {
   type Span,
   type Ticks,
 } from '../../../../music/model';
-import { createPhraseEditor } from '../../../../services/editor/phraseEditor';
+import { setDivision } from '../../../../services/editor/commands/keys';
+import { createPhraseEditor, getFirstDivision } from '../../../../services/editor/phraseEditor';
 import type { PhraseField } from './PhraseCard';
 import type { Builder } from './useBuilder';
 
@@ -37,8 +38,11 @@ export function usePhraseEntry({ options, actions }: Builder) {
   const openField = useCallback(
     (field: PhraseField) => {
       const { phrase, opening } = editors;
+      // An empty opening starts on the phrase's keypad, at the phrase's speed.
       if (opening.readPhrase(opening.store.getState()).length === 0) {
-        opening.updateView({ keypadKind: phrase.store.getState().keypadKind });
+        const phraseState = phrase.store.getState();
+        opening.updateView({ keypadKind: phraseState.keypadKind });
+        opening.dispatch(setDivision(getFirstDivision(phraseState)));
       }
       setEntry({ field });
     },
