@@ -4,6 +4,7 @@ import { layout } from '../../constants/layout';
 import { useEditor, useEditorState } from '../../contexts/EditorContext';
 import { useOverlays } from '../../contexts/OverlayContext';
 import { useRuntime } from '../../contexts/RuntimeContext';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import type { Speed } from '../../music/edits';
 import { countMatras, locateMatra, type MatraRange } from '../../music/model';
 import {
@@ -15,6 +16,7 @@ import {
   setRangeSpeed,
   shiftRangeOctave,
 } from '../../services/editor/commands/selection';
+import { chunkItems } from '../../utils/arrays';
 import { formatCount } from '../../utils/numbers';
 import { capitalizeWord } from '../../utils/strings';
 import { AppText } from '../ui/AppText';
@@ -37,6 +39,7 @@ export function SelectionPanel({ selection, onPlayFromCursor }: SelectionPanelPr
   const { showToast } = useOverlays();
   const composition = useEditorState((state) => state.composition);
   const copiedCells = useStore(clipboard, (state) => state.cells);
+  const keysPerRow = useIsPhoneLandscape() ? 6 : 4;
   const { startIndex, endIndex } = selection;
   const sizeText = formatCount(endIndex - startIndex, 'matra');
   const title = `${sizeText} selected`;
@@ -53,6 +56,41 @@ export function SelectionPanel({ selection, onPlayFromCursor }: SelectionPanelPr
     copySelection();
     editor.dispatch(clearRange(selection));
   }
+
+  const actions = [
+    { label: 'Copy', onPress: copySelection },
+    { label: 'Cut', onPress: cutSelection },
+    {
+      label: 'Paste',
+      disabled: copiedCells.length === 0,
+      onPress: () => editor.dispatch(pasteClipping(clipboard.getState())),
+    },
+    { label: 'Clear', onPress: () => editor.dispatch(clearRange(selection)) },
+    {
+      label: 'Insert',
+      'aria-label': 'Insert matras',
+      onPress: () => editor.dispatch(insertBlanks(selection)),
+    },
+    {
+      label: 'Delete',
+      'aria-label': 'Delete matras',
+      onPress: () => editor.dispatch(deleteRange(selection)),
+    },
+    {
+      label: 'Octave −',
+      'aria-label': 'Octave down',
+      onPress: () => editor.dispatch(shiftRangeOctave(selection, -1)),
+    },
+    {
+      label: 'Octave +',
+      'aria-label': 'Octave up',
+      onPress: () => editor.dispatch(shiftRangeOctave(selection, 1)),
+    },
+    ...SPEEDS.map((speed) => ({
+      label: speed === 'half' ? 'Half speed' : capitalizeWord(speed),
+      onPress: () => editor.dispatch(setRangeSpeed(selection, speed)),
+    })),
+  ];
 
   return (
     <>
@@ -78,47 +116,13 @@ export function SelectionPanel({ selection, onPlayFromCursor }: SelectionPanelPr
         onChange={resizeSelection}
       />
       <KeyRows>
-        <KeyRow>
-          <ActionKey label="Copy" onPress={copySelection} />
-          <ActionKey label="Cut" onPress={cutSelection} />
-          <ActionKey
-            label="Paste"
-            disabled={copiedCells.length === 0}
-            onPress={() => editor.dispatch(pasteClipping(clipboard.getState()))}
-          />
-          <ActionKey label="Clear" onPress={() => editor.dispatch(clearRange(selection))} />
-        </KeyRow>
-        <KeyRow>
-          <ActionKey
-            label="Insert"
-            aria-label="Insert matras"
-            onPress={() => editor.dispatch(insertBlanks(selection))}
-          />
-          <ActionKey
-            label="Delete"
-            aria-label="Delete matras"
-            onPress={() => editor.dispatch(deleteRange(selection))}
-          />
-          <ActionKey
-            label="Octave −"
-            aria-label="Octave down"
-            onPress={() => editor.dispatch(shiftRangeOctave(selection, -1))}
-          />
-          <ActionKey
-            label="Octave +"
-            aria-label="Octave up"
-            onPress={() => editor.dispatch(shiftRangeOctave(selection, 1))}
-          />
-        </KeyRow>
-        <KeyRow>
-          {SPEEDS.map((speed) => (
-            <ActionKey
-              key={speed}
-              label={speed === 'half' ? 'Half speed' : capitalizeWord(speed)}
-              onPress={() => editor.dispatch(setRangeSpeed(selection, speed))}
-            />
-          ))}
-        </KeyRow>
+        {chunkItems(actions, keysPerRow).map((row, rowIndex) => (
+          <KeyRow key={rowIndex}>
+            {row.map((action) => (
+              <ActionKey key={action.label} {...action} />
+            ))}
+          </KeyRow>
+        ))}
       </KeyRows>
     </>
   );

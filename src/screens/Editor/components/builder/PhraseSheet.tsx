@@ -9,6 +9,7 @@ import { AppText } from '../../../../components/ui/AppText';
 import { Button } from '../../../../components/ui/Button';
 import { Sheet } from '../../../../components/ui/Sheet';
 import { EditorContext } from '../../../../contexts/EditorContext';
+import { useIsPhoneLandscape } from '../../../../hooks/useIsPhoneLandscape';
 import { measureSpans, TICKS_PER_MATRA, type Span } from '../../../../music/model';
 import type { PhraseEditor } from '../../../../services/editor/phraseEditor';
 import { formatCount } from '../../../../utils/numbers';
@@ -36,6 +37,7 @@ function describeProgress({ phraseTicks, division }: SlotPlan, phrase: readonly 
 
 export function PhraseSheet({ field, editor, slotPlan, onDone, onCancel }: PhraseSheetProps) {
   const [sheetName, setSheetName] = useState<KeypadSheetName | null>(null);
+  const isLandscape = useIsPhoneLandscape();
   const state = useStore(editor.store);
   const phrase = editor.readPhrase(state);
   const isMissing = field === 'phrase' && phrase.length === 0;
@@ -55,6 +57,7 @@ export function PhraseSheet({ field, editor, slotPlan, onDone, onCancel }: Phras
       </EditorContext>
     );
   }
+  const slots = <PhraseSlots editor={editor} slotPlan={slotPlan} />;
   return (
     <Sheet
       title={`Enter the ${field}`}
@@ -66,19 +69,21 @@ export function PhraseSheet({ field, editor, slotPlan, onDone, onCancel }: Phras
           <Button
             label={isMissing ? 'See what fits first' : 'Done'}
             variant={isMissing ? 'outline' : 'primary'}
-            isProminent
+            isProminent={!isLandscape}
             onPress={finishEntry}
           />
         </EditorContext>
       }
     >
+      {/* Landscape has room for one row above the keys, and the notes must be in it. */}
+      {isLandscape && slots}
       <View>
         <AppText variant="label">{describePhrase(field, phrase)}</AppText>
         <AppText variant="detail">
           {slotPlan ? describeProgress(slotPlan, phrase) : PHRASE_HINTS[field]}
         </AppText>
       </View>
-      <PhraseSlots editor={editor} slotPlan={slotPlan} />
+      {!isLandscape && slots}
     </Sheet>
   );
 }
