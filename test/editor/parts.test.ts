@@ -101,7 +101,6 @@ test.each([
 test.each([
   ['Sthayi', 'Antara'],
   ['Taan 3', 'Taan 4'],
-  ['Gat', 'Taan 1'],
   ['', 'Tihai 2'],
 ])('the part added after "%s" is "%s"', (name, expected) => {
   expect(listNames(createEditedEditor(addPart, buildParts({ [name]: 'S' })))[1]).toBe(expected);

@@ -19,11 +19,9 @@ import { spliceSections, updateSectionHeading } from './sections';
 const FOLLOWING_PART_NAMES = new Map([
   ['sthayi', 'Antara'],
   ['स्थायी', 'अंतरा'],
-  ['gat', 'Taan 1'],
-  ['गत', 'तान 1'],
 ]);
 
-/** An unused name: Antara after Sthayi, Taan 1 after Gat, Taan 4 after Taan 3, otherwise Tihai 2. */
+/** An unused name: Antara after Sthayi, Taan 4 after Taan 3, otherwise Tihai 2. */
 function getNextPartName(sections: readonly Section[], previousName: string): string {
   const usedNames = new Set(sections.map(({ name }) => name));
   const followingName = FOLLOWING_PART_NAMES.get(previousName.trim().toLowerCase());
