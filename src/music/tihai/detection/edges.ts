@@ -154,9 +154,10 @@ function findDoubledStroke(
 /** A doubled stroke without which the tihai would land. */
 function findStrayStroke(boundary: Boundary): Triple<number> | null {
   const { direction, outerIndex, hasOtherSlip, landsAfter } = boundary;
+  if (hasOtherSlip) return null;
   const repeatIndex =
     findLengthenedRepeat(boundary) ?? (hasLoneOuterStroke(boundary) ? outerIndex : null);
-  if (hasOtherSlip || repeatIndex === null) return null;
+  if (repeatIndex === null) return null;
   const followsLanding = repeatIndex === 2 && direction > 0;
   const delayTicks = followsLanding ? 0 : measureReach(boundary, repeatIndex, 1);
   return landsAfter(-delayTicks) ? findDoubledStroke(boundary, repeatIndex) : null;

@@ -20,7 +20,8 @@ function findRunOnEnd(
   { aimTicks }: DetectionContext,
 ): number {
   const { strokes } = sequence;
-  const unplayedCount = lastOwn ? countUnplayedStrokes(lastOwn) : 0;
+  // Repeats that move are not exact, so only their unfinished reading shows where they end.
+  const unplayedCount = lastOwn?.variation ? countUnplayedStrokes(lastOwn) : 0;
   if (unplayedCount > 0) return ownCount + unplayedCount - 1;
   return strokes.findLastIndex(({ tick }, index) => {
     if (index < ownCount || !(aimTicks.has(tick) || index === strokes.length - 1)) return false;

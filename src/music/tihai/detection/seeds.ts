@@ -108,7 +108,9 @@ export function measurePairShare(seed: Seed): number {
   const { sequence, indices } = seed;
   const periodCount = Math.min(indices[1] - indices[0], indices[2] - indices[1]);
   const surplusCount = indices[2] - indices[0] - 2 * periodCount;
-  if (surplusCount > periodCount + 2 || getPeriodRatio(seed) > MAX_PERIOD_RATIO) return 0;
+  // A dropped compound bol takes more strokes from a short phrase than a dropped swara does.
+  const allowance = sequence.strokes[indices[2]]?.unit.kind === 'bol' ? 2 : 1;
+  if (surplusCount > periodCount + allowance || getPeriodRatio(seed) > MAX_PERIOD_RATIO) return 0;
   const limit = Math.min(SAMPLED_STROKE_COUNT, periodCount) - 1;
   let bestCount = 0;
   for (const pair of REPEAT_PAIRS) {
