@@ -139,9 +139,11 @@ const CLAIMS = [
   [
     'without ([\\w ]+)',
     ({ notation }, names) =>
-      listStrokes(notation).every(
-        (swara) => !names.split(' or ').includes(describeSwara({ ...swara, octave: 'madhya' })),
-      ),
+      notation
+        .filter((unit) => unit.kind === 'swara')
+        .every(
+          (swara) => !names.split(' or ').includes(describeSwara({ ...swara, octave: 'madhya' })),
+        ),
   ],
   [
     '(?:opens with ([a-z ]+) and closes with|is) ([a-z ]+), so both drums ring on sam',
