@@ -59,7 +59,7 @@ export function CheckerSheet({
       {showsControls && (
         <>
           {!page.isComplete && (
-            <Notice message="This part is so long that only its end was read. Select any earlier tihai to check it." />
+            <Notice message="This part was not read in full. Select a tihai to check it." />
           )}
           {isTihaiPiece && <OutsideRaagList composition={composition} onJump={jumpTo} />}
           {(isTihaiPiece || tihai) && <ReadingControls {...page} />}
