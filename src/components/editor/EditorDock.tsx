@@ -1,6 +1,7 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useEditor, useEditorState } from '../../contexts/EditorContext';
 import type { EditorPlayback } from '../../hooks/useEditorPlayback';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { Dock } from '../ui/Dock';
 import { CellEditor } from './keypad/CellEditor';
 import type { KeypadSheetName } from './keypad/Keypad';
@@ -23,7 +24,7 @@ export function EditorDock({ playback, onOpenSheet, children }: EditorDockProps)
   const isKeypadOpen = useEditorState((state) => state.isKeypadOpen);
   const isPastePanelOpen = useEditorState((state) => state.isPastePanelOpen);
   // The notation is painted first, and the dock's many keys straight after.
-  const hasPainted = useDeferredValue(true, false);
+  const hasPainted = useHasPainted();
 
   if (!hasPainted) return null;
   if (playback.isPanelOpen) {

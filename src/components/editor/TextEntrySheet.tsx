@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { layout } from '../../constants/layout';
 import { colors, TRANSITION_MS } from '../../constants/theme';
 import { useEditor, useEditorState } from '../../contexts/EditorContext';
-import { useOverlays } from '../../contexts/OverlayContext';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useSetting } from '../../hooks/useSetting';
 import { locateFailure, NOTATION_KINDS, readText, type TextInput } from '../../music/text';
 import { insertText } from '../../services/editor/commands/text';
@@ -30,7 +30,6 @@ interface TextEntrySheetProps extends SheetProps {
 export function TextEntrySheet({ isPhrase, onClose }: TextEntrySheetProps) {
   const editor = useEditor();
   const allowsBols = useEditorState(({ composition }) => composition.type === 'tihai');
-  const { showDialog } = useOverlays();
   const [customBols] = useSetting('customBols');
   const { inputRef, selection, selectRange } = useErrorSelection();
   const readInput = (input: TextInput) => ({
@@ -68,14 +67,7 @@ export function TextEntrySheet({ isPhrase, onClose }: TextEntrySheetProps) {
     }
   }
 
-  function requestClose(): void {
-    if (!hasText) return onClose();
-    showDialog({
-      title: 'Discard this text?',
-      message: 'It has not been written to the grid.',
-      actions: [{ label: 'Discard', isDestructive: true, onPress: onClose }],
-    });
-  }
+  const requestClose = useConfirmDiscard('text', hasText, onClose);
 
   return (
     <Sheet

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Polyline, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, Path, Polyline, Text as SvgText } from 'react-native-svg';
 import { fonts } from '../../constants/fonts';
 import { layout } from '../../constants/layout';
 import { colors, PHRASE_COLORS } from '../../constants/theme';
 import type { Taal } from '../../music/catalog';
+import { traceMark } from '../../music/notation';
 
 /** Positions are in turns clockwise from sam. They may exceed one turn. */
 export interface RingArc {
@@ -65,6 +66,21 @@ export function TaalRing({ size, taal, arcs = [], landing, children }: TaalRingP
     }).join(' ');
   }
 
+  function traceMatraDots({ matras, matraMarkers }: Taal): string {
+    return matraMarkers
+      .map((marker, index) => {
+        const { cx, cy } = locatePoint(index / matras, innerRadius - arcWidth / 2 - 7);
+        const diameter = marker ? 4.8 : 2.4;
+        return traceMark({
+          x: cx - diameter / 2,
+          y: cy - diameter / 2,
+          width: diameter,
+          height: diameter,
+        });
+      })
+      .join('');
+  }
+
   return (
     <View style={[layout.center, { width: size, height: size }]}>
       <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
@@ -87,14 +103,7 @@ export function TaalRing({ size, taal, arcs = [], landing, children }: TaalRingP
             fill="none"
           />
         ))}
-        {taal?.matraMarkers.map((marker, index) => (
-          <Circle
-            key={index}
-            {...locatePoint(index / taal.matras, innerRadius - arcWidth / 2 - 7)}
-            r={marker ? 2.4 : 1.2}
-            fill={colors.secondaryText}
-          />
-        ))}
+        {taal && <Path d={traceMatraDots(taal)} fill={colors.secondaryText} />}
         {taal?.matraMarkers.map((marker, index) => {
           const { cx, cy } = locatePoint(index / taal.matras, radius + 16);
           return (

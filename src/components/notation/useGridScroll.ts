@@ -1,4 +1,4 @@
-import { startTransition, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import {
   useWindowDimensions,
   type LayoutChangeEvent,
@@ -6,6 +6,7 @@ import {
   type NativeSyntheticEvent,
   type ScrollView,
 } from 'react-native';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { ALL_MATRAS, type PlacedRow } from '../../music/notation';
 import { clampNumber } from '../../utils/numbers';
 
@@ -20,19 +21,20 @@ export function useGridScroll() {
   const offsetRef = useRef(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [bandIndex, setBandIndex] = useState(0);
-  const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height / 2);
-  // The first paint has one band of rows, and the viewport fills while the screen slides in.
-  const isFirstPaint = useDeferredValue(false, true);
-  const [overscan, setOverscan] = useState(0);
-  const mountedTop = bandIndex * BAND_HEIGHT - OVERSCAN;
-  const mountedBottom = isFirstPaint
-    ? BAND_HEIGHT
-    : bandIndex * BAND_HEIGHT + viewportHeight + overscan;
+  const estimatedHeight = useWindowDimensions().height / 2;
+  const [viewportHeight, setViewportHeight] = useState(estimatedHeight);
 
-  // The rows below the viewport mount last.
+  // While the screen slides in, rows mount in three steps: one band, those above a keypad, the rest.
+  const hasPainted = useHasPainted();
+  const [isSettled, setIsSettled] = useState(false);
   useEffect(() => {
-    if (!isFirstPaint) startTransition(() => setOverscan(OVERSCAN));
-  }, [isFirstPaint]);
+    if (hasPainted) startTransition(() => setIsSettled(true));
+  }, [hasPainted]);
+  const openingBottom = hasPainted ? estimatedHeight : BAND_HEIGHT;
+  const mountedTop = bandIndex * BAND_HEIGHT - OVERSCAN;
+  const mountedBottom = isSettled
+    ? bandIndex * BAND_HEIGHT + viewportHeight + OVERSCAN
+    : openingBottom;
 
   function scrollTo(offset: number, isAnimated: boolean): void {
     const y = clampNumber(offset, 0, Math.max(0, contentHeight - viewportHeight));
@@ -55,8 +57,8 @@ export function useGridScroll() {
     scrollViewRef,
     viewportHeight,
     contentHeight,
-    isFirstPaint,
-    layoutWindow: isFirstPaint ? FIRST_PAINT_WINDOW : ALL_MATRAS,
+    hasPainted,
+    layoutWindow: hasPainted ? ALL_MATRAS : FIRST_PAINT_WINDOW,
     isRowMounted: ({ row, top }: PlacedRow) => top + row.height > mountedTop && top < mountedBottom,
     getOffset: () => offsetRef.current,
     scrollTo,

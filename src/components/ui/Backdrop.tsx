@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { layout } from '../../constants/layout';
@@ -6,7 +7,7 @@ import { useTapShieldOnMount } from '../../contexts/TapShieldContext';
 import { useHardwareBack } from './useHardwareBack';
 
 /** Dims the screen behind an overlay. A tap or Android's back button dismisses it. */
-export function Backdrop({ onDismiss }: { readonly onDismiss: () => void }) {
+export const Backdrop = memo(function Backdrop({ onDismiss }: { readonly onDismiss: () => void }) {
   useHardwareBack(onDismiss);
   useTapShieldOnMount();
   return (
@@ -17,6 +18,6 @@ export function Backdrop({ onDismiss }: { readonly onDismiss: () => void }) {
       <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={layout.fill} />
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({ backdrop: { backgroundColor: colors.backdrop } });

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { CommonSheet, type CommonSheetName } from '../../components/editor/CommonSheet';
 import { EditorDock } from '../../components/editor/EditorDock';
 import { EditorToolbar } from '../../components/editor/EditorToolbar';
@@ -22,18 +22,63 @@ import { LiveVerdictProvider } from './LiveVerdictProvider';
 
 type SheetName = CommonSheetName | 'checker' | 'builder' | 'layers' | 'section';
 
-function ExpertEditor() {
+interface EditorContentProps {
+  readonly onOpenSheet: (name: SheetName) => void;
+}
+
+/** Memoised, so that opening a sheet does not render the screen behind it. */
+const EditorContent = memo(function EditorContent({ onOpenSheet }: EditorContentProps) {
   const editor = useEditor();
   const playback = useEditorPlayback();
-  const [sheetName, setSheetName] = useState<SheetName | null>(null);
 
   const openSection = useCallback(
     (sectionIndex: number) => {
       editor.moveCursorToSection(sectionIndex);
-      setSheetName('section');
+      onOpenSheet('section');
     },
-    [editor],
+    [editor, onOpenSheet],
   );
+
+  return (
+    <>
+      <EditorHeader onOpenSheet={onOpenSheet} />
+      <EditorToolbar playback={playback}>
+        <IconButton
+          variant="bare"
+          icon="layers-outline"
+          label="Layers and view"
+          onPress={() => onOpenSheet('layers')}
+        />
+        <IconButton
+          variant="bare"
+          icon="color-wand-outline"
+          label="Build a tihai"
+          testID="builder-open"
+          onPress={() => onOpenSheet('builder')}
+        />
+        <VerdictPill onPress={() => onOpenSheet('checker')} />
+      </EditorToolbar>
+      <NotationGrid
+        playhead={playback.playhead}
+        followsPlayhead={playback.followsPlayhead}
+        onPressSection={openSection}
+      />
+      <EditorDock playback={playback} onOpenSheet={onOpenSheet}>
+        <Dock>
+          <Button
+            variant="secondary"
+            icon="keypad-outline"
+            label="Show keypad"
+            onPress={() => editor.updateView({ isKeypadOpen: true })}
+          />
+        </Dock>
+      </EditorDock>
+    </>
+  );
+});
+
+function ExpertEditor() {
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
 
   function renderSheet(name: SheetName) {
     const props = { onClose: () => setSheetName(null) };
@@ -53,38 +98,7 @@ function ExpertEditor() {
 
   return (
     <Screen hasDock overlay={sheetName && renderSheet(sheetName)}>
-      <EditorHeader onOpenSheet={setSheetName} />
-      <EditorToolbar playback={playback}>
-        <IconButton
-          variant="bare"
-          icon="layers-outline"
-          label="Layers and view"
-          onPress={() => setSheetName('layers')}
-        />
-        <IconButton
-          variant="bare"
-          icon="color-wand-outline"
-          label="Build a tihai"
-          testID="builder-open"
-          onPress={() => setSheetName('builder')}
-        />
-        <VerdictPill onPress={() => setSheetName('checker')} />
-      </EditorToolbar>
-      <NotationGrid
-        playhead={playback.playhead}
-        followsPlayhead={playback.followsPlayhead}
-        onPressSection={openSection}
-      />
-      <EditorDock playback={playback} onOpenSheet={setSheetName}>
-        <Dock>
-          <Button
-            variant="secondary"
-            icon="keypad-outline"
-            label="Show keypad"
-            onPress={() => editor.updateView({ isKeypadOpen: true })}
-          />
-        </Dock>
-      </EditorDock>
+      <EditorContent onOpenSheet={setSheetName} />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
-import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { shallow } from 'zustand/vanilla/shallow';
 import { useEditor } from '../../contexts/EditorContext';
 import { LiveVerdictContext } from '../../contexts/LiveVerdictContext';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { computeLiveVerdict, UNCHECKED, type LiveVerdict } from '../../services/editor/liveVerdict';
 
 const CHECK_DELAY_MS = 120;
@@ -13,10 +14,10 @@ const PARTS_PER_STEP = 5;
  */
 export function LiveVerdictProvider({ children }: { readonly children: ReactNode }) {
   const { store } = useEditor();
-  const isPainted = useDeferredValue(true, false);
+  const hasPainted = useHasPainted();
   const firstVerdict = useMemo(
-    () => (isPainted ? computeLiveVerdict(store.getState(), PARTS_PER_STEP) : null),
-    [isPainted, store],
+    () => (hasPainted ? computeLiveVerdict(store.getState(), PARTS_PER_STEP) : null),
+    [hasPainted, store],
   );
   const [laterVerdict, setLaterVerdict] = useState<LiveVerdict | null>(null);
 

@@ -45,7 +45,7 @@ export const NotationGrid = memo(function NotationGrid(props: GridProps) {
             >
               <GridContent {...props} scroll={scroll} drag={drag} />
               {/* The first paint lays out only the start of the piece, so the footer would move. */}
-              {onPressSection && !scroll.isFirstPaint && <GridFooter />}
+              {onPressSection && scroll.hasPainted && <GridFooter />}
             </ScrollView>
           </GestureDetector>
         </Animated.View>

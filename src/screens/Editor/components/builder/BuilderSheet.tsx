@@ -1,8 +1,8 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { Field } from '../../../../components/ui/Field';
 import { Notice } from '../../../../components/ui/Notice';
 import { Sheet, type SheetProps } from '../../../../components/ui/Sheet';
-import { useOverlays } from '../../../../contexts/OverlayContext';
+import { useConfirmDiscard } from '../../../../hooks/useConfirmDiscard';
 import { usePlayback } from '../../../../hooks/usePlayback';
 import { getPart } from '../../../../music/model';
 import { canMoveRepeats, describeAim } from '../../../../music/tihai';
@@ -22,21 +22,11 @@ export function BuilderSheet({ onClose }: SheetProps) {
   const { composition, options, actions, request, way, ways, built, drill, refusalReason } =
     builder;
   const { entry, hasKeyedNotes, openField, openSlots, finishEntry } = usePhraseEntry(builder);
-  const { showDialog } = useOverlays();
+  const requestClose = useConfirmDiscard('phrase', hasKeyedNotes, onClose);
   const playback = usePlayback();
 
   // What sounds must be what the preview shows.
   useEffect(() => playback.stop, [playback.stop, built, drill, entry?.field]);
-
-  // The sheet rebuilds its swipe gesture whenever this changes.
-  const requestClose = useCallback(() => {
-    if (!hasKeyedNotes) return onClose();
-    showDialog({
-      title: 'Discard this phrase?',
-      message: 'It has not been written to the grid.',
-      actions: [{ label: 'Discard', isDestructive: true, onPress: onClose }],
-    });
-  }, [hasKeyedNotes, onClose, showDialog]);
 
   if (entry) {
     const isUntouched = options.phrase.length === 0 && !hasKeyedNotes && !entry.slotPlan;

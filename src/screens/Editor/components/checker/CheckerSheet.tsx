@@ -1,8 +1,8 @@
-import { useDeferredValue } from 'react';
 import { AppText } from '../../../../components/ui/AppText';
 import { Notice } from '../../../../components/ui/Notice';
 import { Sheet, type SheetProps } from '../../../../components/ui/Sheet';
 import { useEditor } from '../../../../contexts/EditorContext';
+import { useHasPainted } from '../../../../hooks/useHasPainted';
 import type { UnitAddress } from '../../../../music/model';
 import { formatCount } from '../../../../utils/numbers';
 import { Glossary } from './Glossary';
@@ -24,7 +24,7 @@ export function CheckerSheet({
   const { composition, tihai, selection } = page;
   const isTihaiPiece = composition.type === 'tihai';
   // A tihai's verdict is painted first. The controls below it mount while the sheet slides in.
-  const showsControls = useDeferredValue(true, tihai === null);
+  const showsControls = useHasPainted() || tihai === null;
 
   function jumpTo(address: UnitAddress): void {
     editor.moveCursor(address);
