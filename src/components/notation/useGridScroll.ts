@@ -32,9 +32,10 @@ export function useGridScroll() {
   }, [hasPainted]);
   const openingBottom = hasPainted ? estimatedHeight : BAND_HEIGHT;
   const mountedTop = bandIndex * BAND_HEIGHT - OVERSCAN;
-  const mountedBottom = isSettled
-    ? bandIndex * BAND_HEIGHT + viewportHeight + OVERSCAN
-    : openingBottom;
+  const viewportBottom = bandIndex * BAND_HEIGHT + viewportHeight;
+  // Rows that an edit adds below the viewport mount only after the content has been measured again.
+  const settledBottom = clampNumber(contentHeight, viewportBottom, viewportBottom + OVERSCAN);
+  const mountedBottom = isSettled ? settledBottom : openingBottom;
 
   function scrollTo(offset: number, isAnimated: boolean): void {
     const y = clampNumber(offset, 0, Math.max(0, contentHeight - viewportHeight));
