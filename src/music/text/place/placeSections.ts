@@ -119,6 +119,31 @@ function askStart(sections: readonly StartedSection[], answers: Answers) {
   return chooseOption(`${cause} Where does it start?`, options, answers);
 }
 
+function removePadding(layer: StartedLayer): StartedLayer {
+  return layer.unpaddedCells ? { ...layer, cells: layer.unpaddedCells, warnings: [] } : layer;
+}
+
+/** Guides that skip matras may mean a pause, or a line in another taal, so the user decides. */
+function askPadding(sections: readonly StartedSection[], answers: Answers) {
+  const isDoubtful = sections.some(({ layers }) =>
+    layers.some(({ unpaddedCells }) => unpaddedCells),
+  );
+  const padded = { id: 'blanks', label: 'Blank matras', sections };
+  const unpadded = {
+    id: AS_WRITTEN,
+    label: 'Nothing: run the lines on',
+    sections: sections.map((section) => ({
+      ...section,
+      layers: section.layers.map(removePadding),
+    })),
+  };
+  return chooseOption(
+    'The bars do not fit this taal, and the markers skip some matras. What goes there?',
+    isDoubtful ? [unpadded, padded] : [padded],
+    answers,
+  );
+}
+
 /** A layer with no start of its own starts with the first layer. */
 function alignLayers({ layers, defaultStart }: StartedSection, optionIndex: number) {
   const firstStart = getChosenStart(getItemAt(layers, 0), optionIndex);
@@ -159,10 +184,13 @@ export function placeSections(
   const started = startSections(texts, context);
   if (!started.ok) return started;
   const { option, questions } = askStart(started.value, answers);
-  const results = started.value.map((section) => placeSection(section, option.optionIndex));
+  const padding = askPadding(started.value, answers);
+  const results = padding.option.sections.map((section) =>
+    placeSection(section, option.optionIndex),
+  );
   return createSuccess({
     sections: results.map(({ placed }) => placed),
-    questions,
+    questions: [...questions, ...padding.questions],
     warnings: results.flatMap(({ warnings }) => warnings),
   });
 }

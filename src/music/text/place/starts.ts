@@ -13,6 +13,8 @@ export interface StartedLayer {
   /** The possible offsets of `cells` from sam, with the one as written first. Null is the default start. */
   readonly starts: readonly (number | null)[];
   readonly warnings: readonly string[];
+  /** Set when guides added blanks to `cells` although the bars suggest another taal. */
+  readonly unpaddedCells?: readonly Cell[];
 }
 
 const MAX_START_OPTION_COUNT = 4;
@@ -99,6 +101,13 @@ export function findLayerStart(
   const guided = followGuides(layer, taal);
   const barred = followBars(layer, taal, defaultStart);
   const warnings = [...guided.warnings, ...barred.warnings];
-  if (guided.starts.length > 0) return createSuccess({ ...guided, warnings });
+  if (guided.starts.length > 0) {
+    const isDoubtful = guided.cells.length > layer.cells.length && barred.warnings.length > 0;
+    return createSuccess({
+      ...guided,
+      warnings,
+      ...(isDoubtful && { unpaddedCells: layer.cells }),
+    });
+  }
   return createSuccess({ ...barred, warnings, starts: layer.isFromSam ? [0] : barred.starts });
 }
