@@ -29,7 +29,7 @@ test.each([
   ['dha-ge na', ['Dha-Ge Na', 'Dha Ge Na', 'DhaGe Na']],
   ['D N* S', ["D N' S", 'D .N S', 'D n S']],
   ['G R - twice', ['G R - G R -', 'G R G R']],
-  ['Matra 1: S R G | m\nMatra 9: P D', ['S R G m P D', 'S R G m ~ ~ ~ ~ P D']],
+  ['Matra 1: S | R G | m\nMatra 9: P D', ['S R G m P D', 'S R G m ~ ~ ~ ~ P D']],
   ['G... R', ['G R', 'G - R']],
   ['G _ R', ['G - R', 'G , R', 'G R']],
   ['Dha . Ge .', ['Dha - Ge -', 'Dha , Ge ,', 'Dha Ge']],
