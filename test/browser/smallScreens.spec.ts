@@ -22,6 +22,12 @@ test('a small phone with a notch shows every key and a full row of notation', as
   }
 });
 
+test('a small phone shows all three modes in the empty library', async ({ app, page }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await app.launch();
+  await expect(app.getById('mode-ai')).toBeInViewport(WHOLE);
+});
+
 test('a small phone does not truncate the header', async ({ app }) => {
   await openOnSmallPhone(app);
   const overflows = await app

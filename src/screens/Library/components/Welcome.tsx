@@ -4,6 +4,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { layout } from '../../../constants/layout';
 import { colors } from '../../../constants/theme';
 import { useAvailableModes } from '../../../hooks/useAvailableModes';
+import { useIsShort } from '../../../hooks/useIsShort';
 import { getTaal } from '../../../music/catalog';
 import type { Mode } from '../../../music/model';
 import { clampNumber } from '../../../utils/numbers';
@@ -12,20 +13,23 @@ import { ModeCard } from './ModeCard';
 
 export function Welcome({ onSelectMode }: { readonly onSelectMode: (mode: Mode) => void }) {
   const modes = useAvailableModes();
+  const isShort = useIsShort();
   const ringSize = clampNumber(useWindowDimensions().height / 4, 156, 204);
   return (
     <ScrollView contentContainerStyle={styles.welcome}>
       <View style={[layout.center, styles.welcomeMessage]}>
-        <TaalRing
-          size={ringSize}
-          taal={getTaal('teentaal')}
-          arcs={createMarkArcs(0)}
-          landing={{ turn: 0, color: colors.sam }}
-        >
-          <AppText variant="display" color={colors.sam} allowFontScaling={false}>
-            आमद
-          </AppText>
-        </TaalRing>
+        {!isShort && (
+          <TaalRing
+            size={ringSize}
+            taal={getTaal('teentaal')}
+            arcs={createMarkArcs(0)}
+            landing={{ turn: 0, color: colors.sam }}
+          >
+            <AppText variant="display" color={colors.sam} allowFontScaling={false}>
+              आमद
+            </AppText>
+          </TaalRing>
+        )}
         <AppText role="heading" variant="title" isCentered>
           No compositions yet
         </AppText>
