@@ -1,6 +1,7 @@
 // A raag as a graph. Only the moves in its aroha, avaroha and pakad exist, and each node
 // remembers the note before it, so that a zigzag is followed through and not cut short.
 import type { Raag } from '../../../src/music/catalog';
+import { getMoveKey } from '../../../src/music/melody';
 import {
   findSwaraAtPitch,
   getPitch,
@@ -10,7 +11,6 @@ import {
 } from '../../../src/music/units';
 import { getItemAt } from '../../../src/utils/arrays';
 import { memoizeByIdentity } from '../../../src/utils/memoize';
-import { wrapIndex } from '../../../src/utils/numbers';
 import { listPakadPairs, listSignatures, type Signature } from './signatures';
 
 /** Mandra Ga and taar Ma. */
@@ -46,11 +46,7 @@ export interface RaagModel {
   readonly weighFigure: (first: number, second: number, third: number) => number;
 }
 
-/** Identifies a move in any octave. An interval is within ±32 semitones. */
-function getMoveKey(from: number, to: number): number {
-  return 64 * wrapIndex(from, SWARAS.length) + to - from;
-}
-
+/** Identifies two moves in any octave. The second interval is within ±32 semitones. */
 function getFigureKey(first: number, second: number, third: number): number {
   return 64 * getMoveKey(first, second) + third - second;
 }

@@ -1,5 +1,6 @@
 export {
   countOutsideRaag,
+  getMoveKey,
   isOutsideRaag,
   listDirectionHints,
   listNearestSwaras,

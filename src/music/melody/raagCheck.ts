@@ -73,12 +73,15 @@ export function countOutsideRaag({ raagId, sections }: Composition): number {
   );
 }
 
+// More than the 71 intervals that three octaves hold, so no two moves share a key.
+const MOVE_KEY_STRIDE = 128;
+
 /** Identifies a melodic move independently of its octave. */
-function getMoveKey(fromPitch: number, toPitch: number): string {
-  return `${wrapIndex(fromPitch, SWARAS.length)}:${toPitch - fromPitch}`;
+export function getMoveKey(fromPitch: number, toPitch: number): number {
+  return MOVE_KEY_STRIDE * wrapIndex(fromPitch, SWARAS.length) + toPitch - fromPitch;
 }
 
-function listMoveKeys(line: readonly SwaraUnit[]): string[] {
+function listMoveKeys(line: readonly SwaraUnit[]): number[] {
   return line
     .slice(1)
     .map((swara, index) => getMoveKey(getPitch(getItemAt(line, index)), getPitch(swara)));
