@@ -13,7 +13,7 @@ import { CELL_HEIGHT } from './cellLayout';
 import { ALL_MATRAS, doIntervalsOverlap } from './folding';
 import type { HoldContext } from './holdContext';
 import { getContextsAfter, type Row, type RowStyle } from './rowLayout';
-import { layOutSection, type SectionLayout } from './sectionLayout';
+import { layOutSectionRows, type SectionLayout } from './sectionLayout';
 
 export interface LayoutOptions extends RowStyle {
   /** The space reserved above each section. */
@@ -81,7 +81,7 @@ export function layOutNotation(
       firstContexts: contexts,
       endOffset: window.endIndex - sectionStartIndex,
     };
-    const layout = layOutSection(request, options, cache[sectionIndex]);
+    const layout = layOutSectionRows(request, options, cache[sectionIndex]);
     cache[sectionIndex] = layout;
     contexts = layout.lastContexts;
 

@@ -70,7 +70,7 @@ function layOutAvartan(
 }
 
 /** Reuses each unchanged avartan of `previous`, which must have been laid out in the same `style`. */
-export function layOutSection(
+export function layOutSectionRows(
   { section, firstContexts, endOffset }: SectionRequest,
   style: RowStyle,
   previous?: SectionLayout,
