@@ -64,6 +64,7 @@ export {
   getPartTitle,
   getSectionPart,
   listParts,
+  locateInPart,
   splitRangeByPart,
   type Part,
   type PartAddress,

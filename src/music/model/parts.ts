@@ -5,8 +5,10 @@ import type { Aim, Cell, Composition, Section } from './composition';
 import {
   countMatras,
   getCell,
+  locateMatra,
   type CellAddress,
   type MatraInterval,
+  type MatraLocation,
   type MatraRange,
 } from './grid';
 
@@ -56,6 +58,13 @@ export function getSectionPart(sections: readonly Section[], sectionIndex: numbe
 export function getPartCell(sections: readonly Section[], address: PartAddress): Cell {
   const part = getPart(sections, address.partIndex);
   return getCell(part.sections, { ...address, matraIndex: address.matraIndex - part.startIndex });
+}
+
+/** Past the end of its part, `address` is on the next sam of that part's last section. */
+export function locateInPart({ sections }: Composition, address: PartAddress): MatraLocation {
+  const part = getPart(sections, address.partIndex);
+  const location = locateMatra(part.sections, address.matraIndex - part.startIndex);
+  return { ...location, sectionIndex: part.sectionIndex + location.sectionIndex };
 }
 
 /** The part's name, or the composition's type for an unnamed first part. */

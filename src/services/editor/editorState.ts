@@ -8,7 +8,7 @@ import {
   getPartCell,
   isDivision,
   listParts,
-  locateMatra,
+  locateInPart,
   type Cell,
   type CellAddress,
   type Composition,
@@ -97,11 +97,8 @@ export function isCursorPastPart(state: EditorState): boolean {
   return state.cursor.matraIndex === getCursorPart(state).endIndex;
 }
 
-/** Past the end of its part, the cursor is on the next sam of that part's last section. */
-export function locateCursor(state: EditorState): MatraLocation {
-  const part = getCursorPart(state);
-  const location = locateMatra(part.sections, state.cursor.matraIndex - part.startIndex);
-  return { ...location, sectionIndex: part.sectionIndex + location.sectionIndex };
+export function locateCursor({ composition, cursor }: EditorState): MatraLocation {
+  return locateInPart(composition, cursor);
 }
 
 export function getCursorCell({ composition, cursor }: EditorState): Cell {

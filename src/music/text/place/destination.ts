@@ -3,13 +3,9 @@ import { getItemAt } from '../../../utils/arrays';
 import {
   createComposition,
   findWrittenRange,
-  getPart,
   listParts,
-  locateMatra,
   type Composition,
-  type MatraLocation,
   type Part,
-  type PartAddress,
 } from '../../model';
 import { getPartKey } from '../classify/vocabulary';
 
@@ -43,10 +39,4 @@ export function findPreparedPart(
   const takesFirstPart =
     isFirst && (name === '' || getItemAt(sections, 0).name === '') && isBlank(firstPart);
   return named ?? (takesFirstPart ? firstPart : undefined);
-}
-
-/** Past the end of its part, the cursor is on the next sam of that part's last section. */
-export function locateInPart({ sections }: Composition, cursor: PartAddress): MatraLocation {
-  const part = getPart(sections, cursor.partIndex);
-  return locateMatra(part.sections, cursor.matraIndex - part.startIndex);
 }

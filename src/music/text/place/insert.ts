@@ -23,6 +23,7 @@ import {
   moveReading,
   TICKS_PER_MATRA,
   replaceSections,
+  locateInPart,
   type Cell,
   type Composition,
   type MatraRange,
@@ -31,7 +32,7 @@ import {
   type Section,
 } from '../../model';
 import type { SectionHeading } from '../classify/lines';
-import { findPreparedPart, isBlank, isUnprepared, locateInPart } from './destination';
+import { findPreparedPart, isBlank, isUnprepared } from './destination';
 
 export interface PlacedSection {
   readonly heading: SectionHeading | null;

@@ -3,12 +3,18 @@ import { getItemAt, repeatItem } from '../../../utils/arrays';
 import { createSuccess, type Result } from '../../../utils/result';
 import { getTaal, type Taal } from '../../catalog';
 import { getStartMatra } from '../../edits';
-import type { Cell, Composition, PartAddress, SavedReading } from '../../model';
+import {
+  locateInPart,
+  type Cell,
+  type Composition,
+  type PartAddress,
+  type SavedReading,
+} from '../../model';
 import type { TextDetails } from '../classify/lines';
 import { AS_WRITTEN, chooseOption, type Answers, type Question } from '../conventions/questions';
 import type { SectionText } from '../read/sectionText';
 import { parseSavedReading } from '../savedReadings';
-import { findPreparedPart, isUnprepared, locateInPart } from './destination';
+import { findPreparedPart, isUnprepared } from './destination';
 import type { PlacedSection } from './insert';
 import { findLayerStart, type StartedLayer } from './starts';
 
