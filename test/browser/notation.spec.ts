@@ -3,6 +3,7 @@ import { BUNDLED_BOLS, createBol, createSwara, REST, SUSTAIN, SWARAS } from '../
 import { containsDevanagari } from '../../src/utils/strings';
 import { expect, test } from '../support/browserTest';
 import { buildComposition, buildParts, repeatPhrase } from '../support/compositions';
+import { engraveText } from '../support/engraving';
 import { YAMAN_LESSON } from '../support/notationPieces';
 
 test('one tap brings back the blank rows of a part, and another folds them', async ({ app }) => {
@@ -114,3 +115,25 @@ test('the layout’s box for every swara and bol holds it in the bundled fonts',
   }, glyphs);
   expect(oversized).toEqual([]);
 });
+
+for (const text of ['rdrgPdPg', 'MMMMmmmm', 'SRGNDPnS']) {
+  test(`each letter of ${text} is drawn within a pixel of where its dot goes`, async ({ app }) => {
+    await app.openComposition(buildComposition(text));
+    await app.expectCells(text);
+    const drawnCenters = await app.getCell(1).evaluate((cell) =>
+      [...cell.children].flatMap(({ firstChild: textNode }) =>
+        [...textNode.textContent].map((_, index) => {
+          const range = new Range();
+          range.setStart(textNode, index);
+          range.setEnd(textNode, index + 1);
+          const { x, width } = range.getBoundingClientRect();
+          return x + width / 2 - cell.getBoundingClientRect().x;
+        }),
+      ),
+    );
+    const errors = engraveText(text)[0].cells[0].map(({ note }, index) =>
+      Math.abs(note.centerX - drawnCenters[index]),
+    );
+    expect(Math.max(...errors)).toBeLessThan(1);
+  });
+}

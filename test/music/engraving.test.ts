@@ -1,5 +1,5 @@
 import { TICKS_PER_MATRA } from '../../src/music/model';
-import { engraveRow, layOutInline, listTints } from '../../src/music/notation';
+import { engraveRow, layOutInline, listTextRuns, listTints } from '../../src/music/notation';
 import { parseCells } from '../support/compositions';
 import { engraveText, layOutText } from '../support/engraving';
 
@@ -86,4 +86,23 @@ test('a tint that ends inside a matra ends between its notes', () => {
 test('an inline meend is drawn by each group that it passes through', () => {
   const groups = layOutInline(parseCells('S P> - G R'), 'latin', 17);
   expect(groups.map(({ arcs }) => arcs.length)).toEqual([0, 1, 1, 1, 0]);
+});
+
+const listRuns = (units) => listTextRuns(units.flatMap(({ glyphs }) => glyphs));
+
+test.each([
+  ["S.NRG'", 'latin', ['SNRG']],
+  ['SRGmPDNS', 'latin', ['SRGm', 'PDNS']],
+  ['SR-G', 'latin', ['SR', '–', 'G']],
+  ['S{ND}PG', 'latin', ['S', 'ND', 'PG']],
+  ['S(P)', 'latin', ['S', '(', 'P', ')']],
+  ['DhaGe', 'latin', ['Dha', 'Ge']],
+  ['Gm', 'devanagari', ['ग', 'म']],
+])('%s in %s is drawn as the runs %j', (text, script, expected) => {
+  expect(listRuns(engraveCell(text, script)).map((run) => run.text)).toEqual(expected);
+});
+
+test('swaras that are spaced by time to match another layer are not joined', () => {
+  const [units] = engraveRow(layOutText(['SR', 'SRGm'])[0])[0].cells;
+  expect(listRuns(units).map(({ x }) => x)).toEqual(units.map(({ left }) => left));
 });

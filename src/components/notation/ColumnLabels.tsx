@@ -16,7 +16,7 @@ interface ColumnLabelsProps
   readonly differsFromRepeats: boolean;
 }
 
-/** A matra's number, vibhag marker and warning flag. Its cells speak them to screen readers. */
+/** A matra's vibhag marker and warning flag. Its cells speak them to screen readers. */
 export const ColumnLabels = memo(function ColumnLabels(props: ColumnLabelsProps) {
   const { x, width, matraNumber, marker, markerTop, script, scale, hasOutsideSwara } = props;
   const markerFont =
@@ -25,13 +25,6 @@ export const ColumnLabels = memo(function ColumnLabels(props: ColumnLabelsProps)
       : { fontFamily: fonts.devanagari, fontSize: 15 * scale };
   return (
     <>
-      <Text
-        aria-hidden
-        allowFontScaling={false}
-        style={[styles.number, { left: x + 5, fontSize: 10 * scale, lineHeight: 13 * scale }]}
-      >
-        {matraNumber}
-      </Text>
       {marker !== null && (
         <Text
           aria-hidden
@@ -59,7 +52,6 @@ export const ColumnLabels = memo(function ColumnLabels(props: ColumnLabelsProps)
 });
 
 const styles = StyleSheet.create({
-  number: { position: 'absolute', top: 0, fontFamily: fonts.regular, color: colors.quietText },
   marker: {
     position: 'absolute',
     textAlign: 'center',

@@ -3,19 +3,20 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import type { CellAddress } from '../../music/model';
 import type { Box } from '../../music/notation';
-import { convertBoxToStyle, Glyph, type GlyphProps } from './Glyph';
+import { convertBoxToStyle } from './boxStyle';
+import { NoteText, type NoteTextProps } from './NoteText';
 
 interface NotationCellProps extends CellAddress {
   readonly box: Box;
   readonly label: string;
-  readonly glyphs: readonly GlyphProps[];
+  readonly texts: readonly NoteTextProps[];
   readonly onPress?: (address: CellAddress) => void;
 }
 
 /** The text and touch target of one cell. Its row draws the marks and arcs. */
 export const NotationCell = memo(function NotationCell(props: NotationCellProps) {
-  const { box, label, glyphs, layerIndex, matraIndex, onPress } = props;
-  const content = glyphs.map((glyph, index) => <Glyph key={index} {...glyph} />);
+  const { box, label, texts, layerIndex, matraIndex, onPress } = props;
+  const content = texts.map((text, index) => <NoteText key={index} {...text} />);
 
   return onPress ? (
     <Pressable

@@ -3,11 +3,12 @@ import { Fragment, memo } from 'react';
 import { shallow } from 'zustand/shallow';
 import type { Raag } from '../../music/catalog';
 import type { CellAddress } from '../../music/model';
-import type { Row } from '../../music/notation';
+import { listTextRuns, type Row } from '../../music/notation';
+import { getItemAt, splitItems } from '../../utils/arrays';
 import { ColumnLabels } from './ColumnLabels';
-import { getGlyphProps } from './Glyph';
 import { NotationCell } from './NotationCell';
-import { listColumnCells, type RowMarks } from './rowContent';
+import { placeRunInside, type NoteTextProps } from './NoteText';
+import { listColumnCells, type CellContent, type RowMarks } from './rowContent';
 import { RowShapes } from './RowShapes';
 
 interface NotationRowProps {
@@ -22,6 +23,14 @@ interface NotationRowProps {
 /** `marks` is compared by value, so a new verdict redraws only the rows whose marks it changes. */
 function arePropsEqual(left: NotationRowProps, right: NotationRowProps): boolean {
   return isDeepEqual(left.marks, right.marks) && shallow(left, { ...right, marks: left.marks });
+}
+
+function listCellTexts({ glyphs, box }: CellContent): NoteTextProps[] {
+  return splitItems(glyphs, (next, previous) => next.color !== previous.color).flatMap((group) => {
+    const { color } = getItemAt(group, 0);
+    const runs = listTextRuns(group.map(({ glyph }) => glyph));
+    return runs.map((run) => placeRunInside(run, box, color));
+  });
 }
 
 /** The contents of a row, relative to a parent that positions it. */
@@ -47,14 +56,14 @@ export const NotationRow = memo(function NotationRow(props: NotationRowProps) {
             hasOutsideSwara={cells.some((cell) => cell.hasOutsideSwara)}
             differsFromRepeats={cells.some((cell) => cell.differsFromRepeats)}
           />
-          {cells.map(({ box, label, glyphs }, layerIndex) => (
+          {cells.map((cell, layerIndex) => (
             <NotationCell
               key={layerIndex}
               layerIndex={layerIndex}
               matraIndex={startIndex + columnIndex}
-              box={box}
-              label={label}
-              glyphs={glyphs.map(({ glyph, color }) => getGlyphProps(glyph, box, color))}
+              box={cell.box}
+              label={cell.label}
+              texts={listCellTexts(cell)}
               onPress={onPressCell}
             />
           ))}

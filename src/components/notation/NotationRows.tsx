@@ -5,7 +5,7 @@ import type { Raag } from '../../music/catalog';
 import type { CellAddress } from '../../music/model';
 import { selectMarksInInterval, type PlacedRow, type Tint } from '../../music/notation';
 import type { TihaiMarks } from '../../music/tihai';
-import { convertBoxToStyle } from './Glyph';
+import { convertBoxToStyle } from './boxStyle';
 import { NotationRow } from './NotationRow';
 import { getRowMarks, listRowTints } from './rowContent';
 

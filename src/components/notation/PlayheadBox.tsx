@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radii } from '../../constants/theme';
 import type { Playhead } from '../../hooks/usePlayback';
 import { findMatraBox, type NotationLayout } from '../../music/notation';
-import { convertBoxToStyle } from './Glyph';
+import { convertBoxToStyle } from './boxStyle';
 
 interface PlayheadBoxProps {
   readonly layout: NotationLayout;

@@ -5,13 +5,14 @@ import { useSetting } from '../../hooks/useSetting';
 import {
   describeUnit,
   layOutInline,
+  listTextRuns,
   traceArc,
   traceMark,
   type InlineGroup,
 } from '../../music/notation';
 import type { Unit } from '../../music/units';
 import { getItemAt } from '../../utils/arrays';
-import { getGlyphProps, Glyph } from './Glyph';
+import { NoteText, placeRunAlone, placeRunInside } from './NoteText';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -27,9 +28,14 @@ function useInlineLayout(groups: readonly (readonly Unit[])[], fontSize: number)
 }
 
 function UnitGroup({ box, glyphs, arcs, color }: InlineGroup & { readonly color: string }) {
+  const paths = [...glyphs.flatMap((glyph) => glyph.marks).map(traceMark), ...arcs.map(traceArc)];
+  const runs = listTextRuns(glyphs);
+  if (paths.length === 0 && runs.length === 1) {
+    return <NoteText {...placeRunAlone(getItemAt(runs, 0), box, color)} />;
+  }
+
   // A phone truncates an Svg's size to whole points, which would rescale its view box.
   const [width, height] = [Math.ceil(box.width), Math.ceil(box.height)];
-  const paths = [...glyphs.flatMap((glyph) => glyph.marks).map(traceMark), ...arcs.map(traceArc)];
   return (
     <View style={{ width: box.width, height: box.height }}>
       {paths.length > 0 && (
@@ -42,8 +48,8 @@ function UnitGroup({ box, glyphs, arcs, color }: InlineGroup & { readonly color:
           <Path d={paths.join('')} fill={color} />
         </Svg>
       )}
-      {glyphs.map((glyph, index) => (
-        <Glyph key={index} {...getGlyphProps(glyph, box, color)} />
+      {runs.map((run, index) => (
+        <NoteText key={index} {...placeRunInside(run, box, color)} />
       ))}
     </View>
   );

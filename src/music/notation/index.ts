@@ -33,5 +33,6 @@ export { packEvenly, packGreedily } from './rowBreaks';
 export { engraveRow, type EngravedLayer } from './rowEngraving';
 export { getContextsAfter, listMatras, type Column, type Matra, type Row } from './rowLayout';
 export { describeCell, describeUnit } from './speech';
+export { listTextRuns, type TextRun } from './textRuns';
 export { listTints, selectMarksInInterval, type PhraseMarks, type Tint } from './tints';
 export type { PlacedGlyph } from './unitLayout';

@@ -10,7 +10,7 @@ export interface UnitStyle {
   readonly kanFontSize: number;
 }
 
-/** One run of text: a note, a grace swara or a khatka's bracket. */
+/** A note, a grace swara or a khatka's bracket. */
 export interface PlacedGlyph {
   /** The grace swara for a glyph of a kan, otherwise the unit itself. */
   readonly unit: Unit;
@@ -48,7 +48,7 @@ export const MAX_SWARA_ASCENT = 1.29;
 /** The depth of mandra komal Ga in Latin, the deepest swara. */
 export const MAX_SWARA_DESCENT = 0.52;
 
-const LATIN_SWARA_SPACING = 0.03;
+export const LATIN_SWARA_SPACING = 0.03;
 const SYLLABLE_SPACING = 0.12;
 const BRACKET_WIDTH = measureText('(');
 const BRACKET_INK = { ascent: 0.78, descent: 0.15 };

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../../constants/theme';
 import type { MatraRange } from '../../../music/model';
 import { findRangeBox, type PlacedRow } from '../../../music/notation';
-import { convertBoxToStyle } from '../../notation/Glyph';
+import { convertBoxToStyle } from '../../notation/boxStyle';
 
 interface CursorBoxesProps {
   readonly rows: readonly PlacedRow[];
