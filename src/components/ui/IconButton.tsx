@@ -12,9 +12,13 @@ interface IconButtonProps extends TouchableProps {
   readonly variant?: keyof typeof ICON_COLORS;
 }
 
-export function IconButton({ icon, label, variant = 'round', ...props }: IconButtonProps) {
+export function IconButton({ icon, label, variant = 'round', style, ...props }: IconButtonProps) {
   return (
-    <Touchable aria-label={label} {...props} style={[layout.center, styles.bare, styles[variant]]}>
+    <Touchable
+      aria-label={label}
+      {...props}
+      style={[layout.center, styles.bare, styles[variant], style]}
+    >
       <Icon name={icon} color={ICON_COLORS[variant]} />
     </Touchable>
   );

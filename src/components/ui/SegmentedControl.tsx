@@ -1,9 +1,7 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { layout } from '../../constants/layout';
-import { colors, radii, spacing, TOUCH_TARGET } from '../../constants/theme';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { TOUCH_TARGET } from '../../constants/theme';
 import { capitalizeWord } from '../../utils/strings';
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { Segment, SegmentTrack } from './Segment';
 
 interface SegmentedControlProps<Value extends string | number> {
   readonly label: string;
@@ -24,49 +22,20 @@ export function SegmentedControl<Value extends string | number>(
 ) {
   const { label, options, value, onChange, optionLabels, testIDPrefix, isCompact, style } = props;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <SegmentTrack aria-label={label} style={style}>
       {options.map((option) => (
-        <Touchable
+        <Segment
           key={option}
-          role="radio"
-          aria-checked={option === value}
+          label={optionLabels?.[option] ?? capitalizeWord(String(option))}
+          isSelected={option === value}
+          isCompact={isCompact}
           testID={testIDPrefix && `${testIDPrefix}-${option}`}
           onPress={() => onChange(option)}
-          style={[styles.target, !isCompact && layout.fill]}
-        >
-          <View
-            style={[
-              layout.center,
-              styles.segment,
-              isCompact && styles.compact,
-              option === value && styles.selected,
-            ]}
-          >
-            <AppText
-              variant="control"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              isCentered
-              color={option === value ? colors.onAccent : colors.secondaryText}
-            >
-              {optionLabels?.[option] ?? capitalizeWord(String(option))}
-            </AppText>
-          </View>
-        </Touchable>
+          style={styles.target}
+        />
       ))}
-    </View>
+    </SegmentTrack>
   );
 }
 
-const styles = StyleSheet.create({
-  track: {
-    flexDirection: 'row',
-
-    borderRadius: radii.key,
-    backgroundColor: colors.control,
-  },
-  target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, padding: 3 },
-  segment: { flexGrow: 1, borderRadius: radii.key - 2 },
-  compact: { paddingHorizontal: spacing.small },
-  selected: { backgroundColor: colors.accent },
-});
+const styles = StyleSheet.create({ target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET } });

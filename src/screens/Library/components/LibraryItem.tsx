@@ -1,7 +1,7 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useRecyclingState } from '@shopify/flash-list';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Touchable } from '../../../components/ui/Touchable';
 import { layout } from '../../../constants/layout';
@@ -49,14 +49,13 @@ export const LibraryItem = memo(function LibraryItem(props: LibraryItemProps) {
       >
         <ItemSummary summary={summary} today={today} isNarrow={isNarrow} />
       </Touchable>
-      <View style={styles.menu}>
-        <IconButton
-          variant="bare"
-          icon="ellipsis-horizontal"
-          label={`Options for ${summary.title}`}
-          onPress={() => onOpenMenu(summary)}
-        />
-      </View>
+      <IconButton
+        variant="bare"
+        icon="ellipsis-horizontal"
+        label={`Options for ${summary.title}`}
+        onPress={() => onOpenMenu(summary)}
+        style={styles.menu}
+      />
     </SwipeRow>
   );
 });
