@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useEditor, useEditorState } from '../contexts/EditorContext';
 import type { MatraInterval } from '../music/model';
@@ -43,7 +43,8 @@ export function useEditorPlayback() {
     }));
     // A refused request leaves the earlier one playing, with its own range.
     if (!isAccepted) optionsStore.setState({ range: options.range });
-    if (panelMode === 'closed') setPanelMode('whilePlaying');
+    // A transition, so that mounting the panel does not delay the first sound.
+    if (panelMode === 'closed') startTransition(() => setPanelMode('whilePlaying'));
   }
 
   return {

@@ -13,7 +13,7 @@ import { clampNumber } from '../../utils/numbers';
 // Rows are mounted in bands of this height, so scrolling renders once a band and not once a frame.
 const BAND_HEIGHT = 160;
 const OVERSCAN = 1.5 * BAND_HEIGHT;
-const FIRST_PAINT_WINDOW = { startIndex: 0, endIndex: 64 };
+const OPENING_WINDOW = { startIndex: 0, endIndex: 128 };
 
 /** Tracks the grid's scroll position and the vertical range whose rows should be mounted. */
 export function useGridScroll() {
@@ -58,8 +58,8 @@ export function useGridScroll() {
     scrollViewRef,
     viewportHeight,
     contentHeight,
-    hasPainted,
-    layoutWindow: hasPainted ? ALL_MATRAS : FIRST_PAINT_WINDOW,
+    isSettled,
+    layoutWindow: isSettled ? ALL_MATRAS : OPENING_WINDOW,
     isRowMounted: ({ row, top }: PlacedRow) => top + row.height > mountedTop && top < mountedBottom,
     getOffset: () => offsetRef.current,
     scrollTo,

@@ -44,8 +44,8 @@ export const NotationGrid = memo(function NotationGrid(props: GridProps) {
               contentContainerStyle={styles.content}
             >
               <GridContent {...props} scroll={scroll} drag={drag} />
-              {/* The first paint lays out only the start of the piece, so the footer would move. */}
-              {onPressSection && scroll.hasPainted && <GridFooter />}
+              {/* Until then only the start of the piece is laid out, so the footer would move. */}
+              {onPressSection && scroll.isSettled && <GridFooter />}
             </ScrollView>
           </GestureDetector>
         </Animated.View>

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { AfterPaint } from '../../../../components/ui/AfterPaint';
 import { Field } from '../../../../components/ui/Field';
 import { Notice } from '../../../../components/ui/Notice';
 import { Sheet, type SheetProps } from '../../../../components/ui/Sheet';
@@ -81,7 +82,9 @@ export function BuilderSheet({ onClose }: SheetProps) {
           <DrillPreview request={request} drill={drill} />
         </Field>
       )}
-      <DetailControls builder={builder} onFillSlots={openSlots} />
+      <AfterPaint>
+        <DetailControls builder={builder} onFillSlots={openSlots} />
+      </AfterPaint>
     </Sheet>
   );
 }

@@ -6,8 +6,11 @@ import { ChoiceCard } from '../../../../components/ui/ChoiceCard';
 import { Field } from '../../../../components/ui/Field';
 import { ScrollRow } from '../../../../components/ui/ScrollRow';
 import { spacing } from '../../../../constants/theme';
+import { useHasPainted } from '../../../../hooks/useHasPainted';
 import { areWaysEqual, type BuildRequest, type Way } from '../../../../music/tihai';
 import { describeWay } from './describeWay';
+
+const FIRST_PAINT_WAY_COUNT = 4;
 
 interface WayCardProps {
   readonly way: Way;
@@ -36,13 +39,14 @@ interface WayChoicesProps {
 }
 
 export function WayChoices({ request, aimName, ways, selected, onSelect }: WayChoicesProps) {
+  const mountedWays = useHasPainted() ? ways : ways.slice(0, FIRST_PAINT_WAY_COUNT);
   const lacksLastStroke =
     request.target.rule === 'lastStroke' && ways.every(({ rule }) => rule === 'phraseEnd');
   return (
     <Field label={`Ways to land on ${aimName}`}>
       <View style={styles.bleed}>
         <ScrollRow>
-          {ways.map((way, index) => (
+          {mountedWays.map((way, index) => (
             <WayCard
               key={index}
               {...describeWay(request, way)}

@@ -1,6 +1,7 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { UnitGlyph } from '../../../../components/notation/UnitLine';
+import { AfterPaint } from '../../../../components/ui/AfterPaint';
 import { AppText } from '../../../../components/ui/AppText';
 import { layout } from '../../../../constants/layout';
 import { applyAlpha, colors, PHRASE_COLORS, radii, spacing } from '../../../../constants/theme';
@@ -52,7 +53,7 @@ function LineupColumn({ column, width }: { readonly column: Column; readonly wid
 }
 
 /** The three repeats one above another, opened at their first difference. */
-export function RepeatLineup({ tihai }: { readonly tihai: Tihai }) {
+export const RepeatLineup = memo(function RepeatLineup({ tihai }: { readonly tihai: Tihai }) {
   const { starts, columns } = useMemo(() => lineUpRepeats(tihai), [tihai]);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const columnWidth =
@@ -80,20 +81,26 @@ export function RepeatLineup({ tihai }: { readonly tihai: Tihai }) {
           </View>
         ))}
       </View>
-      <FlatList
-        // A FlatList reads its initial index only when it mounts.
-        key={`${tihai.partIndex} ${firstShownIndex}`}
-        horizontal
-        tabIndex={0}
-        data={columns}
-        initialScrollIndex={firstShownIndex}
-        windowSize={5}
-        getItemLayout={(_, index) => ({ index, length: columnWidth, offset: index * columnWidth })}
-        renderItem={({ item }) => <LineupColumn column={item} width={columnWidth} />}
-      />
+      <AfterPaint>
+        <FlatList
+          // A FlatList reads its initial index only when it mounts.
+          key={`${tihai.partIndex} ${firstShownIndex}`}
+          horizontal
+          tabIndex={0}
+          data={columns}
+          initialScrollIndex={firstShownIndex}
+          windowSize={5}
+          getItemLayout={(_, index) => ({
+            index,
+            length: columnWidth,
+            offset: index * columnWidth,
+          })}
+          renderItem={({ item }) => <LineupColumn column={item} width={columnWidth} />}
+        />
+      </AfterPaint>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText';
 import { StatTile } from '../../../../components/ui/StatTile';
@@ -7,7 +8,7 @@ import { formatMatras } from '../../../../music/model';
 import { describeSum, formatPosition, type Tihai } from '../../../../music/tihai';
 
 /** P, G, the start and the landing, and the sum that relates them. */
-export function TihaiFigures({ tihai }: { readonly tihai: Tihai }) {
+export const TihaiFigures = memo(function TihaiFigures({ tihai }: { readonly tihai: Tihai }) {
   const { phraseTicks, gapTicks, start, landing } = tihai;
   const { equation, remark } = describeSum(tihai);
   return (
@@ -31,4 +32,4 @@ export function TihaiFigures({ tihai }: { readonly tihai: Tihai }) {
       </AppText>
     </>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TaalRing } from '../../../../components/notation/TaalRing';
 import { AppText } from '../../../../components/ui/AppText';
@@ -28,7 +29,8 @@ interface TihaiVerdictProps {
   readonly onJump: (address: UnitAddress) => void;
 }
 
-function LandingRing({ tihai: { landing, reading } }: { readonly tihai: Tihai }) {
+const LandingRing = memo(function LandingRing({ tihai }: { readonly tihai: Tihai }) {
+  const { landing, reading } = tihai;
   const isNarrow = useIsNarrow();
   const { taal } = landing.location;
   const landingTick = getLandingTick(reading, landing.rule);
@@ -57,7 +59,7 @@ function LandingRing({ tihai: { landing, reading } }: { readonly tihai: Tihai })
       </AppText>
     </TaalRing>
   );
-}
+});
 
 export function TihaiVerdict({ tihai, finding, onJump }: TihaiVerdictProps) {
   const headline = formatHeadline(tihai);
