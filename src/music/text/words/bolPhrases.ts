@@ -9,10 +9,16 @@ const PHRASES =
     .split(',')
     .map((phrase) => phrase.trim().split(' '));
 
-const PHRASES_BY_FIRST_SPELLING = new Map<string | undefined, string[][]>();
+interface Phrase {
+  readonly bols: readonly string[];
+  readonly spellings: readonly string[];
+}
+
+const PHRASES_BY_FIRST_SPELLING = new Map<string | undefined, Phrase[]>();
 for (const bols of PHRASES) {
-  const [first] = bols.map(formatBolInLatin);
-  PHRASES_BY_FIRST_SPELLING.set(first, [...(PHRASES_BY_FIRST_SPELLING.get(first) ?? []), bols]);
+  const spellings = bols.map(formatBolInLatin);
+  const earlierPhrases = PHRASES_BY_FIRST_SPELLING.get(spellings[0]) ?? [];
+  PHRASES_BY_FIRST_SPELLING.set(spellings[0], [...earlierPhrases, { bols, spellings }]);
 }
 
 /** The stored bols of the first listed phrase that begins at `spellings[index]`. */
@@ -20,9 +26,9 @@ export function findPhraseAt(
   spellings: readonly string[],
   index: number,
 ): readonly string[] | undefined {
-  return PHRASES_BY_FIRST_SPELLING.get(spellings[index])?.find((bols) =>
-    bols.every((bol, offset) => formatBolInLatin(bol) === spellings[index + offset]),
-  );
+  return PHRASES_BY_FIRST_SPELLING.get(spellings[index])?.find((phrase) =>
+    phrase.spellings.every((spelling, offset) => spelling === spellings[index + offset]),
+  )?.bols;
 }
 
 /** For each typed spelling, its stored bol if it is part of a well-known phrase. */

@@ -1,4 +1,5 @@
 // One matra as a word of text that reads back exactly.
+import { getItemAt } from '../../../utils/arrays';
 import { capitalizeWord, containsDevanagari } from '../../../utils/strings';
 import { containsBol, type Cell, type Section } from '../../model';
 import type { Script } from '../../notation';
@@ -10,6 +11,7 @@ import {
   type SwaraUnit,
   type Unit,
 } from '../../units';
+import { spellPhrases } from './bolPhrases';
 import { readExactBolWord, UNIT_SEPARATOR } from './bolWord';
 import type { Scale } from './swaraWord';
 
@@ -65,23 +67,29 @@ function joinSpellings(spellings: readonly string[], separator = ''): string {
   return spellings.join(separator).replaceAll('][', '');
 }
 
-/** The index of the first of `units` that `word` does not read back as, or -1. */
-function findMisreadIndex(word: string, units: readonly Unit[]): number {
+function readsBackAs(word: string, units: readonly Unit[]): boolean {
   const read = readExactBolWord(word.replaceAll('ऽ', '-'), EXPORT_SCALE);
-  return units.findIndex(({ value }, index) => !read.ok || read.value[index]?.value !== value);
+  return read.ok && units.every(({ value }, index) => read.value[index]?.value === value);
 }
 
 /** Uses everyday spelling, with a diacritic only on the bols that would otherwise be misread. */
 function formatLatinBols(units: readonly Unit[]): string {
-  const markedIndices = new Set<number>();
-  const spellBol = (bol: string, index: number) =>
-    markedIndices.has(index) ? (LONG_SPELLINGS.get(bol) ?? bol) : formatBolInLatin(bol);
+  const getExactSpelling = ({ value }: Unit) => LONG_SPELLINGS.get(value) ?? value;
+  const spellings = units.map(({ value }) =>
+    containsDevanagari(value) ? value : formatBolInLatin(value),
+  );
   for (;;) {
-    const word = joinSpellings(spellUnits(units, 'latin', spellBol));
-    const misreadIndex = findMisreadIndex(word, units);
-    if (misreadIndex < 0 || markedIndices.has(misreadIndex)) return word;
-    markedIndices.add(misreadIndex);
+    // Capitals delimit Latin bols, so only a well-known phrase can change how one is read.
+    const phraseBols = spellPhrases(spellings);
+    const misreadIndex = units.findIndex(
+      (unit, index) =>
+        (phraseBols[index] ?? spellings[index]) !== unit.value &&
+        spellings[index] !== getExactSpelling(unit),
+    );
+    if (misreadIndex < 0) break;
+    spellings[misreadIndex] = getExactSpelling(getItemAt(units, misreadIndex));
   }
+  return joinSpellings(spellUnits(units, 'latin', (_, index) => getItemAt(spellings, index)));
 }
 
 /** Runs the bols together, with separators only if they would otherwise be misread. */
@@ -102,8 +110,7 @@ function formatDevanagariBols(units: readonly Unit[]): string {
     ]),
   ];
   return (
-    candidates.find((word) => findMisreadIndex(word, units) < 0) ??
-    joinSpellings(spellings, UNIT_SEPARATOR)
+    candidates.find((word) => readsBackAs(word, units)) ?? joinSpellings(spellings, UNIT_SEPARATOR)
   );
 }
 
