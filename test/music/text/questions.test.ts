@@ -33,10 +33,26 @@ test.each([
   ['G... R', ['G R', 'G - R']],
   ['G _ R', ['G - R', 'G , R', 'G R']],
   ['Dha . Ge .', ['Dha - Ge -', 'Dha , Ge ,', 'Dha Ge']],
+  ['Dha Ge .\nDha Ti', ['Dha Ge - Dha Ti', 'Dha Ge , Dha Ti', 'Dha Ge Dha Ti']],
+  ['S _R_ G', ['S R G', 'S r G']],
+  ['S (_R_) G', ['S (R) G', 'S (r) G']],
+  ['TeTe Dha 2', ['TeṬe Dha 2', 'TeṬe Dha TeṬe Dha']],
+  ['Ge Dha - 2', ['Ge Dha - 2', 'Ge Dha Ge Dha', 'Ge Dha - Ge Dha -']],
+  ['G R - 2', ['G R G R', 'G R - G R -']],
   ['Garima\nS R G', ['GRm S R G', 'S R G']],
   ['तिटकत', ['TiṬaKăt', 'TiṬaKaTă']],
 ])('%j offers %j', (text, expected) => {
   expect(listOfferedNotes(text)).toEqual(expected);
+});
+
+test.each([
+  ['S R G .', 'S R G'],
+  ['_S R G_', 'S R G'],
+  ['S _P_ G', 'S P G'],
+  ['_Dha_ Dhin', 'Dha Dhin'],
+  ['Ta Thei 1 2 3', 'Ta Thei 1 2 3'],
+])('%j has the one reading %j', (text, expected) => {
+  expect(listOfferedNotes(text)).toEqual([expected]);
 });
 
 test('a reading that does not parse is not offered', () => {

@@ -45,6 +45,8 @@ const LIST_PREFIX = new RegExp(`^ {0,40}(?!\\([0०x]\\))(?:${joinPatterns(LIST_
 // Groups: the character before, the delimiter, the text. "*3" is a repeat's count.
 const EMPHASIS =
   /(^|[\s|(])(\*{1,3}|_{1,2}|`{1,3}|")(?![\s*]|\d+(?:[\s)]|$))(.{0,400}?\S)\2(?=$|[\s|:.,)])/g;
+// "_R_" may be an underline for komal, so it is left for a question.
+const UNDERSCORED_SWARA = /^[\s|(]?_\.?(?:re?|ga?|d(?:ha)?|ni?|रे|ग|ध|नि)'?_$/i;
 const ARROW = /[→⇒➔➜➡]|(?<!\S)[-=]>(?!\S)/g;
 const MARKDOWN_ESCAPE = /\\(?=[-.()[\]#*_|~])/g;
 const MARKUP = /^ {0,3}```[a-z]*$|```|<\/?(?:br|p|b|i) ?\/?>/g;
@@ -70,15 +72,20 @@ export function normalizeText(text: string): string {
   return normalizeCharacters(text).replaceAll('`', "'").replaceAll('—', '-');
 }
 
+function removeEmphasis(line: string): string {
+  return line.replace(EMPHASIS, (match, before: string, _delimiter, text: string) =>
+    UNDERSCORED_SWARA.test(match) ? match : before + text,
+  );
+}
+
 function removeFormatting(line: string): string {
-  // Emphasis is removed twice, since bold may enclose italics.
-  return line
+  const unmarked = line
     .replace(MARKDOWN_ESCAPE, '')
     .replace(ARROW, ' ')
     .replace(EMOJI, '')
-    .replace(MARKUP, '')
-    .replace(EMPHASIS, '$1$3')
-    .replace(EMPHASIS, '$1$3')
+    .replace(MARKUP, '');
+  // Emphasis is removed twice, since bold may enclose italics.
+  return removeEmphasis(removeEmphasis(unmarked))
     .replace(LIST_PREFIX, (prefix) => ' '.repeat(prefix.length))
     .replaceAll('`', "'");
 }

@@ -8,20 +8,21 @@ import { OCTAVE_FINDERS } from './octaveConventions';
 import { AS_WRITTEN, createRewrite, type Answers, type Convention } from './questions';
 import { RHYTHM_FINDERS } from './rhythmConventions';
 import { createSample } from './sample';
-import { findTivraApostrophes, SWARA_FINDERS } from './swaraConventions';
+import { findTivraApostrophes, findUnderscoredNotes, SWARA_FINDERS } from './swaraConventions';
 
 const findPrintedMarks = () => createRewrite({ rewriteWord: moveMarksAfterNames });
 
 const FINDERS = {
   swara: [
     ...LINE_FINDERS,
+    findUnderscoredNotes,
     findPrintedMarks,
     findTivraApostrophes,
     ...RHYTHM_FINDERS,
     ...OCTAVE_FINDERS,
     ...SWARA_FINDERS,
   ],
-  bol: [...LINE_FINDERS, ...RHYTHM_FINDERS, ...BOL_FINDERS],
+  bol: [...LINE_FINDERS, findUnderscoredNotes, ...RHYTHM_FINDERS, ...BOL_FINDERS],
 };
 
 export function findConventions(

@@ -4,12 +4,12 @@ import type { Token } from '../classify/tokens';
 import { quoteExcerpt } from '../failure';
 import { UNIT_SEPARATOR } from '../words/bolWord';
 import { AS_WRITTEN, type Reading } from './questions';
+import { REPEAT_FINDERS } from './repeatConventions';
 import { mapWords, NOTE_PATTERN, type ConventionFinder } from './sample';
 
 const COMMA_BEFORE_NOTE = new RegExp(`,${NOTE_PATTERN.source}`, 'gi');
 const COMMA_AFTER_NOTE = new RegExp(`${NOTE_PATTERN.source},`, 'gi');
 const COMMA_TOUCHING_NOTE = /[\p{L}\p{M}\d'_#).],|,[\p{L}\d.({]/u;
-const DASH_BEFORE_COUNT = / [-—] x[\d०-९]{1,4}[ .]{0,9}$/;
 const ELLIPSIS = /\.{2,}$|…+/g;
 
 // "Sa-Re" and "dha-ge", unlike the grammar's own "S-R" and "Dha-Ge".
@@ -98,11 +98,10 @@ const findHyphens: ConventionFinder = ({ words, kind }) => {
   };
 };
 
-/** "S _ R _" or "Dha . Dha". A dot that only ends lines is a full stop. */
+/** "S _ R _" or "Dha . Dha". A dot that only ends the text is a full stop. */
 const findLoneSymbols: ConventionFinder = ({ words, wordsByLine }) => {
-  const isInsideLine = (symbol: string) =>
-    wordsByLine.some((line) => line.slice(0, -1).includes(symbol));
-  const symbol = words.find((word) => /^[_*]$/.test(word) || (word === '.' && isInsideLine(word)));
+  const isInsideText = (symbol: string) => wordsByLine.flat().slice(0, -1).includes(symbol);
+  const symbol = words.find((word) => /^[_*]$/.test(word) || (word === '.' && isInsideText(word)));
   if (!symbol) return null;
   const replaceWith = (replacement: string) => (line: MusicLine) =>
     mapWords(line, (word) => (word === symbol ? replacement : word));
@@ -127,29 +126,6 @@ const findEllipses: ConventionFinder = ({ words }) => {
     readings: [
       { id: 'punctuation', label: 'Punctuation', rewriteWord: replaceWith(' ') },
       { id: 'hold', label: 'A matra’s hold', rewriteWord: replaceWith(' - ') },
-    ],
-  };
-};
-
-/** "G R S - 3 times". Before a typed "x3", the dash is the grammar's own hold. */
-function hasDashBeforeCount({ source }: MusicLine): boolean {
-  return DASH_BEFORE_COUNT.test(source.text) && !/x ?[\d०-९]/i.test(source.raw);
-}
-
-const findDashesBeforeCounts: ConventionFinder = ({ lines }) => {
-  const example = lines.find(hasDashBeforeCount);
-  if (!example) return null;
-  const removeLastWord = (line: MusicLine) =>
-    mapWords(line, (word, index, wordCount) => (index === wordCount - 1 ? '' : word));
-  return {
-    prompt: `What is the dash before the count in ${quoteExcerpt(example.source.verbatim)}?`,
-    readings: [
-      { id: AS_WRITTEN, label: 'A hold' },
-      {
-        id: 'punctuation',
-        label: 'Punctuation',
-        rewriteLine: (line) => (hasDashBeforeCount(line) ? removeLastWord(line) : line),
-      },
     ],
   };
 };
@@ -191,7 +167,7 @@ function joinAtSlashes(tokens: readonly Token[]): Token[] {
 
 export const RHYTHM_FINDERS = [
   findJoiningSlashes,
-  findDashesBeforeCounts,
+  ...REPEAT_FINDERS,
   findCommas,
   findEllipses,
   findHyphens,

@@ -10,6 +10,7 @@ import { isMa, mapWords, NOTE_PATTERN, type ConventionFinder } from './sample';
 
 const BRACKETS_BEFORE_NOTE = /\(((?![kt]\))(?:[^()]|\([kt]\))+)\)(?=\.?\p{L})/giu;
 
+const UNDERSCORED_NOTE = /(?<=^|\()_([^_]+)_/;
 const SMALL_SYLLABLE = /^(?:re|ga|ma|dha|ni)$/;
 
 function isLetter(name: string): boolean {
@@ -100,6 +101,21 @@ const findSingleCase: ConventionFinder = ({ notes, scale }) => {
     readings: [
       { id: AS_WRITTEN, label: 'As written', rewriteWord: asWritten },
       { id: 'raagForms', label: 'The raag’s forms', rewriteWord: asSyllables },
+    ],
+  };
+};
+
+/** The cleaning stage removes all other italics. Among bols, as in "_Dha_", komal does not parse. */
+export const findUnderscoredNotes: ConventionFinder = ({ words }) => {
+  const example = words.find((word) => UNDERSCORED_NOTE.test(word));
+  if (!example) return null;
+  const replaceWith = (replacement: string) => (word: string) =>
+    word.replace(UNDERSCORED_NOTE, replacement);
+  return {
+    prompt: `What are the underscores in ${quoteExcerpt(example)}?`,
+    readings: [
+      { id: 'komal', label: 'Komal', rewriteWord: replaceWith('$1_') },
+      { id: AS_WRITTEN, label: 'Italics', isLenient: true, rewriteWord: replaceWith('$1') },
     ],
   };
 };
