@@ -28,6 +28,7 @@ test.each([
   ['तिट कत गदि', ['TiṬa Kăt GaDi', 'TiṬa KaTă GaDi']],
   ['dha-ge na', ['Dha-Ge Na', 'Dha Ge Na', 'DhaGe Na']],
   ['D N* S', ["D N' S", 'D .N S', 'D n S']],
+  ['N’ S S”', ["N' S S'", ".N S S'", "N' S .S"]],
   ['G R - twice', ['G R - G R -', 'G R G R']],
   ['Matra 1: S | R G | m\nMatra 9: P D', ['S R G m P D', 'S R G m ~ ~ ~ ~ P D']],
   ['G... R', ['G R', 'G - R']],

@@ -120,6 +120,12 @@ const findCapitalSa: ConventionFinder = ({ notes }) => {
   };
 };
 
+function convertApostrophesToMandra(word: string): string {
+  return word.replace(NOTE_PATTERN, (note) =>
+    note.includes("'") ? `.${note.replace("'", '')}` : note,
+  );
+}
+
 /** "S*", "S^" or a double quote. One symbol is asked about, and any other is refused. */
 const findImprovisedMarks: ConventionFinder = ({ words }) => {
   const [example] = words.join(' ').match(NOTE_BEFORE_SYMBOL) ?? [];
@@ -128,10 +134,16 @@ const findImprovisedMarks: ConventionFinder = ({ words }) => {
     word.replace(NOTE_BEFORE_SYMBOL, (marked) =>
       marked.at(-1) === example.at(-1) ? rewrite(marked.slice(0, -1)) : marked,
     );
+  const rewriteAsTaar = rewriteMarked((note) => `${note}'`);
   return {
     prompt: `What is the mark in ${quoteExcerpt(example)}?`,
     readings: [
-      { id: 'taar', label: 'Taar', rewriteWord: rewriteMarked((note) => `${note}'`) },
+      { id: 'taar', label: 'Taar', rewriteWord: rewriteAsTaar },
+      {
+        id: 'taarBesideMandra',
+        label: 'Taar, and ’ is mandra',
+        rewriteWord: (word) => rewriteAsTaar(convertApostrophesToMandra(word)),
+      },
       { id: 'mandra', label: 'Mandra', rewriteWord: rewriteMarked((note) => `.${note}`) },
       {
         id: 'variant',
