@@ -9,6 +9,9 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTapShield } from '../../contexts/TapShieldContext';
 
+/** A scroll that starts within this time does not shrink the control under the finger. */
+const PRESS_DELAY_MS = 80;
+
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   readonly style?: StyleProp<ViewStyle>;
   /** For keys and steppers, where every quick tap counts. Otherwise a double tap is one press. */
@@ -34,6 +37,7 @@ export function Touchable({ style, isRepeatable, onPress, ...props }: TouchableP
       role="button"
       // Android's click would sound over a key's note and over playback.
       android_disableSound
+      unstable_pressDelay={isRepeatable ? 0 : PRESS_DELAY_MS}
       {...props}
       onPress={handlePress}
       style={({ pressed }) => [props.disabled && styles.disabled, style, pressed && pressedStyle]}
