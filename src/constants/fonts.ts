@@ -21,6 +21,12 @@ export const fonts = {
   devanagari: 'NotoSansDevanagari_600SemiBold',
 } as const satisfies Record<string, keyof typeof FONT_ASSETS>;
 
+/** For the vibhag markers, in each script. */
+export const MARKER_FONTS = {
+  latin: { fontFamily: fonts.bold, fontSize: 12 },
+  devanagari: { fontFamily: fonts.devanagari, fontSize: 15 },
+} as const;
+
 export const PDF_FONT_ASSETS = {
   regular: Inter_400Regular,
   semiBold: Inter_600SemiBold,

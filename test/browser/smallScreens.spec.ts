@@ -1,5 +1,6 @@
 import type { AppDriver } from '../support/appDriver';
 import { expect, test } from '../support/browserTest';
+import { buildComposition } from '../support/compositions';
 import { GAT_ENDING } from '../support/pieces';
 
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -47,6 +48,25 @@ test('in landscape, every row of the keypad is in view', async ({ app, page }) =
   ]) {
     await expect(control).toBeInViewport(WHOLE);
   }
+});
+
+test('in landscape, a phrase of bols is in view above its keys', async ({ app, page }) => {
+  await page.setViewportSize(LANDSCAPE);
+  await app.openComposition(buildComposition(''));
+  await app.tapIds('builder-open');
+  await app.getRadio('Bol').click();
+  await app.tapButton('dha');
+  await expect(page.getByRole('dialog').getByLabel(/1, dha$/)).toBeInViewport(WHOLE);
+});
+
+test('repeats that are too long for the checker show part of their next stroke', async ({
+  app,
+}) => {
+  await app.openComposition(GAT_ENDING);
+  await app.tapIds('checker-open');
+  const lastStroke = app.getById('checker-sheet').getByText('D', { exact: true }).first();
+  await expect(lastStroke).toBeInViewport({ ratio: 0.3 });
+  await expect(lastStroke).not.toBeInViewport({ ratio: 0.9 });
 });
 
 test("in landscape, a sheet's focused field stays above the keyboard", async ({ app, page }) => {

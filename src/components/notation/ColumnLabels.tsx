@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { fonts } from '../../constants/fonts';
+import { MARKER_FONTS } from '../../constants/fonts';
 import { colors } from '../../constants/theme';
 import { formatMarker, type Column, type Matra, type Script } from '../../music/notation';
 import { Icon } from '../ui/Icon';
@@ -19,10 +19,7 @@ interface ColumnLabelsProps
 /** A matra's vibhag marker and warning flag. Its cells speak them to screen readers. */
 export const ColumnLabels = memo(function ColumnLabels(props: ColumnLabelsProps) {
   const { x, width, matraNumber, marker, markerTop, script, scale, hasOutsideSwara } = props;
-  const markerFont =
-    script === 'latin'
-      ? { fontFamily: fonts.bold, fontSize: 12 * scale }
-      : { fontFamily: fonts.devanagari, fontSize: 15 * scale };
+  const markerFont = { ...MARKER_FONTS[script], fontSize: MARKER_FONTS[script].fontSize * scale };
   return (
     <>
       {marker !== null && (

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Polyline, Text as SvgText } from 'react-native-svg';
-import { fonts } from '../../constants/fonts';
+import { MARKER_FONTS } from '../../constants/fonts';
 import { layout } from '../../constants/layout';
 import { colors, PHRASE_COLORS } from '../../constants/theme';
+import { useSetting } from '../../hooks/useSetting';
 import type { Taal } from '../../music/catalog';
-import { traceMark } from '../../music/notation';
+import { formatMarker, traceMark } from '../../music/notation';
 
 /** Positions are in turns clockwise from sam. They may exceed one turn. */
 export interface RingArc {
@@ -41,6 +42,7 @@ export function createMarkArcs(landingTurn: number): RingArc[] {
 }
 
 export function TaalRing({ size, taal, arcs = [], landing, children }: TaalRingProps) {
+  const [script] = useSetting('script');
   const { radius, strokeWidth } = measureRing(size, taal !== undefined);
   const firstTurn = arcs[0]?.startTurn ?? 0;
   const turnCount = (arcs.at(-1)?.endTurn ?? 0) - firstTurn;
@@ -113,11 +115,10 @@ export function TaalRing({ size, taal, arcs = [], landing, children }: TaalRingP
                 x={cx}
                 y={cy + 4}
                 textAnchor="middle"
-                fontFamily={fonts.bold}
-                fontSize={12}
+                {...MARKER_FONTS[script]}
                 fill={index === 0 ? colors.sam : colors.secondaryText}
               >
-                {marker}
+                {formatMarker(marker, script)}
               </SvgText>
             )
           );

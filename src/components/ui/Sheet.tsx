@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../constants/layout';
 import { colors, MAX_COLUMN_WIDTH, spacing } from '../../constants/theme';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { Backdrop } from './Backdrop';
 import { FormScrollView } from './FormScrollView';
 import { GRABBER_HEIGHT } from './Grabber';
@@ -54,7 +55,8 @@ export function Sheet({
   const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height);
   const availableHeight = containerHeight - insets.top;
   const isFramed = availableHeight >= MIN_FRAMED_HEIGHT;
-  const maxHeight = availableHeight - GRABBER_HEIGHT - (isFramed ? TOP_MARGIN : 0);
+  const topMargin = useIsPhoneLandscape() || !isFramed ? 0 : TOP_MARGIN;
+  const maxHeight = availableHeight - GRABBER_HEIGHT - topMargin;
   const maxFieldHeight = maxHeight - spacing.card - (isFramed ? TITLE_AND_FOOTER_HEIGHT : 0);
 
   return (

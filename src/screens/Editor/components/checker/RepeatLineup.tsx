@@ -1,7 +1,6 @@
-import { memo, useMemo } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { UnitGlyph } from '../../../../components/notation/UnitLine';
-import { AfterPaint } from '../../../../components/ui/AfterPaint';
 import { AppText } from '../../../../components/ui/AppText';
 import { layout } from '../../../../constants/layout';
 import { applyAlpha, colors, PHRASE_COLORS, radii, spacing } from '../../../../constants/theme';
@@ -20,6 +19,13 @@ type Column = readonly (LineupCell | null)[];
 function measureCell(cell: LineupCell | null): number {
   const letterCount = cell?.unit.kind === 'bol' ? cell.unit.value.length : 0;
   return Math.max(SWARA_WIDTH, (letterCount + 1) * LETTER_WIDTH);
+}
+
+/** When the columns overflow, the last in view is cut in half, which shows that there are more. */
+function fitColumnWidth(preferredWidth: number, columnCount: number, listWidth: number): number {
+  const fittingCount = Math.floor(listWidth / preferredWidth);
+  if (fittingCount === 0 || columnCount <= fittingCount) return preferredWidth;
+  return listWidth / (fittingCount + 0.5);
 }
 
 function LineupColumn({ column, width }: { readonly column: Column; readonly width: number }) {
@@ -56,9 +62,11 @@ function LineupColumn({ column, width }: { readonly column: Column; readonly wid
 export const RepeatLineup = memo(function RepeatLineup({ tihai }: { readonly tihai: Tihai }) {
   const { starts, columns } = useMemo(() => lineUpRepeats(tihai), [tihai]);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const columnWidth =
+  const [listWidth, setListWidth] = useState(0);
+  const preferredWidth =
     CELL_GAP +
     fontScale * columns.flat().reduce((width, cell) => Math.max(width, measureCell(cell)), 0);
+  const columnWidth = fitColumnWidth(preferredWidth, columns.length, listWidth);
   const slipIndex = columns.findIndex((column) =>
     column.some((cell) => cell && cell.state !== 'agrees'),
   );
@@ -81,23 +89,28 @@ export const RepeatLineup = memo(function RepeatLineup({ tihai }: { readonly tih
           </View>
         ))}
       </View>
-      <AfterPaint>
-        <FlatList
-          // A FlatList reads its initial index only when it mounts.
-          key={`${tihai.partIndex} ${firstShownIndex}`}
-          horizontal
-          tabIndex={0}
-          data={columns}
-          initialScrollIndex={firstShownIndex}
-          windowSize={5}
-          getItemLayout={(_, index) => ({
-            index,
-            length: columnWidth,
-            offset: index * columnWidth,
-          })}
-          renderItem={({ item }) => <LineupColumn column={item} width={columnWidth} />}
-        />
-      </AfterPaint>
+      <View
+        style={layout.fill}
+        onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width)}
+      >
+        {listWidth > 0 && (
+          <FlatList
+            // A FlatList reads its initial index only when it mounts.
+            key={`${tihai.partIndex} ${firstShownIndex}`}
+            horizontal
+            tabIndex={0}
+            data={columns}
+            initialScrollIndex={firstShownIndex}
+            windowSize={5}
+            getItemLayout={(_, index) => ({
+              index,
+              length: columnWidth,
+              offset: index * columnWidth,
+            })}
+            renderItem={({ item }) => <LineupColumn column={item} width={columnWidth} />}
+          />
+        )}
+      </View>
     </View>
   );
 });
