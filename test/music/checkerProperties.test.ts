@@ -98,6 +98,11 @@ test('a planted slip with notes on both sides is located at least 9 times in 10'
   ).toBeGreaterThanOrEqual(0.9);
 });
 
+test('a slip in the shared ending of a gopuchha or srotovaha is located at least 97 times in 100', () => {
+  const trials = createTrials(SEED);
+  expect(measureRate(RUN_COUNT, () => trials.locatesYatiSlip(false))).toBeGreaterThanOrEqual(0.97);
+});
+
 test.each(TAALS)('the theka of $id is not a tihai, however often it is played', (taal) => {
   for (const cycleCount of [1, 2, 3, 4]) {
     const cells = [...repeatItem(taal.theka, cycleCount).flat(), taal.theka[0]];

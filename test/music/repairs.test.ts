@@ -141,6 +141,18 @@ describe('the first repair', () => {
     expect(checker.readLayer()).toBe(TEXTBOOK_TEXT);
   });
 
+  test.each([
+    ['D P m N R S - P m G R S - m G R S', 'Change Ni to Ga'],
+    ['D P m G R S - P m R S - m G R S', 'Put Ga back'],
+    ['D P m G R S - P m G R - m G R S', 'Put Sa back'],
+    ['D P m G R S - P m G R S - m G G R S', 'Remove one Ga'],
+  ])('of the gopuchha "%s" is "%s", and keeps its form', (text, expectedTitle) => {
+    const checker = openText(text);
+    expect(checker.listRepairTitles()[0]).toBe(expectedTitle);
+    checker.applyRepairAt(0);
+    expect(checker.readLayer()).toBe('D P m G R S - P m G R S - m G R S');
+  });
+
   test('of a tihai held to its phrase end counts it by its last stroke', () => {
     const checker = openText(PHRASE_END_TEXT);
     checker.stepField('gap', 1);

@@ -59,13 +59,8 @@ export function createTrials(seed: number) {
    * dropping or doubling one of them leaves a true tihai with a played gap or a note beside it.
    * `hasSequel` adds random strokes after the tihai.
    */
-  function locatesPlantedSlip(hasLeadIn: boolean, hasSequel = false): boolean {
-    const line = createTihai(hasLeadIn);
-    const { alphabet, phrase, gap, leadIn, tokens } = line;
-    const index =
-      leadIn.length +
-      pickCount(0, 2) * (phrase.length + gap.length) +
-      pickCount(0, phrase.length - 1);
+  function locatesSlipAt(line, index: number, hasSequel = false): boolean {
+    const { alphabet, leadIn, tokens } = line;
     const token = tokens[index];
     const wrong = [pickItem(alphabet.filter((other) => other !== token))];
     const isOutermost = [tokens.slice(leadIn.length, index), tokens.slice(index)].some((run) =>
@@ -85,6 +80,33 @@ export function createTrials(seed: number) {
     return planted === wrong ? foundIndex === index : between.every((other) => other === token);
   }
 
+  function locatesPlantedSlip(hasLeadIn: boolean, hasSequel = false): boolean {
+    const line = createTihai(hasLeadIn);
+    const { phrase, gap, leadIn } = line;
+    const index =
+      leadIn.length +
+      pickCount(0, 2) * (phrase.length + gap.length) +
+      pickCount(0, phrase.length - 1);
+    return locatesSlipAt(line, index, hasSequel);
+  }
+
+  /** In a gopuchha or srotovaha with pauses, after the first stroke of the ending that its phrases share. */
+  function locatesYatiSlip(hasLeadIn: boolean): boolean {
+    const line = createTihai(hasLeadIn);
+    const { alphabet, phrase, leadIn } = line;
+    const pause = repeatItem('-', pickCount(1, 3));
+    const opening = pickTokens(alphabet, 2 * pickCount(1, 2));
+    const shrinking = [opening, opening.slice(opening.length / 2), []];
+    const repeats = pickItem([shrinking, shrinking.toReversed()]).map((strokes, index) => [
+      ...(index === 0 ? leadIn : pause),
+      ...strokes,
+      ...phrase,
+    ]);
+    const tokens = repeats.flat();
+    const index = repeats.slice(0, pickCount(1, 3)).flat().length - pickCount(1, phrase.length - 1);
+    return locatesSlipAt({ ...line, tokens, samIndex: tokens.length - 1 }, index);
+  }
+
   /** 8 to 48 swaras whose last is on sam: drawn freely, or as a walk by small steps. */
   function createTune(isWalk: boolean) {
     let degree = 3;
@@ -98,7 +120,7 @@ export function createTrials(seed: number) {
     return { tokens, samIndex: length - 1, taal: pickItem(TAALS), division: pickCount(1, 2) };
   }
 
-  return { pickCount, createTihai, locatesPlantedSlip, createTune };
+  return { pickCount, createTihai, locatesPlantedSlip, locatesYatiSlip, createTune };
 }
 
 /** The share of `count` runs in which `runTrial` returns true. */

@@ -18,6 +18,7 @@ import {
 import { countMatches, findStrokeIndex, type StrokeSequence } from './sequence';
 import { MAX_SLIP_STROKE_COUNT } from './skips';
 import { listYatis } from './yati';
+import { listSlippedYatis } from './yatiSlips';
 
 // The work allowed for one pass.
 const WORK_LIMIT = 25_000;
@@ -145,8 +146,9 @@ export function searchReadings(
   if (context.isOverBudget && !(agreeing.isComplete() && slipped.isComplete())) {
     return { readings: [], isComplete: false, work };
   }
+  const readings = [...agreeing.readings, ...slipped.readings];
   return {
-    readings: [...agreeing.readings, ...slipped.readings],
+    readings: [...readings, ...listSlippedYatis(sequence, readings, context)],
     isComplete: agreeing.isComplete(),
     work,
   };

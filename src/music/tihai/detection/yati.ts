@@ -10,6 +10,8 @@ import {
   isMelodic,
   listGapRanges,
   measureRange,
+  measureSlips,
+  type Slip,
   type TihaiReading,
 } from './reading';
 import { hasPause } from './rhythm';
@@ -25,7 +27,7 @@ import {
 import { MAX_SLIP_STROKE_COUNT } from './skips';
 
 const MIN_PHRASE_STROKE_COUNT = 1;
-const MAX_YATI_STROKE_COUNT = 32;
+export const MAX_YATI_STROKE_COUNT = 32;
 const MAX_GAP_EXCESS_TICKS = TICKS_PER_MATRA;
 
 function countStrokes({ firstIndices, lastIndices }: Block, repeatIndex: RepeatIndex): number {
@@ -132,20 +134,15 @@ function hasOtherExplanation(
   );
 }
 
-function readYati(
+/** The phrases differ between `blocks` by design, except where `isSlip` says otherwise. */
+export function measureYati(
   sequence: StrokeSequence,
-  extent: Block,
+  { firstIndices, lastIndices }: Block,
+  blocks: readonly Block[],
   context: DetectionContext,
+  isSlip: (difference: Slip) => boolean = () => false,
 ): TihaiReading | null {
   const { strokes } = sequence;
-  const { firstIndices, lastIndices } = extent;
-  const spans = mapRepeats((index) =>
-    measureInterval(sequence, firstIndices[index], lastIndices[index]),
-  );
-  if (spans[0] === spans[1] || spans[1] - spans[0] !== spans[2] - spans[1]) return null;
-  const blocks = listSharedBlocks(sequence, extent);
-  if (!blocks) return null;
-
   const closingStroke = getItemAt(strokes, lastIndices[2]);
   const closingTicks = Math.min(
     closingStroke.endTick - closingStroke.tick,
@@ -158,19 +155,42 @@ function readYati(
       endTick: addTicks(getItemAt(strokes, lastIndices[index]).tick, closingTicks),
     }),
   );
-  const phraseLengths = mapRepeats((index) => measureRange(phrases[index]));
+  const comparison = comparePhrases(sequence, phrases, blocks);
+  const slips = comparison.slips.filter(isSlip);
+  const phraseLengths = mapRepeats(
+    (index) =>
+      measureRange(phrases[index]) -
+      measureSlips(slips.filter(({ repeatIndex }) => repeatIndex === index)),
+  );
   const gapTicks = phrases[1].startTick - phrases[0].endTick;
   const reading: TihaiReading = {
-    ...comparePhrases(sequence, phrases, blocks),
+    ...comparison,
     source: 'automatic',
     phraseTicks: phraseLengths[1],
     gapTicks,
-    slips: [],
-    variation: { kind: spans[1] < spans[0] ? 'gopuchha' : 'srotovaha', phraseLengths },
+    slips,
+    variation: {
+      kind: phraseLengths[1] < phraseLengths[0] ? 'gopuchha' : 'srotovaha',
+      phraseLengths,
+    },
     lastStroke: findLandingStroke(sequence, phrases, gapTicks, context),
     repeatCount: 3,
   };
   return hasOtherExplanation(sequence, reading, context) ? null : reading;
+}
+
+function readYati(
+  sequence: StrokeSequence,
+  extent: Block,
+  context: DetectionContext,
+): TihaiReading | null {
+  const { firstIndices, lastIndices } = extent;
+  const spans = mapRepeats((index) =>
+    measureInterval(sequence, firstIndices[index], lastIndices[index]),
+  );
+  if (spans[0] === spans[1] || spans[1] - spans[0] !== spans[2] - spans[1]) return null;
+  const blocks = listSharedBlocks(sequence, extent);
+  return blocks && measureYati(sequence, extent, blocks, context);
 }
 
 /** The shrinking and growing tihais whose third phrase ends on the stroke at `lastIndex`. */
