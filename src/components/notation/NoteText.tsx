@@ -11,6 +11,7 @@ const WIDTH_TOLERANCE = 4;
 // The props are flat, so memo skips every text that an edit did not move.
 export interface NoteTextProps extends TextStyle {
   readonly text: string;
+  readonly isAbsolute?: boolean;
 }
 
 function getLineBox({ text, x, width, baselineY, fontSize }: TextRun): Box {
@@ -33,6 +34,7 @@ export function placeRunInside(run: TextRun, parentBox: Box, color: string): Not
   const lineBox = getLineBox(run);
   return {
     ...getCommonProps(run, lineBox, color),
+    isAbsolute: true,
     marginLeft: roundCoordinate(lineBox.x - parentBox.x - parentBox.width / 2),
     top: roundCoordinate(lineBox.y - parentBox.y),
   };
@@ -51,14 +53,14 @@ export function placeRunAlone(run: TextRun, box: Box, color: string): NoteTextPr
 }
 
 /** Text rather than SVG, because only the platform's text engine shapes Devanagari correctly. */
-export const NoteText = memo(function NoteText({ text, ...style }: NoteTextProps) {
+export const NoteText = memo(function NoteText({ text, isAbsolute, ...style }: NoteTextProps) {
   return (
     <Text
       allowFontScaling={false}
       style={[
         styles.text,
         containsDevanagari(text) ? styles.devanagari : styles.latin,
-        style.top !== undefined && styles.inside,
+        isAbsolute && styles.absolute,
         style,
       ]}
     >
@@ -69,7 +71,7 @@ export const NoteText = memo(function NoteText({ text, ...style }: NoteTextProps
 
 const styles = StyleSheet.create({
   text: { textAlign: 'center', includeFontPadding: false, flexShrink: 0 },
-  inside: { position: 'absolute', left: '50%' },
+  absolute: { position: 'absolute', left: '50%' },
   latin: { fontFamily: fonts.semiBold },
   devanagari: { fontFamily: fonts.devanagari },
 });

@@ -12,6 +12,8 @@ const FONT_SIZE = 14;
 const SWARA_WIDTH = 34;
 const LETTER_WIDTH = 8;
 const CONTEXT_COLUMN_COUNT = 3;
+/** Fewer columns would have to shrink by more than their padding. */
+const MIN_FITTED_COLUMN_COUNT = 4;
 const MAX_FONT_SCALE = 1.3;
 
 type Column = readonly (LineupCell | null)[];
@@ -24,7 +26,7 @@ function measureCell(cell: LineupCell | null): number {
 /** When the columns overflow, the last in view is cut in half, which shows that there are more. */
 function fitColumnWidth(preferredWidth: number, columnCount: number, listWidth: number): number {
   const fittingCount = Math.floor(listWidth / preferredWidth);
-  if (fittingCount === 0 || columnCount <= fittingCount) return preferredWidth;
+  if (fittingCount < MIN_FITTED_COLUMN_COUNT || columnCount <= fittingCount) return preferredWidth;
   return listWidth / (fittingCount + 0.5);
 }
 
