@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useEditor, useEditorState } from '../contexts/EditorContext';
 import type { MatraInterval } from '../music/model';
@@ -43,8 +43,7 @@ export function useEditorPlayback() {
     }));
     // A refused request leaves the earlier one playing, with its own range.
     if (!isAccepted) optionsStore.setState({ range: options.range });
-    // A transition, so that mounting the panel does not delay the first sound.
-    if (panelMode === 'closed') startTransition(() => setPanelMode('whilePlaying'));
+    if (panelMode === 'closed') setPanelMode('whilePlaying');
   }
 
   return {
