@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { buildStorageRows } from '../support/appDriver';
 import { expect, test } from '../support/browserTest';
 import { buildComposition } from '../support/compositions';
@@ -5,13 +6,15 @@ import { GAT_ENDING } from '../support/pieces';
 
 const TAP_INTERVAL_MS = 120;
 
-/** Sends real touches to one point, without waiting for whatever appears there. */
+/** Sends real touches to one point, on the clock. Awaiting each would add a busy page's delay. */
 async function tapRepeatedly(app, locator, tapCount = 2) {
   const { x, y } = await app.findCenter(locator);
-  for (let tap = 0; tap < tapCount; tap++) {
-    await app.page.touchscreen.tap(x, y);
-    await app.page.waitForTimeout(TAP_INTERVAL_MS);
+  const taps = [];
+  while (taps.length < tapCount) {
+    taps.push(app.page.touchscreen.tap(x, y));
+    await sleep(TAP_INTERVAL_MS);
   }
+  await Promise.all(taps);
 }
 
 test('a double tap on Create makes one untouched piece', async ({ app }) => {
@@ -33,6 +36,7 @@ test('a double tap on Insert presses no key', async ({ app }) => {
 test('a double tap on a library row presses no key', async ({ app }) => {
   await app.launch(buildStorageRows(Array(6).fill(GAT_ENDING)));
   await tapRepeatedly(app, app.getById('library-item').nth(4));
+  await expect(app.getById('key-S')).toBeVisible();
   await expect(app.getButton('Undo')).toBeDisabled();
 });
 

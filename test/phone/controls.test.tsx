@@ -65,7 +65,9 @@ test.each([
       wrapper: TapShieldProvider,
     });
     for (const pageX of [0, distance]) {
-      screen.root.props.onStartShouldSetResponderCapture({ nativeEvent: { pageX, pageY: 0 } });
+      screen.root.props.onStartShouldSetResponderCapture({
+        nativeEvent: { pageX, pageY: 0, timestamp: Date.now() },
+      });
       fireEvent.press(screen.getByRole('button'));
       act(() => jest.advanceTimersByTime(delayMs));
     }

@@ -2,9 +2,11 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useStore } from 'zustand';
 import { TapShieldContext, useTapShield } from '../../contexts/TapShieldContext';
-import { createTapShield, TAP_SHIELD_RADIUS } from '../../services/tapShield';
-
-const DOUBLE_TAP_TIMEOUT_MS = 400;
+import {
+  createTapShield,
+  DOUBLE_TAP_TIMEOUT_MS,
+  TAP_SHIELD_RADIUS,
+} from '../../services/tapShield';
 
 function ShieldView() {
   const { store, lower } = useTapShield();
@@ -36,7 +38,7 @@ export function TapShieldProvider({ children }: { readonly children: ReactNode }
   const [shield] = useState(createTapShield);
 
   function observeTouch({ nativeEvent }: GestureResponderEvent): boolean {
-    shield.recordTouch(nativeEvent.pageX, nativeEvent.pageY);
+    shield.recordTouch(nativeEvent.pageX, nativeEvent.pageY, nativeEvent.timestamp);
     return false;
   }
 
